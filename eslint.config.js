@@ -1,0 +1,91 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+
+/** Directories of src/, from the top. A directory imports only from its own and later layers. */
+const LAYERS = [
+  ['app'],
+  ['screens'],
+  ['components', 'data'],
+  ['services', 'theme', 'i18n'],
+  ['domain', 'vision'],
+  ['engine'],
+];
+const PURE_DIRECTORIES = ['domain', 'vision', 'engine'];
+
+const DEV_IMPORT = {
+  regex: '(^|/)dev/',
+  message: 'Only tests and scripts/ may import dev/.',
+};
+const DEVICE_IMPORT = {
+  regex: '(^|/)device(/|$)',
+  message: 'Only the phone entry may import services/device.',
+};
+const IMPURE_IMPORT = {
+  regex: '^(react|@react|@reduxjs|node:)',
+  message: 'This directory is pure: no React, React Native or I/O.',
+};
+
+function createDirectoryRestriction(directories, importerName) {
+  return {
+    regex: `^(@/|(\\.\\./)+(src/)?)(${directories.join('|')})/`,
+    message: `${importerName} may not import ${directories.join(', ')}.`,
+  };
+}
+
+function createImportRule(files, patterns) {
+  return {
+    files,
+    ignores: ['**/__tests__/**'],
+    rules: {'no-restricted-imports': ['error', {patterns}]},
+  };
+}
+
+const layerRules = LAYERS.flatMap((layer, layerIndex) =>
+  layer.map(directory => {
+    const upperDirectories = LAYERS.slice(0, layerIndex).flat();
+    return createImportRule(
+      [`src/${directory}/**`],
+      [
+        DEV_IMPORT,
+        DEVICE_IMPORT,
+        ...(layerIndex > 0
+          ? [createDirectoryRestriction(upperDirectories, directory)]
+          : []),
+        ...(PURE_DIRECTORIES.includes(directory) ? [IMPURE_IMPORT] : []),
+      ],
+    );
+  }),
+);
+
+module.exports = [
+  {
+    ignores: [
+      'android',
+      'ios',
+      'dist',
+      'src/generated',
+      'playwright-report',
+      'test-results',
+    ],
+  },
+  ...reactNativeConfig,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // Hashes, codecs and pixel loops need bitwise operators.
+      'no-bitwise': 'off',
+    },
+  },
+  ...layerRules,
+  createImportRule(['index.js'], [DEV_IMPORT]),
+  createImportRule(
+    ['backend/**'],
+    [
+      DEV_IMPORT,
+      createDirectoryRestriction(
+        ['app', 'screens', 'components', 'data', 'services', 'theme'],
+        'backend',
+      ),
+    ],
+  ),
+];
