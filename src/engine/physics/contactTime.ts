@@ -1,0 +1,85 @@
+import type {MotionSegment} from './types';
+
+const {sqrt} = Math;
+
+/** The time of an event that does not occur. `Infinity` itself is a global lookup on Hermes. */
+export const NEVER = Infinity;
+
+/** Millimetres. Surfaces closer than this are in contact. */
+const CONTACT_GAP = 1e-7;
+
+/** mm/s. A slower approach is rounding error, as in a shot exactly along a cushion. */
+const MIN_APPROACH_SPEED = 1e-6;
+
+/** The time until `gap` closes, given the speed and the constant acceleration that close it. */
+export function getClosingTime(
+  gap: number,
+  speed: number,
+  acceleration: number,
+): number {
+  if (gap < CONTACT_GAP) {
+    if (speed > MIN_APPROACH_SPEED) {
+      return 0;
+    }
+    // Keeps the result positive, so that a tangent contact cannot stall the clock.
+    gap = CONTACT_GAP;
+  }
+  const discriminant = speed * speed + 2 * acceleration * gap;
+  if (speed > 0) {
+    return discriminant < 0 ? NEVER : (2 * gap) / (speed + sqrt(discriminant));
+  }
+  return acceleration > 0 ? (sqrt(discriminant) - speed) / acceleration : NEVER;
+}
+
+/**
+ * The first time from `ball.startTime` to `endTime` at which two balls collide, or NEVER. The
+ * segment of `other` must not start later than that of `ball`.
+ */
+export function findBallContactTime(
+  ball: MotionSegment,
+  other: MotionSegment,
+  endTime: number,
+  diameter: number,
+): number {
+  const {startTime} = ball;
+  const duration = endTime - startTime;
+  const lead = startTime - other.startTime;
+  const {velocityX: otherVelocityX, accelerationX: otherAccelerationX} = other;
+  const {velocityY: otherVelocityY, accelerationY: otherAccelerationY} = other;
+
+  // The motion of `other` relative to `ball`.
+  const x =
+    other.x +
+    (otherVelocityX + 0.5 * otherAccelerationX * lead) * lead -
+    ball.x;
+  const y =
+    other.y +
+    (otherVelocityY + 0.5 * otherAccelerationY * lead) * lead -
+    ball.y;
+  const velocityX = otherVelocityX + otherAccelerationX * lead - ball.velocityX;
+  const velocityY = otherVelocityY + otherAccelerationY * lead - ball.velocityY;
+  const accelerationX = otherAccelerationX - ball.accelerationX;
+  const accelerationY = otherAccelerationY - ball.accelerationY;
+
+  // Conservative advancement: the balls cannot meet before the gap along their line of centres
+  // closes, so step to that time and repeat.
+  let time = 0;
+  while (time <= duration) {
+    const offsetX = x + (velocityX + 0.5 * accelerationX * time) * time;
+    const offsetY = y + (velocityY + 0.5 * accelerationY * time) * time;
+    const distance = sqrt(offsetX * offsetX + offsetY * offsetY);
+    const step = getClosingTime(
+      distance - diameter,
+      -(
+        (velocityX + accelerationX * time) * offsetX +
+        (velocityY + accelerationY * time) * offsetY
+      ) / distance,
+      -(accelerationX * offsetX + accelerationY * offsetY) / distance,
+    );
+    if (step === 0) {
+      return startTime + time;
+    }
+    time += step;
+  }
+  return NEVER;
+}

@@ -1,0 +1,97 @@
+import {BALL_IDS, CUSHION_NAMES, type TableLayout} from '../table/types';
+import {runEventLoop} from './eventLoop';
+import {
+  createRestingBall,
+  NO_CUSHION,
+  startSegment,
+  strikeBall,
+  type SimulatedBall,
+} from './motion';
+import {getPhysicsParameters, type PhysicsParameters} from './parameters';
+import type {Contact, MotionSegment, Shot, ShotSimulation} from './types';
+
+/** Seconds. Bounces off one target that follow each other this closely are one sustained contact. */
+export const SUSTAINED_CONTACT_INTERVAL = 0.02;
+
+function copySegment(ball: SimulatedBall): MotionSegment {
+  return {
+    startTime: ball.startTime,
+    x: ball.x,
+    y: ball.y,
+    velocityX: ball.velocityX,
+    velocityY: ball.velocityY,
+    spinX: ball.spinX,
+    spinY: ball.spinY,
+    spinZ: ball.spinZ,
+    accelerationX: ball.accelerationX,
+    accelerationY: ball.accelerationY,
+    spinAccelerationX: ball.spinAccelerationX,
+    spinAccelerationY: ball.spinAccelerationY,
+    sideSpinDeceleration: ball.sideSpinDeceleration,
+  };
+}
+
+/** Plays `shot` on a valid layout until every ball rests. */
+export function simulateShot(
+  layout: TableLayout,
+  shot: Shot,
+  parameters: PhysicsParameters = getPhysicsParameters(
+    layout.game,
+    layout.tableSize,
+  ),
+): ShotSimulation {
+  const layoutBalls = layout.balls.map(ball =>
+    createRestingBall(ball, BALL_IDS.indexOf(ball.id)),
+  );
+  // Simultaneous events resolve in this order, so the result is independent of the layout's.
+  const balls = [...layoutBalls].sort((a, b) => a.index - b.index);
+  strikeBall(balls[0], shot, parameters.ballRadius);
+  startSegment(balls[0], parameters);
+
+  const segments = balls.map(ball => [copySegment(ball)]);
+  const contacts: Contact[] = [];
+  const lastContacts: (Contact | undefined)[] = [];
+
+  function recordContact(ball: SimulatedBall, target: Contact['target']) {
+    const {startTime: t, x, y, index} = ball;
+    const previous = lastContacts[index];
+    const contact = {t, ballId: BALL_IDS[index], target, x, y};
+    lastContacts[index] = contact;
+    if (
+      previous?.target !== target ||
+      t - previous.t > SUSTAINED_CONTACT_INTERVAL
+    ) {
+      contacts.push(contact);
+    }
+  }
+
+  runEventLoop(balls, parameters, {
+    onSegmentEnd(ball, cushionIndex) {
+      segments[ball.index].push(copySegment(ball));
+      if (cushionIndex !== NO_CUSHION) {
+        recordContact(ball, CUSHION_NAMES[cushionIndex]);
+      }
+      return false;
+    },
+    onBallContact(first, second) {
+      segments[first.index].push(copySegment(first));
+      segments[second.index].push(copySegment(second));
+      recordContact(first, BALL_IDS[second.index]);
+      return false;
+    },
+  });
+
+  return {
+    contacts,
+    motions: layoutBalls.map(({index}) => ({
+      ballId: BALL_IDS[index],
+      segments: segments[index],
+    })),
+    finalBalls: layoutBalls.map(({index, x, y}) => ({
+      id: BALL_IDS[index],
+      x,
+      y,
+    })),
+    duration: Math.max(...balls.map(ball => ball.startTime)),
+  };
+}
