@@ -61,7 +61,10 @@ async function bundleEntry(entryPath: string): Promise<string> {
     compact: false,
     sourceType: 'script',
     presets: [
-      ['@babel/preset-env', {targets: {node: '20'}, include: SYNTAX_TRANSFORMS}],
+      [
+        '@babel/preset-env',
+        {targets: {node: '20'}, include: SYNTAX_TRANSFORMS},
+      ],
     ],
   });
   return lowered!.code!;

@@ -41,7 +41,8 @@ export type Stroke = 'smooth' | 'punch' | 'draw' | 'follow';
 /** The side of the object ball as the shooter sees it; `none` for a cushion-first shot. */
 export type HitSide = 'left' | 'right' | 'none';
 
-export type DiamondNumberName = 'start' | 'firstRail' | 'arrival';
+export const DIAMOND_NUMBER_NAMES = ['start', 'firstRail', 'arrival'] as const;
+export type DiamondNumberName = (typeof DIAMOND_NUMBER_NAMES)[number];
 
 /** Five-and-half numbers of a long, short, opposite long path. */
 export interface DiamondNumbers extends Record<DiamondNumberName, number> {
@@ -49,7 +50,7 @@ export interface DiamondNumbers extends Record<DiamondNumberName, number> {
   approximate: DiamondNumberName[];
 }
 
-/** Where the aim line of a cushion-first shot crosses the nose of its first cushion. */
+/** Where the aim line of a cushion-first shot crosses a cushion nose. */
 export interface AimPoint extends Point {
   cushion: CushionName;
   edgeNumber: number;
