@@ -1,0 +1,105 @@
+import type {BallColor, Game} from '@/engine/table/types';
+import type {Color} from '../image/raster';
+import {getCombinations, getRamp} from '../statistics';
+import type {DetectedBall} from '../types';
+import type {BallCandidate} from './candidates';
+
+const MIN_CANDIDATE_SCORE = 0.25;
+const MAX_CANDIDATE_COUNT = 7;
+const GAME_COLORS: Record<Game, readonly BallColor[]> = {
+  '3cushion': ['white', 'yellow', 'red'],
+  '4ball': ['white', 'yellow', 'red', 'red'],
+};
+
+export interface BallSet {
+  balls: DetectedBall[];
+  /** From 0 to 1. */
+  score: number;
+}
+
+/** Degrees: 0 is red, 60 yellow, and magenta is negative. */
+function getHue({red, green, blue}: Color): number {
+  return (
+    (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) /
+    Math.PI
+  );
+}
+
+/** Saturation of a warm color; about 0 for a neutral one, and negative for a cool one. */
+function getWarmth({red, green, blue}: Color): number {
+  return (red - Math.min(green, blue)) / Math.max(red, green, blue, 1);
+}
+
+/** The ranges are wide and overlap; `scoreColorOrder` decides between the balls of one photo. */
+function scoreColor(color: Color, ballColor: BallColor): number {
+  const hue = getHue(color);
+  const warmth = getWarmth(color);
+  switch (ballColor) {
+    case 'white':
+      return getRamp(warmth, 0.65, 0.45) * getRamp(warmth, -0.5, -0.3);
+    case 'yellow':
+      return (
+        getRamp(warmth, 0.05, 0.2) * getRamp(hue, 5, 18) * getRamp(hue, 100, 80)
+      );
+    case 'red':
+      return (
+        getRamp(warmth, 0.15, 0.3) *
+        getRamp(hue, -80, -55) *
+        getRamp(hue, 30, 18)
+      );
+  }
+}
+
+function scoreColorOrder([white, yellow, ...reds]: Color[]): number {
+  return Math.min(
+    getRamp(getWarmth(yellow) - getWarmth(white), 0.05, 0.2),
+    ...reds.map(red => getRamp(getHue(yellow) - getHue(red), 8, 20)),
+    ...reds.map(red => getRamp(white.green / red.green, 1.1, 1.5)),
+  );
+}
+
+function createBallSet(
+  members: BallCandidate[],
+  colors: readonly BallColor[],
+): BallSet {
+  const sizeRatios = members.map(member => member.sizeRatio);
+  const product = members.reduce(
+    (result, member, index) =>
+      result * member.score * scoreColor(member.color, colors[index]),
+    1,
+  );
+  return {
+    balls: members.map(({position}, index) => ({
+      color: colors[index],
+      ...position,
+    })),
+    score:
+      product ** (1 / members.length) *
+      scoreColorOrder(members.map(member => member.color)) *
+      getRamp(Math.max(...sizeRatios) / Math.min(...sizeRatios), 1.8, 1.3),
+  };
+}
+
+/** Every way to choose the balls of `game` from `candidates`, the likeliest first. */
+export function rankBallSets(
+  candidates: BallCandidate[],
+  game: Game,
+): BallSet[] {
+  const colors = GAME_COLORS[game];
+  const shortlist = candidates
+    .filter(candidate => candidate.score >= MIN_CANDIDATE_SCORE)
+    .slice(0, MAX_CANDIDATE_COUNT);
+  return getCombinations(shortlist, colors.length)
+    .flatMap(members =>
+      getCombinations(members, 2).flatMap(([first, second]) => {
+        const reds = members.filter(
+          member => member !== first && member !== second,
+        );
+        return [
+          createBallSet([first, second, ...reds], colors),
+          createBallSet([second, first, ...reds], colors),
+        ];
+      }),
+    )
+    .sort((first, second) => second.score - first.score);
+}
