@@ -37,3 +37,9 @@ export interface AnalysisResult {
   seedRouteKey?: string;
   simulationCount: number;
 }
+
+/** `progress` runs from 0 to 1. `getResult` ranks the paths found so far, so call it only to show them. */
+export type ProgressListener = (
+  progress: number,
+  getResult: () => AnalysisResult,
+) => void;

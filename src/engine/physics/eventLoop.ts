@@ -8,12 +8,15 @@ import {
 import type {PhysicsParameters} from './parameters';
 import {reboundBalls, reboundFromCushion} from './rebound';
 
-/** Each method runs once the balls' next segments have started, and returns true to stop the loop. */
-export interface EventListener {
-  /** `cushionIndex` is NO_CUSHION for a change between sliding, rolling and rest. */
-  onSegmentEnd(ball: SimulatedBall, cushionIndex: number): boolean;
+/** The callbacks run after the event, and those that return true stop the loop. */
+export interface EventLoopOptions {
+  onSegmentStart?(ball: SimulatedBall): void;
+  /** `cushionIndex` is an index in CUSHION_NAMES. */
+  onCushionContact(ball: SimulatedBall, cushionIndex: number): boolean;
   /** `first` has the lower index. */
   onBallContact(first: SimulatedBall, second: SimulatedBall): boolean;
+  onRest(ball: SimulatedBall): boolean;
+  maxEventCount: number;
 }
 
 /**
@@ -23,8 +26,15 @@ export interface EventListener {
 export function runEventLoop(
   balls: readonly SimulatedBall[],
   parameters: PhysicsParameters,
-  {onSegmentEnd, onBallContact}: EventListener,
+  options: EventLoopOptions,
 ): void {
+  const {
+    onSegmentStart,
+    onCushionContact,
+    onBallContact,
+    onRest,
+    maxEventCount,
+  } = options;
   const ballCount = balls.length;
   const diameter = 2 * parameters.ballRadius;
 
@@ -63,7 +73,7 @@ export function runEventLoop(
   }
 
   predictAllContacts();
-  for (;;) {
+  for (let eventCount = 0; eventCount < maxEventCount; eventCount++) {
     let ball = balls[0];
     let time = ball.endTime;
     for (let index = 1; index < ballCount; index++) {
@@ -80,10 +90,12 @@ export function runEventLoop(
     if (contactTime <= time) {
       advanceSegment(first, contactTime);
       advanceSegment(second, contactTime);
-      reboundBalls(first, second, parameters);
+      const isNewContact = reboundBalls(first, second, parameters);
       startSegment(first, parameters);
       startSegment(second, parameters);
-      if (onBallContact(first, second)) {
+      onSegmentStart?.(first);
+      onSegmentStart?.(second);
+      if (isNewContact && onBallContact(first, second)) {
         return;
       }
       predictAllContacts();
@@ -92,11 +104,16 @@ export function runEventLoop(
 
     const cushionIndex = ball.endCushion;
     advanceSegment(ball, time);
-    if (cushionIndex !== NO_CUSHION) {
+    const isNewContact =
+      cushionIndex !== NO_CUSHION &&
       reboundFromCushion(ball, cushionIndex, parameters);
-    }
     startSegment(ball, parameters);
-    if (onSegmentEnd(ball, cushionIndex)) {
+    onSegmentStart?.(ball);
+    if (
+      isNewContact
+        ? onCushionContact(ball, cushionIndex)
+        : ball.endTime === NEVER && onRest(ball)
+    ) {
       return;
     }
     for (let index = 0; index < ballCount; index++) {

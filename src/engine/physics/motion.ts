@@ -22,6 +22,8 @@ export interface SimulatedBall extends MotionSegment {
   endTime: number;
   /** Index in CUSHION_NAMES of the cushion reached at `endTime`, or NO_CUSHION. */
   endCushion: number;
+  /** A bit for each cushion and ball that this ball has touched. */
+  contactMask: number;
 }
 
 export function createRestingBall({x, y}: Point, index: number): SimulatedBall {
@@ -41,6 +43,7 @@ export function createRestingBall({x, y}: Point, index: number): SimulatedBall {
     spinAccelerationY: 0,
     sideSpinDeceleration: 0,
     endCushion: NO_CUSHION,
+    contactMask: 0,
     index,
   };
 }
@@ -146,7 +149,7 @@ export function startSegment(
 }
 
 /** Brings the ball to rest where its segment starts. Side spin goes on decaying. */
-export function stopBall(ball: SimulatedBall): void {
+function stopBall(ball: SimulatedBall): void {
   ball.velocityX = ball.velocityY = 0;
   ball.spinX = ball.spinY = 0;
   ball.accelerationX = ball.accelerationY = 0;

@@ -2,8 +2,8 @@ import {CUSHION_NORMALS} from '../table/geometry';
 import {CUSHION_NAMES} from '../table/types';
 import {resolveBallCollision} from './ballCollision';
 import {resolveCushionCollision} from './cushionCollision';
+import type {SimulatedBall} from './motion';
 import type {PhysicsParameters} from './parameters';
-import type {BallState} from './types';
 
 /**
  * mm/s. Spin can press a ball against a cushion or another ball, and its bounces would then shrink
@@ -11,42 +11,63 @@ import type {BallState} from './types';
  */
 const MIN_SEPARATION_SPEED = 2;
 
+/** mm/s. A slower bounce off a target already touched continues that contact. */
+const MIN_REPEAT_CONTACT_SPEED = 10;
+
 const NORMALS = CUSHION_NAMES.map(name => CUSHION_NORMALS[name]);
 
-/** `cushionIndex` is an index in CUSHION_NAMES. */
+function registerContact(
+  ball: SimulatedBall,
+  targetBit: number,
+  separationSpeed: number,
+): boolean {
+  const {contactMask} = ball;
+  ball.contactMask = contactMask | targetBit;
+  return (
+    separationSpeed > MIN_REPEAT_CONTACT_SPEED || !(contactMask & targetBit)
+  );
+}
+
+/** Returns whether the bounce is a new contact. `cushionIndex` is an index in CUSHION_NAMES. */
 export function reboundFromCushion(
-  ball: BallState,
+  ball: SimulatedBall,
   cushionIndex: number,
   parameters: PhysicsParameters,
-): void {
+): boolean {
   const {x: normalX, y: normalY} = NORMALS[cushionIndex];
   resolveCushionCollision(ball, normalX, normalY, parameters);
-  const deficit =
-    MIN_SEPARATION_SPEED + ball.velocityX * normalX + ball.velocityY * normalY;
+  const separationSpeed = -(
+    ball.velocityX * normalX +
+    ball.velocityY * normalY
+  );
+  const deficit = MIN_SEPARATION_SPEED - separationSpeed;
   if (deficit > 0) {
     ball.velocityX -= deficit * normalX;
     ball.velocityY -= deficit * normalY;
   }
+  return registerContact(ball, 1 << cushionIndex, separationSpeed);
 }
 
+/** Returns whether the bounce is a new contact. */
 export function reboundBalls(
-  first: BallState,
-  second: BallState,
+  first: SimulatedBall,
+  second: SimulatedBall,
   parameters: PhysicsParameters,
-): void {
+): boolean {
   resolveBallCollision(first, second, parameters);
   const diameter = 2 * parameters.ballRadius;
   const normalX = (second.x - first.x) / diameter;
   const normalY = (second.y - first.y) / diameter;
-  const deficitPerBall =
-    (MIN_SEPARATION_SPEED +
-      (first.velocityX - second.velocityX) * normalX +
-      (first.velocityY - second.velocityY) * normalY) /
-    2;
+  const separationSpeed =
+    (second.velocityX - first.velocityX) * normalX +
+    (second.velocityY - first.velocityY) * normalY;
+  const deficitPerBall = (MIN_SEPARATION_SPEED - separationSpeed) / 2;
   if (deficitPerBall > 0) {
     first.velocityX -= deficitPerBall * normalX;
     first.velocityY -= deficitPerBall * normalY;
     second.velocityX += deficitPerBall * normalX;
     second.velocityY += deficitPerBall * normalY;
   }
+  const targetBit = 1 << (NORMALS.length + second.index);
+  return registerContact(first, targetBit, separationSpeed);
 }

@@ -2,7 +2,6 @@ import {BALL_IDS, CUSHION_NAMES, type TableLayout} from '../table/types';
 import {runEventLoop} from './eventLoop';
 import {
   createRestingBall,
-  NO_CUSHION,
   startSegment,
   strikeBall,
   type SimulatedBall,
@@ -10,8 +9,8 @@ import {
 import {getPhysicsParameters, type PhysicsParameters} from './parameters';
 import type {Contact, MotionSegment, Shot, ShotSimulation} from './types';
 
-/** Seconds. Bounces off one target that follow each other this closely are one sustained contact. */
-export const SUSTAINED_CONTACT_INTERVAL = 0.02;
+/** Far above the few thousand events of a ball that spin presses into a cluster. */
+const MAX_EVENT_COUNT = 100_000;
 
 function copySegment(ball: SimulatedBall): MotionSegment {
   return {
@@ -50,35 +49,21 @@ export function simulateShot(
 
   const segments = balls.map(ball => [copySegment(ball)]);
   const contacts: Contact[] = [];
-  const lastContacts: (Contact | undefined)[] = [];
 
   function recordContact(ball: SimulatedBall, target: Contact['target']) {
     const {startTime: t, x, y, index} = ball;
-    const previous = lastContacts[index];
-    const contact = {t, ballId: BALL_IDS[index], target, x, y};
-    lastContacts[index] = contact;
-    if (
-      previous?.target !== target ||
-      t - previous.t > SUSTAINED_CONTACT_INTERVAL
-    ) {
-      contacts.push(contact);
-    }
+    contacts.push({t, ballId: BALL_IDS[index], target, x, y});
+    return false;
   }
 
   runEventLoop(balls, parameters, {
-    onSegmentEnd(ball, cushionIndex) {
-      segments[ball.index].push(copySegment(ball));
-      if (cushionIndex !== NO_CUSHION) {
-        recordContact(ball, CUSHION_NAMES[cushionIndex]);
-      }
-      return false;
-    },
-    onBallContact(first, second) {
-      segments[first.index].push(copySegment(first));
-      segments[second.index].push(copySegment(second));
-      recordContact(first, BALL_IDS[second.index]);
-      return false;
-    },
+    onSegmentStart: ball => segments[ball.index].push(copySegment(ball)),
+    onCushionContact: (ball, cushionIndex) =>
+      recordContact(ball, CUSHION_NAMES[cushionIndex]),
+    onBallContact: (first, second) =>
+      recordContact(first, BALL_IDS[second.index]),
+    onRest: () => false,
+    maxEventCount: MAX_EVENT_COUNT,
   });
 
   return {

@@ -1,0 +1,109 @@
+import type {Candidate} from '../search/candidates';
+import {SAFETY_SPEEDS} from '../search/safety';
+import type {Sweep} from '../search/sweep';
+import {SWEEP_PLANS} from '../search/sweepPlan';
+import type {RouteStore} from './routeStore';
+import type {TaskStep} from './tasks';
+import type {AnalysisRequest} from './types';
+
+/** Steps that may run in any order. The next stage is planned once all of them have finished. */
+export interface Stage {
+  steps: TaskStep[];
+  /** The analysis's progress at the end of this stage. */
+  endProgress: number;
+}
+
+const BALL_FIRST_SWEEPS_PER_TASK = 6;
+const ROUTES_PER_TASK = 6;
+const CANDIDATES_PER_ROUTE = 12;
+
+const OPTIMIZED_ROUTE_COUNT = 10;
+/** The paths that Results shows first, which all get the precise estimate. */
+const TOP_PATH_COUNT = 5;
+
+/** A safety is offered when no path succeeds this often. */
+const MIN_USEFUL_SUCCESS = 0.05;
+
+function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+function createSweepSteps(allSweeps: Sweep[], precision: number): TaskStep[] {
+  return [
+    ...allSweeps.filter(sweep => sweep.isCushionFirst).map(sweep => [sweep]),
+    ...splitIntoChunks(
+      allSweeps.filter(sweep => !sweep.isCushionFirst),
+      BALL_FIRST_SWEEPS_PER_TASK,
+    ),
+  ].map(sweeps => ({kind: 'sweep', sweeps, precision}));
+}
+
+function createVerifySteps(allRoutes: Candidate[][]): TaskStep[] {
+  return splitIntoChunks(
+    allRoutes.map(candidates => candidates.slice(0, CANDIDATES_PER_ROUTE)),
+    ROUTES_PER_TASK,
+  ).map(routes => ({kind: 'verify', routes}));
+}
+
+/** Yields the stages of an analysis, each planned from what `store` holds after the one before. */
+export function* planStages(
+  {layout, seedShot}: AnalysisRequest,
+  store: RouteStore,
+): Generator<Stage, undefined> {
+  const {initial, remaining} = SWEEP_PLANS[layout.game];
+  const seedSteps: TaskStep[] = seedShot
+    ? [{kind: 'seed', shot: seedShot}]
+    : [];
+  yield {
+    steps: [...seedSteps, ...createSweepSteps(initial, 1)],
+    endProgress: 0.04,
+  };
+  yield {
+    steps: [
+      ...createVerifySteps(
+        store.getCandidatesByRoute().slice(0, ROUTES_PER_TASK),
+      ),
+      ...createSweepSteps(remaining, 1),
+    ],
+    endProgress: 0.55,
+  };
+  yield {
+    steps: createVerifySteps(store.getCandidatesByRoute()),
+    endProgress: 0.7,
+  };
+
+  const optimizedKeys = new Set<string>();
+  const getPendingKeys = (pathCount: number) =>
+    store
+      .getRankedPaths()
+      .slice(0, pathCount)
+      .map(({path}) => path.routeKey)
+      .filter(routeKey => !optimizedKeys.has(routeKey));
+  // A precise estimate can drop a path behind one that has only a rough estimate so far.
+  for (
+    let keys = getPendingKeys(OPTIMIZED_ROUTE_COUNT);
+    keys.length > 0;
+    keys = getPendingKeys(TOP_PATH_COUNT)
+  ) {
+    keys.forEach(routeKey => optimizedKeys.add(routeKey));
+    yield {
+      steps: keys.map(routeKey => ({
+        kind: 'optimize',
+        candidates: store
+          .getCandidates(routeKey)
+          .slice(0, CANDIDATES_PER_ROUTE),
+      })),
+      endProgress: 0.97,
+    };
+  }
+
+  const [best] = store.getRankedPaths();
+  if (!best || best.path.successEst < MIN_USEFUL_SUCCESS) {
+    yield {
+      steps: SAFETY_SPEEDS.map(speed => ({kind: 'safety', speed})),
+      endProgress: 1,
+    };
+  }
+}

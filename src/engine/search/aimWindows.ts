@@ -1,0 +1,204 @@
+import type {Shot} from '../physics/types';
+import type {RouteCode} from './routeCode';
+import {redirectShot, type SearchContext} from './searchContext';
+import {NO_PASS, traceCueBall, type Leg, type TracePlan} from './traceCueBall';
+
+const {abs, max, min} = Math;
+
+/** Directions in degrees, with `start` below `end`. */
+export interface AimRange {
+  start: number;
+  end: number;
+}
+
+/** The aims at which a trace reaches its target by one route. */
+export interface AimWindow extends AimRange {
+  route: RouteCode;
+  cushionCount: number;
+  /** How far the path moves across the target from `start` to `end`, in mm. */
+  targetWidth: number;
+}
+
+/** Millimetres. Neighbouring paths that are further apart at the target are not interpolated. */
+const MAX_INTERPOLATION_DISTANCE = 450;
+
+/** Millimetres. A leg this near the target is examined when the neighbouring aim has no such leg. */
+const NEAR_MISS_DISTANCE = 200;
+
+/** Whether a window may lie between two traces that are too different to interpolate. */
+function needsSubdivision(
+  startLegs: Leg | null,
+  endLegs: Leg | null,
+  minCushionCount: number,
+): boolean {
+  let startLeg = startLegs;
+  let endLeg = endLegs;
+  while (startLeg !== null || endLeg !== null) {
+    if ((startLeg ?? endLeg)!.cushionCount >= minCushionCount) {
+      const startMiss = startLeg === null ? NO_PASS : startLeg.missDistance;
+      const endMiss = endLeg === null ? NO_PASS : endLeg.missDistance;
+      const isNear =
+        startMiss * startMiss < NEAR_MISS_DISTANCE * NEAR_MISS_DISTANCE ||
+        endMiss * endMiss < NEAR_MISS_DISTANCE * NEAR_MISS_DISTANCE;
+      if (
+        startMiss === NO_PASS ||
+        endMiss === NO_PASS ||
+        startLeg!.cushionHash !== endLeg!.cushionHash
+      ) {
+        if (isNear) {
+          return true;
+        }
+      } else if (
+        (isNear || startMiss * endMiss < 0) &&
+        (startLeg!.route !== endLeg!.route ||
+          abs(endMiss - startMiss) > MAX_INTERPOLATION_DISTANCE)
+      ) {
+        return true;
+      }
+    }
+    startLeg = startLeg && startLeg.next;
+    endLeg = endLeg && endLeg.next;
+  }
+  return false;
+}
+
+/** Shrinks `range` to the larger part that `obstacle` leaves of it. */
+function subtractRange(range: AimRange, obstacle: AimRange): void {
+  if (obstacle.start - range.start > range.end - obstacle.end) {
+    range.end = min(range.end, obstacle.start);
+  } else {
+    range.start = max(range.start, obstacle.end);
+  }
+}
+
+/** Appends the parts of windows between two traces, by linear interpolation of each leg's miss. */
+function interpolateWindows(
+  parts: AimWindow[],
+  start: number,
+  startLegs: Leg | null,
+  end: number,
+  endLegs: Leg | null,
+  diameter: number,
+): void {
+  const firstPartIndex = parts.length;
+  for (
+    let startLeg = startLegs, endLeg = endLegs;
+    startLeg !== null && endLeg !== null;
+    startLeg = startLeg.next, endLeg = endLeg.next
+  ) {
+    const startMiss = startLeg.missDistance;
+    const endMiss = endLeg.missDistance;
+    if (
+      (startMiss > diameter && endMiss > diameter) ||
+      (startMiss < -diameter && endMiss < -diameter) ||
+      startMiss + endMiss === NO_PASS ||
+      startLeg.cushionHash !== endLeg.cushionHash
+    ) {
+      continue;
+    }
+    const slope = (endMiss - startMiss) / (end - start);
+    const center = start - startMiss / slope;
+    const halfWidth = diameter / abs(slope);
+    const part: AimWindow = {
+      start: max(start, center - halfWidth),
+      end: min(end, center + halfWidth),
+      route: (2 * center < start + end ? startLeg : endLeg).route,
+      cushionCount: startLeg.cushionCount,
+      targetWidth: 0,
+    };
+    // Where an earlier leg already hits the target, this one is never played.
+    for (let index = firstPartIndex; index < parts.length; index++) {
+      subtractRange(part, parts[index]);
+    }
+    if (part.end > part.start) {
+      part.targetWidth = (part.end - part.start) * abs(slope);
+      parts.push(part);
+    }
+  }
+}
+
+/**
+ * Traces `shot` at each of the ascending `aims` and returns the parts of windows between them, in
+ * ascending order. An interval is halved where its ends differ, down to `minStep` degrees.
+ */
+export function scanAims(
+  context: SearchContext,
+  plan: TracePlan,
+  shot: Shot,
+  aims: readonly number[],
+  minStep: number,
+): AimWindow[] {
+  const {minCushionCount} = plan;
+  const {isLegalAim} = context;
+  const diameter = 2 * context.parameters.ballRadius;
+  const parts: AimWindow[] = [];
+
+  function traceAim(aim: number) {
+    return isLegalAim(aim)
+      ? traceCueBall(context, plan, redirectShot(shot, aim))
+      : null;
+  }
+
+  function scanInterval(
+    start: number,
+    startLegs: Leg | null,
+    end: number,
+    endLegs: Leg | null,
+  ) {
+    if (
+      end - start > minStep &&
+      needsSubdivision(startLegs, endLegs, minCushionCount)
+    ) {
+      const middle = (start + end) / 2;
+      const middleLegs = traceAim(middle);
+      scanInterval(start, startLegs, middle, middleLegs);
+      scanInterval(middle, middleLegs, end, endLegs);
+    } else {
+      interpolateWindows(parts, start, startLegs, end, endLegs, diameter);
+    }
+  }
+
+  let previousLegs = traceAim(aims[0]);
+  for (let index = 1; index < aims.length; index++) {
+    const legs = traceAim(aims[index]);
+    scanInterval(aims[index - 1], previousLegs, aims[index], legs);
+    previousLegs = legs;
+  }
+  return parts
+    .filter(part => part.cushionCount >= minCushionCount)
+    .sort((first, second) => first.start - second.start);
+}
+
+/** Joins the ascending `parts` that agree in `property` and are at most `maxGap` degrees apart. */
+export function mergeWindows(
+  parts: readonly AimWindow[],
+  property: 'route' | 'cushionCount',
+  maxGap: number,
+): AimWindow[] {
+  const windows: AimWindow[] = [];
+  const lastWindows = new Map<number, AimWindow>();
+  for (const part of parts) {
+    const previous = lastWindows.get(part[property]);
+    if (previous && part.start - previous.end <= maxGap) {
+      previous.end = part.end;
+      previous.targetWidth += part.targetWidth;
+      previous.cushionCount = min(previous.cushionCount, part.cushionCount);
+    } else {
+      windows.push(part);
+      lastWindows.set(part[property], part);
+    }
+  }
+  return windows;
+}
+
+/** `intervalCount` + 1 evenly spaced aims from `start` to `end`. */
+export function divideRange(
+  {start, end}: AimRange,
+  intervalCount: number,
+): number[] {
+  const aims = [];
+  for (let index = 0; index <= intervalCount; index++) {
+    aims.push(start + ((end - start) * index) / intervalCount);
+  }
+  return aims;
+}

@@ -1,0 +1,83 @@
+import type {Shot} from '../physics/types';
+import {getDistance} from '../table/dimensions';
+import {isOpeningLayout} from '../table/startingSpots';
+import {BALL_IDS, type Game} from '../table/types';
+import {divideRange, mergeWindows, scanAims, type AimRange} from './aimWindows';
+import type {SearchContext} from './searchContext';
+import {NO_BALL} from './traceCueBall';
+
+/** The aims at which the cue ball reaches an object ball, other balls aside. */
+export interface FirstHit extends AimRange {
+  /** Index in BALL_IDS. */
+  firstBallIndex: number;
+  leadingCushionCount: number;
+}
+
+/** The indices in BALL_IDS of the two balls that make a point. */
+export const OBJECT_BALL_INDICES: Record<Game, number[]> = {
+  '3cushion': [BALL_IDS.indexOf('obj1'), BALL_IDS.indexOf('obj2')],
+  '4ball': [BALL_IDS.indexOf('obj1'), BALL_IDS.indexOf('red2')],
+};
+
+const DEGREES_PER_RADIAN = 180 / Math.PI;
+const FULL_CIRCLE_AIMS = divideRange({start: 0, end: 360}, 60);
+const MIN_BANK_STEP_DEGREES = 0.8;
+
+/** The direct hits that the rules allow. */
+export function getDirectHits({
+  layout,
+  parameters,
+  positions,
+}: SearchContext): FirstHit[] {
+  const cueBall = positions[0];
+  return OBJECT_BALL_INDICES[layout.game]
+    .slice(0, isOpeningLayout(layout) ? 1 : 2)
+    .map(firstBallIndex => {
+      const ball = positions[firstBallIndex];
+      const center = Math.atan2(ball.y - cueBall.y, ball.x - cueBall.x);
+      const halfWidth = Math.asin(
+        Math.min(1, (2 * parameters.ballRadius) / getDistance(cueBall, ball)),
+      );
+      return {
+        start: (center - halfWidth) * DEGREES_PER_RADIAN,
+        end: (center + halfWidth) * DEGREES_PER_RADIAN,
+        firstBallIndex,
+        leadingCushionCount: 0,
+      };
+    });
+}
+
+/** The hits after 1 to `maxCushionCount` cushions with the tip and speed of `shot`. */
+export function findBankHits(
+  context: SearchContext,
+  shot: Shot,
+  maxCushionCount: number,
+): FirstHit[] {
+  if (isOpeningLayout(context.layout)) {
+    return [];
+  }
+  return OBJECT_BALL_INDICES[context.layout.game].flatMap(targetIndex => {
+    const plan = {
+      firstBallIndex: NO_BALL,
+      leadingCushionCount: 0,
+      targetIndex,
+      minCushionCount: 1,
+      maxCushionCount,
+    };
+    const parts = scanAims(
+      context,
+      plan,
+      shot,
+      FULL_CIRCLE_AIMS,
+      MIN_BANK_STEP_DEGREES,
+    );
+    return mergeWindows(parts, 'cushionCount', MIN_BANK_STEP_DEGREES).map(
+      ({start, end, cushionCount}) => ({
+        start,
+        end,
+        firstBallIndex: targetIndex,
+        leadingCushionCount: cushionCount,
+      }),
+    );
+  });
+}

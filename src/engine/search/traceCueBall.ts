@@ -1,0 +1,210 @@
+import {
+  findBallContactTime,
+  getClosingTime,
+  NEVER,
+} from '../physics/contactTime';
+import {
+  advanceSegment,
+  createRestingBall,
+  NO_CUSHION,
+  startSegment,
+  strikeBall,
+  type SimulatedBall,
+} from '../physics/motion';
+import {reboundBalls, reboundFromCushion} from '../physics/rebound';
+import type {BallState, Shot} from '../physics/types';
+import {
+  addRouteBall,
+  addRouteCushion,
+  NO_ROUTE,
+  type RouteCode,
+} from './routeCode';
+import type {SearchContext} from './searchContext';
+
+const {sqrt} = Math;
+
+/** The `missDistance` of a leg that leads away from the target or stops short of it. */
+export const NO_PASS = Infinity;
+
+/** The `firstBallIndex` of a trace that goes for its target without a carom. */
+export const NO_BALL = 0;
+
+/** What a trace is meant to hit. Indices are those of BALL_IDS. */
+export interface TracePlan {
+  firstBallIndex: number;
+  /** Cushions before the first ball. */
+  leadingCushionCount: number;
+  targetIndex: number;
+  /** The cushion counts at which reaching the target is of use. */
+  minCushionCount: number;
+  maxCushionCount: number;
+}
+
+/** The cue ball's travel from one contact to the next. */
+export interface Leg {
+  /** From the path to the target's centre, in mm; positive when the target is on the left. */
+  missDistance: number;
+  /** The route of a shot that scores on this leg. */
+  route: RouteCode;
+  cushionCount: number;
+  /** Equal for legs that follow the same cushions in any order, as on both sides of a corner. */
+  cushionHash: number;
+  next: Leg | null;
+}
+
+/** The signed distance from the tangent of the ball's path, `duration` into its segment, to a point. */
+function getTangentDistance(
+  ball: SimulatedBall,
+  duration: number,
+  offsetX: number,
+  offsetY: number,
+): number {
+  const velocityX = ball.velocityX + ball.accelerationX * duration;
+  const velocityY = ball.velocityY + ball.accelerationY * duration;
+  const x = offsetX - 0.5 * (ball.velocityX + velocityX) * duration;
+  const y = offsetY - 0.5 * (ball.velocityY + velocityY) * duration;
+  return (
+    (velocityX * y - velocityY * x) /
+    sqrt(velocityX * velocityX + velocityY * velocityY)
+  );
+}
+
+/**
+ * Follows the cue ball alone, which costs a fraction of a full simulation. It rebounds from the
+ * plan's first ball and passes through every other. Returns the legs after that first ball, or
+ * null when it is missed. `onFirstHit` sees the cue ball just before the impact.
+ */
+export function traceCueBall(
+  context: SearchContext,
+  plan: TracePlan,
+  shot: Shot,
+  onFirstHit?: (cueBall: BallState) => void,
+): Leg | null {
+  context.simulationCount++;
+  const {parameters, positions} = context;
+  const {firstBallIndex, leadingCushionCount, maxCushionCount} = plan;
+  const {x: targetX, y: targetY} = positions[plan.targetIndex];
+  const diameter = 2 * parameters.ballRadius;
+  const ball = createRestingBall(positions[0], 0);
+  strikeBall(ball, shot, parameters.ballRadius);
+
+  let firstBall =
+    firstBallIndex === NO_BALL
+      ? null
+      : createRestingBall(positions[firstBallIndex], firstBallIndex);
+  let firstLeg: Leg | null = null;
+  let leg: Leg | null = null;
+  let isNewLeg = true;
+  let hasPassed = false;
+  let isTargetAhead = false;
+  let route = NO_ROUTE;
+  let cushionCount = 0;
+  let cushionHash = 0;
+
+  for (;;) {
+    startSegment(ball, parameters);
+    const {endTime, endCushion} = ball;
+    if (endTime === NEVER) {
+      return firstLeg;
+    }
+
+    if (firstBall !== null) {
+      if (cushionCount === leadingCushionCount) {
+        const contactTime = findBallContactTime(
+          ball,
+          firstBall,
+          endTime,
+          diameter,
+        );
+        if (contactTime !== NEVER) {
+          advanceSegment(ball, contactTime);
+          onFirstHit?.(ball);
+          route = addRouteBall(
+            route,
+            cushionCount,
+            positions[0],
+            ball,
+            firstBall,
+          );
+          reboundBalls(ball, firstBall, parameters);
+          firstBall = null;
+          isTargetAhead = false;
+          continue;
+        }
+        if (endCushion !== NO_CUSHION) {
+          return null;
+        }
+      }
+    } else if (!hasPassed) {
+      if (isNewLeg) {
+        const next: Leg = {
+          missDistance: NO_PASS,
+          route,
+          cushionCount,
+          cushionHash,
+          next: null,
+        };
+        if (leg === null) {
+          firstLeg = next;
+        } else {
+          leg.next = next;
+        }
+        leg = next;
+        isNewLeg = false;
+      }
+      // The ball passes the target where it draws level with it along the segment's chord.
+      const duration = endTime - ball.startTime;
+      const {velocityX, velocityY, accelerationX, accelerationY} = ball;
+      const offsetX = targetX - ball.x;
+      const offsetY = targetY - ball.y;
+      const chordX = (velocityX + 0.5 * accelerationX * duration) * duration;
+      const chordY = (velocityY + 0.5 * accelerationY * duration) * duration;
+      const projection = offsetX * chordX + offsetY * chordY;
+      if (projection > chordX * chordX + chordY * chordY) {
+        isTargetAhead = true;
+        if (endCushion !== NO_CUSHION) {
+          leg!.missDistance = getTangentDistance(
+            ball,
+            duration,
+            offsetX,
+            offsetY,
+          );
+        }
+      } else if (projection > 0 || isTargetAhead) {
+        const passingTime =
+          projection > 0
+            ? getClosingTime(
+                projection,
+                velocityX * chordX + velocityY * chordY,
+                accelerationX * chordX + accelerationY * chordY,
+              )
+            : 0;
+        leg!.missDistance = getTangentDistance(
+          ball,
+          passingTime,
+          offsetX,
+          offsetY,
+        );
+        hasPassed = true;
+      }
+    }
+
+    if (endCushion === NO_CUSHION) {
+      advanceSegment(ball, endTime);
+      continue;
+    }
+    if (cushionCount === maxCushionCount) {
+      return firstLeg;
+    }
+    advanceSegment(ball, endTime);
+    if (!reboundFromCushion(ball, endCushion, parameters)) {
+      // Spin holds the ball against the cushion, which no playable route relies on.
+      return firstLeg;
+    }
+    cushionCount++;
+    cushionHash += 1 << (4 * endCushion);
+    route = addRouteCushion(route, endCushion, cushionCount);
+    isNewLeg = isTargetAhead = true;
+    hasPassed = false;
+  }
+}
