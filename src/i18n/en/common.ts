@@ -1,1 +1,23 @@
-export const common = {};
+export const common = {
+  appName: 'Caromline',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  open: 'Open',
+  delete: 'Delete',
+  retry: 'Retry',
+  done: 'Done',
+  analyse: 'Analyse',
+  share: 'Share',
+  openDeviceSettings: 'Open device settings',
+  game: {'3cushion': '3-Cushion', '4ball': '4-Ball'},
+  tableSize: {small: 'Small', medium: 'Medium', large: 'Large'},
+  ball: {white: 'White ball', yellow: 'Yellow ball', red: 'Red ball'},
+  edgeNumbers: 'long %{long} · short %{short}',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your table, layouts and practice are safe.',
+    action: 'Back to the table',
+  },
+};

@@ -1,1 +1,26 @@
-export const table = {};
+export const table = {
+  menu: 'Menu',
+  photo: 'Photo',
+  myBall: 'My ball',
+  swapCueBall: 'My ball: %{ball}',
+  handicap: 'Handicap %{handicap}',
+  placeBalls: 'Place balls',
+  placeBallsMessage: 'The balls go back to their starting spots.',
+  zoomOut: 'Mini-map. Zoom out',
+  checkPosition: 'check position',
+  checkPositionsHint: 'Drag any ball that is out of place.',
+  confirmPositions: 'Looks right',
+  moveHint: 'Opens buttons that move the ball by steps',
+  move: {
+    left: 'Move left',
+    up: 'Move up',
+    down: 'Move down',
+    right: 'Move right',
+  },
+  stepSize: 'Step size',
+  step: {fine: '0.5 mm', point: '1 point', diamond: '1 diamond'},
+  rejection: {
+    offTable: 'Keep the ball on the table.',
+    onBall: "Balls can't overlap.",
+  },
+};

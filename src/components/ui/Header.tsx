@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from '@/i18n/useTranslation';
+import {createThemedStyles} from '@/theme/theme';
+import {HEADER_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING} from '@/theme/tokens';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+export interface HeaderProps {
+  title: string;
+  /** Defaults to Back; null leaves the side empty. */
+  leftAction?: ReactNode;
+  rightAction?: ReactNode;
+}
+
+function BackButton() {
+  const t = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('common.back')}
+      // The second press of a double tap arrives after the screen has lost focus.
+      onPress={() => navigation.isFocused() && navigation.goBack()}
+    />
+  );
+}
+
+export function Header({
+  title,
+  leftAction = <BackButton />,
+  rightAction,
+}: HeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.action}>{leftAction}</View>
+      <AppText
+        role="heading"
+        size="heading"
+        bold
+        centered
+        compact
+        numberOfLines={2}
+        style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.action}>{rightAction}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, lineWidth}) => ({
+  header: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xxs,
+    borderRadius: RADIUS.xl,
+    borderWidth: lineWidth,
+    borderColor: colors.borderEmphasis,
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 14px ${colors.glow}`,
+  },
+  action: {minWidth: MIN_TOUCH_SIZE},
+  title: {flex: 1},
+}));

@@ -1,0 +1,87 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from '@/i18n/useTranslation';
+import {createThemedStyles} from '@/theme/theme';
+import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '@/theme/tokens';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stops a stray tap outside the sheet from discarding typed text. */
+  hasUnsavedInput?: boolean;
+  children: ReactNode;
+}
+
+/** A modal panel at the bottom of the screen. It is open while it is mounted. */
+export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          disabled={hasUnsavedInput}
+          onPress={onClose}
+          style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
+        />
+        <View style={[styles.panel, {paddingBottom: insets.bottom}]}>
+          <View style={styles.titleRow}>
+            <AppText role="heading" size="heading" bold style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, lineWidth}) => ({
+  overlay: {flex: 1, backgroundColor: colors.scrim},
+  backdrop: {flex: 1, outlineWidth: 0},
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    borderWidth: lineWidth,
+    borderBottomWidth: 0,
+    borderColor: colors.borderEmphasis,
+    backgroundColor: colors.surface,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  title: {flex: 1},
+  content: {gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.xs},
+}));

@@ -1,0 +1,17 @@
+import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
+import type {Point, TableSize} from '@/engine/table/types';
+import type {Translate} from './translator';
+
+/** A ball's edge numbers in words, to one decimal. */
+export function describePosition(
+  t: Translate,
+  point: Point,
+  tableSize: TableSize,
+): string {
+  const {long, short} = getEdgeNumbers(point, TABLE_DIMENSIONS[tableSize]);
+  return t('common.edgeNumbers', {
+    long: Number(long.toFixed(1)),
+    short: Number(short.toFixed(1)),
+  });
+}
