@@ -1,0 +1,52 @@
+import Animated, {
+  isSharedValue,
+  useAnimatedProps,
+} from 'react-native-reanimated';
+import {Path, type PathProps} from 'react-native-svg';
+import type {Viewport} from '@/domain/diagram/geometry';
+import {readValue, type Animatable} from './animatable';
+import {useViewport} from './DiagramCanvas';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+const DEFAULT_PAINT = {
+  fill: 'none',
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
+
+interface ShapeProps<Input> extends Omit<PathProps, 'd'> {
+  /** A worklet. Reanimated does not watch shared values in its closure: pass them as `input`. */
+  getPathData: (viewport: Viewport, input: Input) => string;
+  input?: Animatable<Input>;
+}
+
+function AnimatedShape<Input>({
+  getPathData,
+  input,
+  ...paint
+}: ShapeProps<Input>) {
+  const viewport = useViewport();
+  const animatedProps = useAnimatedProps(() => ({
+    d: getPathData(readValue(viewport), readValue(input as Animatable<Input>)),
+  }));
+  return (
+    <AnimatedPath {...DEFAULT_PAINT} {...paint} animatedProps={animatedProps} />
+  );
+}
+
+/** One path of a diagram. It is animated only when the viewport or `input` can change. */
+export function Shape<Input>(props: ShapeProps<Input>) {
+  const viewport = useViewport();
+  const {getPathData, input, ...paint} = props;
+  if (isSharedValue(viewport) || isSharedValue(input)) {
+    return <AnimatedShape {...props} />;
+  }
+  return (
+    <Path
+      {...DEFAULT_PAINT}
+      {...paint}
+      d={getPathData(readValue(viewport), input as Input)}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  BALL_RADIUS,
+  getDistance,
+  TABLE_DIMENSIONS,
+  type TableDimensions,
+} from '@/engine/table/dimensions';
+import type {BallPosition, Point, TableLayout} from '@/engine/table/types';
+
+const CONTACT_ANGLE_COUNT = 720;
+/** Millimetres of floating-point error allowed in a contact. */
+const CONTACT_TOLERANCE = 1e-6;
+
+/** The point nearest to `point` that is at least `inset` millimetres inside the cushion noses. */
+export function clampToTable(
+  point: Point,
+  inset: number,
+  {length, width}: TableDimensions,
+): Point {
+  'worklet';
+  return {
+    x: Math.min(Math.max(point.x, inset), length - inset),
+    y: Math.min(Math.max(point.y, inset), width - inset),
+  };
+}
+
+/** The centre nearest to `point` at which one more ball fits among the balls of `layout`. */
+export function findNearestFreePoint(
+  {game, tableSize, balls}: TableLayout,
+  point: Point,
+): Point {
+  const radius = BALL_RADIUS[game];
+  const clampPoint = (candidate: Point) =>
+    clampToTable(candidate, radius, TABLE_DIMENSIONS[tableSize]);
+  const isFree = (candidate: Point) =>
+    balls.every(
+      ball => getDistance(ball, candidate) >= 2 * radius - CONTACT_TOLERANCE,
+    );
+
+  const target = clampPoint(point);
+  if (isFree(target)) {
+    return target;
+  }
+  const sweepAngles = Array.from(
+    {length: CONTACT_ANGLE_COUNT},
+    (_, index) => (2 * Math.PI * index) / CONTACT_ANGLE_COUNT,
+  );
+  return balls
+    .flatMap(ball =>
+      [Math.atan2(target.y - ball.y, target.x - ball.x), ...sweepAngles].map(
+        angle =>
+          clampPoint({
+            x: ball.x + 2 * radius * Math.cos(angle),
+            y: ball.y + 2 * radius * Math.sin(angle),
+          }),
+      ),
+    )
+    .filter(isFree)
+    .reduce((nearest, candidate) =>
+      getDistance(candidate, target) < getDistance(nearest, target)
+        ? candidate
+        : nearest,
+    );
+}
+
+/** Moves each ball that overlaps a cushion or an earlier ball into contact with it. */
+export function separateBalls<Layout extends TableLayout>(
+  layout: Layout,
+): Layout {
+  const balls: BallPosition[] = [];
+  for (const ball of layout.balls) {
+    balls.push({
+      id: ball.id,
+      ...findNearestFreePoint({...layout, balls}, ball),
+    });
+  }
+  return {...layout, balls};
+}
