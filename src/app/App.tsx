@@ -1,0 +1,38 @@
+import {ErrorBoundary} from 'react-error-boundary';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ToastProvider} from '@/components/ui/Toast';
+import {StoreProvider} from '@/data/StoreProvider';
+import {ServicesContext} from '@/services/ServicesContext';
+import type {AppServices} from '@/services/types';
+import {NORMAL_PALETTE} from '@/theme/palettes';
+import {AppearanceProvider} from './AppearanceProvider';
+import {CrashScreen} from './CrashScreen';
+import {RootNavigator} from './RootNavigator';
+
+export function App({services}: {services: AppServices}) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <StoreProvider>
+            <AppearanceProvider>
+              <ToastProvider>
+                {/* Inside the store, so that recovering from a crash keeps all state. */}
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </ToastProvider>
+            </AppearanceProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: NORMAL_PALETTE.background},
+});

@@ -1,0 +1,5 @@
+import {Screen} from '@/components/ui/Screen';
+
+export function FindHandicapScreen() {
+  return <Screen title="FindHandicap">{null}</Screen>;
+}

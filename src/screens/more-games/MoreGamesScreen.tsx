@@ -1,0 +1,5 @@
+import {Screen} from '@/components/ui/Screen';
+
+export function MoreGamesScreen() {
+  return <Screen title="MoreGames">{null}</Screen>;
+}

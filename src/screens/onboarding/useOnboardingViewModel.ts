@@ -1,0 +1,59 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {BackHandler, Platform} from 'react-native';
+import {useAppDispatch, useAppSelector} from '@/data/hooks';
+import {settingsChanged} from '@/data/settings/settingsSlice';
+import {selectTableLayout} from '@/data/table/selectTableLayout';
+
+export const ONBOARDING_STEPS = [
+  'game',
+  'tableSize',
+  'handicap',
+  'balls',
+] as const;
+
+export function useOnboardingViewModel() {
+  const dispatch = useAppDispatch();
+  const layout = useAppSelector(selectTableLayout);
+  const emptyLayout = useMemo(() => ({...layout, balls: []}), [layout]);
+  const [stepIndex, setStepIndex] = useState(0);
+  const [isHandicapValid, setIsHandicapValid] = useState(true);
+  const step = ONBOARDING_STEPS[stepIndex];
+
+  const showPreviousStep = useCallback(() => {
+    setStepIndex(Math.max(stepIndex - 1, 0));
+    return stepIndex > 0;
+  }, [stepIndex]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        showPreviousStep,
+      );
+      return () => subscription.remove();
+    }, [showPreviousStep]),
+  );
+
+  function showNextStep() {
+    if (step === 'balls') {
+      // A new table already has its balls on the starting spots.
+      dispatch(settingsChanged({onboarded: true}));
+    } else {
+      setStepIndex(stepIndex + 1);
+    }
+  }
+
+  return {
+    step,
+    stepIndex,
+    emptyLayout,
+    canContinue: step !== 'handicap' || isHandicapValid,
+    setIsHandicapValid,
+    showPreviousStep,
+    showNextStep,
+  };
+}

@@ -1,0 +1,5 @@
+import {Screen} from '@/components/ui/Screen';
+
+export function PathDetailScreen() {
+  return <Screen title="PathDetail">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '@/components/ui/Screen';
+
+export function PhotoScreen() {
+  return <Screen title="Photo">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '@/components/ui/Screen';
+
+export function PracticeScreen() {
+  return <Screen title="Practice">{null}</Screen>;
+}

@@ -1,0 +1,93 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Menu from 'lucide-react-native/icons/menu';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import {View} from 'react-native';
+import {TableEditor} from '@/components/table-editor/TableEditor';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import {Card} from '@/components/ui/Card';
+import {ConfirmSheet} from '@/components/ui/ConfirmSheet';
+import {IconButton} from '@/components/ui/IconButton';
+import {Screen} from '@/components/ui/Screen';
+import {useTranslation} from '@/i18n/useTranslation';
+import {BannerLayout} from '../banner/BannerLayout';
+import {SaveLayoutButton} from '../my-layouts/SaveLayoutButton';
+import {ShareButton} from '../share/ShareButton';
+import {SetupChips} from './SetupChips';
+import {useStyles} from './styles';
+import {useTableViewModel} from './useTableViewModel';
+
+export function TableScreen() {
+  const t = useTranslation();
+  const styles = useStyles();
+  const viewModel = useTableViewModel();
+  const {layout, unconfirmedBallIds} = viewModel;
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      leftAction={
+        <View style={styles.headerActions}>
+          <IconButton
+            icon={Menu}
+            label={t('table.menu')}
+            onPress={viewModel.openMenu}
+          />
+        </View>
+      }
+      rightAction={
+        <View style={styles.headerActions}>
+          <IconButton
+            icon={RotateCcw}
+            label={t('table.placeBalls')}
+            onPress={() => viewModel.setIsResetPending(true)}
+          />
+          <SaveLayoutButton layout={layout} source={viewModel.source} />
+        </View>
+      }>
+      <BannerLayout>
+        <SetupChips layout={layout} />
+        <TableEditor
+          layout={layout}
+          unconfirmedBallIds={unconfirmedBallIds}
+          onBallMoved={viewModel.moveBall}
+        />
+        {unconfirmedBallIds.length > 0 && (
+          <Card style={styles.photoCheck}>
+            <AppText size="small" compact style={styles.fill}>
+              {t('table.checkPositionsHint')}
+            </AppText>
+            <Button
+              label={t('table.confirmPositions')}
+              onPress={viewModel.confirmPositions}
+            />
+          </Card>
+        )}
+        <View style={styles.actions}>
+          <Button
+            variant="stacked"
+            icon={Camera}
+            label={t('table.photo')}
+            onPress={viewModel.openPhoto}
+          />
+          <Button
+            variant="primary"
+            label={t('common.analyse')}
+            onPress={viewModel.openResults}
+            style={styles.fill}
+          />
+          <ShareButton variant="stacked" layout={layout} />
+        </View>
+      </BannerLayout>
+      {viewModel.isResetPending && (
+        <ConfirmSheet
+          title={t('table.placeBalls')}
+          message={t('table.placeBallsMessage')}
+          confirmLabel={t('table.placeBalls')}
+          onConfirm={viewModel.resetBalls}
+          onCancel={() => viewModel.setIsResetPending(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+export interface BackendClient {
+  baseUrl: string;
+}
+
+export function createBackendClient(baseUrl: string): BackendClient {
+  return {baseUrl};
+}
