@@ -1,0 +1,25 @@
+import {defineConfig} from '@playwright/test';
+import {findChromiumPath} from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  use: {
+    // Set from the web server's output before the test workers load this file.
+    baseURL: process.env.APP_URL,
+    viewport: {width: 390, height: 844},
+    locale: 'en-US',
+    launchOptions: {executablePath: findChromiumPath()},
+  },
+  webServer: {
+    // The development bundle keeps React's and Reanimated's warnings, which fail a test.
+    command: 'npm run dev -- --port 0 --bundle development',
+    wait: {stdout: /Caromline: (?<app_url>http\S+)/},
+    timeout: 180_000,
+  },
+});
