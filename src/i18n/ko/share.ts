@@ -1,3 +1,28 @@
 import type {en} from '../en';
 
-export const share: typeof en.share = {};
+export const share: typeof en.share = {
+  failed: '공유하지 못했어요. 다시 시도해 주세요.',
+  linkOnly: '그림을 보낼 수 없어 링크만 공유해요.',
+  sharedLayout: '공유받은 배치',
+  invitation: '이 배치, 어떻게 치시겠어요?',
+  senderPath: '보낸 사람의 %{rank}순위 길: %{title}',
+  openHint: '열면 지금 당구대의 공 배치가 바뀌어요.',
+  openInApp: 'Caromline에서 열기',
+  appRequired: 'Caromline이 설치된 휴대폰에서 열 수 있어요.',
+  linkError: {
+    title: '링크를 열 수 없어요',
+    damaged:
+      '링크가 잘렸거나 바뀌었어요. 보낸 사람에게 다시 공유해 달라고 해 주세요.',
+    newerVersion:
+      '더 새로운 버전의 Caromline에서 만든 링크예요. 앱을 업데이트해 주세요.',
+  },
+  advertisement: '광고',
+  moreGames: {
+    title: '다른 게임',
+    loading: '게임을 불러오는 중',
+    unavailable: '불러올 수 없어요',
+    unavailableHint: '인터넷 연결을 확인하고 다시 시도해 주세요.',
+    empty: '아직 게임이 없어요',
+    emptyHint: '나중에 다시 확인해 주세요.',
+  },
+};
