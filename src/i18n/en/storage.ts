@@ -1,1 +1,8 @@
-export const storage = {};
+export const storage = {
+  readFailed:
+    "Couldn't read some saved data. It's left untouched, and what you do now is saved too.",
+  newerVersion:
+    'Some data was saved by a newer Caromline. Update the app to see it.',
+  writeFailed: "Couldn't save to this device. Trying again…",
+  full: "No room to save more. Delete layouts you don't need in My layouts.",
+};

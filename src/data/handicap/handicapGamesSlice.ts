@@ -1,0 +1,27 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Game} from '@/engine/table/types';
+import type {RecordsById} from '../storage/recordType';
+import type {HandicapGame} from './handicapGameRecords';
+
+export const handicapGamesSlice = createSlice({
+  name: 'handicapGames',
+  initialState: {} as RecordsById<HandicapGame>,
+  reducers: {
+    /** Replaces the records of `game`. */
+    handicapGamesEntered(
+      state,
+      {payload}: PayloadAction<{game: Game; records: HandicapGame[]}>,
+    ) {
+      for (const {id, game} of Object.values(state)) {
+        if (game === payload.game) {
+          delete state[id];
+        }
+      }
+      for (const record of payload.records) {
+        state[record.id] = record;
+      }
+    },
+  },
+});
+
+export const {handicapGamesEntered} = handicapGamesSlice.actions;

@@ -1,0 +1,45 @@
+import {z} from 'zod';
+import {CUE_COLORS, TABLE_SOURCES} from '@/domain/layout';
+import {
+  BALL_IDS,
+  GAMES,
+  TABLE_SIZES,
+  type TableLayout,
+} from '@/engine/table/types';
+import {validateLayout} from '@/engine/table/validateLayout';
+
+function isValidLayout(layout: TableLayout): boolean {
+  try {
+    validateLayout(layout);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const playerLayoutSchema = z
+  .object({
+    game: z.enum(GAMES),
+    tableSize: z.enum(TABLE_SIZES),
+    cueColor: z.enum(CUE_COLORS),
+    balls: z.array(
+      z.object({id: z.enum(BALL_IDS), x: z.number(), y: z.number()}),
+    ),
+  })
+  .refine(isValidLayout);
+
+export const savedLayoutSchema = z.object({
+  id: z.string(),
+  layout: playerLayoutSchema,
+  source: z.enum(TABLE_SOURCES),
+  createdAt: z.iso.datetime(),
+  name: z.string().optional(),
+});
+export type SavedLayout = z.infer<typeof savedLayoutSchema>;
+
+/** A deleted layout whose sessions or attempts may remain under a key that has not been read. */
+export const pendingDeletionSchema = z.object({
+  id: z.string(),
+  sessionIds: z.array(z.string()),
+});
+export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;

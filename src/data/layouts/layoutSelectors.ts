@@ -1,0 +1,28 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {PlayerLayout} from '@/domain/layout';
+import type {RootState} from '../store';
+import {roundLayout} from './savedLayout';
+
+const selectLayouts = (state: RootState) => state.layouts;
+
+function isSameLayout(first: PlayerLayout, second: PlayerLayout): boolean {
+  return (
+    first.game === second.game &&
+    first.tableSize === second.tableSize &&
+    first.cueColor === second.cueColor &&
+    first.balls.every(({id, x, y}) =>
+      second.balls.some(ball => ball.x === x && ball.y === y && ball.id === id),
+    )
+  );
+}
+
+/** The saved layout with the same game, size, cue ball and positions as the given one. */
+export const selectIdenticalLayout = createSelector(
+  [selectLayouts, (_: RootState, layout: PlayerLayout) => layout],
+  (layouts, layout) => {
+    const roundedLayout = roundLayout(layout);
+    return Object.values(layouts).find(saved =>
+      isSameLayout(saved.layout, roundedLayout),
+    );
+  },
+);

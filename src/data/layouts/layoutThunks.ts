@@ -1,0 +1,58 @@
+import type {PlayerLayout, TableSource} from '@/domain/layout';
+import type {AppThunk} from '../store';
+import {selectIdenticalLayout} from './layoutSelectors';
+import {layoutDeleted, layoutSaved} from './layoutsSlice';
+import {createSavedLayout} from './savedLayout';
+
+function normalizeName(name = ''): string | undefined {
+  return name.trim().replace(/\s+/g, ' ') || undefined;
+}
+
+/** Reuses an identical saved layout, which keeps its name unless `name` gives another. */
+export function saveLayout({
+  layout,
+  source,
+  name,
+}: {
+  layout: PlayerLayout;
+  source: TableSource;
+  name?: string;
+}): AppThunk {
+  return (dispatch, getState, clock) => {
+    const saved =
+      selectIdenticalLayout(getState(), layout) ??
+      createSavedLayout(layout, source, clock.getNow());
+    dispatch(layoutSaved({...saved, name: normalizeName(name) ?? saved.name}));
+  };
+}
+
+/** A blank `name` removes the name. */
+export function renameLayout(id: string, name: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(
+      layoutSaved({...getState().layouts[id], name: normalizeName(name)}),
+    );
+  };
+}
+
+/** Removes a layout with its sessions and attempts. */
+export function deleteLayout(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const {sessions, pendingDeletions, storageStatus} = getState();
+    const sessionIds = Object.values(sessions)
+      .filter(session => session.layoutId === id)
+      .map(session => session.id)
+      .concat(pendingDeletions[id]?.sessionIds ?? []);
+    dispatch(
+      layoutDeleted({id, sessionIds, isPending: storageStatus.hasUnreadKeys}),
+    );
+  };
+}
+
+/** Applies the deletions made while a key was unread to the records read since. */
+export function resumeLayoutDeletions(): AppThunk {
+  return (dispatch, getState) =>
+    Object.keys(getState().pendingDeletions).forEach(id =>
+      dispatch(deleteLayout(id)),
+    );
+}

@@ -1,0 +1,52 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {attemptLogged, attemptUndone} from '../practice/practiceActions';
+import type {RecordsById} from '../storage/recordType';
+import type {PendingDeletion, SavedLayout} from './layoutRecords';
+
+export const layoutsSlice = createSlice({
+  name: 'layouts',
+  initialState: {} as RecordsById<SavedLayout>,
+  reducers: {
+    layoutSaved(state, {payload}: PayloadAction<SavedLayout>) {
+      state[payload.id] = payload;
+    },
+    /** Also removes the sessions and attempts of `sessionIds`. */
+    layoutDeleted(
+      state,
+      {payload}: PayloadAction<PendingDeletion & {isPending: boolean}>,
+    ) {
+      delete state[payload.id];
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(attemptLogged, (state, {payload}) => {
+        const {savedLayout} = payload.effects;
+        if (savedLayout) {
+          state[savedLayout.id] = savedLayout;
+        }
+      })
+      .addCase(attemptUndone, (state, {payload}) => {
+        const {savedLayout} = payload.effects;
+        if (savedLayout) {
+          delete state[savedLayout.id];
+        }
+      }),
+});
+
+export const {layoutSaved, layoutDeleted} = layoutsSlice.actions;
+
+export const pendingDeletionsSlice = createSlice({
+  name: 'pendingDeletions',
+  initialState: {} as RecordsById<PendingDeletion>,
+  reducers: {},
+  extraReducers: builder =>
+    builder.addCase(layoutDeleted, (state, {payload}) => {
+      const {isPending, ...deletion} = payload;
+      if (isPending) {
+        state[deletion.id] = deletion;
+      } else {
+        delete state[deletion.id];
+      }
+    }),
+});

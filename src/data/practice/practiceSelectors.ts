@@ -1,0 +1,46 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {AttemptGroup} from '@/domain/practice/attempts';
+import {countStars} from '@/domain/practice/stars';
+import {countStreak} from '@/domain/practice/streaks';
+import type {RootState} from '../store';
+
+export interface DrillProgress {
+  stars: number;
+  bestRun: number;
+}
+
+const NO_GROUPS: AttemptGroup[] = [];
+
+const selectToday = (_: RootState, today: string) => today;
+
+export function selectAttemptGroups(
+  state: RootState,
+  sessionId: string,
+): AttemptGroup[] {
+  return state.attempts[sessionId]?.groups ?? NO_GROUPS;
+}
+
+/** By problem id. A problem that was never made is absent. */
+export const selectDrillProgress = createSelector(
+  [(state: RootState) => state.drillProgress],
+  (records): Partial<Record<string, DrillProgress>> =>
+    Object.fromEntries(
+      Object.values(records).map(({id, bestRun}) => [
+        id,
+        {stars: countStars(bestRun), bestRun},
+      ]),
+    ),
+);
+
+export function selectIsDailyPlayed(
+  state: RootState,
+  utcDate: string,
+): boolean {
+  return utcDate in state.dailyRecords;
+}
+
+/** Takes today's UTC date. */
+export const selectDailyStreak = createSelector(
+  [(state: RootState) => state.dailyRecords, selectToday],
+  (records, today) => countStreak(date => date in records, today),
+);

@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import {HANDICAP_STEPS} from '@/domain/handicap/handicap';
+import {GAMES, TABLE_SIZES} from '@/engine/table/types';
+import type {RecordType} from '../storage/recordType';
+import {
+  HIGH_CONTRAST_MODES,
+  settingsSlice,
+  type Settings,
+} from './settingsSlice';
+
+function createSettingSchema<Id extends string, Value>(
+  id: Id,
+  value: z.ZodType<Value>,
+) {
+  return z.object({id: z.literal(id), value});
+}
+
+const settingSchema = z.discriminatedUnion('id', [
+  createSettingSchema('game', z.enum(GAMES)),
+  createSettingSchema('tableSize', z.enum(TABLE_SIZES)),
+  createSettingSchema(
+    'threeCushionHandicap',
+    z.literal(HANDICAP_STEPS['3cushion']),
+  ),
+  createSettingSchema('fourBallHandicap', z.literal(HANDICAP_STEPS['4ball'])),
+  createSettingSchema('highContrast', z.enum(HIGH_CONTRAST_MODES)),
+  createSettingSchema('onboarded', z.boolean()),
+]);
+type SettingRecord = z.infer<typeof settingSchema>;
+
+type SettingValues = {
+  [Setting in SettingRecord as Setting['id']]: Setting['value'];
+};
+
+function flattenSettings({handicaps, ...settings}: Settings): SettingValues {
+  return {
+    ...settings,
+    threeCushionHandicap: handicaps['3cushion'],
+    fourBallHandicap: handicaps['4ball'],
+  };
+}
+
+/** One record per setting, so that each is validated and merged by itself. */
+export const settingsRecordType: RecordType<Settings, SettingRecord> = {
+  schema: settingSchema,
+  toRecords: settings =>
+    Object.entries(flattenSettings(settings)).map(
+      ([id, value]) => ({id, value}) as SettingRecord,
+    ),
+  toState(records) {
+    const {threeCushionHandicap, fourBallHandicap, ...settings} = {
+      ...flattenSettings(settingsSlice.getInitialState()),
+      ...Object.fromEntries(records.map(({id, value}) => [id, value])),
+    };
+    return {
+      ...settings,
+      handicaps: {'3cushion': threeCushionHandicap, '4ball': fourBallHandicap},
+    };
+  },
+};

@@ -1,0 +1,43 @@
+import {z} from 'zod';
+
+export interface StoredRecord {
+  id: string;
+}
+
+export type RecordsById<Item> = Record<string, Item>;
+
+/** How one slice of the state maps to the records of its storage key. */
+export interface RecordType<State, Item extends StoredRecord> {
+  schema: z.ZodType<Item>;
+  toRecords(state: State): Item[];
+  /** Gives the defaults for whatever `records` lacks. */
+  toState(records: Item[]): State;
+  /** Combines two records with the same id. Without it the later one wins. */
+  mergeRecords?(earlier: Item, later: Item): Item;
+}
+
+/** The record type of a slice that holds its records by id. */
+export function createKeyedRecordType<Item extends StoredRecord>(
+  schema: z.ZodType<Item>,
+  mergeRecords?: (earlier: Item, later: Item) => Item,
+): RecordType<RecordsById<Item>, Item> {
+  return {
+    schema,
+    toRecords: Object.values,
+    toState: records =>
+      Object.fromEntries(records.map(record => [record.id, record])),
+    mergeRecords,
+  };
+}
+
+/** The record type of a slice that is stored whole, as the value of one record. */
+export function createSingleRecordType<State>(
+  valueSchema: z.ZodType<State>,
+  defaultValue: State,
+): RecordType<State, {id: 'current'; value: State}> {
+  return {
+    schema: z.object({id: z.literal('current'), value: valueSchema}),
+    toRecords: value => [{id: 'current', value}],
+    toState: ([record]) => record?.value ?? defaultValue,
+  };
+}

@@ -1,0 +1,38 @@
+import {handicapGameSchema} from '../handicap/handicapGameRecords';
+import {
+  pendingDeletionSchema,
+  savedLayoutSchema,
+} from '../layouts/layoutRecords';
+import {moreGamesRecordType} from '../more-games/moreGamesRecords';
+import {
+  dateRecordSchema,
+  drillRecordSchema,
+  sessionAttemptsSchema,
+  sessionSchema,
+} from '../practice/practiceRecords';
+import {settingsRecordType} from '../settings/settingsRecords';
+import {tableRecordType} from '../table/tableRecords';
+import {createKeyedRecordType} from './recordType';
+
+/** Every stored slice. The names and schemas are the storage format (docs/storage.md). */
+export const RECORD_TYPES = {
+  settings: settingsRecordType,
+  table: tableRecordType,
+  layouts: createKeyedRecordType(savedLayoutSchema),
+  pendingDeletions: createKeyedRecordType(pendingDeletionSchema),
+  sessions: createKeyedRecordType(sessionSchema),
+  attempts: createKeyedRecordType(sessionAttemptsSchema),
+  drillProgress: createKeyedRecordType(drillRecordSchema, (earlier, later) =>
+    later.bestRun > earlier.bestRun ? later : earlier,
+  ),
+  dailyRecords: createKeyedRecordType(dateRecordSchema),
+  practiceDays: createKeyedRecordType(dateRecordSchema),
+  handicapGames: createKeyedRecordType(handicapGameSchema),
+  moreGames: moreGamesRecordType,
+};
+
+export type StoredState = {
+  [Name in keyof typeof RECORD_TYPES]: ReturnType<
+    (typeof RECORD_TYPES)[Name]['toState']
+  >;
+};
