@@ -47,6 +47,29 @@ function createVerifySteps(allRoutes: Candidate[][]): TaskStep[] {
   ).map(routes => ({kind: 'verify', routes}));
 }
 
+/** Optimizes the leading routes, and repeats until each of the top paths has its precise estimate. */
+function* planRefinement(store: RouteStore): Generator<Stage, undefined> {
+  const stepCounts = new Map<string, number>();
+  for (let pathCount = OPTIMIZED_ROUTE_COUNT; ; pathCount = TOP_PATH_COUNT) {
+    const steps = store
+      .getRankedPaths()
+      .slice(0, pathCount)
+      .flatMap(({path: {routeKey, shot}}) => {
+        const stepCount = stepCounts.get(routeKey) ?? 0;
+        stepCounts.set(routeKey, stepCount + 1);
+        const routeSteps: TaskStep[] = [
+          {kind: 'optimize', candidates: store.getCandidates(routeKey).slice(0, CANDIDATES_PER_ROUTE)},
+          {kind: 'estimate', shot},
+        ];
+        return routeSteps[stepCount] ?? [];
+      });
+    if (steps.length === 0) {
+      return;
+    }
+    yield {steps, endProgress: pathCount === TOP_PATH_COUNT ? 0.98 : 0.9};
+  }
+}
+
 /** Yields the stages of an analysis, each planned from what `store` holds after the one before. */
 export function* planStages(
   {layout, seedShot}: AnalysisRequest,
@@ -74,30 +97,7 @@ export function* planStages(
     endProgress: 0.7,
   };
 
-  const optimizedKeys = new Set<string>();
-  const getPendingKeys = (pathCount: number) =>
-    store
-      .getRankedPaths()
-      .slice(0, pathCount)
-      .map(({path}) => path.routeKey)
-      .filter(routeKey => !optimizedKeys.has(routeKey));
-  // A precise estimate can drop a path behind one that has only a rough estimate so far.
-  for (
-    let keys = getPendingKeys(OPTIMIZED_ROUTE_COUNT);
-    keys.length > 0;
-    keys = getPendingKeys(TOP_PATH_COUNT)
-  ) {
-    keys.forEach(routeKey => optimizedKeys.add(routeKey));
-    yield {
-      steps: keys.map(routeKey => ({
-        kind: 'optimize',
-        candidates: store
-          .getCandidates(routeKey)
-          .slice(0, CANDIDATES_PER_ROUTE),
-      })),
-      endProgress: 0.97,
-    };
-  }
+  yield* planRefinement(store);
 
   const [best] = store.getRankedPaths();
   if (!best || best.path.successEst < MIN_USEFUL_SUCCESS) {

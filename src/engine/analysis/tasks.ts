@@ -1,7 +1,7 @@
 import type {Shot} from '../physics/types';
-import {getErrorSampleSets} from '../ranking/errorSamples';
+import {getErrorSampleSets, type ErrorSample} from '../ranking/errorSamples';
 import type {RatedPath} from '../ranking/rankPaths';
-import {findCleanShot} from '../search/aimShot';
+import {findFirstCleanShot} from '../search/aimShot';
 import type {Candidate} from '../search/candidates';
 import {optimizeShot} from '../search/optimizeShot';
 import {findSafety} from '../search/safety';
@@ -17,8 +17,10 @@ export type TaskStep =
   | {kind: 'sweep'; sweeps: Sweep[]; precision: number}
   /** Lists each route with the first of its candidates that scores, and a rough estimate. */
   | {kind: 'verify'; routes: Candidate[][]}
-  /** Lists one route with its best stroke and a precise estimate. */
+  /** Lists one route with its best stroke. */
   | {kind: 'optimize'; candidates: Candidate[]}
+  /** Gives a listed shot its precise estimate. */
+  | {kind: 'estimate'; shot: Shot}
   /** Lists the route of a given shot, with that shot's stroke. */
   | {kind: 'seed'; shot: Shot}
   | {kind: 'safety'; speed: number};
@@ -36,38 +38,18 @@ export interface AnalysisTaskResult extends TaskOutput {
 }
 
 const ROUGH_SAMPLE_COUNT = 24;
-
-function verifyRoute(
-  context: SearchContext,
-  handicap: number,
-  candidates: Candidate[],
-): RatedPath[] {
-  const samples = getErrorSampleSets(context.layout).selection.slice(
-    0,
-    ROUGH_SAMPLE_COUNT,
-  );
-  for (const candidate of candidates) {
-    const shot = findCleanShot(context, candidate);
-    const ratedPath = shot && createRatedPath(context, handicap, shot, samples);
-    if (ratedPath) {
-      return [ratedPath];
-    }
-  }
-  return [];
-}
-
-function rateShot(
-  context: SearchContext,
-  handicap: number,
-  shot: Shot | null,
-): TaskOutput {
-  const samples = getErrorSampleSets(context.layout).estimation;
-  const ratedPath = shot && createRatedPath(context, handicap, shot, samples);
-  return ratedPath ? {ratedPaths: [ratedPath]} : {};
-}
+const INTERMEDIATE_SAMPLE_COUNT = 64;
 
 function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
   const {handicap} = task;
+  const {selection, estimation} = getErrorSampleSets(task.layout);
+
+  function rateShots(shots: (Shot | null)[], samples: ErrorSample[]): TaskOutput {
+    return {
+      ratedPaths: shots.flatMap(shot => (shot && createRatedPath(context, handicap, shot, samples)) ?? []),
+    };
+  }
+
   switch (task.kind) {
     case 'sweep':
       return {
@@ -76,19 +58,16 @@ function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
         ),
       };
     case 'verify':
-      return {
-        ratedPaths: task.routes.flatMap(candidates =>
-          verifyRoute(context, handicap, candidates),
-        ),
-      };
-    case 'optimize':
-      return rateShot(
-        context,
-        handicap,
-        optimizeShot(context, handicap, task.candidates),
+      return rateShots(
+        task.routes.map(candidates => findFirstCleanShot(context, candidates)),
+        selection.slice(0, ROUGH_SAMPLE_COUNT),
       );
+    case 'optimize':
+      return rateShots([optimizeShot(context, handicap, task.candidates)], estimation.slice(0, INTERMEDIATE_SAMPLE_COUNT));
+    case 'estimate':
+      return rateShots([task.shot], estimation);
     case 'seed':
-      return rateShot(context, handicap, recoverSeedShot(context, task.shot));
+      return rateShots([recoverSeedShot(context, task.shot)], estimation);
     case 'safety': {
       const safety = findSafety(context, handicap, task.speed);
       return safety

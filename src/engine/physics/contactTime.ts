@@ -1,4 +1,4 @@
-import type {MotionSegment} from './types';
+import type {SimulatedBall} from './motion';
 
 const {sqrt} = Math;
 
@@ -32,34 +32,50 @@ export function getClosingTime(
 }
 
 /**
- * The first time from `ball.startTime` to `endTime` at which two balls collide, or NEVER. The
- * segment of `other` must not start later than that of `ball`.
+ * The time at which two balls collide within their current segments, or NEVER. The segment of
+ * `other` must not start later than that of `ball`.
  */
-export function findBallContactTime(
-  ball: MotionSegment,
-  other: MotionSegment,
-  endTime: number,
-  diameter: number,
-): number {
-  const {startTime} = ball;
-  const duration = endTime - startTime;
-  const lead = startTime - other.startTime;
-  const {velocityX: otherVelocityX, accelerationX: otherAccelerationX} = other;
-  const {velocityY: otherVelocityY, accelerationY: otherAccelerationY} = other;
+export function findBallContactTime(ball: SimulatedBall, other: SimulatedBall, diameter: number): number {
+  const {startTime, endTime} = ball;
+  const otherEndTime = other.endTime;
+  const duration = (endTime < otherEndTime ? endTime : otherEndTime) - startTime;
+  if (duration === NEVER) {
+    return NEVER;
+  }
 
   // The motion of `other` relative to `ball`.
-  const x =
-    other.x +
-    (otherVelocityX + 0.5 * otherAccelerationX * lead) * lead -
-    ball.x;
-  const y =
-    other.y +
-    (otherVelocityY + 0.5 * otherAccelerationY * lead) * lead -
-    ball.y;
-  const velocityX = otherVelocityX + otherAccelerationX * lead - ball.velocityX;
-  const velocityY = otherVelocityY + otherAccelerationY * lead - ball.velocityY;
-  const accelerationX = otherAccelerationX - ball.accelerationX;
-  const accelerationY = otherAccelerationY - ball.accelerationY;
+  let x = other.x - ball.x;
+  let y = other.y - ball.y;
+  let velocityX = -ball.velocityX;
+  let velocityY = -ball.velocityY;
+  let accelerationX = -ball.accelerationX;
+  let accelerationY = -ball.accelerationY;
+  if (otherEndTime !== NEVER) {
+    const lead = startTime - other.startTime;
+    const {velocityX: otherVelocityX, accelerationX: otherAccelerationX} = other;
+    const {velocityY: otherVelocityY, accelerationY: otherAccelerationY} = other;
+    x += (otherVelocityX + 0.5 * otherAccelerationX * lead) * lead;
+    y += (otherVelocityY + 0.5 * otherAccelerationY * lead) * lead;
+    velocityX += otherVelocityX + otherAccelerationX * lead;
+    velocityY += otherVelocityY + otherAccelerationY * lead;
+    accelerationX += otherAccelerationX;
+    accelerationY += otherAccelerationY;
+  }
+
+  // The offset across the initial velocity changes monotonically, so its values at both ends
+  // reject most pairs without a square root. Both are scaled by the speed.
+  const startOffset = velocityX * y - velocityY * x;
+  const endOffset =
+    startOffset +
+    0.5 * (velocityX * accelerationY - velocityY * accelerationX) * duration * duration;
+  const clearance = diameter * diameter * (velocityX * velocityX + velocityY * velocityY);
+  if (
+    startOffset * startOffset > clearance &&
+    endOffset * endOffset > clearance &&
+    startOffset * endOffset > 0
+  ) {
+    return NEVER;
+  }
 
   // Conservative advancement: the balls cannot meet before the gap along their line of centres
   // closes, so step to that time and repeat.

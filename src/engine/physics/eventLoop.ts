@@ -45,11 +45,7 @@ export function runEventLoop(
   let second = first;
 
   function predictContact(ball: SimulatedBall, other: SimulatedBall) {
-    const endTime = ball.endTime < other.endTime ? ball.endTime : other.endTime;
-    if (endTime === NEVER) {
-      return;
-    }
-    const time = findBallContactTime(ball, other, endTime, diameter);
+    const time = findBallContactTime(ball, other, diameter);
     if (time < contactTime) {
       contactTime = time;
       first = ball.index < other.index ? ball : other;

@@ -111,10 +111,7 @@ export function traceCueBall(
     if (firstBall !== null) {
       if (cushionCount === leadingCushionCount) {
         const contactTime = findBallContactTime(
-          ball,
-          firstBall,
-          endTime,
-          diameter,
+          ball, firstBall, diameter,
         );
         if (contactTime !== NEVER) {
           advanceSegment(ball, contactTime);
