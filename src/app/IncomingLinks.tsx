@@ -8,6 +8,10 @@ import {extractShareCode} from '@/domain/share/shareLink';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useAppNavigation} from '@/screens/routes';
 import {useServices} from '@/services/ServicesContext';
+import type {Links} from '@/services/types';
+
+/** A device keeps reporting the link that started the app; recovery from a crash must not reopen it. */
+const startedLinkServices = new WeakSet<Links>();
 
 /** Shows the layout of a link that starts or reaches the app. On a fresh install it waits for onboarding. */
 export function IncomingLinks() {
@@ -20,7 +24,12 @@ export function IncomingLinks() {
   useEffect(() => {
     const receiveUrl = (url: string | null) =>
       url && setShare(decodeShareCode(extractShareCode(url)));
-    links.getInitialUrl().then(receiveUrl, () => setShare({error: 'damaged'}));
+    if (!startedLinkServices.has(links)) {
+      startedLinkServices.add(links);
+      links
+        .getInitialUrl()
+        .then(receiveUrl, () => setShare({error: 'damaged'}));
+    }
     return links.subscribe(receiveUrl);
   }, [links]);
 

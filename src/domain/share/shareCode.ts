@@ -6,16 +6,16 @@ import {
 } from '@/engine/notation/grids';
 import type {Shot} from '@/engine/physics/types';
 import {normalizeAim} from '@/engine/search/aimShot';
-import {GAME_BALL_IDS, getDistance} from '@/engine/table/dimensions';
+import {GAME_BALL_IDS} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import type {PlayerLayout} from '../layout';
-import {separateBalls} from '../placement/freePoint';
 import {
   appendChecksum,
   decodeInteger,
   encodeInteger,
   removeChecksum,
 } from './base36';
+import {relaxOverlaps} from './relaxOverlaps';
 
 const VERSION = 1;
 
@@ -26,9 +26,6 @@ const MAX_CODE_LENGTH = 512;
 const COORDINATE_WIDTH = 3;
 const DIRECTION_STEPS_PER_DEGREE = 1000;
 const DIRECTION_STEP_COUNT = 360 * DIRECTION_STEPS_PER_DEGREE;
-
-/** Millimetres. Separating rounded balls, even four in a row, moves none of them farther. */
-const MAX_SEPARATION_DISTANCE = 12;
 
 /** Sent links hold an index into this list, so its order is fixed. */
 const SETUPS = (['3cushion', '4ball'] as const).flatMap(game =>
@@ -175,12 +172,8 @@ export function decodeShareCode(code: string): DecodedShare {
   const [, layoutDigits, pathDigits, contentHash] = match;
   const path = pathDigits ? decodePath(pathDigits) : undefined;
   const roundedLayout = decodeLayout(layoutDigits);
-  const layout = separateBalls(roundedLayout);
-  const hasMisplacedBall = layout.balls.some(
-    (ball, index) =>
-      getDistance(ball, roundedLayout.balls[index]) > MAX_SEPARATION_DISTANCE,
-  );
-  return path === null || hasMisplacedBall
+  const layout = relaxOverlaps(roundedLayout);
+  return path === null || layout === null
     ? {error: 'damaged'}
     : {layout, path, contentHash, layoutHash: getLayoutHash(roundedLayout)};
 }
