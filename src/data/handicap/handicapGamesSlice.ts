@@ -1,4 +1,9 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {MAX_SCORE_COUNT} from '@/domain/handicap/gameScore';
 import type {Game} from '@/engine/table/types';
 import type {RecordsById} from '../storage/recordType';
 import type {HandicapGame} from './handicapGameRecords';
@@ -25,3 +30,12 @@ export const handicapGamesSlice = createSlice({
 });
 
 export const {handicapGamesEntered} = handicapGamesSlice.actions;
+
+/** The remembered games of the given game. A merged recovery key can bring more than the form holds. */
+export const selectHandicapGames = createSelector(
+  [handicapGamesSlice.selectSlice, (_, game: Game) => game],
+  (records, game) =>
+    Object.values(records)
+      .filter(record => record.game === game)
+      .slice(-MAX_SCORE_COUNT),
+);

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {PlayerLayout} from '@/domain/layout';
+import {selectPlayedSessions} from '../practice/practiceSelectors';
 import type {RootState} from '../store';
 import {roundLayout} from './savedLayout';
 
@@ -24,5 +25,24 @@ export const selectIdenticalLayout = createSelector(
     return Object.values(layouts).find(saved =>
       isSameLayout(saved.layout, roundedLayout),
     );
+  },
+);
+
+/** The last one saved comes first. */
+export const selectSavedLayouts = createSelector([selectLayouts], layouts =>
+  Object.values(layouts).reverse(),
+);
+
+/** By layout id. */
+export const selectAttemptCounts = createSelector(
+  [selectPlayedSessions],
+  sessions => {
+    const counts = new Map<string, number>();
+    for (const {layoutId, groups} of sessions) {
+      for (const {outcomes} of groups) {
+        counts.set(layoutId, (counts.get(layoutId) ?? 0) + outcomes.length);
+      }
+    }
+    return counts;
   },
 );

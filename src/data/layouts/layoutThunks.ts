@@ -1,12 +1,9 @@
 import type {PlayerLayout, TableSource} from '@/domain/layout';
 import type {AppThunk} from '../store';
+import {normalizeName} from './layoutName';
 import {selectIdenticalLayout} from './layoutSelectors';
 import {layoutDeleted, layoutSaved} from './layoutsSlice';
 import {createSavedLayout} from './savedLayout';
-
-function normalizeName(name = ''): string | undefined {
-  return name.trim().replace(/\s+/g, ' ') || undefined;
-}
 
 /** Reuses an identical saved layout, which keeps its name unless `name` gives another. */
 export function saveLayout({

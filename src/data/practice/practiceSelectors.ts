@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {AttemptGroup} from '@/domain/practice/attempts';
 import {countStars} from '@/domain/practice/stars';
+import {computeStatistics} from '@/domain/practice/statistics';
 import {countStreak} from '@/domain/practice/streaks';
 import type {RootState} from '../store';
 
@@ -39,8 +40,34 @@ export function selectIsDailyPlayed(
   return utcDate in state.dailyRecords;
 }
 
+function createStreakSelector(sliceName: 'dailyRecords' | 'practiceDays') {
+  return createSelector(
+    [(state: RootState) => state[sliceName], selectToday],
+    (records, today) => countStreak(date => date in records, today),
+  );
+}
+
 /** Takes today's UTC date. */
-export const selectDailyStreak = createSelector(
-  [(state: RootState) => state.dailyRecords, selectToday],
-  (records, today) => countStreak(date => date in records, today),
+export const selectDailyStreak = createStreakSelector('dailyRecords');
+
+/** Takes today's local date. */
+export const selectDayStreak = createStreakSelector('practiceDays');
+
+/** Every session whose attempts have been read. */
+export const selectPlayedSessions = createSelector(
+  [(state: RootState) => state.sessions, (state: RootState) => state.attempts],
+  (sessions, attempts) =>
+    Object.values(sessions)
+      .filter(({id}) => id in attempts)
+      .map(({id, layoutId, pathType}) => ({
+        layoutId,
+        pathType,
+        groups: attempts[id].groups,
+      })),
+);
+
+/** Takes today's local date. */
+export const selectStatistics = createSelector(
+  [selectPlayedSessions, selectToday],
+  computeStatistics,
 );

@@ -1,1 +1,29 @@
-export const practice = {};
+export const practice = {
+  made: 'Made',
+  missed: 'Missed',
+  undo: 'Undo',
+  end: 'End',
+  streak: 'Streak',
+  bestRun: 'Best run',
+  attempts: 'Attempts',
+  ballPositions: 'Ball positions',
+  stars: '%{stars} of %{maxStars} stars',
+  firstStar: 'Make it once for a star',
+  nextStar: '%{run} in a row for the next star',
+  allStars: 'All stars earned',
+  statistics: {
+    shotsToday: 'Shots today',
+    dayStreak: 'Day streak',
+    successByPathType: 'Success by path type',
+    madeOfAttempts: '%{madeCount} of %{attemptCount} made',
+    weakest: 'Weakest',
+    weakestNote:
+      'Your weakest type is chosen among those with %{minAttempts} or more attempts.',
+  },
+  empty: {
+    title: 'No practice yet',
+    message:
+      'Practise a path and tap Made or Missed after each shot. Your strong and weak shots will show here.',
+    action: 'Open the Daily layout',
+  },
+};

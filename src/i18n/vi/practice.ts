@@ -1,3 +1,31 @@
 import type {en} from '../en';
 
-export const practice: typeof en.practice = {};
+export const practice: typeof en.practice = {
+  made: 'Trúng',
+  missed: 'Trượt',
+  undo: 'Hoàn tác',
+  end: 'Kết thúc',
+  streak: 'Sê-ri',
+  bestRun: 'Sê-ri cao nhất',
+  attempts: 'Lần đánh',
+  ballPositions: 'Vị trí các bi',
+  stars: '%{stars} trên %{maxStars} sao',
+  firstStar: 'Trúng một lần để có sao đầu tiên',
+  nextStar: 'Trúng %{run} lần liên tiếp để thêm sao',
+  allStars: 'Đã đạt đủ sao',
+  statistics: {
+    shotsToday: 'Lần đánh hôm nay',
+    dayStreak: 'Ngày tập liên tiếp',
+    successByPathType: 'Tỉ lệ trúng theo loại đường bi',
+    madeOfAttempts: 'Trúng %{madeCount} trên %{attemptCount}',
+    weakest: 'Yếu nhất',
+    weakestNote:
+      'Loại yếu nhất được chọn trong các loại đã đánh từ %{minAttempts} lần trở lên.',
+  },
+  empty: {
+    title: 'Chưa có buổi tập nào',
+    message:
+      'Chọn một đường bi để tập, rồi chạm Trúng hoặc Trượt sau mỗi cú đánh. Điểm mạnh, điểm yếu của bạn sẽ hiện ở đây.',
+    action: 'Mở thế bi hôm nay',
+  },
+};

@@ -1,12 +1,32 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import {useState} from 'react';
 import {IconButton} from '@/components/ui/IconButton';
-import type {PlayerLayout, TableSource} from '@/domain/layout';
+import {useAppSelector} from '@/data/hooks';
+import {selectIdenticalLayout} from '@/data/layouts/layoutSelectors';
 import {useTranslation} from '@/i18n/useTranslation';
+import {SaveLayoutSheet, type SaveLayoutProps} from './SaveLayoutSheet';
 
-export function SaveLayoutButton(_props: {
-  layout: PlayerLayout;
-  source: TableSource;
-}) {
+export function SaveLayoutButton({layout, source}: SaveLayoutProps) {
   const t = useTranslation();
-  return <IconButton icon={Bookmark} label={t('common.save')} disabled />;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const savedLayout = useAppSelector(state =>
+    selectIdenticalLayout(state, layout),
+  );
+  return (
+    <>
+      <IconButton
+        icon={savedLayout ? BookmarkCheck : Bookmark}
+        label={t('layouts.save')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <SaveLayoutSheet
+          layout={layout}
+          source={source}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,75 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {TableThumbnail} from '@/components/diagram/TableThumbnail';
+import {AppText} from '@/components/ui/AppText';
+import {Card} from '@/components/ui/Card';
+import {IconButton} from '@/components/ui/IconButton';
+import {Touchable} from '@/components/ui/Touchable';
+import type {SavedLayout} from '@/data/layouts/layoutRecords';
+import {useLanguage, useTranslation} from '@/i18n/useTranslation';
+import {formatCreationTime, getLayoutTitle} from './describeLayout';
+import {styles} from './styles';
+
+const THUMBNAIL_WIDTH = 96;
+
+interface SavedLayoutRowProps {
+  savedLayout: SavedLayout;
+  attemptCount: number;
+  onOpen: (savedLayout: SavedLayout) => void;
+  onRename: (savedLayout: SavedLayout) => void;
+  onDelete: (savedLayout: SavedLayout) => void;
+}
+
+export const SavedLayoutRow = memo(
+  ({
+    savedLayout,
+    attemptCount,
+    onOpen,
+    onRename,
+    onDelete,
+  }: SavedLayoutRowProps) => {
+    const t = useTranslation();
+    const language = useLanguage();
+    const {layout, name} = savedLayout;
+    const title = getLayoutTitle(savedLayout, language);
+    const details = [
+      t(`common.game.${layout.game}`),
+      t(`common.tableSize.${layout.tableSize}`),
+      attemptCount > 0 && t('layouts.attemptCount', {count: attemptCount}),
+    ];
+    return (
+      <Card style={styles.row}>
+        <Touchable onPress={() => onOpen(savedLayout)} style={styles.summary}>
+          <TableThumbnail layout={layout} width={THUMBNAIL_WIDTH} />
+          <View style={styles.text}>
+            <AppText bold numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText size="small" color="textSecondary">
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+            {name ? (
+              <AppText size="caption" color="textSecondary">
+                {formatCreationTime(savedLayout, language)}
+              </AppText>
+            ) : null}
+          </View>
+        </Touchable>
+        <View>
+          <IconButton
+            icon={Pencil}
+            label={t('layouts.renameLayout', {title})}
+            onPress={() => onRename(savedLayout)}
+          />
+          <IconButton
+            icon={Trash}
+            label={t('layouts.deleteLayout', {title})}
+            onPress={() => onDelete(savedLayout)}
+          />
+        </View>
+      </Card>
+    );
+  },
+);

@@ -1,0 +1,48 @@
+import {useCallback, useState} from 'react';
+import {useAppDispatch, useAppSelector} from '@/data/hooks';
+import type {SavedLayout} from '@/data/layouts/layoutRecords';
+import {
+  selectAttemptCounts,
+  selectSavedLayouts,
+} from '@/data/layouts/layoutSelectors';
+import {deleteLayout, renameLayout} from '@/data/layouts/layoutThunks';
+import {layoutOpened} from '@/data/table/tableSlice';
+import {useAppNavigation} from '../routes';
+
+export function useMyLayoutsViewModel() {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const savedLayouts = useAppSelector(selectSavedLayouts);
+  const attemptCounts = useAppSelector(selectAttemptCounts);
+  const [layoutToRename, setLayoutToRename] = useState<SavedLayout | null>(
+    null,
+  );
+  const [layoutToDelete, setLayoutToDelete] = useState<SavedLayout | null>(
+    null,
+  );
+
+  const openLayout = useCallback(
+    ({layout, source}: SavedLayout) => {
+      dispatch(layoutOpened({layout, source}));
+      navigation.popTo('Table');
+    },
+    [dispatch, navigation],
+  );
+
+  return {
+    savedLayouts,
+    getAttemptCount: ({id}: SavedLayout) => attemptCounts.get(id) ?? 0,
+    openLayout,
+    openTable: () => navigation.popTo('Table'),
+    layoutToRename,
+    setLayoutToRename,
+    saveName: ({id}: SavedLayout, name: string) =>
+      dispatch(renameLayout(id, name)),
+    layoutToDelete,
+    setLayoutToDelete,
+    confirmDeletion({id}: SavedLayout) {
+      dispatch(deleteLayout(id));
+      setLayoutToDelete(null);
+    },
+  };
+}
