@@ -17,11 +17,17 @@ export interface Palette {
   borderEmphasis: string;
   /** The unfilled part of a bar or meter. */
   track: string;
+  /** Behind a short label in a row. */
+  tag: string;
+  /** The filled part of a bar or meter. */
+  meter: string;
   text: string;
   textSecondary: string;
   success: string;
   successSurface: string;
   warning: string;
+  /** The paths of the two near misses. */
+  misses: [string, string];
   table: TableColors;
 }
 
@@ -39,11 +45,14 @@ export const NORMAL_PALETTE: Palette = {
   border: 'rgba(255, 255, 255, 0.08)',
   borderEmphasis: 'rgba(255, 52, 52, 0.28)',
   track: '#2B2C34',
+  tag: '#2B2C34',
+  meter: '#E21810',
   text: '#FFFFFF',
   textSecondary: '#9B9B9B',
   success: '#4ADE80',
   successSurface: '#14713A',
   warning: '#FFC53D',
+  misses: ['#7DF3FF', '#FFA94D'],
   table: TABLE_COLORS,
 };
 
@@ -60,7 +69,8 @@ export const HIGH_CONTRAST_PALETTE: Palette = {
   primaryGradient: ['#A30D13', '#A30D13', '#A30D13'],
   border: '#D6D6D6',
   borderEmphasis: '#FF8A8A',
-  track: '#6B6B6B',
+  track: '#5A5A5A',
+  meter: '#FFA8A8',
   textSecondary: '#E4E4E4',
   success: '#7DFFAE',
   successSurface: '#0B5228',

@@ -7,7 +7,7 @@ import type {Viewport} from '@/domain/diagram/geometry';
 import {readValue, type Animatable} from './animatable';
 import {useViewport} from './DiagramCanvas';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const DEFAULT_PAINT = {
   fill: 'none',

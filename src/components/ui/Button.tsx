@@ -6,10 +6,18 @@ import {AppText} from './AppText';
 import {PrimaryGradient} from './PrimaryGradient';
 import {Touchable, type TouchableProps} from './Touchable';
 
+const LABEL_SIZES = {
+  primary: 'heading',
+  secondary: 'body',
+  emphasis: 'body',
+  selected: 'body',
+  stacked: 'caption',
+} as const;
+
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** A screen has one `primary` button. `stacked` puts a small label under the icon. */
-  variant?: 'primary' | 'secondary' | 'emphasis' | 'stacked';
+  variant?: keyof typeof LABEL_SIZES;
   icon?: LucideIcon;
   /** Shows a spinner in place of the icon and ignores presses. */
   busy?: boolean;
@@ -26,14 +34,6 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const labelSize = (
-    {
-      primary: 'heading',
-      secondary: 'body',
-      emphasis: 'body',
-      stacked: 'caption',
-    } as const
-  )[variant];
   return (
     <Touchable
       aria-busy={busy}
@@ -48,7 +48,12 @@ export function Button({
       ) : (
         Icon && <Icon color={colors.text} size={20} />
       )}
-      <AppText bold centered compact size={labelSize} style={styles.label}>
+      <AppText
+        bold
+        centered
+        compact
+        size={LABEL_SIZES[variant]}
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -75,6 +80,7 @@ const useStyles = createThemedStyles(({colors, lineWidth}) => ({
     boxShadow: `0 0 18px ${colors.glow}`,
   },
   secondary: {},
+  selected: {backgroundColor: colors.accent},
   emphasis: {borderColor: colors.borderEmphasis},
   stacked: {
     minWidth: 68,

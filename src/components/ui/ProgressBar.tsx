@@ -26,11 +26,11 @@ export function ProgressBar({label, fraction}: ProgressBarProps) {
   );
 }
 
-const useStyles = createThemedStyles(({colors, isHighContrast}) => ({
+const useStyles = createThemedStyles(({colors}) => ({
   track: {height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.track},
   fill: {
     height: '100%',
     borderRadius: RADIUS.pill,
-    backgroundColor: isHighContrast ? colors.accentText : colors.accent,
+    backgroundColor: colors.meter,
   },
 }));

@@ -1,1 +1,21 @@
-export const playback = {};
+export const playback = {
+  play: 'Play',
+  pause: 'Pause',
+  replay: 'Replay',
+  previousContact: 'Previous contact',
+  nextContact: 'Next contact',
+  rate: 'Playback speed',
+  timeline: 'Shot timeline',
+  contactProgress: 'Contact %{contact} of %{contactCount}',
+  misses: 'Misses',
+  practice: 'Practice this path',
+  spin: 'Live spin',
+  roll: {
+    follow: 'Follow',
+    rolling: 'Rolling',
+    stun: 'Stun',
+    draw: 'Draw',
+    resting: 'At rest',
+  },
+  sideSpin: {left: 'left spin', none: 'no side spin', right: 'right spin'},
+};

@@ -1,1 +1,19 @@
-export const results = {};
+export const results = {
+  analysing: 'Finding paths…',
+  title: {one: '1 scoring path', other: '%{count} scoring paths'},
+  emptyTitle: 'Results',
+  rankedFor: 'Ranked for handicap %{handicap}',
+  openingRule: 'Opening shot: the far red must be hit first, directly.',
+  partial: 'Partial results: the search was stopped early.',
+  stopped: 'The search was stopped before it found a path.',
+  searchAgain: 'Search again',
+  failed: "The analysis didn't finish. Please try again.",
+  noPath: 'No scoring path found',
+  playSafety: 'Play safe instead:',
+  unlikely: 'Every path is a long shot. A safety may be the better choice:',
+  noLegalShot: 'No legal safety was found either. Check where the balls are.',
+  sharedRoute: 'The shared path is number %{rank} for you.',
+  sharedRouteMisses: 'The shared path no longer scores.',
+  showMore: 'Show %{count} more',
+  notice: 'Simulated estimates. Adjust for your table.',
+};

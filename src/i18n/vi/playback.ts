@@ -1,3 +1,23 @@
 import type {en} from '../en';
 
-export const playback: typeof en.playback = {};
+export const playback: typeof en.playback = {
+  play: 'Phát',
+  pause: 'Tạm dừng',
+  replay: 'Phát lại',
+  previousContact: 'Lần chạm trước',
+  nextContact: 'Lần chạm sau',
+  rate: 'Tốc độ phát',
+  timeline: 'Diễn biến cú đánh',
+  contactProgress: 'Lần chạm %{contact} trên %{contactCount}',
+  misses: 'Đường trượt',
+  practice: 'Tập đường bi này',
+  spin: 'Độ xoáy',
+  roll: {
+    follow: 'Culê',
+    rolling: 'Lăn',
+    stun: 'Dằn',
+    draw: 'Trô',
+    resting: 'Dừng',
+  },
+  sideSpin: {left: 'ép phê trái', none: 'không ép phê', right: 'ép phê phải'},
+};

@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import {toScreenPoint, type Viewport} from '@/domain/diagram/geometry';
+import type {Marker} from '@/domain/playback/markers';
+import {createThemedStyles, useTheme} from '@/theme/theme';
+import {RADIUS} from '@/theme/tokens';
+import {PositionedView} from '../diagram/PositionedView';
+import {AppText} from '../ui/AppText';
+
+interface MarkerLabelProps {
+  marker: Marker;
+  viewport: DerivedValue<Viewport>;
+  time: DerivedValue<number>;
+}
+
+/** A label that appears at its contact. Before the strike every label shows. */
+export function MarkerLabel({marker, viewport, time}: MarkerLabelProps) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {kind, text, position, size, time: appearanceTime} = marker;
+  const isOnRail = kind === 'firstRail' || kind === 'arrival';
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: time.value === 0 || time.value >= appearanceTime ? 1 : 0,
+  }));
+  return (
+    <PositionedView
+      size={size}
+      input={viewport}
+      getCenter={currentViewport => {
+        'worklet';
+        return toScreenPoint(position, currentViewport);
+      }}>
+      <Animated.View
+        aria-hidden
+        testID={`marker-${kind}`}
+        style={[
+          styles.label,
+          styles[isOnRail ? 'rail' : kind],
+          size,
+          visibilityStyle,
+        ]}>
+        {kind === 'aim' && (
+          <CircleDot size={11} strokeWidth={3} color={colors.warning} />
+        )}
+        {kind === 'point' ? (
+          <Check size={13} strokeWidth={4} color={colors.background} />
+        ) : (
+          <AppText
+            size={isOnRail && text.length < 3 ? 'small' : 'caption'}
+            color={kind === 'aim' ? 'warning' : 'text'}
+            bold
+            allowFontScaling={false}>
+            {text}
+          </AppText>
+        )}
+      </Animated.View>
+    </PositionedView>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, isHighContrast}) => ({
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: isHighContrast ? 1 : 0,
+    borderColor: colors.text,
+  },
+  cushion: {backgroundColor: colors.table.marker},
+  aim: {backgroundColor: colors.background},
+  point: {backgroundColor: colors.success},
+  rail: {borderRadius: RADIUS.sm, backgroundColor: colors.accent},
+}));

@@ -1,0 +1,84 @@
+import {getTableCircleData} from '@/domain/diagram/pathData';
+import type {PlayerLayout} from '@/domain/layout';
+import type {ShotPlayback} from '@/domain/playback/shotPlayback';
+import {BALL_RADIUS} from '@/engine/table/dimensions';
+import type {Game, Point} from '@/engine/table/types';
+import {useTheme} from '@/theme/theme';
+import type {Animatable} from '../diagram/animatable';
+import {Shape} from '../diagram/Shape';
+import {TrailLine} from './TrailLine';
+
+interface GhostBallProps {
+  game: Game;
+  position: Point;
+  color: string;
+  testID?: string;
+}
+
+/** The outline of a ball where it was, or will be. */
+export function GhostBall({game, position, color, testID}: GhostBallProps) {
+  const {lineWidth} = useTheme();
+  const radius = BALL_RADIUS[game];
+  return (
+    <Shape
+      testID={testID}
+      getPathData={viewport => {
+        'worklet';
+        return getTableCircleData(position, radius, viewport);
+      }}
+      fill={color}
+      fillOpacity={0.2}
+      stroke={color}
+      strokeOpacity={0.85}
+      strokeWidth={lineWidth}
+    />
+  );
+}
+
+interface PathOverlayProps {
+  layout: PlayerLayout;
+  playback: ShotPlayback;
+  /** How far the cue ball's route is drawn; by default to its end. */
+  routeTime?: Animatable<number>;
+  /** How far the object balls' trails are drawn; by default to the end of the route. */
+  objectTime?: Animatable<number>;
+}
+
+/** A shot's lines, and the ghost ball at its first hit, for a DiagramCanvas. */
+export function PathOverlay({
+  layout: {game, cueColor},
+  playback,
+  routeTime = playback.routeEndTime,
+  objectTime = playback.routeEndTime,
+}: PathOverlayProps) {
+  const {colors} = useTheme();
+  const firstHit = playback.contacts.find(({kind}) => kind === 'ball');
+  return (
+    <>
+      {playback.objectTrails.map(trail => (
+        <TrailLine
+          key={trail.ballId}
+          variant="quiet"
+          trail={trail}
+          cueColor={cueColor}
+          endTime={objectTime}
+        />
+      ))}
+      <TrailLine
+        testID="route"
+        variant="route"
+        trail={playback.cueTrail}
+        cueColor={cueColor}
+        endTime={routeTime}
+      />
+      {firstHit && (
+        <GhostBall
+          testID="ghost-ball"
+          game={game}
+          position={firstHit}
+          color={colors.table.balls[cueColor].trail}
+        />
+      )}
+    </>
+  );
+}

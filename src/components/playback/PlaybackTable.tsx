@@ -1,0 +1,110 @@
+import {memo, useMemo, type ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useAnimatedReaction} from 'react-native-reanimated';
+import type {Orientation, Size} from '@/domain/diagram/geometry';
+import {followPoint} from '@/domain/diagram/zoom';
+import {createMarkers} from '@/domain/playback/markers';
+import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
+import {describeRoute} from '@/i18n/advice/describePath';
+import {useTranslation} from '@/i18n/useTranslation';
+import {MeasuredArea} from '../ui/MeasuredArea';
+import {useTableZoom} from '../zoom/useTableZoom';
+import {ZoomableTable, ZoomLayer} from '../zoom/ZoomableTable';
+import {LiveTrails} from './LiveTrails';
+import {MarkerLabel} from './MarkerLabel';
+import {MovingBalls} from './MovingBalls';
+import {PathGuides} from './PathGuides';
+import type {PlaybackScene} from './usePlayback';
+
+/** Room for the numbers on the long rails. */
+export const PLAYBACK_PADDING: Record<Orientation, number> = {
+  upright: 14,
+  sideways: 9,
+};
+
+interface PlaybackTableProps {
+  scene: PlaybackScene;
+  /** By default the table takes the free space. */
+  style?: StyleProp<ViewStyle>;
+  /** Further shapes on the cloth. */
+  children?: ReactNode;
+}
+
+function SizedPlaybackTable({
+  scene,
+  children,
+  area,
+}: PlaybackTableProps & {area: Size}) {
+  const t = useTranslation();
+  const {layout, path, time} = scene;
+  const orientation = area.width > area.height ? 'sideways' : 'upright';
+  const tableZoom = useTableZoom(
+    layout.tableSize,
+    orientation,
+    area,
+    PLAYBACK_PADDING[orientation],
+  );
+  const {frame, zoom, viewport} = tableZoom;
+  const markers = useMemo(
+    () => createMarkers(layout, scene, path, frame.fitted),
+    [layout, scene, path, frame],
+  );
+
+  const {segments} = scene.cueTrail;
+  useAnimatedReaction(
+    () => time.value,
+    (currentTime, previousTime) => {
+      if (currentTime !== previousTime && zoom.value.factor > 1) {
+        zoom.value = followPoint(
+          frame,
+          zoom.value,
+          getBallStateAtTime(segments, currentTime),
+        );
+      }
+    },
+  );
+
+  return (
+    <ZoomableTable layout={layout} tableZoom={tableZoom}>
+      <View
+        accessible
+        role="img"
+        aria-label={describeRoute(t, layout, path)}
+        style={styles.description}
+      />
+      <ZoomLayer tableZoom={tableZoom}>
+        <PathGuides scene={scene} />
+        {children}
+        <LiveTrails scene={scene} />
+      </ZoomLayer>
+      {markers.map((marker, index) => (
+        <MarkerLabel
+          key={index}
+          marker={marker}
+          viewport={viewport}
+          time={time}
+        />
+      ))}
+      {/* The balls are above the markers, so that a passing ball is never hidden. */}
+      <ZoomLayer tableZoom={tableZoom}>
+        <MovingBalls scene={scene} />
+      </ZoomLayer>
+    </ZoomableTable>
+  );
+}
+
+/** A path on the zoomable table, turned to suit its space. A zoomed view follows the cue ball. */
+export const PlaybackTable = memo(function PlaybackTable({
+  style,
+  ...props
+}: PlaybackTableProps) {
+  return (
+    <MeasuredArea style={style}>
+      {area => <SizedPlaybackTable {...props} area={area} />}
+    </MeasuredArea>
+  );
+});
+
+const styles = StyleSheet.create({
+  description: {flex: 1, pointerEvents: 'none'},
+});

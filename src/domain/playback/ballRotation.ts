@@ -1,0 +1,87 @@
+import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
+import type {MotionSegment} from '@/engine/physics/types';
+
+/** Seconds. The spin axis turns little within this interval, so each is one rotation. */
+const MAX_KEYFRAME_INTERVAL = 0.05;
+
+export type Vector3 = [x: number, y: number, z: number];
+
+/** The ball's three body axes in table coordinates. Its six dots lie on them. */
+type BallAxes = Vector3[];
+
+export interface BallRotation {
+  segments: MotionSegment[];
+  keyframes: {t: number; axes: BallAxes}[];
+}
+
+/** Tilted so that three dots show from above, and every spin moves them. */
+const INITIAL_AXES: BallAxes = [0, 1, 2].map(index => {
+  const angle = (2 * Math.PI * index) / 3;
+  return [
+    Math.sqrt(2 / 3) * Math.cos(angle),
+    Math.sqrt(2 / 3) * Math.sin(angle),
+    Math.sqrt(1 / 3),
+  ];
+});
+
+/** Turns `axes` by the mean spin between two times, with Rodrigues' formula. */
+function rotateAxes(
+  axes: BallAxes,
+  segments: MotionSegment[],
+  startTime: number,
+  endTime: number,
+): BallAxes {
+  'worklet';
+  const {spinX, spinY, spinZ} = getBallStateAtTime(
+    segments,
+    (startTime + endTime) / 2,
+  );
+  const spin = Math.hypot(spinX, spinY, spinZ);
+  if (spin === 0) {
+    return axes;
+  }
+  const [axisX, axisY, axisZ] = [spinX / spin, spinY / spin, spinZ / spin];
+  const cosine = Math.cos(spin * (endTime - startTime));
+  const sine = Math.sin(spin * (endTime - startTime));
+  return axes.map(([x, y, z]) => {
+    const axial = (axisX * x + axisY * y + axisZ * z) * (1 - cosine);
+    return [
+      x * cosine + (axisY * z - axisZ * y) * sine + axisX * axial,
+      y * cosine + (axisZ * x - axisX * z) * sine + axisY * axial,
+      z * cosine + (axisX * y - axisY * x) * sine + axisZ * axial,
+    ];
+  });
+}
+
+/** Integrates a ball's angular velocity, so that its orientation can be read at any time. */
+export function createBallRotation(segments: MotionSegment[]): BallRotation {
+  const keyframes = [{t: 0, axes: INITIAL_AXES}];
+  for (const {startTime} of segments) {
+    let last = keyframes[keyframes.length - 1];
+    while (last.t < startTime) {
+      const t = Math.min(last.t + MAX_KEYFRAME_INTERVAL, startTime);
+      last = {t, axes: rotateAxes(last.axes, segments, last.t, t)};
+      keyframes.push(last);
+    }
+  }
+  return {segments, keyframes};
+}
+
+/** Unit vectors from the ball's centre to its six dots. */
+export function getDotDirections(
+  {segments, keyframes}: BallRotation,
+  time: number,
+): Vector3[] {
+  'worklet';
+  let index = keyframes.length - 1;
+  while (index > 0 && keyframes[index].t > time) {
+    index--;
+  }
+  const axes = rotateAxes(
+    keyframes[index].axes,
+    segments,
+    keyframes[index].t,
+    time,
+  );
+  return axes.concat(axes.map(([x, y, z]): Vector3 => [-x, -y, -z]));
+}

@@ -1,0 +1,95 @@
+import {getDistance} from '@/engine/table/dimensions';
+import {getDotProduct, getOffset, getUnitVector} from '@/engine/table/geometry';
+import type {Point} from '@/engine/table/types';
+import type {Size} from '../diagram/geometry';
+
+/** A rectangle about its centre, in screen units. */
+export interface Box extends Point, Size {}
+
+const BOX_GAP = 2;
+const DIRECTIONS = Array.from({length: 16}, (_, index) =>
+  getUnitVector(index * 22.5),
+);
+const RING_SPACING = 7;
+/** How much farther from its anchor a marker may go per unit that it would cover a line. */
+const LINE_OVERLAP_COST = 3;
+
+export function doBoxesOverlap(first: Box, second: Box): boolean {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + BOX_GAP &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + BOX_GAP
+  );
+}
+
+function isBoxInside(box: Box, bounds: Box): boolean {
+  return (
+    Math.abs(box.x - bounds.x) <= (bounds.width - box.width) / 2 &&
+    Math.abs(box.y - bounds.y) <= (bounds.height - box.height) / 2
+  );
+}
+
+function getDistanceToLine(point: Point, line: readonly Point[]): number {
+  let distance = Infinity;
+  for (let index = 1; index < line.length; index++) {
+    const start = line[index - 1];
+    const chord = getOffset(start, line[index]);
+    const projection =
+      getDotProduct(getOffset(start, point), chord) /
+      (getDotProduct(chord, chord) || 1);
+    const fraction = Math.min(Math.max(projection, 0), 1);
+    distance = Math.min(
+      distance,
+      getDistance(point, {
+        x: start.x + chord.x * fraction,
+        y: start.y + chord.y * fraction,
+      }),
+    );
+  }
+  return distance;
+}
+
+interface MarkerConstraints {
+  /** Markers stay inside this. */
+  bounds: Box;
+  /** Markers never overlap these. */
+  obstacles: readonly Box[];
+  /** Markers avoid this line where there is room. */
+  line: readonly Point[];
+}
+
+/** The free position nearest to `anchor`, searched in widening rings. */
+export function findMarkerBox(
+  anchor: Point,
+  size: Size,
+  {bounds, obstacles, line}: MarkerConstraints,
+): Box {
+  let best = {
+    box: {x: anchor.x, y: anchor.y, ...size},
+    cost: bounds.width + bounds.height,
+  };
+  for (
+    let distance = size.height / 2 + BOX_GAP;
+    distance < best.cost;
+    distance += RING_SPACING
+  ) {
+    for (const direction of DIRECTIONS) {
+      const box = {
+        x: anchor.x + direction.x * distance,
+        y: anchor.y + direction.y * distance,
+        ...size,
+      };
+      if (
+        isBoxInside(box, bounds) &&
+        !obstacles.some(obstacle => doBoxesOverlap(box, obstacle))
+      ) {
+        const lineOverlap = Math.max(
+          0,
+          size.width / 2 + BOX_GAP - getDistanceToLine(box, line),
+        );
+        const cost = distance + LINE_OVERLAP_COST * lineOverlap;
+        best = cost < best.cost ? {box, cost} : best;
+      }
+    }
+  }
+  return best.box;
+}

@@ -1,0 +1,44 @@
+import type {ShotPlayback} from './shotPlayback';
+
+/** Seconds within which two contacts are one stop for the step buttons. */
+const STEP_TOLERANCE = 1e-6;
+
+/** The scrubber runs on the square root of time, since most contacts come early in a shot. */
+export function getTimelineFraction(time: number, duration: number): number {
+  'worklet';
+  return Math.sqrt(Math.min(time / duration, 1));
+}
+
+export function getTimeAtFraction(fraction: number, duration: number): number {
+  'worklet';
+  return Math.min(Math.max(fraction, 0), 1) ** 2 * duration;
+}
+
+/** The time of the contact before or after `time`, or the start or end of the shot. */
+export function getAdjacentContactTime(
+  {contacts, simulation}: ShotPlayback,
+  time: number,
+  direction: -1 | 1,
+): number {
+  const times = contacts
+    .map(({t}) => t)
+    .filter(t => (t - time) * direction > STEP_TOLERANCE);
+  return direction > 0
+    ? Math.min(simulation.duration, ...times)
+    : Math.max(0, ...times);
+}
+
+/** Moves rising `positions` apart to `spacing`, keeping them between 0 and `maxPosition`. */
+export function spreadPositions(
+  positions: readonly number[],
+  spacing: number,
+  maxPosition: number,
+): number[] {
+  const gap = Math.min(spacing, maxPosition / positions.length);
+  let previous = -gap;
+  return positions.map((position, index) => {
+    const limit = maxPosition - gap * (positions.length - 1 - index);
+    previous = Math.min(Math.max(position, previous + gap), limit);
+    return previous;
+  });
+}
