@@ -53,7 +53,7 @@ export function createViteConfig(mode: BuildMode): InlineConfig {
       alias: {...alias, '@': path.join(PROJECT_DIRECTORY, 'src')},
     },
     optimizeDeps: {
-      entries: ['index.html', 'browser/worker.ts'],
+      entries: ['index.html', 'browser/*.worker.ts'],
       rolldownOptions: {resolve: {extensions}, transform: {define}},
     },
     worker: {format: 'es'},

@@ -1,49 +1,62 @@
-import {wrap, type Remote} from 'comlink';
-import type {AnalysisThreads, BallDetector} from '@/services/types';
-import type {WorkerApi} from './worker';
+import {wrap} from 'comlink';
+import type {AnalysisThreads} from '@/engine/analysis/runAnalysis';
+import type {AnalysisTask, AnalysisTaskResult} from '@/engine/analysis/tasks';
+import type {BallDetector} from '@/services/types';
 
 const MAX_THREAD_COUNT = 4;
 
-function startWorker() {
-  const worker = new Worker(new URL('./worker.ts', import.meta.url), {
-    type: 'module',
-  });
-  const failure = new Promise<Error>(resolve =>
-    worker.addEventListener('error', event =>
-      resolve(new Error(`Worker failed: ${event.message}`)),
-    ),
-  );
-  return {worker, api: wrap<WorkerApi>(worker), failure};
-}
+/** Calls the function that a worker exposes. The worker starts at once, so that it also runs offline, and again after a failure. */
+function createThread<Input, Output>(createWorker: () => Worker) {
+  function startWorker() {
+    const worker = createWorker();
+    const failure = new Promise<Error>(resolve =>
+      worker.addEventListener('error', event =>
+        resolve(new Error(`Worker failed: ${event.message}`)),
+      ),
+    );
+    return {
+      worker,
+      callWorker: wrap<(input: unknown) => unknown>(worker),
+      failure,
+    };
+  }
 
-/** A worker that starts on its first call, and again after a failure. */
-function createThread() {
-  let thread: ReturnType<typeof startWorker> | null = null;
-  return async <Result>(
-    call: (api: Remote<WorkerApi>) => Promise<Result>,
-  ): Promise<Result> => {
-    const {worker, api, failure} = (thread ??= startWorker());
-    const outcome = await Promise.race([call(api), failure]);
+  let thread: ReturnType<typeof startWorker> | null = startWorker();
+  return async (input: Input): Promise<Output> => {
+    const {worker, callWorker, failure} = (thread ??= startWorker());
+    const outcome = await Promise.race([callWorker(input), failure]);
     if (outcome instanceof Error) {
       worker.terminate();
       thread = null;
       throw outcome;
     }
-    return outcome;
+    return outcome as Output;
   };
 }
 
 export function createAnalysisWorkers(): AnalysisThreads {
   const threadCount = Math.min(navigator.hardwareConcurrency, MAX_THREAD_COUNT);
-  const threads = Array.from({length: threadCount}, createThread);
+  const threads = Array.from({length: threadCount}, () =>
+    createThread<AnalysisTask, AnalysisTaskResult>(
+      () =>
+        new Worker(new URL('./analysis.worker.ts', import.meta.url), {
+          type: 'module',
+        }),
+    ),
+  );
   return {
     threadCount,
-    runTask: (task, threadIndex) =>
-      threads[threadIndex](api => api.runAnalysisTask(task)),
+    runTask: (task, threadIndex) => threads[threadIndex](task),
   };
 }
 
 export function createDetectionWorker(): BallDetector {
-  const callWorker = createThread();
-  return {detectBalls: request => callWorker(api => api.detectBalls(request))};
+  return {
+    detectBalls: createThread(
+      () =>
+        new Worker(new URL('./detection.worker.ts', import.meta.url), {
+          type: 'module',
+        }),
+    ),
+  };
 }

@@ -10,6 +10,7 @@ import {NORMAL_PALETTE} from '@/theme/palettes';
 import {AppearanceProvider} from './AppearanceProvider';
 import {CrashScreen} from './CrashScreen';
 import {RootNavigator} from './RootNavigator';
+import {StorageMessages} from './StorageMessages';
 
 export function App({services}: {services: AppServices}) {
   return (
@@ -20,6 +21,7 @@ export function App({services}: {services: AppServices}) {
           <StoreProvider>
             <AppearanceProvider>
               <ToastProvider>
+                <StorageMessages />
                 {/* Inside the store, so that recovering from a crash keeps all state. */}
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <RootNavigator />

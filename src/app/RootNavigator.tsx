@@ -20,6 +20,7 @@ import {SettingsScreen} from '@/screens/settings/SettingsScreen';
 import {SharedLayoutScreen} from '@/screens/shared-layout/SharedLayoutScreen';
 import {TableScreen} from '@/screens/table/TableScreen';
 import type {RouteParams} from '@/screens/routes';
+import {IncomingLinks} from './IncomingLinks';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -57,6 +58,7 @@ export function RootNavigator() {
         )}
         <Stack.Screen name="FindHandicap" component={FindHandicapScreen} />
       </Stack.Navigator>
+      <IncomingLinks />
     </NavigationContainer>
   );
 }

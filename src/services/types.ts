@@ -1,16 +1,11 @@
-import type {AnalysisTask, AnalysisTaskResult} from '@/engine/analysis/tasks';
+import type {AnalysisThreads} from '@/engine/analysis/runAnalysis';
 import type {DetectionRequest, DetectionResult} from '@/vision/types';
 import type {BackendClient} from './backend/backendClient';
 
 export type Unsubscribe = () => void;
 
-export interface AnalysisThreads {
-  threadCount: number;
-  /** Runs a task on thread `threadIndex`. Rejects when the thread fails; a later call starts it again. */
-  runTask(task: AnalysisTask, threadIndex: number): Promise<AnalysisTaskResult>;
-}
-
 export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
   getItem(key: string): Promise<string | null>;
   /** Writes all entries or none. */
   setMany(entries: Record<string, string>): Promise<void>;
@@ -73,6 +68,7 @@ export interface Clock {
 
 /** Every outside dependency of the app. Each entry point builds its own. */
 export interface AppServices {
+  /** A thread that has failed starts again on its next task. */
   analysisThreads: AnalysisThreads;
   storage: KeyValueStorage;
   /** Null in a build with no backend address. */

@@ -19,7 +19,7 @@ import {
   isValidHandicap,
 } from '@/domain/handicap/handicap';
 import {parseWholeNumber} from '@/domain/parseWholeNumber';
-import {getThreeCushionAverage} from '@/engine/ranking/handicapScale';
+import {getAverageForHandicap} from '@/engine/ranking/handicapScale';
 import {useTranslation} from '@/i18n/useTranslation';
 import {SPACING} from '@/theme/tokens';
 import {useAppNavigation} from '../routes';
@@ -71,7 +71,7 @@ export function HandicapField({onValidityChange, onLeave}: HandicapFieldProps) {
     );
   }
 
-  const average = getThreeCushionAverage(handicap);
+  const average = getAverageForHandicap(game, handicap);
   const allowedValues = t(`settings.allowedHandicaps.${game}`, {
     min: steps[0],
     max: steps[steps.length - 1],

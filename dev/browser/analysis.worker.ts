@@ -1,0 +1,4 @@
+import {expose} from 'comlink';
+import {runAnalysisTask} from '@/engine/analysis/tasks';
+
+expose(runAnalysisTask);

@@ -1,0 +1,4 @@
+import {expose} from 'comlink';
+import {detectBalls} from '@/vision/detectBalls';
+
+expose(detectBalls);

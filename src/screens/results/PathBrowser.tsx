@@ -1,0 +1,84 @@
+import {useCallback, useEffect, type ReactNode} from 'react';
+import {ScrollView} from 'react-native';
+import {PlaybackTable} from '@/components/playback/PlaybackTable';
+import {usePlayback} from '@/components/playback/usePlayback';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import type {PlayerLayout} from '@/domain/layout';
+import type {Path} from '@/engine/analysis/types';
+import {useTranslation} from '@/i18n/useTranslation';
+import {PathRow} from './PathRow';
+import {useStyles} from './styles';
+import type {ResultsViewModel} from './useResultsViewModel';
+
+interface PathBrowserProps {
+  layout: PlayerLayout;
+  viewModel: ResultsViewModel;
+  selectedPath: Path;
+  header: ReactNode;
+}
+
+/** The ranked rows, under the table on which each one plays. */
+export function PathBrowser({
+  layout,
+  viewModel,
+  selectedPath,
+  header,
+}: PathBrowserProps) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const {shownPaths, hiddenPathCount, playedPath, setPlayedPath} = viewModel;
+  const {safetyPath} = viewModel.analysis.result;
+  const {scene, status, togglePlay, pauseAt, replay} = usePlayback(
+    layout,
+    selectedPath,
+  );
+
+  const playPath = useCallback(
+    (path: Path) => {
+      pauseAt(0);
+      setPlayedPath(path);
+    },
+    [pauseAt, setPlayedPath],
+  );
+  // The clock starts once the table shows the new path.
+  useEffect(() => playedPath && replay(), [playedPath, replay]);
+
+  const renderRow = (path: Path) => (
+    <PathRow
+      key={path.routeKey}
+      layout={layout}
+      path={path}
+      isSelected={path.routeKey === selectedPath.routeKey}
+      playbackStatus={path === playedPath ? status : 'paused'}
+      onPlay={path === playedPath ? togglePlay : playPath}
+      onOpen={viewModel.openPath}
+      onPressChange={viewModel.setIsRowPressed}
+    />
+  );
+
+  return (
+    <>
+      <PlaybackTable scene={scene} style={styles.table} />
+      <ScrollView contentContainerStyle={styles.list}>
+        {header}
+        {shownPaths.map(renderRow)}
+        {hiddenPathCount > 0 && (
+          <Button
+            label={t('results.showMore', {count: hiddenPathCount})}
+            onPress={viewModel.showAllPaths}
+          />
+        )}
+        {safetyPath && shownPaths.length > 0 && (
+          <AppText size="small" color="warning">
+            {t('results.unlikely')}
+          </AppText>
+        )}
+        {safetyPath && renderRow(safetyPath)}
+      </ScrollView>
+      <AppText size="caption" color="textSecondary" centered compact>
+        {t('results.notice')}
+      </AppText>
+    </>
+  );
+}
