@@ -1,12 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {CachedGames} from './moreGamesRecords';
+import type {MoreGame} from '@/domain/promotions';
 
+/** The last list that the backend gave. */
 export const moreGamesSlice = createSlice({
   name: 'moreGames',
-  initialState: null as CachedGames,
+  initialState: [] as MoreGame[],
   reducers: {
-    moreGamesFetched: (_, {payload}: PayloadAction<NonNullable<CachedGames>>) =>
-      payload,
+    moreGamesFetched: (_, {payload}: PayloadAction<MoreGame[]>) => payload,
   },
 });
 

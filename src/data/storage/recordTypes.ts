@@ -1,9 +1,9 @@
+import {moreGameSchema} from '@/domain/promotions';
 import {handicapGameSchema} from '../handicap/handicapGameRecords';
 import {
   pendingDeletionSchema,
   savedLayoutSchema,
 } from '../layouts/layoutRecords';
-import {moreGamesRecordType} from '../more-games/moreGamesRecords';
 import {
   dateRecordSchema,
   drillRecordSchema,
@@ -12,7 +12,7 @@ import {
 } from '../practice/practiceRecords';
 import {settingsRecordType} from '../settings/settingsRecords';
 import {tableRecordType} from '../table/tableRecords';
-import {createKeyedRecordType} from './recordType';
+import {createKeyedRecordType, createSingleRecordType} from './recordType';
 
 /** Every stored slice. The names and schemas are the storage format (docs/storage.md). */
 export const RECORD_TYPES = {
@@ -28,7 +28,7 @@ export const RECORD_TYPES = {
   dailyRecords: createKeyedRecordType(dateRecordSchema),
   practiceDays: createKeyedRecordType(dateRecordSchema),
   handicapGames: createKeyedRecordType(handicapGameSchema),
-  moreGames: moreGamesRecordType,
+  moreGames: createSingleRecordType(moreGameSchema.array(), []),
 };
 
 export type StoredState = {
