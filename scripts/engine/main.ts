@@ -1,0 +1,53 @@
+import {parseArgs} from 'node:util';
+import {runCommand} from '../runCommand';
+import {serveRequests, type RequestHandler} from './serveRequests';
+
+const USAGE = `Usage: npm run --silent engine -- <command>
+
+Reads one JSON request per line from standard input and writes one JSON response per line.
+
+  simulate                      play a shot on a layout
+  analyze [--runtime hermes]    list the scoring paths of a layout
+  detect                        find the balls in a photo
+
+See docs/engine-command.md.`;
+
+/** Each command imports only its own modules, which keeps start-up short. */
+async function loadHandler(
+  command: string,
+  runtime: string,
+): Promise<RequestHandler> {
+  switch (`${command} on ${runtime}`) {
+    case 'simulate on node':
+      return (await import('./simulate')).handleSimulateRequest;
+    case 'analyze on node':
+      return (await import('./analyze')).handleAnalyzeRequest;
+    case 'analyze on hermes':
+      return (await import('./analyze')).createHermesAnalyzeHandler();
+    case 'detect on node':
+      return (await import('./detect')).handleDetectRequest;
+    default:
+      throw new Error(
+        `There is no command "${command}" for runtime "${runtime}".\n\n${USAGE}`,
+      );
+  }
+}
+
+runCommand(async () => {
+  const {positionals, values: options} = parseArgs({
+    allowPositionals: true,
+    options: {
+      runtime: {type: 'string', default: 'node'},
+      help: {type: 'boolean', short: 'h'},
+    },
+  });
+  if (options.help) {
+    console.log(USAGE);
+    return;
+  }
+  const handleRequest = await loadHandler(
+    positionals.join(' '),
+    options.runtime,
+  );
+  await serveRequests(process.stdin, process.stdout, handleRequest);
+});
