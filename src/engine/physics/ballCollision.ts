@@ -35,7 +35,9 @@ export function resolveBallCollision(
     ((first.spinX + second.spinX) * normalY -
       (first.spinY + second.spinY) * normalX);
   const slip = sqrt(tangentSlip * tangentSlip + verticalSlip * verticalSlip);
-  const frictionLimit = parameters.ballFriction * normalImpulse;
+  const frictionLimit =
+    (parameters.ballFriction * normalImpulse) /
+    (1 + slip / parameters.ballFrictionHalfSpeed);
   // An impulse of 1/7 of the slip stops it.
   const impulsePerSlip =
     frictionLimit < slip / 7 ? frictionLimit / slip : 1 / 7;

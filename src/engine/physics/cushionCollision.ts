@@ -3,10 +3,19 @@ import type {BallState} from './types';
 
 const {sqrt} = Math;
 
+// Each of these effects saturates as v ÷ (v + half speed), for the normal speed v in mm/s, so the
+// model stays bounded beyond the speeds that it was fitted to.
+const COMPRESSION_HALF_SPEED = 2000;
+const RESTITUTION_LOSS_HALF_SPEED = 500;
+const ROLL_LOSS_HALF_SPEED = 100;
+
 /**
- * Rebounds `ball` from a cushion, after Han (2005), "Dynamics in carom and three cushion
- * billiards". Impulses are per unit mass. (`normalX`, `normalY`) is the unit normal that points
- * from the table into the cushion, and the ball must be moving along it.
+ * Rebounds `ball` from a cushion. (`normalX`, `normalY`) is the unit normal that points from the
+ * table into the cushion, and the ball must be moving along it.
+ *
+ * The impulses, per unit mass, follow Han (2005), "Dynamics in carom and three cushion billiards".
+ * Han's nose is rigid; the fitted terms added here stand for the rubber, which wraps around the
+ * ball, stores shear and presses the ball against the cloth. None can add energy.
  */
 export function resolveCushionCollision(
   ball: BallState,
@@ -17,6 +26,7 @@ export function resolveCushionCollision(
   const {velocityX, velocityY, spinX, spinY, spinZ} = ball;
   const {ballRadius, cushionElevationSine: sine} = parameters;
   const cosine = sqrt(1 - sine * sine);
+  const leverArm = parameters.cushionLeverRatio * ballRadius;
 
   // The canonical frame is the normal, the tangent z × normal, and z.
   const normalSpeed = velocityX * normalX + velocityY * normalY;
@@ -24,21 +34,34 @@ export function resolveCushionCollision(
   const normalSpin = spinX * normalX + spinY * normalY;
   const tangentSpin = spinY * normalX - spinX * normalY;
 
+  const compression = normalSpeed / (normalSpeed + COMPRESSION_HALF_SPEED);
   const restitution =
     parameters.cushionRestitution -
-    (parameters.cushionRestitutionSlope * normalSpeed) / 1000;
+    (parameters.cushionRestitutionLoss * normalSpeed) /
+      (normalSpeed + RESTITUTION_LOSS_HALF_SPEED);
   const contactImpulse = (1 + restitution) * normalSpeed * cosine;
 
-  const downwardSlip = normalSpeed * sine + ballRadius * tangentSpin;
+  // Friction opposes the slip at the contact point, up to the impulse at which the ball grips.
+  const downwardSlip = normalSpeed * sine + leverArm * tangentSpin;
   const tangentSlip =
-    tangentSpeed + ballRadius * (spinZ * cosine - normalSpin * sine);
+    tangentSpeed + leverArm * (spinZ * cosine - normalSpin * sine);
   const slip = sqrt(downwardSlip * downwardSlip + tangentSlip * tangentSlip);
-  const frictionLimit = parameters.cushionFriction * contactImpulse;
-  // An impulse of 2/7 of the slip stops it.
-  const impulsePerSlip =
-    frictionLimit < (2 / 7) * slip ? frictionLimit / slip : 2 / 7;
-  const downwardImpulse = -impulsePerSlip * downwardSlip;
-  const tangentImpulse = -impulsePerSlip * tangentSlip;
+  const spinPerImpulse = (2.5 * leverArm) / (ballRadius * ballRadius);
+  const gripImpulsePerSlip =
+    (parameters.cushionGrip + parameters.cushionGripGain * compression) /
+    (1 + spinPerImpulse * leverArm);
+  const gripImpulse = gripImpulsePerSlip * slip;
+  const tangentLimit =
+    parameters.cushionFriction *
+    (1 - parameters.cushionFrictionLoss * compression) *
+    contactImpulse;
+  const downwardLimit = parameters.cushionCrossFrictionRatio * tangentLimit;
+  const tangentImpulse =
+    -tangentSlip *
+    (tangentLimit < gripImpulse ? tangentLimit / slip : gripImpulsePerSlip);
+  const downwardImpulse =
+    -downwardSlip *
+    (downwardLimit < gripImpulse ? downwardLimit / slip : gripImpulsePerSlip);
 
   const normalImpulse = downwardImpulse * sine - contactImpulse * cosine;
   ball.velocityX =
@@ -46,10 +69,15 @@ export function resolveCushionCollision(
   ball.velocityY =
     velocityY + normalImpulse * normalY + tangentImpulse * normalX;
 
-  const spinPerImpulse = 2.5 / ballRadius;
-  const normalSpinChange = -spinPerImpulse * tangentImpulse * sine;
-  const tangentSpinChange = spinPerImpulse * downwardImpulse;
-  ball.spinX = spinX + normalSpinChange * normalX - tangentSpinChange * normalY;
-  ball.spinY = spinY + normalSpinChange * normalY + tangentSpinChange * normalX;
-  ball.spinZ = spinZ + spinPerImpulse * tangentImpulse * cosine;
+  const rollLoss =
+    (parameters.cushionRollLoss * normalSpeed) /
+    (normalSpeed + ROLL_LOSS_HALF_SPEED);
+  const nextNormalSpin = normalSpin - spinPerImpulse * tangentImpulse * sine;
+  const nextTangentSpin =
+    (tangentSpin + spinPerImpulse * downwardImpulse) * (1 - rollLoss);
+  ball.spinX = nextNormalSpin * normalX - nextTangentSpin * normalY;
+  ball.spinY = nextNormalSpin * normalY + nextTangentSpin * normalX;
+  ball.spinZ =
+    (spinZ + spinPerImpulse * tangentImpulse * cosine) *
+    (1 - parameters.cushionSideSpinLoss * compression);
 }

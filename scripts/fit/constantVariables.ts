@@ -1,0 +1,32 @@
+import type {MaterialConstants} from '@/engine/physics/parameters';
+import type {Variable} from './leastSquares';
+
+export interface ConstantVariable extends Variable {
+  name: keyof MaterialConstants;
+}
+
+/**
+ * The constants to fit, within bounds at which no collision adds energy. The first seconds of a
+ * shot say too little about slow rolling and weak side spin, so `rollingDeceleration` and
+ * `sideSpinDeceleration` keep their values.
+ */
+export const CONSTANT_VARIABLES: ConstantVariable[] = [
+  {name: 'slidingFriction', minimum: 0.1, maximum: 0.4, scale: 0.02},
+  {name: 'fastRollingDeceleration', minimum: 20, maximum: 200, scale: 5},
+  {name: 'fastRollingSpeed', minimum: 200, maximum: 1500, scale: 150},
+  {name: 'sideSpinDrag', minimum: 0, maximum: 1, scale: 0.05},
+  {name: 'ballRestitution', minimum: 0.8, maximum: 1, scale: 0.02},
+  {name: 'ballFriction', minimum: 0, maximum: 0.2, scale: 0.02},
+  {name: 'ballFrictionHalfSpeed', minimum: 500, maximum: 10000, scale: 500},
+  {name: 'cushionRestitution', minimum: 0.7, maximum: 0.97, scale: 0.02},
+  {name: 'cushionRestitutionLoss', minimum: 0, maximum: 0.3, scale: 0.03},
+  {name: 'cushionFriction', minimum: 0.1, maximum: 0.5, scale: 0.03},
+  {name: 'cushionFrictionLoss', minimum: 0, maximum: 1, scale: 0.1},
+  {name: 'cushionCrossFrictionRatio', minimum: 0, maximum: 1.5, scale: 0.1},
+  {name: 'cushionGrip', minimum: 0.5, maximum: 1.2, scale: 0.1},
+  {name: 'cushionGripGain', minimum: 0, maximum: 0.8, scale: 0.2},
+  {name: 'cushionElevationSine', minimum: 0, maximum: 0.35, scale: 0.04},
+  {name: 'cushionLeverRatio', minimum: 0.7, maximum: 1, scale: 0.05},
+  {name: 'cushionRollLoss', minimum: 0, maximum: 1, scale: 0.1},
+  {name: 'cushionSideSpinLoss', minimum: 0, maximum: 1, scale: 0.05},
+];

@@ -1,0 +1,95 @@
+import {parseArgs} from 'node:util';
+import {
+  getPhysicsParameters,
+  type PhysicsParameters,
+} from '@/engine/physics/parameters';
+import {formatPositionErrors} from '../evaluate/positionError';
+import {runCommand} from '../runCommand';
+import {CONSTANT_VARIABLES} from './constantVariables';
+import {fitConstants} from './fitConstants';
+import {fitShot} from './fitShot';
+import {readTrackedShots, type TrackedShot} from './trackedShots';
+
+const USAGE =
+  'Usage: npm run fit -- <data directory> [--match <id>] [--cross-validate]';
+const FOLD_COUNT = 5;
+
+function getPositionErrors(
+  trackedShots: TrackedShot[],
+  parameters: PhysicsParameters,
+): number[] {
+  return trackedShots.map(shot => fitShot(shot, parameters).error);
+}
+
+/** Each shot's error under constants that were fitted without its fold. */
+function crossValidate(
+  trackedShots: TrackedShot[],
+  initialParameters: PhysicsParameters,
+): number[] {
+  return Array.from({length: FOLD_COUNT}, (_, fold) => {
+    const heldOutShots = trackedShots.filter(
+      (_shot, index) => index % FOLD_COUNT === fold,
+    );
+    const trainingShots = trackedShots.filter(
+      shot => !heldOutShots.includes(shot),
+    );
+    return getPositionErrors(
+      heldOutShots,
+      fitConstants(trainingShots, initialParameters, CONSTANT_VARIABLES),
+    );
+  }).flat();
+}
+
+function selectMatch(
+  trackedShots: TrackedShot[],
+  matchId?: string,
+): TrackedShot[] {
+  const matchIds = [...new Set(trackedShots.map(shot => shot.matchId))];
+  const selectedId = matchIds.length === 1 ? (matchId ?? matchIds[0]) : matchId;
+  const selectedShots = trackedShots.filter(
+    shot => shot.matchId === selectedId,
+  );
+  if (selectedShots.length === 0) {
+    throw new Error(
+      `--match is ${matchId ?? 'missing'}: expected one of ${matchIds.join(', ')}`,
+    );
+  }
+  if (selectedShots.length < FOLD_COUNT) {
+    throw new Error(
+      `Match ${selectedId} has ${selectedShots.length} shots: expected at least ${FOLD_COUNT}`,
+    );
+  }
+  return selectedShots;
+}
+
+runCommand(async () => {
+  const {positionals, values: options} = parseArgs({
+    allowPositionals: true,
+    options: {match: {type: 'string'}, 'cross-validate': {type: 'boolean'}},
+  });
+  if (positionals.length !== 1) {
+    throw new Error(USAGE);
+  }
+  const shots = selectMatch(
+    await readTrackedShots(positionals[0]),
+    options.match,
+  );
+  const {game, tableSize} = shots[0].layout;
+  const current = getPhysicsParameters(game, tableSize);
+  console.log(
+    `Current constants: ${formatPositionErrors(getPositionErrors(shots, current))}`,
+  );
+
+  const fitted = fitConstants(shots, current, CONSTANT_VARIABLES);
+  console.log(
+    `Fitted constants: ${formatPositionErrors(getPositionErrors(shots, fitted))}`,
+  );
+  for (const {name} of CONSTANT_VARIABLES) {
+    console.log(`  ${name}: ${Number(fitted[name].toPrecision(3))},`);
+  }
+  if (options['cross-validate']) {
+    console.log(
+      `Held-out shots: ${formatPositionErrors(crossValidate(shots, current))}`,
+    );
+  }
+});
