@@ -32,9 +32,9 @@ function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
 
 function createSweepSteps(allSweeps: Sweep[], precision: number): TaskStep[] {
   return [
-    ...allSweeps.filter(sweep => sweep.isCushionFirst).map(sweep => [sweep]),
+    ...allSweeps.filter(sweep => sweep.maxLeadingCushionCount > 0).map(sweep => [sweep]),
     ...splitIntoChunks(
-      allSweeps.filter(sweep => !sweep.isCushionFirst),
+      allSweeps.filter(sweep => sweep.maxLeadingCushionCount === 0),
       BALL_FIRST_SWEEPS_PER_TASK,
     ),
   ].map(sweeps => ({kind: 'sweep', sweeps, precision}));

@@ -6,7 +6,7 @@ import {findScoringRange, getCleanRoute} from './scoringRange';
 import {redirectShot, type SearchContext} from './searchContext';
 
 /** Positions in a window to try, since a kiss or a third ball may block only part of it. */
-const WINDOW_FRACTIONS = [0.5, 0.2, 0.8];
+const WINDOW_FRACTIONS = [0.5, 0.25, 0.75, 0.06, 0.94];
 
 /** The form of a listed direction: in [0, 360), and exact when written with four decimals. */
 export function normalizeAim(aim: number): number {

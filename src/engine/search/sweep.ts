@@ -15,15 +15,13 @@ import type {SearchContext} from './searchContext';
 
 /** One tip and speed, aimed across each object ball or through 360° at the cushions. */
 export interface Sweep extends TipAndSpeed {
-  isCushionFirst: boolean;
+  /** The most cushions before the first ball; 0 aims at the balls themselves. */
+  maxLeadingCushionCount: number;
 }
 
 /** Degrees. A narrower window is too hard to hit for any player. */
-const MIN_DIRECT_WINDOW = 0.07;
-const MIN_BANK_WINDOW = 0.22;
-
-/** Millimetres. Object balls further apart are not both hit after more than three cushions. */
-const MAX_LONG_BANK_SEPARATION = 450;
+const MIN_DIRECT_WINDOW = 0.05;
+const MIN_BANK_WINDOW = 0.15;
 
 /** Aims across the ball in equal steps of cut angle, which crowds them at the sensitive thin edges. */
 function getAimsAcrossBall(
@@ -38,12 +36,10 @@ function getAimsAcrossBall(
   return aims;
 }
 
-function getMaxLeadingCushionCount({layout, positions}: SearchContext): number {
+/** Degrees. The further apart the object balls are, the smaller the part of a bank's hit that scores. */
+function getMinBankHitWidth({layout, positions}: SearchContext): number {
   const [first, second] = OBJECT_BALL_INDICES[layout.game];
-  return getDistance(positions[first], positions[second]) >
-    MAX_LONG_BANK_SEPARATION
-    ? 3
-    : 6;
+  return Math.min(1.2, 0.3 + getDistance(positions[first], positions[second]) / 500);
 }
 
 /** `precision` multiplies the density of the aims and admits narrower windows. */
@@ -53,19 +49,18 @@ export function runSweep(
   sweep: Sweep,
   precision: number,
 ): Candidate[] {
-  const {isCushionFirst} = sweep;
+  const isCushionFirst = sweep.maxLeadingCushionCount > 0;
   const shot = createShot(0, sweep);
+  const minHitWidth = getMinBankHitWidth(context) / precision;
   const hits = isCushionFirst
-    ? findBankHits(context, shot, getMaxLeadingCushionCount(context))
+    ? findBankHits(context, shot, sweep.maxLeadingCushionCount).filter(hit => hit.end - hit.start >= minHitWidth)
     : getDirectHits(context);
   const minWindow =
     (isCushionFirst ? MIN_BANK_WINDOW : MIN_DIRECT_WINDOW) / precision ** 2;
   const candidates: Candidate[] = [];
   for (const hit of hits) {
     const width = hit.end - hit.start;
-    if (width < minWindow) {
-      continue;
-    }
+    
     const intervalCount = Math.min(
       14 * precision,
       Math.ceil(width / (2.5 * minWindow)) + 1,

@@ -14,8 +14,7 @@ function createSweeps(
       (side === 0 ? [0] : [-side, side]).map(tipX => ({
         tipX,
         tipY,
-        speed,
-        isCushionFirst,
+        speed, maxLeadingCushionCount: isCushionFirst ? 3 : 0,
       })),
     ),
   );
