@@ -62,7 +62,7 @@ function createBallSet(
   members: BallCandidate[],
   colors: readonly BallColor[],
 ): BallSet {
-  const sizeRatios = members.map(member => member.sizeRatio);
+  const sizeRatios = members.map(member => member.silhouette.radius);
   const product = members.reduce(
     (result, member, index) =>
       result * member.score * scoreColor(member.color, colors[index]),

@@ -1,69 +1,74 @@
-import {getDistance, type TableDimensions} from '@/engine/table/dimensions';
-import {
-  createDirections,
-  getRadialPoint,
-  type Circle,
-} from '../geometry/circles';
-import {
-  getMagnification,
-  projectPoint,
-  type Homography,
-} from '../geometry/homography';
+import {getDistance} from '@/engine/table/dimensions';
+import {createDirections} from '../geometry/circles';
+import {projectPoint} from '../geometry/homography';
 import {getMean, getMedian, suppressDuplicates} from '../statistics';
+import type {TableView} from '../table/tableView';
+import {createBallFrame, type BallFrame} from './ballFrame';
 import type {RedExcessSampler} from './redExcess';
 
-const MAX_BLOB_COUNT = 16;
+const MAX_BLOB_COUNT = 24;
 const MIN_CONTRAST = 12;
+/** In ball radii. */
+const INNER_DISTANCE = 0.55;
+const OUTER_DISTANCE = 1.5;
+const AXIS_DIRECTIONS = createDirections(4);
 const INNER_DIRECTIONS = createDirections(6);
 const OUTER_DIRECTIONS = createDirections(12);
 
-/** A patch of a ball's size that stands out from the cloth, in pixels. */
-export interface Blob extends Circle {
-  contrast: number;
-}
-
 function measureContrast(
   sampleRedExcess: RedExcessSampler,
-  circle: Circle,
+  frame: BallFrame,
+  centerLevel: number,
 ): number {
+  const hasEdge = AXIS_DIRECTIONS.some(
+    direction =>
+      sampleRedExcess(frame.getPixel(direction, OUTER_DISTANCE)) <
+      centerLevel - MIN_CONTRAST,
+  );
+  if (!hasEdge) {
+    return 0;
+  }
   const inner = INNER_DIRECTIONS.map(direction =>
-    sampleRedExcess(getRadialPoint(circle, direction, 0.55)),
+    sampleRedExcess(frame.getPixel(direction, INNER_DISTANCE)),
   );
   const outer = OUTER_DIRECTIONS.map(direction =>
-    Math.max(0, sampleRedExcess(getRadialPoint(circle, direction, 1.5))),
+    Math.max(0, sampleRedExcess(frame.getPixel(direction, OUTER_DISTANCE))),
   );
+  // The median tolerates a neighbouring ball, and the mean keeps the peak at the centre.
   return getMean(inner) - (getMedian(outer) + getMean(outer)) / 2;
 }
 
-/** Tests the photo at each position that a ball can have, at the size that a ball has there. */
+/**
+ * The patches that stand out most from the cloth. The photo is tested at each position that a ball
+ * can have, at the size that a ball has there; rectifying it would smear the far balls.
+ */
 export function findBlobs(
   sampleRedExcess: RedExcessSampler,
-  homography: Homography,
-  {length, width}: TableDimensions,
+  view: TableView,
   ballRadius: number,
-): Blob[] {
-  const blobs: Blob[] = [];
+): BallFrame[] {
+  const blobs: {frame: BallFrame; contrast: number}[] = [];
   const step = ballRadius / 2;
-  for (let x = step; x < length; x += step) {
-    for (let y = step; y < width; y += step) {
-      const pixel = projectPoint(homography, {x, y});
-      if (sampleRedExcess(pixel) < 2 * MIN_CONTRAST) {
+  for (let x = step; x < view.table.length; x += step) {
+    for (let y = step; y < view.table.width; y += step) {
+      const centerLevel = sampleRedExcess(
+        projectPoint(view.homography, {x, y}),
+      );
+      if (centerLevel < 2 * MIN_CONTRAST) {
         continue;
       }
-      const circle = {
-        x: pixel.x,
-        y: pixel.y,
-        radius: ballRadius * getMagnification(homography, {x, y}),
-      };
-      const contrast = measureContrast(sampleRedExcess, circle);
+      const frame = createBallFrame(view, {x, y}, ballRadius);
+      const contrast = measureContrast(sampleRedExcess, frame, centerLevel);
       if (contrast >= MIN_CONTRAST) {
-        blobs.push({...circle, contrast});
+        blobs.push({frame, contrast});
       }
     }
   }
   return suppressDuplicates(
-    blobs.sort((first, second) => second.contrast - first.contrast),
-    (first, second) => getDistance(first, second) < first.radius,
+    blobs
+      .sort((first, second) => second.contrast - first.contrast)
+      .map(blob => blob.frame),
+    (first, second) => getDistance(first.center, second.center) < first.radius,
     MAX_BLOB_COUNT,
   );
 }

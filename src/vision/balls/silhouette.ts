@@ -1,28 +1,34 @@
-import {getDistance} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
 import {
   createDirections,
   fitCircle,
   getRadialError,
-  getRadialPoint,
   type Circle,
 } from '../geometry/circles';
 import {
   createRange,
   findBest,
-  findPeak,
   getMedian,
   getQuantile,
   getRamp,
   getSum,
 } from '../statistics';
+import type {BallFrame} from './ballFrame';
 import type {RedExcessSampler} from './redExcess';
 
-const RAY_DIRECTIONS = createDirections(28);
-/** In expected radii. */
-const RAY_STEP = 0.1;
-const RAY_DISTANCES = createRange(22).map(index => index * RAY_STEP);
+const RAY_DIRECTIONS = createDirections(24);
+/** In ball radii. */
+const RAY_STEP = 0.125;
+const RAY_DISTANCES = createRange(17).map(index => index * RAY_STEP);
+/** Indices of `RAY_DISTANCES` that lie well inside and well outside a ball. */
+const INTERIOR_INDEX = 3;
+const EXTERIOR_INDEX = 14;
+/** Share of the contrast at which the edge lies; below a half, so that the shaded underside counts as ball. */
+const EDGE_LEVEL = 0.3;
+const MIN_EDGE_POINT_COUNT = 8;
+const MAX_RADIUS = 1.8;
 
+/** In the coordinates of a `BallFrame`. */
 export interface Silhouette extends Circle {
   /** Share of the circumference on which an edge lies. */
   roundness: number;
@@ -30,55 +36,41 @@ export interface Silhouette extends Circle {
   contrast: number;
 }
 
-/** The distance, in expected radii, of the steepest fall before `profile` reaches the cloth's level. */
-function findEdgeDistance(
-  profile: number[],
-  clothLevel: number,
-): number | null {
-  const endIndex = profile.findIndex(
-    (value, index) =>
-      index > 2 && value < clothLevel && profile[index + 1] < clothLevel,
+/** Where `profile` falls below `level` for longer than a ball's dots would make it. */
+function findEdgeDistance(profile: number[], level: number): number | null {
+  const index = profile.findIndex(
+    (value, sampleIndex) =>
+      sampleIndex >= INTERIOR_INDEX &&
+      profile[sampleIndex - 1] >= level &&
+      value < level &&
+      profile[sampleIndex + 1] < level,
   );
-  if (endIndex < 0) {
-    return null;
-  }
-  const falls = createRange(endIndex + 1).map(index =>
-    index < Math.max(1, endIndex - 4)
-      ? 0
-      : profile[index - 1] - profile[index + 1],
-  );
-  return findPeak(falls).position * RAY_STEP;
+  return index < 0
+    ? null
+    : RAY_STEP *
+        (index -
+          (level - profile[index]) / (profile[index - 1] - profile[index]));
 }
 
-/** Consensus fit, since a cushion or another ball may hide part of the circumference. */
-function fitEdgePoints(
-  points: Point[],
-  expected: Circle,
-): (Circle & {roundness: number}) | null {
-  const tolerance = 0.5 + 0.16 * expected.radius;
+/** A consensus fit, since a cushion or another ball may hide part of the circumference. */
+function fitEdgePoints(points: Point[], tolerance: number) {
   const getRoundness = (circle: Circle) =>
     getSum(
       points.map(point =>
         getRamp(getRadialError(circle, point), tolerance, tolerance / 3),
       ),
     ) / RAY_DIRECTIONS.length;
-  const circles = [3, 6].flatMap(divisor => {
-    const spacing = Math.ceil(points.length / divisor);
-    return points.flatMap((point, index) =>
-      index % 2
-        ? []
-        : fitCircle([
-            point,
-            points[(index + spacing) % points.length],
-            points[(index + 2 * spacing) % points.length],
-          ]),
-    );
+  const circles = points.map((point, index) => {
+    const spacing = Math.ceil(points.length / (index % 2 ? 3 : 6));
+    return fitCircle([
+      point,
+      points[(index + spacing) % points.length],
+      points[(index + 2 * spacing) % points.length],
+    ]);
   });
   const estimate = findBest(
     circles.filter(
-      circle =>
-        circle.radius < 1.7 * expected.radius &&
-        getDistance(circle, expected) < expected.radius,
+      ({x, y, radius}) => radius < MAX_RADIUS && Math.hypot(x, y) < 1,
     ),
     getRoundness,
   );
@@ -91,33 +83,36 @@ function fitEdgePoints(
   return {...circle, roundness: getRoundness(circle)};
 }
 
-/** Fits a circle to the edge of the object at `expected`; null when it has no such edge. */
+/** Fits a circle to the edge of the object at the centre of `frame`; null when it has no such edge. */
 export function fitSilhouette(
   sampleRedExcess: RedExcessSampler,
-  expected: Circle,
+  frame: BallFrame,
+  isHidden: (pixel: Point) => boolean,
 ): Silhouette | null {
   const profiles = RAY_DIRECTIONS.map(direction =>
     RAY_DISTANCES.map(distance =>
-      sampleRedExcess(getRadialPoint(expected, direction, distance)),
+      sampleRedExcess(frame.getPixel(direction, distance)),
     ),
   );
   const background = Math.max(
     0,
     getQuantile(
-      profiles.map(profile => profile[18]),
-      0.35,
+      profiles.map(profile => profile[EXTERIOR_INDEX]),
+      1 / 3,
     ),
   );
-  const contrast = getMedian(profiles.map(profile => profile[4])) - background;
-  const points = RAY_DIRECTIONS.flatMap((direction, index) => {
+  const contrast =
+    getMedian(profiles.map(profile => profile[INTERIOR_INDEX])) - background;
+  const points = RAY_DIRECTIONS.flatMap(({x, y}, index) => {
     const distance = findEdgeDistance(
       profiles[index],
-      background + 0.25 * contrast,
+      background + EDGE_LEVEL * contrast,
     );
-    return distance === null
-      ? []
-      : getRadialPoint(expected, direction, distance);
-  });
-  const circle = points.length < 8 ? null : fitEdgePoints(points, expected);
+    return distance === null ? [] : {x: distance * x, y: distance * y};
+  }).filter(point => !isHidden(frame.getPixel(point)));
+  if (points.length < MIN_EDGE_POINT_COUNT) {
+    return null;
+  }
+  const circle = fitEdgePoints(points, 0.16 + 0.5 / frame.radius);
   return circle && {...circle, contrast};
 }

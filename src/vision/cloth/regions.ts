@@ -1,9 +1,12 @@
 import type {Point} from '@/engine/table/types';
 import type {Raster} from '../image/raster';
+import {findBest} from '../statistics';
 import type {ClothDistance} from './clothDistance';
 
 /** Share of the image below which a table's balls are too small to find. */
 const MIN_REGION_SHARE = 0.025;
+/** Standard deviation of the weight around the centre, as a share of the image's size. */
+const CENTER_SPREAD = 0.17;
 /** Half the side of the window from which a boundary point's normal is estimated. */
 const NORMAL_WINDOW_RADIUS = 2;
 
@@ -66,8 +69,26 @@ function extractComponent(
   return queue.subarray(0, length);
 }
 
-/** The largest connected set of pixels whose distance is below `tolerance`; null when it is too small for a table. */
-export function findLargestRegion(
+/** The size of `component`, counting pixels near the image's centre far more. A sample of the pixels suffices. */
+function getCentralWeight(
+  component: Int32Array,
+  width: number,
+  height: number,
+): number {
+  let weight = 0;
+  for (let index = 0; index < component.length; index += 7) {
+    const x = (component[index] % width) / width - 0.5;
+    const y = component[index] / (width * height) - 0.5;
+    weight += Math.exp(-(x * x + y * y) / (2 * CENTER_SPREAD ** 2));
+  }
+  return weight;
+}
+
+/**
+ * Of the connected sets of pixels whose distance is below `tolerance`, the one that the photo is
+ * aimed at, and so not a neighbouring table or a floor of the same color.
+ */
+export function findCentralRegion(
   {width, height}: Raster,
   distances: Float32Array,
   tolerance: number,
@@ -80,23 +101,26 @@ export function findLargestRegion(
     }
   }
   const queue = new Int32Array(pixelCount);
-  let largest: Int32Array = new Int32Array(0);
+  const components: Int32Array[] = [];
   for (
     let seedIndex = pending.indexOf(1);
     seedIndex >= 0;
     seedIndex = pending.indexOf(1, seedIndex)
   ) {
     const component = extractComponent(pending, width, seedIndex, queue);
-    if (component.length > largest.length) {
-      largest = component.slice();
+    if (component.length > MIN_REGION_SHARE * pixelCount) {
+      components.push(component.slice());
     }
   }
-  if (largest.length <= MIN_REGION_SHARE * pixelCount) {
+  const pixels = findBest(components, component =>
+    getCentralWeight(component, width, height),
+  );
+  if (!pixels) {
     return null;
   }
   const mask = new Uint8Array(pixelCount);
-  for (let index = largest.length - 1; index >= 0; index--) {
-    mask[largest[index]] = 1;
+  for (let index = pixels.length - 1; index >= 0; index--) {
+    mask[pixels[index]] = 1;
   }
   return {width, height, mask};
 }

@@ -15,19 +15,6 @@ export function createDirections(count: number): Point[] {
   }));
 }
 
-/** The point at `radiusFactor` radii from the centre of `circle`. */
-export function getRadialPoint(
-  circle: Circle,
-  direction: Point,
-  radiusFactor: number,
-): Point {
-  const distance = radiusFactor * circle.radius;
-  return {
-    x: circle.x + distance * direction.x,
-    y: circle.y + distance * direction.y,
-  };
-}
-
 export function getRadialError(circle: Circle, point: Point): number {
   return Math.abs(getDistance(circle, point) - circle.radius);
 }

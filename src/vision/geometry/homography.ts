@@ -25,14 +25,14 @@ export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
 }
 
 export function getNorm({x, y, z}: Vector3): number {
-  return Math.hypot(x, y, z);
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 export function scaleVector({x, y, z}: Vector3, factor: number): Vector3 {
   return {x: x * factor, y: y * factor, z: z * factor};
 }
 
-function transformPoint(
+export function transformPoint(
   {axisX, axisY, origin}: Homography,
   {x, y}: Point,
 ): Vector3 {
@@ -99,19 +99,4 @@ export function unprojectPoint(
     x: getDotProduct(ray, getCrossProduct(axisY, origin)) / divisor,
     y: getDotProduct(ray, getCrossProduct(origin, axisX)) / divisor,
   };
-}
-
-/** The scale at `point` in the direction that is not foreshortened: the Jacobian's larger singular value. */
-export function getMagnification(homography: Homography, point: Point): number {
-  const {axisX, axisY} = homography;
-  const {x, y, z} = transformPoint(homography, point);
-  const xByX = axisX.x - (axisX.z * x) / z;
-  const xByY = axisY.x - (axisY.z * x) / z;
-  const yByX = axisX.y - (axisX.z * y) / z;
-  const yByY = axisY.y - (axisY.z * y) / z;
-  return (
-    (Math.hypot(xByX + yByY, yByX - xByY) +
-      Math.hypot(xByX - yByY, yByX + xByY)) /
-    (2 * z)
-  );
 }

@@ -1,4 +1,5 @@
 import type {Point} from '@/engine/table/types';
+import {findBest} from '../statistics';
 
 /** The points with normalX * x + normalY * y = offset. The normal has unit length. */
 export interface Line {
@@ -87,4 +88,28 @@ export function selectNearPoints<Item extends Point>(
   return points.filter(
     point => Math.abs(getSignedDistance(line, point)) <= maxDistance,
   );
+}
+
+/** Fits the line on which most of `points` lie. They must be in order along it. */
+export function fitConsensusLine(
+  points: readonly Point[],
+  estimate: Line,
+  inlierDistance: number,
+): {line: Line; inlierCount: number} {
+  const spacing = Math.ceil(points.length / 3);
+  const consensusSets = points
+    .slice(spacing)
+    .map((point, index) =>
+      selectNearPoints(
+        createLine(points[index], point),
+        points,
+        inlierDistance,
+      ),
+    );
+  const line = fitLine(
+    findBest(consensusSets, set => set.length) ?? [],
+    estimate,
+  );
+  const inliers = selectNearPoints(line, points, inlierDistance);
+  return {line: fitLine(inliers, line), inlierCount: inliers.length};
 }

@@ -31,9 +31,7 @@ export function intersectSides(sides: readonly Line[]): Polygon | null {
   const corners = sides.map((side, index) =>
     intersectLines(sides[(index + sides.length - 1) % sides.length], side),
   );
-  const isConvex =
-    corners.every(corner => isInsideSides(sides, corner)) &&
-    getArea(corners) > 0;
+  const isConvex = corners.every(corner => isInsideSides(sides, corner));
   return isConvex ? corners : null;
 }
 

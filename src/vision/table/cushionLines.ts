@@ -1,0 +1,106 @@
+import type {Point} from '@/engine/table/types';
+import {projectPoint} from '../geometry/homography';
+import {
+  createLine,
+  fitConsensusLine,
+  getSignedDistance,
+  interpolatePoints,
+  type Line,
+} from '../geometry/lines';
+import {isInsideRaster, sampleColor, type Raster} from '../image/raster';
+import {createRange} from '../statistics';
+import {
+  findClothEdgeOffset,
+  findNoseOffset,
+  type ProfileSampler,
+} from './cushionProfile';
+import type {TableView} from './tableView';
+
+/** Millimetres from the nose to the edge of the cloth. */
+export const CUSHION_WIDTH = 57;
+/** Millimetres from the bed up to the nose, and from there up to the edge of the cloth. */
+const NOSE_HEIGHT = 37;
+const CUSHION_RISE = 6;
+/** Millimetres of the noses' plane that a cushion's face must cover to be located reliably. */
+const MIN_FACE_WIDTH = 35;
+const PROFILE_COUNT = 32;
+/** As a share of the photo's diagonal. */
+const INLIER_DISTANCE = 0.0013;
+/** The nose is preferred down to this share of the cloth edge's support. */
+const MIN_NOSE_SUPPORT_RATIO = 0.5;
+
+export interface CushionLine extends Line {
+  /** Millimetres from the nose outward to what the line follows. */
+  margin: number;
+  /** Share of the cushion's visible length that confirms the line. */
+  support: number;
+}
+
+/**
+ * Locates the cushion whose nose runs from `start` to `end`, counter-clockwise in table coordinates.
+ * A far cushion is located by its nose, because glare and foreshortening blur its cloth into the
+ * rail. A near cushion hides its nose, and is located by the edge of its cloth.
+ */
+export function findCushionLine(
+  photo: Raster,
+  {homography, cameraPosition}: TableView,
+  start: Point,
+  end: Point,
+): CushionLine {
+  const nose = createLine(start, end);
+  const getPixel = (fraction: number, offset: number) => {
+    const {x, y} = interpolatePoints(start, end, fraction);
+    return projectPoint(homography, {
+      x: x - offset * nose.normalX,
+      y: y - offset * nose.normalY,
+    });
+  };
+  const fractions = createRange(PROFILE_COUNT)
+    .map(index => (index + 1) / (PROFILE_COUNT + 1))
+    .filter(fraction => {
+      const {x, y} = getPixel(fraction, CUSHION_WIDTH);
+      return isInsideRaster(photo, x, y);
+    });
+
+  const fitFeature = (
+    margin: number,
+    findOffset: (sampleProfile: ProfileSampler) => number | null,
+  ): CushionLine => {
+    const points = fractions.flatMap(fraction => {
+      const featureOffset = findOffset(offset => {
+        const {x, y} = getPixel(fraction, offset);
+        return sampleColor(photo, x, y);
+      });
+      return featureOffset === null ? [] : getPixel(fraction, featureOffset);
+    });
+    const {line, inlierCount} = fitConsensusLine(
+      points,
+      createLine(getPixel(1, margin), getPixel(0, margin)),
+      Math.max(1, INLIER_DISTANCE * Math.hypot(photo.width, photo.height)),
+    );
+    return {
+      ...line,
+      margin,
+      support: inlierCount / Math.max(fractions.length, PROFILE_COUNT / 4),
+    };
+  };
+
+  // A point 1 mm above the noses' plane is seen this many millimetres further out.
+  const parallax = getSignedDistance(nose, cameraPosition) / cameraPosition.z;
+  const faceWidth = NOSE_HEIGHT * parallax;
+  const noseLine =
+    faceWidth >= MIN_FACE_WIDTH
+      ? fitFeature(0, sampleProfile => findNoseOffset(sampleProfile, faceWidth))
+      : null;
+  if (noseLine && noseLine.support >= MIN_NOSE_SUPPORT_RATIO) {
+    return noseLine;
+  }
+  const edgeLine = fitFeature(
+    CUSHION_WIDTH + CUSHION_RISE * parallax,
+    sampleProfile => findClothEdgeOffset(sampleProfile, CUSHION_WIDTH),
+  );
+  return noseLine &&
+    noseLine.support >= MIN_NOSE_SUPPORT_RATIO * edgeLine.support
+    ? noseLine
+    : edgeLine;
+}

@@ -1,0 +1,111 @@
+import {createClothDistance} from '../cloth/clothDistance';
+import {getColorDistance, getMedianColor, type Color} from '../image/raster';
+import {
+  createRange,
+  findMaximumIndex,
+  findPeak,
+  getMean,
+  getMedian,
+} from '../statistics';
+
+/** The color at `offset` millimetres outward from the estimated cushion nose. */
+export type ProfileSampler = (offset: number) => Color;
+
+/** Millimetres by which the estimated nose may be off, as when the outline followed a shadow or the rail's far edge. */
+const SEARCH_RADIUS = 140;
+
+const EDGE_STEP = 5;
+/** In steps: a little less than a cushion's top, and than a rail. A cushion's shadow is narrower than a rail. */
+const CUSHION_STEP_COUNT = 7;
+const RAIL_STEP_COUNT = 13;
+const MIN_EDGE_CONTRAST = 0.12;
+
+const FACE_STEP_COUNT = 8;
+/** As a share of the bed's brightness. */
+const MIN_FACE_CONTRAST = 0.12;
+
+function getLuma({red, green, blue}: Color): number {
+  return 0.299 * red + 0.587 * green + 0.114 * blue;
+}
+
+/** The offset at which a cushion's width of cloth is followed by a rail's width of something else. */
+export function findClothEdgeOffset(
+  sampleProfile: ProfileSampler,
+  expectedOffset: number,
+): number | null {
+  const halfCount = SEARCH_RADIUS / EDGE_STEP + RAIL_STEP_COUNT;
+  const getOffset = (index: number) =>
+    expectedOffset + (index - halfCount) * EDGE_STEP;
+  const colors = createRange(2 * halfCount).map(index =>
+    sampleProfile(getOffset(index)),
+  );
+  const getClothDistance = createClothDistance(
+    getMedianColor(colors.slice(0, RAIL_STEP_COUNT)),
+  );
+  const differences = colors.map(({red, green, blue}) =>
+    Math.min(1, getClothDistance(red, green, blue)),
+  );
+  const contrasts = createRange(colors.length - 2 * RAIL_STEP_COUNT).map(
+    position => {
+      const index = position + RAIL_STEP_COUNT;
+      const rail = differences.slice(index + 1, index + RAIL_STEP_COUNT);
+      return (
+        (getMean(rail) + Math.min(...rail)) / 2 -
+        getMean(differences.slice(index - CUSHION_STEP_COUNT, index))
+      );
+    },
+  );
+  if (Math.max(...contrasts) < MIN_EDGE_CONTRAST) {
+    return null;
+  }
+  const startIndex = findMaximumIndex(contrasts) + RAIL_STEP_COUNT - 3;
+  const gradients = createRange(7).map(step =>
+    getColorDistance(
+      colors[startIndex + step - 1],
+      colors[startIndex + step + 1],
+    ),
+  );
+  return getOffset(startIndex + findPeak(gradients).position);
+}
+
+/**
+ * The offset of the nose of a cushion that faces the camera. Its face shows as the first dark band
+ * beyond the bed, about `faceWidth` millimetres wide, and the nose is where that band ends.
+ */
+export function findNoseOffset(
+  sampleProfile: ProfileSampler,
+  faceWidth: number,
+): number | null {
+  const step = faceWidth / FACE_STEP_COUNT;
+  const halfCount = Math.ceil(SEARCH_RADIUS / step) + 3 * FACE_STEP_COUNT;
+  const getOffset = (index: number) => (index - halfCount) * step;
+  const lumas = createRange(2 * halfCount).map(index =>
+    getLuma(sampleProfile(getOffset(index))),
+  );
+  for (
+    let index = 2 * FACE_STEP_COUNT;
+    index < lumas.length - FACE_STEP_COUNT;
+    index++
+  ) {
+    const face = lumas[index];
+    if (face > Math.min(...lumas.slice(index - 3, index + 4))) {
+      continue;
+    }
+    const bed = getMedian(
+      lumas.slice(index - 2 * FACE_STEP_COUNT, index - FACE_STEP_COUNT),
+    );
+    const beyond = lumas.slice(index, index + 1.5 * FACE_STEP_COUNT);
+    const contrast = Math.min(bed, Math.max(...beyond)) - face;
+    if (contrast > MIN_FACE_CONTRAST * bed) {
+      const level = face + contrast / 2;
+      const crossing = beyond.findIndex(luma => luma > level);
+      return getOffset(
+        index +
+          crossing -
+          (beyond[crossing] - level) /
+            (beyond[crossing] - beyond[crossing - 1]),
+      );
+    }
+  }
+  return null;
+}

@@ -1,0 +1,92 @@
+import type {TableDimensions} from '@/engine/table/dimensions';
+import {createHomography} from '../geometry/homography';
+import {
+  getNextCorner,
+  intersectSides,
+  type Polygon,
+} from '../geometry/polygons';
+import type {Raster} from '../image/raster';
+import {CUSHION_WIDTH, findCushionLine} from './cushionLines';
+import {createTableView, type TableView} from './tableView';
+
+/** Cropping and stretching distort a view; taking a long side for a short one gives up to 1.4. */
+const MAX_DISTORTION = 0.6;
+const MIN_CUSHION_SUPPORT = 0.25;
+/** Millimetres above the noses. From lower down, the cushions hide much of the bed. */
+const MIN_CAMERA_HEIGHT = 200;
+
+/** `margins` are the millimetres by which the sides of `corners` lie outside the noses. */
+function createView(
+  photo: Raster,
+  table: TableDimensions,
+  corners: Polygon,
+  [bottom, right, top, left]: number[],
+): TableView {
+  return createTableView(
+    photo,
+    table,
+    createHomography(
+      {x: -left, y: -bottom},
+      {x: table.length + right, y: table.width + top},
+      corners,
+    ),
+  );
+}
+
+function isPlausibleView({distortion, cameraPosition}: TableView): boolean {
+  return distortion < MAX_DISTORTION && cameraPosition.z > MIN_CAMERA_HEIGHT;
+}
+
+function refineView(
+  photo: Raster,
+  table: TableDimensions,
+  estimate: TableView,
+): TableView | null {
+  const noseCorners = [
+    {x: 0, y: 0},
+    {x: table.length, y: 0},
+    {x: table.length, y: table.width},
+    {x: 0, y: table.width},
+  ];
+  const lines = noseCorners.map((corner, index) =>
+    findCushionLine(photo, estimate, corner, getNextCorner(noseCorners, index)),
+  );
+
+  const corners = intersectSides(lines);
+  if (!corners || lines.some(line => line.support < MIN_CUSHION_SUPPORT)) {
+    return null;
+  }
+  return createView(
+    photo,
+    table,
+    corners,
+    lines.map(line => line.margin),
+  );
+}
+
+/**
+ * Fits a table to the cloth's `outline` in up to two ways, since perspective can make either pair of
+ * opposite sides look the longer. No view is mirrored.
+ */
+export function fitTableViews(
+  photo: Raster,
+  outline: Polygon,
+  table: TableDimensions,
+): TableView[] {
+  return [0, 1]
+    .map(originIndex => {
+      // Table coordinates run counter-clockwise as seen from above, and `outline` clockwise.
+      const corners = outline.map(
+        (_, index) => outline[(originIndex + 4 - index) % 4],
+      );
+      return createView(
+        photo,
+        table,
+        corners,
+        corners.map(() => CUSHION_WIDTH),
+      );
+    })
+    .filter(isPlausibleView)
+    .flatMap(estimate => refineView(photo, table, estimate) ?? [])
+    .filter(isPlausibleView);
+}
