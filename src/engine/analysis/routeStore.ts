@@ -14,7 +14,12 @@ export interface RouteStore {
 }
 
 /** A route's path is replaced by one from a later kind of task in this list. */
-const PATH_PRECEDENCE: TaskStep['kind'][] = ['verify', 'optimize', 'estimate', 'seed'];
+const PATH_PRECEDENCE: TaskStep['kind'][] = [
+  'verify',
+  'optimize',
+  'estimate',
+  'seed',
+];
 
 interface Listing {
   rated: RatedPath;

@@ -32,7 +32,9 @@ function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
 
 function createSweepSteps(allSweeps: Sweep[], precision: number): TaskStep[] {
   return [
-    ...allSweeps.filter(sweep => sweep.maxLeadingCushionCount > 0).map(sweep => [sweep]),
+    ...allSweeps
+      .filter(sweep => sweep.maxLeadingCushionCount > 0)
+      .map(sweep => [sweep]),
     ...splitIntoChunks(
       allSweeps.filter(sweep => sweep.maxLeadingCushionCount === 0),
       BALL_FIRST_SWEEPS_PER_TASK,
@@ -58,7 +60,12 @@ function* planRefinement(store: RouteStore): Generator<Stage, undefined> {
         const stepCount = stepCounts.get(routeKey) ?? 0;
         stepCounts.set(routeKey, stepCount + 1);
         const routeSteps: TaskStep[] = [
-          {kind: 'optimize', candidates: store.getCandidates(routeKey).slice(0, CANDIDATES_PER_ROUTE)},
+          {
+            kind: 'optimize',
+            candidates: store
+              .getCandidates(routeKey)
+              .slice(0, CANDIDATES_PER_ROUTE),
+          },
           {kind: 'estimate', shot},
         ];
         return routeSteps[stepCount] ?? [];

@@ -44,9 +44,15 @@ function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
   const {handicap} = task;
   const {selection, estimation} = getErrorSampleSets(task.layout);
 
-  function rateShots(shots: (Shot | null)[], samples: ErrorSample[]): TaskOutput {
+  function rateShots(
+    shots: (Shot | null)[],
+    samples: ErrorSample[],
+  ): TaskOutput {
     return {
-      ratedPaths: shots.flatMap(shot => (shot && createRatedPath(context, handicap, shot, samples)) ?? []),
+      ratedPaths: shots.flatMap(
+        shot =>
+          (shot && createRatedPath(context, handicap, shot, samples)) ?? [],
+      ),
     };
   }
 
@@ -63,7 +69,10 @@ function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
         selection.slice(0, ROUGH_SAMPLE_COUNT),
       );
     case 'optimize':
-      return rateShots([optimizeShot(context, handicap, task.candidates)], estimation.slice(0, INTERMEDIATE_SAMPLE_COUNT));
+      return rateShots(
+        [optimizeShot(context, handicap, task.candidates)],
+        estimation.slice(0, INTERMEDIATE_SAMPLE_COUNT),
+      );
     case 'estimate':
       return rateShots([task.shot], estimation);
     case 'seed':

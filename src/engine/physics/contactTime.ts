@@ -35,10 +35,15 @@ export function getClosingTime(
  * The time at which two balls collide within their current segments, or NEVER. The segment of
  * `other` must not start later than that of `ball`.
  */
-export function findBallContactTime(ball: SimulatedBall, other: SimulatedBall, diameter: number): number {
+export function findBallContactTime(
+  ball: SimulatedBall,
+  other: SimulatedBall,
+  diameter: number,
+): number {
   const {startTime, endTime} = ball;
   const otherEndTime = other.endTime;
-  const duration = (endTime < otherEndTime ? endTime : otherEndTime) - startTime;
+  const duration =
+    (endTime < otherEndTime ? endTime : otherEndTime) - startTime;
   if (duration === NEVER) {
     return NEVER;
   }
@@ -52,8 +57,10 @@ export function findBallContactTime(ball: SimulatedBall, other: SimulatedBall, d
   let accelerationY = -ball.accelerationY;
   if (otherEndTime !== NEVER) {
     const lead = startTime - other.startTime;
-    const {velocityX: otherVelocityX, accelerationX: otherAccelerationX} = other;
-    const {velocityY: otherVelocityY, accelerationY: otherAccelerationY} = other;
+    const {velocityX: otherVelocityX, accelerationX: otherAccelerationX} =
+      other;
+    const {velocityY: otherVelocityY, accelerationY: otherAccelerationY} =
+      other;
     x += (otherVelocityX + 0.5 * otherAccelerationX * lead) * lead;
     y += (otherVelocityY + 0.5 * otherAccelerationY * lead) * lead;
     velocityX += otherVelocityX + otherAccelerationX * lead;
@@ -67,8 +74,12 @@ export function findBallContactTime(ball: SimulatedBall, other: SimulatedBall, d
   const startOffset = velocityX * y - velocityY * x;
   const endOffset =
     startOffset +
-    0.5 * (velocityX * accelerationY - velocityY * accelerationX) * duration * duration;
-  const clearance = diameter * diameter * (velocityX * velocityX + velocityY * velocityY);
+    0.5 *
+      (velocityX * accelerationY - velocityY * accelerationX) *
+      duration *
+      duration;
+  const clearance =
+    diameter * diameter * (velocityX * velocityX + velocityY * velocityY);
   if (
     startOffset * startOffset > clearance &&
     endOffset * endOffset > clearance &&

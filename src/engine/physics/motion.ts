@@ -67,7 +67,7 @@ export function startSegment(
   ball: SimulatedBall,
   parameters: PhysicsParameters,
 ): void {
-  const {x, y, velocityX, velocityY} = ball;
+  const {x, y, velocityX, velocityY, spinZ} = ball;
   const radius = parameters.ballRadius;
   const slipX = velocityX - radius * ball.spinY;
   const slipY = velocityY + radius * ball.spinX;
@@ -105,7 +105,9 @@ export function startSegment(
   ball.accelerationY = accelerationY;
   ball.spinAccelerationX = -spinPerVelocity * accelerationY;
   ball.spinAccelerationY = spinPerVelocity * accelerationX;
-  ball.sideSpinDeceleration = parameters.sideSpinDeceleration;
+  ball.sideSpinDeceleration =
+    parameters.sideSpinDeceleration +
+    parameters.sideSpinDrag * (spinZ < 0 ? -spinZ : spinZ);
 
   // A parabola stays inside the triangle of its Bézier control points, so a root is only needed
   // for a cushion that the control point or the end point lies beyond.

@@ -29,8 +29,14 @@ export function findCleanShot(
   return null;
 }
 
-export function findFirstCleanShot(context: SearchContext, candidates: readonly Candidate[]): Shot | null {
-  return candidates.reduce<Shot | null>((shot, candidate) => shot ?? findCleanShot(context, candidate), null);
+export function findFirstCleanShot(
+  context: SearchContext,
+  candidates: readonly Candidate[],
+): Shot | null {
+  return candidates.reduce<Shot | null>(
+    (shot, candidate) => shot ?? findCleanShot(context, candidate),
+    null,
+  );
 }
 
 /**

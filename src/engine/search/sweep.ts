@@ -39,7 +39,10 @@ function getAimsAcrossBall(
 /** Degrees. The further apart the object balls are, the smaller the part of a bank's hit that scores. */
 function getMinBankHitWidth({layout, positions}: SearchContext): number {
   const [first, second] = OBJECT_BALL_INDICES[layout.game];
-  return Math.min(1.2, 0.3 + getDistance(positions[first], positions[second]) / 500);
+  return Math.min(
+    1.2,
+    0.3 + getDistance(positions[first], positions[second]) / 500,
+  );
 }
 
 /** `precision` multiplies the density of the aims and admits narrower windows. */
@@ -53,14 +56,16 @@ export function runSweep(
   const shot = createShot(0, sweep);
   const minHitWidth = getMinBankHitWidth(context) / precision;
   const hits = isCushionFirst
-    ? findBankHits(context, shot, sweep.maxLeadingCushionCount).filter(hit => hit.end - hit.start >= minHitWidth)
+    ? findBankHits(context, shot, sweep.maxLeadingCushionCount).filter(
+        hit => hit.end - hit.start >= minHitWidth,
+      )
     : getDirectHits(context);
   const minWindow =
     (isCushionFirst ? MIN_BANK_WINDOW : MIN_DIRECT_WINDOW) / precision ** 2;
   const candidates: Candidate[] = [];
   for (const hit of hits) {
     const width = hit.end - hit.start;
-    
+
     const intervalCount = Math.min(
       14 * precision,
       Math.ceil(width / (2.5 * minWindow)) + 1,

@@ -14,7 +14,8 @@ function createSweeps(
       (side === 0 ? [0] : [-side, side]).map(tipX => ({
         tipX,
         tipY,
-        speed, maxLeadingCushionCount: isCushionFirst ? 3 : 0,
+        speed,
+        maxLeadingCushionCount: isCushionFirst ? 3 : 0,
       })),
     ),
   );

@@ -110,9 +110,7 @@ export function traceCueBall(
 
     if (firstBall !== null) {
       if (cushionCount === leadingCushionCount) {
-        const contactTime = findBallContactTime(
-          ball, firstBall, diameter,
-        );
+        const contactTime = findBallContactTime(ball, firstBall, diameter);
         if (contactTime !== NEVER) {
           advanceSegment(ball, contactTime);
           onFirstHit?.(ball);
@@ -160,15 +158,20 @@ export function traceCueBall(
       if (projection > chordX * chordX + chordY * chordY) {
         isTargetAhead = true;
         if (endCushion !== NO_CUSHION) {
- leg!.missDistance = getTangentDistance(ball, duration, offsetX, offsetY);
-} else {
-  // The ball may come to rest against the target before it draws level.
-  const gapX = offsetX - chordX;
-  const gapY = offsetY - chordY;
-  if (gapX * gapX + gapY * gapY < 2 * diameter * diameter) {
-    leg!.missDistance = getTangentDistance(ball, 0, offsetX, offsetY);
-  }
-}
+          leg!.missDistance = getTangentDistance(
+            ball,
+            duration,
+            offsetX,
+            offsetY,
+          );
+        } else {
+          // The ball may come to rest against the target before it draws level.
+          const gapX = offsetX - chordX;
+          const gapY = offsetY - chordY;
+          if (gapX * gapX + gapY * gapY < 2 * diameter * diameter) {
+            leg!.missDistance = getTangentDistance(ball, 0, offsetX, offsetY);
+          }
+        }
       } else if (projection > 0 || isTargetAhead) {
         const passingTime =
           projection > 0
