@@ -16,9 +16,12 @@ export function formatThickness(thickness: number, denominator = 8): string {
 /** The nearest eighth, from 1 to 8, and on which side of it `thickness` lies. */
 export function roundThickness(thickness: number): {
   eighths: number;
-  deviation: 'thin' | 'exact' | 'thick';
+  deviation: 'veryThin' | 'thin' | 'exact' | 'thick';
 } {
-  const eighths = Math.max(1, Math.round(thickness * 8));
+  const eighths = Math.round(thickness * 8);
+  if (eighths === 0) {
+    return {eighths: 1, deviation: 'veryThin'};
+  }
   const error = thickness - eighths / 8;
   if (Math.abs(error) <= EIGHTH_TOLERANCE) {
     return {eighths, deviation: 'exact'};

@@ -96,7 +96,7 @@ export function DragLoupe({
       <View style={styles.clip}>
         <DiagramCanvas size={CANVAS_SIZE} viewport={loupeViewport}>
           <TableSurface />
-          <MovableBalls layout={layout} balls={balls} />
+          <MovableBalls testIdPrefix="loupe" layout={layout} balls={balls} />
         </DiagramCanvas>
         <AnimatedTextInput
           readOnly

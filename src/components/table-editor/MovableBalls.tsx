@@ -16,12 +16,14 @@ interface MovableBallsProps {
   layout: PlayerLayout;
   balls: BallDrag['balls'];
   highlightedBallIds?: readonly BallId[];
+  testIdPrefix: string;
 }
 
 function MovableBall({
   layout,
   balls,
   highlightedBallIds,
+  testIdPrefix,
   ball,
 }: MovableBallsProps & {ball: BallPosition}) {
   const {colors, lineWidth} = useTheme();
@@ -49,7 +51,7 @@ function MovableBall({
         />
       )}
       <Ball
-        testID={`ball-${ball.id}`}
+        testID={`${testIdPrefix}-${ball.id}`}
         color={getBallColor(ball.id, layout.cueColor)}
         radius={radius}
         position={position}

@@ -108,6 +108,7 @@ function SizedTableEditor({
       ))}
       <ZoomLayer tableZoom={tableZoom}>
         <MovableBalls
+          testIdPrefix="ball"
           layout={layout}
           balls={drag.balls}
           highlightedBallIds={

@@ -50,6 +50,7 @@ export const advice = {
     exact: 'Hit %{ball} %{fraction} ball, %{side} side',
     thin: 'Hit %{ball} %{fraction} ball, slightly thin, %{side} side',
     thick: 'Hit %{ball} %{fraction} ball, slightly thick, %{side} side',
+    veryThin: 'Hit %{ball} very thin, %{side} side',
     full: 'Hit %{ball} full',
     nearlyFull: 'Hit %{ball} nearly full, %{side} side',
     cushionFirst: 'Aim at %{number} on the %{cushion}',

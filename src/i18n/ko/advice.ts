@@ -52,6 +52,7 @@ export const advice: typeof en.advice = {
     exact: '%{ball} %{side} %{fraction} 두께',
     thin: '%{ball} %{side} %{fraction} 두께보다 조금 얇게',
     thick: '%{ball} %{side} %{fraction} 두께보다 조금 두껍게',
+    veryThin: '%{ball} %{side} 아주 얇게',
     full: '%{ball} 정면',
     nearlyFull: '%{ball} 정면에서 살짝 %{side}',
     cushionFirst: '%{cushion} 눈금 %{number} 겨냥',

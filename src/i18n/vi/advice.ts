@@ -52,6 +52,7 @@ export const advice: typeof en.advice = {
     exact: 'Chạm %{fraction} bên %{side} %{ball}',
     thin: 'Chạm %{fraction} bên %{side} %{ball}, hơi mỏng',
     thick: 'Chạm %{fraction} bên %{side} %{ball}, hơi dày',
+    veryThin: 'Chạm thật mỏng bên %{side} %{ball}',
     full: 'Chạm chính giữa %{ball}',
     nearlyFull: 'Chạm gần giữa %{ball}, hơi lệch %{side}',
     cushionFirst: 'Ngắm số %{number} trên %{cushion}',
