@@ -1,0 +1,63 @@
+import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {
+  GAMES,
+  TABLE_SIZES,
+  type TableLayout,
+  type TableSize,
+} from '@/engine/table/types';
+import {generateLayouts} from '../benchmark/generateLayouts';
+import {getAnalysis, type EvaluationOptions} from './evaluationInputs';
+import {formatShare} from './format';
+
+const SIZE_PAIRS: TableSize[][] = [
+  ['small', 'medium'],
+  ['medium', 'large'],
+  ['small', 'large'],
+];
+
+/** The route of rank 1 and its tip and speed, with the balls at the same diamonds on `tableSize`. */
+function getBestAdvice(layout: TableLayout, tableSize: TableSize) {
+  const scale =
+    TABLE_DIMENSIONS[tableSize].length /
+    TABLE_DIMENSIONS[layout.tableSize].length;
+  const balls = layout.balls.map(({id, x, y}) => ({
+    id,
+    x: x * scale,
+    y: y * scale,
+  }));
+  const path = getAnalysis({...layout, tableSize, balls}).paths.at(0);
+  return {
+    route: path?.routeKey,
+    tipAndSpeed: [path?.tipX, path?.tipY, path?.speed].join(),
+  };
+}
+
+export function evaluateTableSizes({
+  layoutCount = 40,
+  seed,
+}: EvaluationOptions): void {
+  for (const game of GAMES) {
+    // Only a layout of the smallest table stays valid on every other.
+    const layouts = generateLayouts(
+      game,
+      TABLE_SIZES.length * layoutCount,
+      seed,
+    ).filter(({tableSize}) => tableSize === 'small');
+    for (const sizes of SIZE_PAIRS) {
+      const advicePairs = layouts.map(layout =>
+        sizes.map(size => getBestAdvice(layout, size)),
+      );
+      const routeShare = formatShare(
+        advicePairs,
+        ([first, second]) => first.route !== second.route,
+      );
+      const strokeShare = formatShare(
+        advicePairs,
+        ([first, second]) => first.tipAndSpeed !== second.tipAndSpeed,
+      );
+      console.log(
+        `Rank 1 differs between ${sizes.join(' and ')}, ${game}: route ${routeShare}, tip or speed ${strokeShare}`,
+      );
+    }
+  }
+}
