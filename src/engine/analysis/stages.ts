@@ -17,7 +17,7 @@ const BALL_FIRST_SWEEPS_PER_TASK = 6;
 const ROUTES_PER_TASK = 6;
 const CANDIDATES_PER_ROUTE = 12;
 
-const OPTIMIZED_ROUTE_COUNT = 10;
+const OPTIMIZED_ROUTE_COUNT = 8;
 /** The paths that Results shows first, which all get the precise estimate. */
 const TOP_PATH_COUNT = 5;
 

@@ -89,7 +89,11 @@ export function getBandWeight(difficulty: number, handicap: number): number {
 
 /** A small cost for power and spin, so that they are advised only where they raise the success. */
 export function getEconomyWeight({tipX, tipY, speed}: TipAndSpeed): number {
-  return Math.exp(
-    -0.06 * speed - 0.02 * Math.abs(tipX) - 0.04 * Math.abs(tipY - 0.5),
-  );
+  const cost =
+    0.05 * speed +
+    0.1 * getExcess(speed, 4) +
+    0.01 * Math.abs(tipX) +
+    0.05 * Math.abs(tipY - 0.75) +
+    0.2 * getExcess(Math.hypot(tipX, tipY), 1.5);
+  return Math.exp(-cost);
 }

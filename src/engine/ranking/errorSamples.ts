@@ -21,7 +21,7 @@ export interface ErrorSampleSets {
   estimation: ErrorSample[];
 }
 
-const SELECTION_SAMPLE_COUNT = 48;
+const SELECTION_SAMPLE_COUNT = 56;
 const ESTIMATION_SAMPLE_COUNT = 192;
 
 /** Relative standard deviations of what a player does not know about the table. */

@@ -12,19 +12,19 @@ export interface ExecutionErrors {
 
 /** The 3-Cushion handicap whose errors are the constants below. */
 const REFERENCE_HANDICAP = 20;
-const AIM_ERROR_DEGREES = 0.1;
+const AIM_ERROR_DEGREES = 0.17;
 /** Millimetres. Judging the overlap is imperfect however close the ball is. */
-const OVERLAP_ERROR = 1.2;
-const SPEED_ERROR_RATIO = 0.06;
-const TIP_ERROR = 0.04;
+const OVERLAP_ERROR = 1.9;
+const SPEED_ERROR_RATIO = 0.1;
+const TIP_ERROR = 0.07;
 
 /** Calibrated so that rank 1 succeeds as often as real players score: average ÷ (1 + average). */
-const ERROR_SCALE_EXPONENT = 0.85;
+const ERROR_SCALE_EXPONENT = 0.7;
 
 /** The aim error with no ball to aim at. */
-const CUSHION_FIRST_AIM_ERROR_DEGREES = 0.4;
+const CUSHION_FIRST_AIM_ERROR_DEGREES = 0.7;
 /** Relative growth of the aim error for each (m/s)² of speed. */
-const AIM_ERROR_PER_SQUARED_SPEED = 0.05;
+const AIM_ERROR_PER_SQUARED_SPEED = 0.06;
 /** Relative growth of the aim error for each ball radius of side offset. */
 const AIM_ERROR_PER_SIDE_OFFSET = 0.8;
 

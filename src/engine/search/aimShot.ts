@@ -1,7 +1,7 @@
 import {createShot} from '../notation/grids';
 import type {Shot} from '../physics/types';
 import type {Candidate} from './candidates';
-import {hasSameFirstHit, type RouteCode} from './routeCode';
+import {hasSameFirstHit} from './routeCode';
 import {findScoringRange, getCleanRoute} from './scoringRange';
 import {redirectShot, type SearchContext} from './searchContext';
 
@@ -40,19 +40,19 @@ export function findFirstCleanShot(
 }
 
 /**
- * Moves a shot that scores by `route` towards the centre of its scoring range. That range may
+ * Moves a shot that scores by the candidate's route towards the centre of its scoring range. That range may
  * span neighbouring routes, such as both orders of a corner's cushions; the shot keeps its own.
  */
 export function centerShot(
   context: SearchContext,
   shot: Shot,
-  route: RouteCode,
-  stepDegrees: number,
+  candidate: Candidate,
 ): Shot {
+  const {route} = candidate;
   const {start, end} = findScoringRange(
     aim => hasSameFirstHit(route, getCleanRoute(context, shot, aim)),
     shot.directionDegrees,
-    stepDegrees,
+    (candidate.end - candidate.start) / 3,
     2,
   );
   const shift = (start + end) / 2 - shot.directionDegrees;

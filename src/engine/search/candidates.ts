@@ -88,10 +88,11 @@ export function createCandidate(
   handicap: number,
   hit: FirstHit,
   tipAndSpeed: TipAndSpeed,
-  {start, end, route, cushionCount, targetWidth}: AimWindow,
+  window: AimWindow,
 ): Candidate | null {
   const {layout, parameters, positions} = context;
   const {firstBallIndex, leadingCushionCount} = hit;
+  const {start, end, route, cushionCount} = window;
   const firstBall = positions[firstBallIndex];
   const plan = createTracePlan(context, hit, cushionCount);
   const shot = createShot((start + end) / 2, tipAndSpeed);
@@ -112,6 +113,9 @@ export function createCandidate(
     shot,
     aimDistance,
   );
+  // Where the paths converge on the target's edge, they cross little of it, yet half of all errors
+  // move them further onto it.
+  const targetWidth = Math.max(window.targetWidth, 2.5 * parameters.ballRadius);
   const deviation = Math.hypot(
     (targetWidth * errors.aimDegrees) / (end - start),
     ...getErrorShots(shot, errors).map(errorShot =>

@@ -1,6 +1,5 @@
 import type {Shot} from '../physics/types';
-import {getDistance} from '../table/dimensions';
-import {isOpeningLayout} from '../table/startingSpots';
+import {getOffset} from '../table/geometry';
 import {BALL_IDS, type Game} from '../table/types';
 import {divideRange, mergeWindows, scanAims, type AimRange} from './aimWindows';
 import type {SearchContext} from './searchContext';
@@ -23,28 +22,28 @@ const DEGREES_PER_RADIAN = 180 / Math.PI;
 const FULL_CIRCLE_AIMS = divideRange({start: 0, end: 360}, 60);
 const MIN_BANK_STEP_DEGREES = 0.8;
 
+export function getDirectHit(
+  {parameters, positions}: SearchContext,
+  firstBallIndex: number,
+): FirstHit {
+  const {x, y} = getOffset(positions[0], positions[firstBallIndex]);
+  const center = Math.atan2(y, x);
+  const halfWidth = Math.asin(
+    Math.min(1, (2 * parameters.ballRadius) / Math.hypot(x, y)),
+  );
+  return {
+    start: (center - halfWidth) * DEGREES_PER_RADIAN,
+    end: (center + halfWidth) * DEGREES_PER_RADIAN,
+    firstBallIndex,
+    leadingCushionCount: 0,
+  };
+}
+
 /** The direct hits that the rules allow. */
-export function getDirectHits({
-  layout,
-  parameters,
-  positions,
-}: SearchContext): FirstHit[] {
-  const cueBall = positions[0];
-  return OBJECT_BALL_INDICES[layout.game]
-    .slice(0, isOpeningLayout(layout) ? 1 : 2)
-    .map(firstBallIndex => {
-      const ball = positions[firstBallIndex];
-      const center = Math.atan2(ball.y - cueBall.y, ball.x - cueBall.x);
-      const halfWidth = Math.asin(
-        Math.min(1, (2 * parameters.ballRadius) / getDistance(cueBall, ball)),
-      );
-      return {
-        start: (center - halfWidth) * DEGREES_PER_RADIAN,
-        end: (center + halfWidth) * DEGREES_PER_RADIAN,
-        firstBallIndex,
-        leadingCushionCount: 0,
-      };
-    });
+export function getDirectHits(context: SearchContext): FirstHit[] {
+  return OBJECT_BALL_INDICES[context.layout.game]
+    .filter(index => BALL_IDS[index] === 'obj1' || !context.isOpening)
+    .map(index => getDirectHit(context, index));
 }
 
 /** The hits after 1 to `maxCushionCount` cushions with the tip and speed of `shot`. */
@@ -53,7 +52,7 @@ export function findBankHits(
   shot: Shot,
   maxCushionCount: number,
 ): FirstHit[] {
-  if (isOpeningLayout(context.layout)) {
+  if (context.isOpening) {
     return [];
   }
   return OBJECT_BALL_INDICES[context.layout.game].flatMap(targetIndex => {

@@ -1,140 +1,43 @@
-import {
-  createShot,
-  MAXIMUM_TIPS,
-  SPEED_LEVELS,
-  type TipAndSpeed,
-} from '../notation/grids';
+import type {TipAndSpeed} from '../notation/grids';
 import type {Shot} from '../physics/types';
 import {getErrorSampleSets} from '../ranking/errorSamples';
 import {getErrorScale, getExecutionErrors} from '../ranking/skillModel';
 import {estimateSuccess} from '../ranking/successEstimate';
+import {findAdjacentCandidates, getAdjacentStrokes} from './adjacentCandidates';
 import {centerShot, findCleanShot} from './aimShot';
-import {divideRange} from './aimWindows';
-import {
-  compareCandidates,
-  createCandidate,
-  findScoringWindows,
-  type Candidate,
-} from './candidates';
-import {getDirectHits} from './firstHits';
-import {MAX_CUSHION_COUNT} from './routeCode';
+import {compareCandidates, type Candidate} from './candidates';
 import type {SearchContext} from './searchContext';
 
-const MAX_CLIMB_STEP_COUNT = 3;
+const INITIAL_TRIAL_COUNT = 4;
+const CLIMB_STEP_COUNT = 3;
+const TRIALS_PER_STEP = 3;
+const FINALIST_COUNT = 3;
 
-/** Successive halving: how many shots each round compares, and the samples used by its end. */
-const SELECTION_ROUNDS = [
-  {shotCount: 6, sampleCount: 16},
-  {shotCount: 3, sampleCount: 48},
-];
+/** Every trial is screened with this many samples; the finalists get the rest of the set. */
+const SCREENING_SAMPLE_COUNT = 16;
 
-const BANK_SEARCH_RADIUS_DEGREES = 5;
+/** The prediction knows no kisses but has no sampling noise. It counts as this many samples. */
+const PREDICTION_SAMPLE_COUNT = 8;
+
+interface Trial {
+  candidate: Candidate;
+  shot: Shot;
+  /** The weighted count of planned points so far. */
+  score: number;
+}
 
 function getStrokeKey({tipX, tipY, speed}: TipAndSpeed): number {
   return 400 * speed + 20 * tipX + tipY;
 }
 
-/** The grid points half a step away in one of side, height and speed. */
-function getAdjacentStrokes({tipX, tipY, speed}: TipAndSpeed): TipAndSpeed[] {
-  return [-0.5, 0.5]
-    .flatMap(step => [
-      {tipX: tipX + step, tipY, speed},
-      {tipX, tipY: tipY + step, speed},
-      {tipX, tipY, speed: speed + step},
-    ])
-    .filter(
-      stroke =>
-        Math.hypot(stroke.tipX, stroke.tipY) <= MAXIMUM_TIPS &&
-        SPEED_LEVELS.includes(stroke.speed),
-    );
+function compareTrials(first: Trial, second: Trial): number {
+  return second.score - first.score;
 }
 
-/** Finds the route of `origin` again with another stroke, at a nearby aim. */
-function findAdjacentCandidates(
-  context: SearchContext,
-  handicap: number,
-  origin: Candidate,
-  stroke: TipAndSpeed,
-  radius: number,
-): Candidate[] {
-  const range = {start: origin.start - radius, end: origin.end + radius};
-  const aims = divideRange(range, origin.leadingCushionCount > 0 ? 12 : 4);
-  return findScoringWindows(
-    context,
-    origin,
-    createShot(0, stroke),
-    aims,
-    (aims[1] - aims[0]) / 5,
-    Math.min(MAX_CUSHION_COUNT, origin.cushionCount + 1),
-  )
-    .filter(({route}) => route === origin.route)
-    .map(window => createCandidate(context, handicap, origin, stroke, window))
-    .filter(
-      (candidate): candidate is Candidate =>
-        candidate?.routeKey === origin.routeKey,
-    );
-}
-
-interface Entry {
-  candidate: Candidate;
-  shot: Shot;
-  score: number;
-}
-
-/** Hill climbing over the grid of tips and speeds. Returns the verified shots, best first. */
-function collectShots(
-  context: SearchContext,
-  handicap: number,
-  candidates: Candidate[],
-): Entry[] {
-  const entries: Entry[] = [];
-  function addEntries(newCandidates: Candidate[], maxCount: number) {
-    const maxLength = entries.length + maxCount;
-    for (const candidate of newCandidates) {
-      const shot =
-        entries.length < maxLength && findCleanShot(context, candidate);
-      if (shot) {
-        entries.push({candidate, shot, score: 0});
-      }
-    }
-    entries.sort((first, second) =>
-      compareCandidates(first.candidate, second.candidate),
-    );
-  }
-
-  addEntries(candidates, 5);
-  const visitedStrokes = new Set(candidates.map(getStrokeKey));
-  const directHits = getDirectHits(context);
-  for (
-    let step = 0;
-    step < MAX_CLIMB_STEP_COUNT && entries.length > 0;
-    step++
-  ) {
-    const origin = entries[0].candidate;
-    const hit = directHits.find(
-      ({firstBallIndex}) => firstBallIndex === origin.firstBallIndex,
-    )!;
-    const radius =
-      origin.leadingCushionCount > 0
-        ? BANK_SEARCH_RADIUS_DEGREES
-        : (hit.end - hit.start) / 12;
-    const strokes = getAdjacentStrokes(origin).filter(
-      stroke => !visitedStrokes.has(getStrokeKey(stroke)),
-    );
-    strokes.forEach(stroke => visitedStrokes.add(getStrokeKey(stroke)));
-    addEntries(
-      strokes
-        .flatMap(stroke =>
-          findAdjacentCandidates(context, handicap, origin, stroke, radius),
-        )
-        .sort(compareCandidates),
-      2,
-    );
-  }
-  return entries;
-}
-
-/** The tip, speed and aim that suit this player best, from one route's `candidates`, best first. */
+/**
+ * The tip, speed and aim with which this player best plays one route. Starts from its
+ * `candidates`, best first, and climbs the grid of tips and speeds.
+ */
 export function optimizeShot(
   context: SearchContext,
   handicap: number,
@@ -142,41 +45,68 @@ export function optimizeShot(
 ): Shot | null {
   const errorScale = getErrorScale(context.layout.game, handicap);
   const {selection} = getErrorSampleSets(context.layout);
-  let entries = collectShots(context, handicap, candidates);
-  if (entries.length === 0) {
+  const trials: Trial[] = [];
+  const visitedStrokes = new Set(candidates.map(getStrokeKey));
+
+  function sampleTrial(
+    {candidate, shot, score}: Trial,
+    startIndex: number,
+    endIndex?: number,
+  ): Trial {
+    const samples = selection.slice(startIndex, endIndex);
+    const errors = getExecutionErrors(errorScale, shot, candidate.aimDistance);
+    const {plannedRate} = estimateSuccess(
+      context,
+      shot,
+      errors,
+      samples,
+      false,
+    );
+    return {
+      candidate,
+      shot,
+      score: score + samples.length * plannedRate * candidate.weight,
+    };
+  }
+
+  function addTrials(newCandidates: Candidate[], maxCount: number) {
+    const maxLength = trials.length + maxCount;
+    for (const candidate of newCandidates) {
+      const shot =
+        trials.length < maxLength && findCleanShot(context, candidate);
+      if (shot) {
+        const score = PREDICTION_SAMPLE_COUNT * candidate.predictedScore;
+        trials.push(
+          sampleTrial({candidate, shot, score}, 0, SCREENING_SAMPLE_COUNT),
+        );
+      }
+    }
+    trials.sort(compareTrials);
+  }
+
+  function visitAdjacentStrokes(origin: Candidate): Candidate[] {
+    return getAdjacentStrokes(origin)
+      .filter(stroke => !visitedStrokes.has(getStrokeKey(stroke)))
+      .flatMap(stroke => {
+        visitedStrokes.add(getStrokeKey(stroke));
+        return findAdjacentCandidates(context, handicap, origin, stroke);
+      })
+      .sort(compareCandidates);
+  }
+
+  addTrials(candidates, INITIAL_TRIAL_COUNT);
+  if (trials.length === 0) {
     return null;
   }
-  let usedSampleCount = 0;
-  for (const {shotCount, sampleCount} of SELECTION_ROUNDS) {
-    const samples = selection.slice(usedSampleCount, sampleCount);
-    usedSampleCount = sampleCount;
-    entries = entries.slice(0, shotCount);
-    for (const entry of entries) {
-      const {candidate, shot} = entry;
-      const errors = getExecutionErrors(
-        errorScale,
-        shot,
-        candidate.aimDistance,
-      );
-      const {plannedRate} = estimateSuccess(
-        context,
-        shot,
-        errors,
-        samples,
-        false,
-      );
-      // The prediction has no sampling noise but knows no kisses, so the two are averaged.
-      entry.score +=
-        samples.length *
-        (2 * plannedRate * candidate.weight + candidate.predictedScore);
-    }
-    entries.sort((first, second) => second.score - first.score);
+  for (let step = 0; step < CLIMB_STEP_COUNT; step++) {
+    addTrials(visitAdjacentStrokes(trials[0].candidate), TRIALS_PER_STEP);
   }
-  const {candidate, shot} = entries[0];
-  return centerShot(
-    context,
-    shot,
-    candidate.route,
-    (candidate.end - candidate.start) / 3,
-  );
+  return trials
+    .slice(0, FINALIST_COUNT)
+    .map(trial => ({
+      ...trial,
+      shot: centerShot(context, trial.shot, trial.candidate),
+    }))
+    .map(trial => sampleTrial(trial, SCREENING_SAMPLE_COUNT))
+    .sort(compareTrials)[0].shot;
 }

@@ -6,6 +6,7 @@ import type {Shot} from '../physics/types';
 import {getTouchingDirections, isTouchingFoul} from '../rules/fouls';
 import {GAME_BALL_IDS} from '../table/dimensions';
 import {getBall} from '../table/geometry';
+import {isOpeningLayout} from '../table/startingSpots';
 import type {Point, TableLayout} from '../table/types';
 import {createShotEvaluator, type ShotEvaluator} from './shotOutcome';
 
@@ -15,6 +16,7 @@ export interface SearchContext {
   readonly parameters: PhysicsParameters;
   /** In the order of BALL_IDS. */
   readonly positions: readonly Point[];
+  readonly isOpening: boolean;
   readonly evaluateShot: ShotEvaluator;
   isLegalAim(directionDegrees: number): boolean;
   /** Shots simulated so far, partial ones included. */
@@ -31,6 +33,7 @@ export function createSearchContext(layout: TableLayout): SearchContext {
     layout,
     parameters: getPhysicsParameters(layout.game, layout.tableSize),
     positions,
+    isOpening: isOpeningLayout(layout),
     evaluateShot(shot, parameters, maxCushionCount) {
       context.simulationCount++;
       return evaluateShot(shot, parameters, maxCushionCount);
