@@ -62,6 +62,8 @@ export function createViteConfig(mode: BuildMode): InlineConfig {
       emptyOutDir: true,
       minify: mode === 'production',
       reportCompressedSize: false,
+      // The libraries' 'use client' directives mean nothing without a server renderer.
+      rolldownOptions: {checks: {moduleLevelDirective: false}},
       // The phone bundle is one file too.
       chunkSizeWarningLimit: Infinity,
     },
