@@ -8,19 +8,38 @@ const transformedPackages = [
   'react-redux',
 ];
 
+const DEVICE_TEST_DIRECTORY = '<rootDir>/src/services/device/__tests__';
+
+const nodeProject = {
+  testEnvironment: 'node',
+  testMatch: ['**/__tests__/**/*.test.ts'],
+  // Global lookups are slow in Jest's VM context, and the engine calls Math in its inner loops.
+  sandboxInjectedGlobals: ['Math', 'Infinity'],
+};
+
+// Runs once, and only when a selected test belongs to a project that names it.
+const globalSetup = '<rootDir>/scripts/worklets/generateWorklets.js';
+
 module.exports = {
   projects: [
     {
+      ...nodeProject,
       displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['**/__tests__/**/*.test.ts'],
-      // Global lookups are slow in Jest's VM context, and the engine calls Math in its inner loops.
-      sandboxInjectedGlobals: ['Math', 'Infinity'],
+      testPathIgnorePatterns: ['/node_modules/', DEVICE_TEST_DIRECTORY],
+    },
+    {
+      ...nodeProject,
+      displayName: 'worklets',
+      roots: [DEVICE_TEST_DIRECTORY],
+      globalSetup,
     },
     {
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
       testMatch: ['**/__tests__/**/*.test.tsx'],
+      globalSetup,
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
       transform: {'\\.mjs$': 'babel-jest'},
       transformIgnorePatterns: [
         `node_modules/(?!(${transformedPackages.join('|')})/)`,

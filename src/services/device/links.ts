@@ -1,0 +1,13 @@
+import {Linking} from 'react-native';
+import type {Links} from '../types';
+
+export const links: Links = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+  openUrl: url => Linking.openURL(url),
+};
