@@ -1,7 +1,6 @@
-import {MATERIAL_CONSTANTS} from '@/engine/physics/parameters';
+import * as parameters from '@/engine/physics/parameters';
 import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
 import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
-import {TABLE_SIZES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
 import {shiftDateKey} from '../../practice/dateKeys';
 import {createLayoutVariants, generateDailyPoints} from '../dailyPoints';
@@ -17,6 +16,21 @@ function generatePinnedDates() {
   );
 }
 
+function perturbPhysicsConstants(seed, ratio) {
+  const {getPhysicsParameters} = parameters;
+  jest
+    .spyOn(parameters, 'getPhysicsParameters')
+    .mockImplementation((game, tableSize) => {
+      const {tableLength, tableWidth, ballRadius, ...constants} =
+        getPhysicsParameters(game, tableSize);
+      const randomIndex = createSeededRandom(seed);
+      for (const name of Object.keys(constants)) {
+        constants[name] *= randomIndex(2) ? 1 + ratio : 1 - ratio;
+      }
+      return {...constants, tableLength, tableWidth, ballRadius};
+    });
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 // Never update pinnedLayouts.json: users of different releases would get different layouts.
@@ -30,17 +44,7 @@ test.each(['a', 'b', 'c', 'd'])(
   seed => {
     const layouts = createLayoutVariants(generateDailyPoints(PINNED_DATES[0]));
     const originalIndices = layouts.map(fixedShots.findScoringShotIndex);
-    const randomIndex = createSeededRandom(seed);
-    for (const tableSize of TABLE_SIZES) {
-      const entries = Object.entries(MATERIAL_CONSTANTS[tableSize]).map(
-        ([name, value]) => [name, value * (randomIndex(2) ? 1.05 : 0.95)],
-      );
-      jest.replaceProperty(
-        MATERIAL_CONSTANTS,
-        tableSize,
-        Object.fromEntries(entries),
-      );
-    }
+    perturbPhysicsConstants(seed, 0.05);
 
     expect(layouts.map(fixedShots.findScoringShotIndex)).not.toEqual(
       originalIndices,
