@@ -1,5 +1,5 @@
+import type {AnalysisThreads} from '@/engine/analysis/runAnalysis';
 import {runAnalysisTask} from '@/generated/runAnalysisTask';
-import type {AnalysisThreads} from '../types';
 import {createWorkletThread} from './workletThread';
 
 /** React Native does not report the core count; current phones have six or more. */
