@@ -1,11 +1,21 @@
 import {describeSafety, describeShot} from '../notation/describeShot';
 import type {ShotNotation} from '../notation/types';
 import {simulateShot} from '../physics/simulateShot';
-import type {Shot, ShotSimulation} from '../physics/types';
-import {getDifficulty, getDifficultyBand} from '../ranking/difficulty';
+import type {Contact, Shot} from '../physics/types';
+import {getCueObstruction} from '../ranking/cueObstruction';
+import {
+  getDifficulty,
+  getDifficultyBand,
+  getStrokeWeight,
+  type StrokeFeatures,
+} from '../ranking/difficulty';
 import type {ErrorSample} from '../ranking/errorSamples';
 import {getRankingScore, type RatedPath} from '../ranking/rankPaths';
-import {getErrorScale, getExecutionErrors} from '../ranking/skillModel';
+import {
+  getErrorScale,
+  getExecutionErrors,
+  getFamiliarity,
+} from '../ranking/skillModel';
 import {
   estimateSuccess,
   type SuccessEstimate,
@@ -20,6 +30,8 @@ import {getBall} from '../table/geometry';
 import type {TableLayout} from '../table/types';
 import type {Path} from './types';
 
+type DescribedShot = ShotNotation & Pick<Path, 'shot'>;
+
 function getAimDistance(
   {balls}: TableLayout,
   {side, firstBallId}: ShotNotation,
@@ -29,46 +41,58 @@ function getAimDistance(
     : getDistance(getBall(balls, 'cue'), getBall(balls, firstBallId));
 }
 
-function createUnratedPath(
-  layout: TableLayout,
-  handicap: number,
-  shot: Shot,
-  {contacts}: ShotSimulation,
-  notation: ShotNotation,
-  routeKey: string,
-): Path {
-  const difficulty = getDifficulty(layout.game, {
-    ...notation,
-    aimDistance: getAimDistance(layout, notation),
-    cushionCount: notation.cushions.length,
-  });
+function getStrokeFeatures(
+  {layout, positions, parameters}: SearchContext,
+  described: DescribedShot,
+): StrokeFeatures {
+  const {tipX, tipY, speed, thickness, cushions, shot} = described;
   return {
-    ...notation,
-    rank: 0,
-    routeKey,
-    shot,
-    contacts: getRouteContacts(layout.game, contacts),
-    difficulty,
-    difficultyBand: getDifficultyBand(difficulty, handicap),
-    successEst: 0,
-    kissProbability: 0,
+    tipX,
+    tipY,
+    speed,
+    thickness,
+    aimDistance: getAimDistance(layout, described),
+    cushionCount: cushions.length,
+    cueObstruction: getCueObstruction(
+      positions,
+      parameters,
+      shot.directionDegrees,
+    ),
   };
 }
 
-/** How a player of `handicap` fares with a scoring path over `samples`. */
+function createPath(
+  context: SearchContext,
+  handicap: number,
+  described: DescribedShot &
+    Pick<Path, 'routeKey' | 'successEst' | 'kissProbability'>,
+  contacts: Contact[],
+): Path {
+  const {game} = context.layout;
+  const difficulty = getDifficulty(game, getStrokeFeatures(context, described));
+  return {
+    ...described,
+    rank: 0,
+    contacts: getRouteContacts(game, contacts),
+    difficulty,
+    difficultyBand: getDifficultyBand(difficulty, handicap),
+  };
+}
+
+/** How a player of `handicap` fares with a scoring shot over `samples`. */
 export function estimatePathSuccess(
   context: SearchContext,
   handicap: number,
-  path: Path,
+  described: DescribedShot,
   samples: readonly ErrorSample[],
 ): SuccessEstimate {
   const {layout} = context;
   const errors = getExecutionErrors(
-    getErrorScale(layout.game, handicap),
-    path.shot,
-    getAimDistance(layout, path),
+    getErrorScale(layout.game, handicap) / getFamiliarity(described),
+    described.shot,
+    getAimDistance(layout, described),
   );
-  return estimateSuccess(context, path.shot, errors, samples);
+  return estimateSuccess(context, described.shot, errors, samples);
 }
 
 /** Replays `shot` until all balls rest. Null unless it scores, legally and without a kiss. */
@@ -79,50 +103,46 @@ export function createRatedPath(
   samples: readonly ErrorSample[],
 ): RatedPath | null {
   const {layout, parameters} = context;
+  const {game} = layout;
   context.simulationCount++;
   const simulation = simulateShot(layout, shot, parameters);
   const {contacts} = simulation;
   if (
-    !isScoringShot(layout.game, contacts) ||
-    hasKiss(layout.game, contacts) ||
+    !isScoringShot(game, contacts) ||
+    hasKiss(game, contacts) ||
     !isLegalShot(layout, shot, contacts)
   ) {
     return null;
   }
-  const notation = describeShot(layout, shot, simulation);
+  const described = {...describeShot(layout, shot, simulation), shot};
   const route = getCleanRoute(context, shot, shot.directionDegrees);
-  const path = createUnratedPath(
-    layout,
-    handicap,
-    shot,
-    simulation,
-    notation,
-    getRouteKey(route, notation.stroke),
-  );
-  const {successRate, plannedRate, kissRate, neighborRoutes} =
-    estimatePathSuccess(context, handicap, path, samples);
-  path.successEst = successRate;
-  path.kissProbability = kissRate;
+  const estimate = estimatePathSuccess(context, handicap, described, samples);
+  const rating = {
+    routeKey: getRouteKey(route, described.stroke),
+    successEst: estimate.successRate,
+    kissProbability: estimate.kissRate,
+  };
   return {
-    path,
+    path: createPath(context, handicap, {...described, ...rating}, contacts),
     route,
-    neighborRoutes,
-    score: getRankingScore(path, plannedRate, handicap),
+    neighborRoutes: estimate.neighborRoutes,
+    score:
+      getRankingScore(game, described, estimate) *
+      getStrokeWeight(game, handicap, getStrokeFeatures(context, described)),
   };
 }
 
 export function createSafetyPath(
-  {layout, parameters}: SearchContext,
+  context: SearchContext,
   handicap: number,
   shot: Shot,
 ): Path {
-  const simulation = simulateShot(layout, shot, parameters);
-  return createUnratedPath(
-    layout,
+  const simulation = simulateShot(context.layout, shot, context.parameters);
+  const notation = describeSafety(context.layout, shot, simulation);
+  return createPath(
+    context,
     handicap,
-    shot,
-    simulation,
-    describeSafety(layout, shot, simulation),
-    'safety',
+    {...notation, shot, routeKey: 'safety', successEst: 0, kissProbability: 0},
+    simulation.contacts,
   );
 }

@@ -12,35 +12,41 @@ export interface StrokeFeatures extends TipAndSpeed {
   /** Millimetres to the ball aimed at; null for a cushion-first shot. */
   aimDistance: number | null;
   cushionCount: number;
+  /** See `getCueObstruction`. */
+  cueObstruction: number;
 }
 
-interface DifficultyScale {
+interface GameStyle {
+  /** The ends of the handicap scale. */
   min: number;
   max: number;
-  /** The difficulty of a stroke with no demand. */
-  base: number;
-  /** The difficulty that each unit of demand adds. */
-  perDemand: number;
-  /** The highest speed level and cushion count that the game's routine shots need. */
+  /** The difficulty of a stroke with no demand, and what each unit of demand adds. */
+  baseDifficulty: number;
+  difficultyPerDemand: number;
+  /** The highest speed level and cushion count of the game's routine shots. */
   routineSpeed: number;
   routineCushionCount: number;
+  /** The share of success that one more speed level must gain to be advised. */
+  speedCost: number;
 }
 
-const SCALES: Record<Game, DifficultyScale> = {
+const GAME_STYLES: Record<Game, GameStyle> = {
   '3cushion': {
     ...THREE_CUSHION_HANDICAP_RANGE,
-    base: 7,
-    perDemand: 10,
+    baseDifficulty: 7,
+    difficultyPerDemand: 10,
     routineSpeed: 3,
     routineCushionCount: 4,
+    speedCost: 0.04,
   },
   '4ball': {
     min: Math.min(...FOUR_BALL_HANDICAPS),
     max: Math.max(...FOUR_BALL_HANDICAPS),
-    base: 40,
-    perDemand: 110,
-    routineSpeed: 2,
-    routineCushionCount: 0,
+    baseDifficulty: 40,
+    difficultyPerDemand: 100,
+    routineSpeed: 2.5,
+    routineCushionCount: 1,
+    speedCost: 0.15,
   },
 };
 
@@ -48,28 +54,47 @@ const SCALES: Record<Game, DifficultyScale> = {
 const SUITED_LIMIT = 1.2;
 const STRETCH_LIMIT = 1.6;
 
+/** Tips above the centre at which a relaxed stroke lands. */
+const NATURAL_TIP_Y = 0.75;
+/** Tips from the centre beyond which a miscue becomes a risk. */
+const COMFORTABLE_TIP_RADIUS = 1.6;
+const THIN_HIT_THICKNESS = 0.25;
+
 function getExcess(value: number, threshold: number): number {
   return value > threshold ? value - threshold : 0;
 }
 
+/** An extreme tip, and a low one over an obstacle, trouble players of every level. */
+function getTipDemand({tipX, tipY, cueObstruction}: StrokeFeatures): number {
+  return (
+    getExcess(Math.hypot(tipX, tipY), COMFORTABLE_TIP_RADIUS) +
+    cueObstruction * getExcess(NATURAL_TIP_Y, tipY)
+  );
+}
+
 /** The handicap that a stroke asks for, on the scale of `game`. */
 export function getDifficulty(game: Game, features: StrokeFeatures): number {
-  const {tipX, tipY, speed, thickness, aimDistance, cushionCount} = features;
-  const scale = SCALES[game];
+  const {tipY, speed, thickness, aimDistance, cushionCount} = features;
+  const style = GAME_STYLES[game];
   const meters = (aimDistance ?? 1000) / 1000;
   const aimDemand =
     aimDistance === null
-      ? 0.5
-      : meters * (0.1 + 4 * getExcess(0.25, thickness));
+      ? 0.6
+      : meters * (0.1 + 4 * getExcess(THIN_HIT_THICKNESS, thickness));
   const drawDemand = getExcess(0, tipY) * (0.2 + 0.4 * meters);
-  const tipDemand = 0.6 * getExcess(Math.hypot(tipX, tipY), 1.5);
-  const speedDemand = 0.6 * getExcess(speed, scale.routineSpeed);
+  const speedDemand = 0.6 * getExcess(speed, style.routineSpeed);
   const cushionDemand =
-    0.3 * getExcess(cushionCount, scale.routineCushionCount);
+    0.3 * getExcess(cushionCount, style.routineCushionCount);
   const demand =
-    aimDemand + drawDemand + tipDemand + speedDemand + cushionDemand;
-  const difficulty = Math.round(scale.base + scale.perDemand * demand);
-  return Math.min(scale.max, Math.max(scale.min, difficulty));
+    aimDemand +
+    drawDemand +
+    getTipDemand(features) +
+    speedDemand +
+    cushionDemand;
+  const difficulty = Math.round(
+    style.baseDifficulty + style.difficultyPerDemand * demand,
+  );
+  return Math.min(style.max, Math.max(style.min, difficulty));
 }
 
 export function getDifficultyBand(
@@ -82,18 +107,28 @@ export function getDifficultyBand(
   return difficulty <= STRETCH_LIMIT * handicap ? 'stretch' : 'hard';
 }
 
-/** 1 inside the player's band, and falling as `difficulty` rises above it. */
-export function getBandWeight(difficulty: number, handicap: number): number {
-  return Math.min(1, ((SUITED_LIMIT * handicap) / difficulty) ** 0.6);
+/** The cost of power and spin, so that they are advised only where they raise the success. */
+function getEffort(game: Game, features: StrokeFeatures): number {
+  const {tipX, tipY, speed, cushionCount} = features;
+  const {speedCost, routineSpeed} = GAME_STYLES[game];
+  // Side spin acts at a cushion, and without one it only spoils the aim.
+  const sideCost = cushionCount > 0 ? 0.01 : 0.25;
+  return (
+    speedCost * (speed + getExcess(speed, routineSpeed) ** 2 / 2) +
+    sideCost * Math.abs(tipX) +
+    0.04 * Math.abs(tipY - NATURAL_TIP_Y) +
+    0.2 * getTipDemand(features)
+  );
 }
 
-/** A small cost for power and spin, so that they are advised only where they raise the success. */
-export function getEconomyWeight({tipX, tipY, speed}: TipAndSpeed): number {
-  const cost =
-    0.05 * speed +
-    0.1 * getExcess(speed, 4) +
-    0.01 * Math.abs(tipX) +
-    0.05 * Math.abs(tipY - 0.75) +
-    0.2 * getExcess(Math.hypot(tipX, tipY), 1.5);
-  return Math.exp(-cost);
+/** The factor on a stroke's success: it falls with effort, and as difficulty rises above the band. */
+export function getStrokeWeight(
+  game: Game,
+  handicap: number,
+  features: StrokeFeatures,
+): number {
+  const bandRatio = (SUITED_LIMIT * handicap) / getDifficulty(game, features);
+  return (
+    Math.min(1, Math.sqrt(bandRatio)) * Math.exp(-getEffort(game, features))
+  );
 }

@@ -1,7 +1,9 @@
 import type {Path} from '../analysis/types';
-import type {ShotPattern} from '../notation/types';
+import type {ShotNotation} from '../notation/types';
 import type {RouteCode} from '../search/routeCode';
-import {getBandWeight, getEconomyWeight} from './difficulty';
+import type {Game} from '../table/types';
+import {getFamiliarity} from './skillModel';
+import type {SuccessEstimate} from './successEstimate';
 
 /** A verified path with what the ranking needs to know about it. */
 export interface RatedPath {
@@ -11,26 +13,27 @@ export interface RatedPath {
   score: number;
 }
 
-/** Players know the angle shots best, and judge them better than the skill model assumes. */
-const PATTERN_WEIGHTS: Partial<Record<ShotPattern, number>> = {
-  outsideAngle: 1.3,
-  sideAngle: 1.3,
+/** Of two near-equal routes the shorter leads. A 4-Ball player takes a cushion only for a real gain. */
+const WEIGHT_PER_CUSHION: Record<Game, number> = {
+  '3cushion': 0.94,
+  '4ball': 0.8,
 };
 
-const WEIGHT_PER_CUSHION = 0.95;
-const NEAR_DUPLICATE_WEIGHT = 0.4;
+const NEAR_DUPLICATE_WEIGHT = 0.1;
 
+/** Only this many leading paths have their near-duplicates demoted, which bounds the comparisons. */
+const MAX_LEADER_COUNT = 10;
+
+/** A route's success as the ranking counts it: flukes by half, and a route that players choose more. */
 export function getRankingScore(
-  path: Path,
-  plannedRate: number,
-  handicap: number,
+  game: Game,
+  notation: ShotNotation,
+  {plannedRate, successRate}: SuccessEstimate,
 ): number {
   return (
-    plannedRate *
-    getBandWeight(path.difficulty, handicap) *
-    getEconomyWeight(path) *
-    (PATTERN_WEIGHTS[path.shotPattern] ?? 1) *
-    WEIGHT_PER_CUSHION ** path.cushions.length
+    ((plannedRate + successRate) / 2) *
+    getFamiliarity(notation) *
+    WEIGHT_PER_CUSHION[game] ** notation.cushions.length
   );
 }
 
@@ -44,6 +47,7 @@ function compareScores(first: RatedPath, second: RatedPath): number {
 /** Whether attempts at one path often end up on the other, so that a player sees one shot. */
 function isNearDuplicate(first: RatedPath, second: RatedPath): boolean {
   return (
+    first.route === second.route ||
     first.neighborRoutes.includes(second.route) ||
     second.neighborRoutes.includes(first.route)
   );
@@ -58,7 +62,7 @@ export function rankPaths(ratedPaths: readonly RatedPath[]): RatedPath[] {
       if (leaders.some(leader => isNearDuplicate(leader, rated))) {
         return {...rated, score: rated.score * NEAR_DUPLICATE_WEIGHT};
       }
-      if (leaders.length < 10) {
+      if (leaders.length < MAX_LEADER_COUNT) {
         leaders.push(rated);
       }
       return rated;

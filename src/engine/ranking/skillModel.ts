@@ -1,3 +1,4 @@
+import type {ShotPattern} from '../notation/types';
 import type {Shot} from '../physics/types';
 import type {Game} from '../table/types';
 import {getEquivalentThreeCushionHandicap} from './handicapScale';
@@ -12,11 +13,11 @@ export interface ExecutionErrors {
 
 /** The 3-Cushion handicap whose errors are the constants below. */
 const REFERENCE_HANDICAP = 20;
-const AIM_ERROR_DEGREES = 0.17;
+const AIM_ERROR_DEGREES = 0.2;
 /** Millimetres. Judging the overlap is imperfect however close the ball is. */
-const OVERLAP_ERROR = 1.9;
-const SPEED_ERROR_RATIO = 0.1;
-const TIP_ERROR = 0.07;
+const OVERLAP_ERROR = 2.3;
+const SPEED_ERROR_RATIO = 0.11;
+const TIP_ERROR = 0.08;
 
 /** Calibrated so that rank 1 succeeds as often as real players score: average ÷ (1 + average). */
 const ERROR_SCALE_EXPONENT = 0.7;
@@ -30,6 +31,31 @@ const AIM_ERROR_PER_SIDE_OFFSET = 0.8;
 
 const MAX_SPEED_ERROR_RATIO = 0.2;
 const MAX_TIP_ERROR = 0.15;
+
+const ROUTINE = 1.3;
+const RARE = 0.75;
+
+/** The outside and side angles are half of all professional shots; each rare route is about 1%. */
+const PATTERN_FAMILIARITY: Partial<Record<ShotPattern, number>> = {
+  outsideAngle: ROUTINE,
+  sideAngle: ROUTINE,
+  direct: ROUTINE,
+  thinHit: ROUTINE,
+  followShot: ROUTINE,
+  drawShot: ROUTINE,
+  oneCushion: ROUTINE,
+  twoCushions: ROUTINE,
+  doubleRail: RARE,
+  crossTable: RARE,
+  curveBack: RARE,
+};
+
+/** Players play a route that they know more accurately, by this factor, and prefer it as much. */
+export function getFamiliarity({shotPattern, cushions}: ShotNotation): number {
+  const familiarity = PATTERN_FAMILIARITY[shotPattern] ?? 1;
+  // The two angles are routine only as long, short, long.
+  return cushions[2] === 'short' ? Math.min(1, familiarity) : familiarity;
+}
 
 /** The factor on every execution error of a player. */
 export function getErrorScale(game: Game, handicap: number): number {

@@ -64,7 +64,8 @@ export function estimateSuccess(
     }
   }
   return {
-    successRate: successCount / samples.length,
+    // Adds a third of a point and of a miss, so that no finite sample claims 0 or 1.
+    successRate: (successCount + 1 / 3) / (samples.length + 2 / 3),
     plannedRate: plannedCount / samples.length,
     kissRate: kissCount / samples.length,
     neighborRoutes: [...otherRouteCounts]

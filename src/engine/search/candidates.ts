@@ -1,12 +1,8 @@
 import {createShot, type TipAndSpeed} from '../notation/grids';
 import {getBallHit, getRollRatio, getStroke} from '../notation/stroke';
 import type {Shot} from '../physics/types';
-import {
-  getBandWeight,
-  getDifficulty,
-  getEconomyWeight,
-  type StrokeFeatures,
-} from '../ranking/difficulty';
+import {getCueObstruction} from '../ranking/cueObstruction';
+import {getStrokeWeight, type StrokeFeatures} from '../ranking/difficulty';
 import {
   getErrorScale,
   getExecutionErrors,
@@ -129,6 +125,11 @@ export function createCandidate(
     thickness,
     aimDistance,
     cushionCount,
+    cueObstruction: getCueObstruction(
+      positions,
+      parameters,
+      shot.directionDegrees,
+    ),
     start,
     end,
     firstBallIndex,
@@ -138,9 +139,7 @@ export function createCandidate(
     weight: 0,
     predictedScore: 0,
   };
-  candidate.weight =
-    getBandWeight(getDifficulty(layout.game, candidate), handicap) *
-    getEconomyWeight(tipAndSpeed);
+  candidate.weight = getStrokeWeight(layout.game, handicap, candidate);
   // tanh(0.8 z) approximates the probability that a standard normal value is within ±z.
   candidate.predictedScore =
     candidate.weight * Math.tanh((0.4 * targetWidth) / deviation);
