@@ -1,17 +1,17 @@
+import {createBackendClient} from '@/services/backend/backendClient';
 import type {AppServices} from '@/services/types';
+import {browserLinks} from './links';
+import {browserShareSheet} from './shareSheet';
 
+/** `?backend=<origin>` uses another backend, and `?backend=none` is a build without one. */
 export function createSharingServices(
-  _query: URLSearchParams,
+  query: URLSearchParams,
 ): Pick<AppServices, 'backend' | 'links' | 'shareSheet'> {
+  const backendUrl =
+    query.get('backend') ?? import.meta.env.VITE_BACKEND_URL ?? 'none';
   return {
-    backend: null,
-    links: {
-      getInitialUrl: async () => null,
-      subscribe: () => () => {},
-      async openUrl(url) {
-        window.open(url, '_blank', 'noopener');
-      },
-    },
-    shareSheet: {shareContent: ({message}) => navigator.share({text: message})},
+    backend: backendUrl === 'none' ? null : createBackendClient(backendUrl),
+    links: browserLinks,
+    shareSheet: browserShareSheet,
   };
 }

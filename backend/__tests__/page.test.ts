@@ -1,0 +1,81 @@
+import {appendChecksum} from '@/domain/share/base36';
+import {encodeShareCode} from '@/domain/share/shareCode';
+import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
+import {createShot} from '@/engine/notation/grids';
+import {getInstructionParts} from '@/i18n/advice/describeStroke';
+import {createTranslator} from '@/i18n/translator';
+import {LAYOUT, PAGE_PATH, UPLOAD_PATH} from './support';
+import {createTestAgent} from './testApp';
+
+// A store with no methods: no page may need it.
+const agent = createTestAgent({PUBLIC_URL: 'https://example.com'}, {});
+
+function getOpenGraphTags({text}) {
+  const matches = text.matchAll(/property="og:(\w+)" content="([^"]*)"/g);
+  return Object.fromEntries([...matches].map(match => match.slice(1)));
+}
+
+test("shows the sender's path and advice, and names the uploaded picture", async () => {
+  const [path] = analyzeLayout({layout: LAYOUT, handicap: 20}).paths;
+  const contentHash = 'c'.repeat(24);
+  const code = encodeShareCode({layout: LAYOUT, path, contentHash});
+  const page = await agent.get(`/pages/${code}?fbclid=1`).expect(200);
+
+  const [, ...strokeParts] = getInstructionParts(
+    createTranslator('en'),
+    LAYOUT,
+    path,
+  );
+  expect(getOpenGraphTags(page)).toMatchObject({
+    title: 'Outside angle · 3-Cushion · Large',
+    description: expect.stringContaining(strokeParts.join(' · ')),
+    url: `https://example.com/pages/${code}`,
+    image: `https://example.com${UPLOAD_PATH}/${contentHash}.png`,
+  });
+  expect(page.text).toContain('<g id="shot">');
+  expect(page.text).toContain(`href="caromline://layout/${code}"`);
+});
+
+test('draws only the balls when the shot does not score', async () => {
+  const shot = createShot(180, {tipX: 0, tipY: 0, speed: 1});
+  const code = encodeShareCode({layout: LAYOUT, path: {shot, rank: 1}});
+  const page = await agent.get(`/pages/${code}`).expect(200);
+  expect(page.text).toContain('<dt>Red ball</dt><dd>long 20 · short 20</dd>');
+  expect(page.text).not.toMatch(/id="shot"|og:image/);
+});
+
+test.each([
+  ['ko-KR,ko;q=0.9', 'ko', 'Caromline에서 열기'],
+  ['fr, en;q=0.5, vi;q=0.8', 'vi', 'Mở trong Caromline'],
+  ['de', 'en', 'Open in Caromline'],
+  ['', 'en', 'Open in Caromline'],
+])('answers Accept-Language "%s" in %s', async (header, language, label) => {
+  const page = await agent.get(PAGE_PATH).set('Accept-Language', header);
+  expect(page.headers.vary).toContain('Accept-Language');
+  expect(page.text).toContain(`<html lang="${language}">`);
+  expect(page.text).toContain(label);
+});
+
+test.each(['/', ').', '%', '%EC%97%90', '/?utm_source=<b>'])(
+  'ignores "%s" after the link',
+  async suffix => {
+    const page = await agent.get(PAGE_PATH + suffix).expect(200);
+    expect(page.text).toBe((await agent.get(PAGE_PATH)).text);
+  },
+);
+
+test.each([
+  [PAGE_PATH.slice(0, -1), 'incomplete or was changed'],
+  ['/pages', 'incomplete or was changed'],
+  [`/pages/${appendChecksum('2')}`, 'newer version'],
+])('explains why %s does not open', async (path, message) => {
+  const page = await agent.get(path).expect(400);
+  expect(page.text).toContain(message);
+});
+
+test('escapes the Host header when PUBLIC_URL is not set', async () => {
+  const page = await createTestAgent().get(PAGE_PATH).set('Host', '"><b>');
+  expect(getOpenGraphTags(page).url).toBe(
+    `http://&quot;&gt;&lt;b&gt;${PAGE_PATH}`,
+  );
+});

@@ -1,0 +1,34 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {pino} from 'pino';
+import {getAppLink} from '@/domain/share/shareLink';
+import {parseProductionConfig} from './config';
+import {createApp} from './createApp';
+import {closeServer, listenOnPort} from './httpServer';
+import {openDatabase} from './store/openDatabase';
+
+const logger = pino();
+
+async function main() {
+  const {DATABASE_URL, ...settings} = parseProductionConfig(process.env);
+  logger.level = settings.LOG_LEVEL;
+
+  const store = await openDatabase(DATABASE_URL, logger);
+  const server = createServer(createApp({store, settings, logger, getAppLink}));
+  const port = await listenOnPort(server, settings.PORT, settings.BIND_ADDRESS);
+  const shutdownRequest = Promise.race([
+    once(process, 'SIGTERM'),
+    once(process, 'SIGINT'),
+  ]);
+  logger.info({host: settings.BIND_ADDRESS, port}, 'Listening');
+
+  const [signal] = await shutdownRequest;
+  logger.info({signal}, 'Shutting down');
+  await closeServer(server);
+  await store.close();
+}
+
+main().catch(error => {
+  logger.fatal(error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,94 @@
+@font-face {
+  font-family: Nunito;
+  font-display: swap;
+  src: url('Nunito-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Nunito;
+  font-weight: bold;
+  font-display: swap;
+  src: url('Nunito-ExtraBold.ttf');
+}
+
+* {
+  margin: 0;
+}
+
+body {
+  max-width: 720px;
+  margin: auto;
+  padding: 12px;
+  background: #000;
+  color: #fff;
+  font:
+    16px/1.4 Nunito,
+    system-ui,
+    sans-serif;
+  word-break: keep-all;
+}
+
+main {
+  display: grid;
+  gap: 12px;
+  padding: 16px 0;
+}
+
+header,
+a {
+  padding: 13px;
+  border: 1px solid rgb(255 52 52 / 28%);
+  border-radius: 24px;
+  box-shadow: 0 0 16px rgb(226 24 16 / 32%);
+  font-size: 18px;
+  font-weight: bold;
+  text-align: center;
+}
+
+a {
+  border-radius: 18px;
+  background: linear-gradient(100deg, #650606, #e21810, #770707);
+  color: inherit;
+  text-decoration: none;
+}
+
+a:active {
+  opacity: 0.65;
+}
+
+h1 {
+  font-size: 22px;
+}
+
+svg {
+  display: block;
+}
+
+.card {
+  padding: 12px;
+  border: 1px solid rgb(255 255 255 / 8%);
+  border-radius: 18px;
+  background: #0e0e10;
+}
+
+dl {
+  display: grid;
+  grid-template-columns: auto auto;
+  gap: 4px 12px;
+  font-size: 14px;
+}
+
+hgroup p,
+dd,
+small {
+  color: #9b9b9b;
+  font-size: 14px;
+}
+
+dd {
+  text-align: right;
+}
+
+small {
+  text-align: center;
+}

@@ -1,0 +1,49 @@
+import path from 'node:path';
+import express, {Router} from 'express';
+import {decodeShareCode} from '@/domain/share/shareCode';
+import {extractShareCode, getPageLink} from '@/domain/share/shareLink';
+import {resolveLanguage} from '@/i18n/languages';
+import type {Settings} from '../config';
+import {getPreviewPath} from '../previews/previewRoutes';
+import {getPublicUrl} from '../publicUrl';
+import {renderErrorPage, renderLayoutPage} from './renderPage';
+
+const ASSET_DIRECTORIES = ['assets', '../../src/assets/fonts'];
+
+/** The link page. It is drawn from the link alone, with no database. */
+export function createPageRoutes(
+  settings: Settings,
+  getAppLink: (code: string) => string,
+): Router {
+  const router = Router();
+
+  // No route parameter: Express would refuse a link to which a messenger has appended a bare `%`.
+  router.get(/^\/pages(?:\/|$)/, (request, response) => {
+    const language = resolveLanguage(request.acceptsLanguages());
+    const code = extractShareCode(request.path);
+    const share = decodeShareCode(code);
+    response.vary('Accept-Language').set('Content-Language', language);
+    if ('error' in share) {
+      response.status(400).send(renderErrorPage(language, share.error));
+      return;
+    }
+    const {layoutHash, contentHash} = share;
+    const publicUrl = getPublicUrl(request, settings);
+    response.send(
+      renderLayoutPage(language, share, {
+        pageUrl: getPageLink(publicUrl, code),
+        appUrl: getAppLink(code),
+        previewUrl:
+          contentHash && publicUrl + getPreviewPath({layoutHash, contentHash}),
+      }),
+    );
+  });
+
+  router.use(
+    '/assets',
+    ASSET_DIRECTORIES.map(directory =>
+      express.static(path.join(__dirname, directory), {maxAge: '1d'}),
+    ),
+  );
+  return router;
+}

@@ -1,0 +1,105 @@
+import escapeHtml from 'escape-html';
+import {getBallColor, type PlayerLayout} from '@/domain/layout';
+import {replaySharedShot} from '@/domain/share/replaySharedShot';
+import type {LinkError, SharedContent} from '@/domain/share/shareCode';
+import {getPathTitle} from '@/i18n/advice/describePath';
+import {getInstruction} from '@/i18n/advice/describeStroke';
+import {describePosition} from '@/i18n/describePosition';
+import {describeSetup} from '@/i18n/describeSetup';
+import type {Language} from '@/i18n/languages';
+import {createTranslator, type Translate} from '@/i18n/translator';
+import {renderDiagram} from './renderDiagram';
+
+interface PageUrls {
+  pageUrl: string;
+  appUrl: string;
+  previewUrl?: string;
+}
+
+interface OpenGraph {
+  title: string;
+  description: string;
+  url?: string;
+  image?: string;
+}
+
+function renderDocument(
+  language: Language,
+  openGraph: OpenGraph,
+  mainHtml: string,
+): string {
+  const metaTags = Object.entries(openGraph).map(([name, content]) =>
+    content
+      ? `<meta property="og:${name}" content="${escapeHtml(content)}">`
+      : '',
+  );
+  return `<!doctype html>
+<html lang="${language}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(openGraph.title)}</title>
+${metaTags.join('\n')}
+<meta property="og:type" content="website">
+<meta property="og:site_name" content="Caromline">
+<meta name="twitter:card" content="${openGraph.image ? 'summary_large_image' : 'summary'}">
+<link rel="icon" href="data:,">
+<link rel="stylesheet" href="/assets/page.css">
+</head>
+<body>
+<header>Caromline</header>
+<main>${mainHtml}</main>
+</body>
+</html>`;
+}
+
+function renderPositions(t: Translate, layout: PlayerLayout): string {
+  return layout.balls
+    .map(ball => {
+      const name = t(`common.ball.${getBallColor(ball.id, layout.cueColor)}`);
+      const label = ball.id === 'cue' ? t('share.cueBall', {ball: name}) : name;
+      const position = describePosition(t, ball, layout.tableSize);
+      return `<dt>${escapeHtml(label)}</dt><dd>${escapeHtml(position)}</dd>`;
+    })
+    .join('');
+}
+
+export function renderLayoutPage(
+  language: Language,
+  {layout, path}: SharedContent,
+  {pageUrl, appUrl, previewUrl}: PageUrls,
+): string {
+  const t = createTranslator(language);
+  const replay = path && replaySharedShot(layout, path.shot);
+  const setup = describeSetup(t, layout);
+  const [heading, description] = replay
+    ? [
+        getPathTitle(t, replay.notation),
+        getInstruction(t, layout, replay.notation),
+      ]
+    : [t('share.sharedLayout'), t('share.invitation')];
+  const title = `${heading} · ${setup}`;
+  return renderDocument(
+    language,
+    {title, description, url: pageUrl, image: previewUrl},
+    `
+<hgroup><h1>${escapeHtml(heading)}</h1><p>${escapeHtml(setup)}</p></hgroup>
+<div role="img" aria-label="${escapeHtml(title)}">${renderDiagram(layout, replay?.playback)}</div>
+<p class="card">${escapeHtml(description)}</p>
+<a href="${escapeHtml(appUrl)}">${escapeHtml(t('share.openInApp'))}</a>
+<small>${escapeHtml(t('share.appRequired'))}</small>
+<dl class="card">${renderPositions(t, layout)}</dl>
+${replay ? `<small>${escapeHtml(t('results.notice'))}</small>` : ''}`,
+  );
+}
+
+export function renderErrorPage(language: Language, error: LinkError): string {
+  const t = createTranslator(language);
+  const title = t('share.linkError.title');
+  const description = t(`share.linkError.${error}`);
+  return renderDocument(
+    language,
+    {title, description},
+    `<h1>${escapeHtml(title)}</h1><p class="card">${escapeHtml(description)}</p>`,
+  );
+}
