@@ -4,6 +4,7 @@ export const share = {
   sharedLayout: 'Shared layout',
   invitation: 'How would you play this layout?',
   senderPath: "Sender's path %{rank}: %{title}",
+  cueBall: '%{ball} (cue ball)',
   openHint: 'Opening it replaces the balls on your table.',
   openInApp: 'Open in Caromline',
   appRequired: 'The button works on a phone that has Caromline.',
@@ -16,7 +17,6 @@ export const share = {
   },
   advertisement: 'Ad',
   moreGames: {
-    title: 'More games',
     loading: 'Loading games',
     unavailable: 'Unavailable',
     unavailableHint: 'Check your connection and try again.',

@@ -6,6 +6,7 @@ export const share: typeof en.share = {
   sharedLayout: '공유받은 배치',
   invitation: '이 배치, 어떻게 치시겠어요?',
   senderPath: '보낸 사람의 %{rank}순위 길: %{title}',
+  cueBall: '%{ball}(수구)',
   openHint: '열면 지금 당구대의 공 배치가 바뀌어요.',
   openInApp: 'Caromline에서 열기',
   appRequired: 'Caromline이 설치된 휴대폰에서 열 수 있어요.',
@@ -18,7 +19,6 @@ export const share: typeof en.share = {
   },
   advertisement: '광고',
   moreGames: {
-    title: '다른 게임',
     loading: '게임을 불러오는 중',
     unavailable: '불러올 수 없어요',
     unavailableHint: '인터넷 연결을 확인하고 다시 시도해 주세요.',

@@ -6,6 +6,7 @@ export const share: typeof en.share = {
   sharedLayout: 'Thế bi được chia sẻ',
   invitation: 'Bạn sẽ đánh thế bi này ra sao?',
   senderPath: 'Đường bi số %{rank} của người gửi: %{title}',
+  cueBall: '%{ball} (bi chủ)',
   openHint: 'Khi mở, các bi trên bàn của bạn sẽ được thay thế.',
   openInApp: 'Mở trong Caromline',
   appRequired: 'Nút này dùng được trên điện thoại đã cài Caromline.',
@@ -17,7 +18,6 @@ export const share: typeof en.share = {
   },
   advertisement: 'Quảng cáo',
   moreGames: {
-    title: 'Trò chơi khác',
     loading: 'Đang tải trò chơi',
     unavailable: 'Không khả dụng',
     unavailableHint: 'Hãy kiểm tra kết nối rồi thử lại.',

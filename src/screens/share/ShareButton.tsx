@@ -4,6 +4,7 @@ import {IconButton} from '@/components/ui/IconButton';
 import type {PlayerLayout} from '@/domain/layout';
 import type {Path} from '@/engine/analysis/types';
 import {useTranslation} from '@/i18n/useTranslation';
+import {useShareViewModel} from './useShareViewModel';
 
 interface ShareButtonProps {
   variant: 'stacked' | 'icon';
@@ -12,12 +13,23 @@ interface ShareButtonProps {
   path?: Path;
 }
 
-export function ShareButton({variant}: ShareButtonProps) {
+export function ShareButton({variant, ...content}: ShareButtonProps) {
   const t = useTranslation();
-  const buttonProps = {icon: Share2, label: t('common.share'), disabled: true};
-  return variant === 'icon' ? (
-    <IconButton {...buttonProps} />
-  ) : (
-    <Button variant="stacked" {...buttonProps} />
+  const {isSharing, startShare, hiddenPicture} = useShareViewModel(content);
+  const buttonProps = {
+    icon: Share2,
+    label: t('common.share'),
+    busy: isSharing,
+    onPress: startShare,
+  };
+  return (
+    <>
+      {variant === 'icon' ? (
+        <IconButton {...buttonProps} />
+      ) : (
+        <Button variant="stacked" {...buttonProps} />
+      )}
+      {hiddenPicture}
+    </>
   );
 }

@@ -1,0 +1,36 @@
+import {useMemo, useState} from 'react';
+import {useAppDispatch} from '@/data/hooks';
+import {layoutOpened} from '@/data/table/tableSlice';
+import {replaySharedShot} from '@/domain/share/replaySharedShot';
+import {useAppNavigation, type RouteParams} from '../routes';
+
+export function useSharedLayoutViewModel({
+  layout,
+  shot,
+}: RouteParams['SharedLayout']) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const [isSaving, setIsSaving] = useState(false);
+  const notation = useMemo(
+    () => shot && replaySharedShot(layout, shot)?.notation,
+    [layout, shot],
+  );
+
+  function openLayout() {
+    // The second press of a double tap arrives after the screen has lost focus.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    dispatch(layoutOpened({layout, source: 'shared'}));
+    navigation.popTo('Table');
+    if (shot) {
+      navigation.navigate('Results', {
+        layout,
+        origin: {source: 'shared'},
+        seedShot: shot,
+      });
+    }
+  }
+
+  return {notation, isSaving, setIsSaving, openLayout};
+}
