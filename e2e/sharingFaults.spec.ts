@@ -1,0 +1,129 @@
+import {decodeShareCode} from '@/domain/share/shareCode';
+import {extractShareCode} from '@/domain/share/shareLink';
+import {startFakeServer} from '../dev/backend/fakeServer';
+import {analyzeTable, openApp} from './support/app';
+import {
+  getButton,
+  getVisibleElement,
+  getVisibleText,
+  pressButtons,
+} from './support/locators';
+import {readShareSheet} from './support/shareSheet';
+import {expect, test as baseTest} from './support/test';
+
+const test = baseTest.extend({
+  async server({page}, runTest) {
+    const server = await startFakeServer();
+    await page.clock.install();
+    await runTest(server);
+    server.close();
+  },
+});
+
+test.use({expectedConsoleProblem: /^Failed to load resource/});
+
+test('each fault of the backend shares the link alone', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, {url: `/?backend=${server.url}`});
+  await analyzeTable(page);
+
+  for (const fault of [
+    'fail',
+    'forbidden',
+    'disconnect',
+    'malformed',
+    'delay',
+    'none',
+  ]) {
+    await test.step(fault, async () => {
+      server.state.fault = fault;
+      const upload = page.waitForRequest(request => request.method() === 'PUT');
+      await pressButtons(page, 'Share');
+      await upload;
+      if (fault === 'delay') {
+        await page.clock.fastForward(8000);
+      }
+      const {link, png} = await readShareSheet(page);
+      const {path, contentHash} = decodeShareCode(extractShareCode(link));
+      expect(path.rank).toBe(1);
+      expect([png, contentHash].map(Boolean)).toEqual(
+        Array(2).fill(fault === 'none'),
+      );
+    });
+  }
+  await expect(getVisibleText(page, /Couldn't share/)).toBeHidden();
+});
+
+test('More games shows the list, else the cached one, else Unavailable', async ({
+  page,
+  server,
+}) => {
+  const gameNames = server.state.games.map(({name}) => name);
+  server.state.fault = 'forbidden';
+  await openApp(page, {url: `/?backend=${server.url}`});
+  await expect(getVisibleElement(page, 'banner')).toBeHidden();
+  await pressButtons(page, 'Menu', 'More games');
+  await expect(getVisibleText(page, 'Unavailable')).toBeVisible();
+
+  server.state.fault = 'none';
+  server.state.games.push({name: 'Insecure', url: 'http://example.com'});
+  await pressButtons(page, 'Retry');
+  await expect(page.getByRole('link')).toHaveText(gameNames);
+  await page.waitForFunction(
+    name => JSON.stringify(localStorage).includes(name),
+    gameNames[0],
+  );
+
+  server.state.fault = 'fail';
+  await page.reload();
+  const refusal = page.waitForResponse(/more-games/);
+  await pressButtons(page, 'Menu', 'More games');
+  await refusal;
+  await expect(page.getByRole('link')).toHaveText(gameNames);
+
+  const openedUrls = [];
+  await page.exposeFunction('recordUrl', url => openedUrls.push(url));
+  await page.evaluate(() => {
+    window.open = window.recordUrl;
+  });
+  await page.getByRole('link').first().click();
+  await expect.poll(() => openedUrls).toEqual([server.state.games[0].url]);
+});
+
+test('the banner keeps 16 pt from the buttons, and collapses only once the finger is up', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, {url: `/?backend=${server.url}`});
+  const banner = getVisibleElement(page, 'banner');
+  const analyzeButton = getButton(page, 'Analyse');
+  await expect(banner).toContainText(server.state.banner.text);
+  const buttonBox = await analyzeButton.boundingBox();
+  const bannerBox = await banner.boundingBox();
+  expect(bannerBox.y - buttonBox.y - buttonBox.height).toBeGreaterThanOrEqual(
+    16,
+  );
+
+  server.state.fault = 'delay';
+  await page.reload();
+  expect(await analyzeButton.boundingBox()).toEqual(buttonBox);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{x: 150, y: 400}],
+  });
+  const timedOutRequest = page.waitForEvent('requestfailed');
+  await page.clock.fastForward(8000);
+  await timedOutRequest;
+  await page.clock.fastForward(2000);
+  expect(await analyzeButton.boundingBox()).toEqual(buttonBox);
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await expect(banner).toBeHidden();
+  expect((await analyzeButton.boundingBox()).y).toBeGreaterThan(buttonBox.y);
+});
