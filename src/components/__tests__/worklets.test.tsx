@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {usePanGesture, usePinchGesture} from 'react-native-gesture-handler';
+import {usePanGesture} from 'react-native-gesture-handler';
 import {
   fitViewport,
   toScreenPoint,
@@ -78,8 +78,6 @@ jest.mock('react-native-worklets', () => ({
 jest.mock('react-native-gesture-handler', () => ({
   GestureDetector: ({children}) => children,
   usePanGesture: jest.fn(),
-  usePinchGesture: jest.fn(),
-  useSimultaneousGestures: jest.fn(),
 }));
 jest.mock('@react-navigation/native', () => ({useFocusEffect() {}}));
 
@@ -212,14 +210,11 @@ test('dragging and pinching run on the UI runtime', () => {
       onBallMoved={handleBallMoved}
     />,
   );
-  const [pan, pinch] = transferToUiRuntime([
-    usePanGesture.mock.lastCall[0],
-    usePinchGesture.mock.lastCall[0],
-  ]);
+  const pan = transferToUiRuntime(usePanGesture.mock.lastCall[0]);
   const target = toScreenPoint({x: 1500, y: 400}, viewport);
 
   pan.onTouchesDown({allTouches: [toScreenPoint(layout.balls[0], viewport)]});
-  pan.onUpdate(target);
+  pan.onTouchesMove({allTouches: [target]});
   expect(
     getDistance(getCircleCenter(drawFrame()['ball-cue']), target),
   ).toBeLessThan(0.01);
@@ -229,9 +224,13 @@ test('dragging and pinching run on the UI runtime', () => {
     'cue',
   );
 
-  const focus = {focalX: target.x - 10, focalY: target.y, numberOfPointers: 2};
-  pinch.onActivate({...focus, scale: 1});
-  pinch.onUpdate({...focus, scale: 3});
+  const getTouches = (span: number) =>
+    [-span / 2, span / 2].map(offset => ({
+      x: target.x - 10,
+      y: target.y + offset,
+    }));
+  pan.onTouchesDown({allTouches: getTouches(40)});
+  pan.onTouchesMove({allTouches: getTouches(120)});
   expect(getCircleCenter(drawFrame()['ball-cue']).x).toBeCloseTo(
     target.x + 20,
     1,

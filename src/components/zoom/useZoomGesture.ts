@@ -1,8 +1,4 @@
-import {
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-} from 'react-native-gesture-handler';
+import {usePanGesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {toTablePoint} from '@/domain/diagram/geometry';
 import {panZoom, zoomAboutPoint} from '@/domain/diagram/zoom';
@@ -17,15 +13,29 @@ export interface DragHandlers {
   endDrag: (isCanceled: boolean) => void;
 }
 
-/** Pinch to zoom about the fingers; one finger pans or drags. It all runs on the UI thread. */
+function measurePinch([first, second]: readonly Point[]) {
+  'worklet';
+  return {
+    focus: {x: (first.x + second.x) / 2, y: (first.y + second.y) / 2},
+    span: Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1),
+  };
+}
+
+/**
+ * Two fingers zoom and pan; one pans or drags. It all runs on the UI thread. The pinch is read from
+ * the touches, because a pinch recognizer's slop lets the table slip under the fingers.
+ */
 export function useZoomGesture(
   {frame, zoom, viewport}: TableZoom,
   dragHandlers?: DragHandlers,
 ) {
-  const pinchStart = useSharedValue({factor: 1, tablePoint: {x: 0, y: 0}});
-  const mode = useSharedValue<'idle' | 'pan' | 'drag'>('idle');
+  const pinchStart = useSharedValue({
+    factorPerSpan: 1,
+    tablePoint: {x: 0, y: 0},
+  });
+  const mode = useSharedValue<'idle' | 'pan' | 'drag' | 'pinch'>('idle');
 
-  const finishTouch = (isCanceled: boolean) => {
+  const finishMode = (isCanceled: boolean) => {
     'worklet';
     if (mode.value === 'drag') {
       dragHandlers?.endDrag(isCanceled);
@@ -33,55 +43,51 @@ export function useZoomGesture(
     mode.value = 'idle';
   };
 
-  const pinch = usePinchGesture({
-    onActivate: ({focalX, focalY, scale}) => {
-      'worklet';
-      pinchStart.value = {
-        factor: zoom.value.factor / scale,
-        tablePoint: toTablePoint({x: focalX, y: focalY}, viewport.value),
-      };
-    },
-    onUpdate: ({focalX, focalY, scale, numberOfPointers}) => {
-      'worklet';
-      // The focal point jumps to the remaining finger when the other one lifts.
-      if (numberOfPointers === 2) {
-        const {factor, tablePoint} = pinchStart.value;
-        zoom.value = zoomAboutPoint(frame, factor * scale, tablePoint, {
-          x: focalX,
-          y: focalY,
-        });
-      }
-    },
-  });
-
-  const pan = usePanGesture({
+  return usePanGesture({
     minDistance: 1,
     onTouchesDown: ({allTouches}) => {
       'worklet';
-      if (allTouches.length > 1) {
-        finishTouch(true);
-      } else {
+      finishMode(true);
+      if (allTouches.length === 1) {
         mode.value = dragHandlers?.beginDrag(allTouches[0]) ? 'drag' : 'pan';
+      } else if (allTouches.length === 2) {
+        const {focus, span} = measurePinch(allTouches);
+        pinchStart.value = {
+          factorPerSpan: zoom.value.factor / span,
+          tablePoint: toTablePoint(focus, viewport.value),
+        };
+        mode.value = 'pinch';
       }
     },
-    onUpdate: ({x, y, changeX, changeY}) => {
+    onTouchesMove: ({allTouches}) => {
       'worklet';
       if (mode.value === 'drag') {
-        dragHandlers?.updateDrag({x, y});
-      } else if (mode.value === 'pan' && zoom.value.factor > 1) {
+        dragHandlers?.updateDrag(allTouches[0]);
+      } else if (mode.value === 'pinch' && allTouches.length === 2) {
+        const {focus, span} = measurePinch(allTouches);
+        const {factorPerSpan, tablePoint} = pinchStart.value;
+        zoom.value = zoomAboutPoint(
+          frame,
+          factorPerSpan * span,
+          tablePoint,
+          focus,
+        );
+      }
+    },
+    onUpdate: ({changeX, changeY}) => {
+      'worklet';
+      if (mode.value === 'pan' && zoom.value.factor > 1) {
         zoom.value = panZoom(frame, zoom.value, {x: changeX, y: changeY});
       }
     },
     onDeactivate: ({canceled}) => {
       'worklet';
-      finishTouch(canceled);
+      finishMode(canceled);
     },
     // Reached without onDeactivate by a touch that never moved.
     onFinalize: () => {
       'worklet';
-      finishTouch(false);
+      finishMode(false);
     },
   });
-
-  return useSimultaneousGestures(pinch, pan);
 }
