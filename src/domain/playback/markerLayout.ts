@@ -10,7 +10,7 @@ const BOX_GAP = 2;
 const DIRECTIONS = Array.from({length: 16}, (_, index) =>
   getUnitVector(index * 22.5),
 );
-const RING_SPACING = 7;
+const RING_SPACING = 4;
 /** How much farther from its anchor a marker may go per unit that it would cover a line. */
 const LINE_OVERLAP_COST = 3;
 

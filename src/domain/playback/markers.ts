@@ -7,6 +7,7 @@ import type {
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import type {Point, TableLayout} from '@/engine/table/types';
 import {
+  getOuterSize,
   toScreenPoint,
   toTablePoint,
   type Size,
@@ -24,6 +25,9 @@ const MARKER_SIZES = {
   firstRail: {width: 28, height: 20},
   arrival: {width: 28, height: 20},
 };
+
+/** Screen units by which a marker may reach past the rail. */
+const RAIL_OVERHANG = 8;
 
 /** A label on the table. */
 export interface Marker {
@@ -84,7 +88,7 @@ function createRailMarkers(
 }
 
 /** Each request's `position` is the point that it labels. */
-function getClothMarkerRequests(
+function getMarkerRequests(
   {contacts}: ShotPlayback,
   {aimPoint}: ShotNotation,
 ): MarkerRequest[] {
@@ -132,31 +136,33 @@ export function createMarkers(
     width: diameter,
     height: diameter,
   }));
-  const corner = toScreenPoint({x: 0, y: 0}, viewport);
+  const railMarkers = createRailMarkers(layout, playback, notation, viewport);
+  obstacles.push(
+    ...railMarkers.map(({position, size}) => ({
+      ...toScreenPoint(position, viewport),
+      ...size,
+    })),
+  );
+  const outerSize = getOuterSize(viewport.table, viewport.orientation);
   const bounds = {
     x: viewport.centerX,
     y: viewport.centerY,
-    width: 2 * Math.abs(corner.x - viewport.centerX),
-    height: 2 * Math.abs(corner.y - viewport.centerY),
+    width: outerSize.width * viewport.scale + 2 * RAIL_OVERHANG,
+    height: outerSize.height * viewport.scale + 2 * RAIL_OVERHANG,
   };
   const line = getTrailPoints(playback.cueTrail, 0, playback.routeEndTime).map(
     point => toScreenPoint(point, viewport),
   );
 
-  const clothMarkers = getClothMarkerRequests(playback, notation).map(
-    request => {
-      const size = MARKER_SIZES[request.kind];
-      const box = findMarkerBox(
-        toScreenPoint(request.position, viewport),
-        size,
-        {bounds, obstacles, line},
-      );
-      obstacles.push(box);
-      return {...request, size, position: toTablePoint(box, viewport)};
-    },
-  );
-  return [
-    ...clothMarkers,
-    ...createRailMarkers(layout, playback, notation, viewport),
-  ];
+  const contactMarkers = getMarkerRequests(playback, notation).map(request => {
+    const size = MARKER_SIZES[request.kind];
+    const box = findMarkerBox(toScreenPoint(request.position, viewport), size, {
+      bounds,
+      obstacles,
+      line,
+    });
+    obstacles.push(box);
+    return {...request, size, position: toTablePoint(box, viewport)};
+  });
+  return [...contactMarkers, ...railMarkers];
 }

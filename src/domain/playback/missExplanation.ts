@@ -1,29 +1,67 @@
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
-import type {Shot} from '@/engine/physics/types';
+import {hasKiss} from '@/engine/rules/scoring';
+import {
+  findScoringWindow,
+  type AimVariant,
+  type ScoringWindow,
+} from '@/engine/search/scoringWindow';
+import type {Path} from '@/engine/analysis/types';
 import type {TableLayout} from '@/engine/table/types';
-import {createShotPlayback, type ShotPlayback} from './shotPlayback';
+import {createShotPlayback} from './shotPlayback';
 import type {Trail} from './trail';
 
 /** Millimetres, roughly, for which a miss is drawn past the moment of the point. */
 const OVERSHOOT_DISTANCE = 350;
 
-/** The cue ball's trail on a near miss of `scoringShot`, up to just past the ball that it misses. */
-export function createMissTrail(
+export interface NearMiss extends AimVariant {
+  /** The cue ball's trail, which is drawn up to `endTime`. */
+  trail: Trail;
+  endTime: number;
+  hasKiss: boolean;
+}
+
+/** The range of aims that scores, and what happens just outside it on each side. */
+export interface MissExplanation {
+  edges: ScoringWindow['edges'];
+  misses: NearMiss[];
+}
+
+function createNearMiss(
   layout: TableLayout,
-  scoringShot: ShotPlayback,
-  missedShot: Shot,
-): {trail: Trail; endTime: number} {
-  const {cueTrail, simulation} = createShotPlayback(layout, missedShot);
+  scoringTime: number,
+  variant: AimVariant,
+): NearMiss {
+  const {cueTrail, simulation} = createShotPlayback(layout, variant.shot);
   const {velocityX, velocityY} = getBallStateAtTime(
     cueTrail.segments,
-    scoringShot.routeEndTime,
+    scoringTime,
   );
-  const overshootTime = OVERSHOOT_DISTANCE / Math.hypot(velocityX, velocityY);
+  const endTime = Math.min(
+    scoringTime + OVERSHOOT_DISTANCE / Math.hypot(velocityX, velocityY),
+    simulation.duration,
+  );
+  const drawnContacts = simulation.contacts.filter(({t}) => t <= endTime);
   return {
+    ...variant,
     trail: cueTrail,
-    endTime: Math.min(
-      scoringShot.routeEndTime + overshootTime,
-      simulation.duration,
-    ),
+    endTime,
+    hasKiss: hasKiss(layout.game, drawnContacts),
   };
+}
+
+/** Undefined for a safety. */
+export function explainMisses(
+  layout: TableLayout,
+  path: Path,
+): MissExplanation | undefined {
+  const scoringWindow = findScoringWindow(layout, path);
+  const scoringTime = path.contacts[path.contacts.length - 1].t;
+  return (
+    scoringWindow && {
+      edges: scoringWindow.edges,
+      misses: scoringWindow.misses.map(variant =>
+        createNearMiss(layout, scoringTime, variant),
+      ),
+    }
+  );
 }

@@ -1,5 +1,5 @@
+import type {MissExplanation} from '@/domain/playback/missExplanation';
 import {formatThickness, getRangeDenominator} from '@/domain/thickness';
-import type {ScoringWindow} from '@/engine/search/scoringWindow';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import type {Game} from '@/engine/table/types';
 import type {Translate} from '../translator';
@@ -8,7 +8,7 @@ import type {Translate} from '../translator';
 export function describeScoringWindow(
   t: Translate,
   game: Game,
-  {edges: [first, second]}: ScoringWindow,
+  {edges: [first, second]}: MissExplanation,
 ): string {
   if (first.aimPoint && second.aimPoint) {
     const numbers = [first.aimPoint.edgeNumber, second.aimPoint.edgeNumber];
@@ -36,14 +36,14 @@ export function describeScoringWindow(
   return t('advice.window.thickness', {from, to, width});
 }
 
-/** Names each of the two near misses. */
 export function describeMisses(
   t: Translate,
-  {misses}: ScoringWindow,
+  {misses}: MissExplanation,
 ): string[] {
-  return misses.map(({aimPoint}, index) =>
-    aimPoint
+  return misses.map(({aimPoint, hasKiss}, index) => {
+    const miss = aimPoint
       ? t('advice.window.missedAim', {number: aimPoint.edgeNumber.toFixed(1)})
-      : t(index === 0 ? 'advice.window.thinner' : 'advice.window.thicker'),
-  );
+      : t(index === 0 ? 'advice.window.thinner' : 'advice.window.thicker');
+    return hasKiss ? t('advice.window.kiss', {miss}) : miss;
+  });
 }

@@ -87,6 +87,7 @@ export const advice = {
     aim: 'Scores when aimed from %{from} to %{to}',
     thinner: 'Too thin',
     thicker: 'Too thick',
+    kiss: '%{miss} (kiss)',
     missedAim: 'Aimed at %{number}',
   },
 };

@@ -19,7 +19,7 @@ export const settings = {
   contrastMode: {system: 'System', on: 'On', off: 'Off'},
   language: 'Language',
   languageNote:
-    'Caromline follows your device: 한국어, English or Tiếng Việt. You can give it its own language in device settings.',
+    'Caromline follows your device: Korean, English or Vietnamese. You can give it its own language in device settings.',
   deviceSettingsFailed: "Couldn't open device settings.",
   linkFailed: "Couldn't open the link.",
   menu: {

@@ -6,8 +6,8 @@ export const advice: typeof en.advice = {
     sideAngle: '옆돌리기',
     insideAngle: '앞돌리기',
     biasAngle: '비껴치기',
-    threeRailBank: '3뱅크샷',
-    twoRailBank: '2뱅크샷',
+    threeRailBank: '쓰리뱅크샷',
+    twoRailBank: '투뱅크샷',
     oneRailBank: '걸어치기',
     ticky: '넣어치기',
     curveBack: '바운딩',
@@ -93,6 +93,7 @@ export const advice: typeof en.advice = {
     aim: '눈금 %{from}부터 %{to}까지 겨냥하면 득점',
     thinner: '얇을 때',
     thicker: '두꺼울 때',
+    kiss: '%{miss} (키스)',
     missedAim: '%{number} 겨냥',
   },
 };

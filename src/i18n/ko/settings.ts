@@ -20,7 +20,7 @@ export const settings: typeof en.settings = {
   contrastMode: {system: '기기 설정', on: '켜기', off: '끄기'},
   language: '언어',
   languageNote:
-    '기기 언어(한국어, English, Tiếng Việt)를 따라요. 기기 설정에서 이 앱의 언어만 따로 정할 수도 있어요.',
+    '기기 언어(한국어, 영어, 베트남어)를 따라요. 기기 설정에서 이 앱의 언어만 따로 정할 수도 있어요.',
   deviceSettingsFailed: '기기 설정을 열지 못했어요.',
   linkFailed: '링크를 열지 못했어요.',
   menu: {

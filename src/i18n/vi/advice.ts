@@ -88,6 +88,7 @@ export const advice: typeof en.advice = {
     aim: 'Ăn điểm khi ngắm từ %{from} đến %{to}',
     thinner: 'Mỏng quá',
     thicker: 'Dày quá',
+    kiss: '%{miss} (đá bi)',
     missedAim: 'Ngắm số %{number}',
   },
 };

@@ -9,7 +9,7 @@ export const playback: typeof en.playback = {
   rate: 'Tốc độ phát',
   timeline: 'Diễn biến cú đánh',
   contactProgress: 'Lần chạm %{contact} trên %{contactCount}',
-  misses: 'Đường trượt',
+  misses: 'Khi trượt',
   practice: 'Tập đường bi này',
   spin: 'Độ xoáy',
   roll: {

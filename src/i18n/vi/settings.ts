@@ -3,7 +3,7 @@ import type {en} from '../en';
 export const settings: typeof en.settings = {
   game: 'Thể loại',
   gameRule: {
-    '3cushion': 'Chạm đủ ba băng trước khi trúng bi 2',
+    '3cushion': 'Chạm đủ ba băng trước khi trúng bi thứ hai',
     '4ball': 'Trúng hai bi đỏ, không chạm bi đối thủ',
   },
   tableSize: 'Cỡ bàn',
@@ -21,7 +21,7 @@ export const settings: typeof en.settings = {
   contrastMode: {system: 'Theo máy', on: 'Bật', off: 'Tắt'},
   language: 'Ngôn ngữ',
   languageNote:
-    'Caromline dùng ngôn ngữ của máy: 한국어, English hoặc Tiếng Việt. Bạn có thể chọn riêng cho ứng dụng trong cài đặt thiết bị.',
+    'Caromline dùng ngôn ngữ của máy: tiếng Hàn, tiếng Anh hoặc tiếng Việt. Bạn có thể chọn riêng cho ứng dụng trong cài đặt thiết bị.',
   deviceSettingsFailed: 'Không mở được cài đặt thiết bị.',
   linkFailed: 'Không mở được liên kết.',
   menu: {

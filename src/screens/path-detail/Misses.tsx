@@ -1,11 +1,9 @@
-import {useMemo} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {TrailLine} from '@/components/playback/TrailLine';
 import type {PlaybackScene} from '@/components/playback/usePlayback';
 import {AppText} from '@/components/ui/AppText';
-import {createMissTrail} from '@/domain/playback/missTrail';
-import type {ScoringWindow} from '@/engine/search/scoringWindow';
+import type {MissExplanation} from '@/domain/playback/missExplanation';
 import {
   describeMisses,
   describeScoringWindow,
@@ -19,19 +17,12 @@ const DASH_PATTERNS = ['1 4', '7 5'];
 
 interface MissesProps {
   scene: PlaybackScene;
-  scoringWindow: ScoringWindow;
+  explanation: MissExplanation;
 }
 
-export function MissLines({scene, scoringWindow}: MissesProps) {
+export function MissLines({scene, explanation}: MissesProps) {
   const {colors} = useTheme();
-  const missTrails = useMemo(
-    () =>
-      scoringWindow.misses.map(({shot}) =>
-        createMissTrail(scene.layout, scene, shot),
-      ),
-    [scene, scoringWindow],
-  );
-  return missTrails.map(({trail, endTime}, index) => (
+  return explanation.misses.map(({trail, endTime}, index) => (
     <TrailLine
       key={index}
       testID="miss-path"
@@ -45,16 +36,16 @@ export function MissLines({scene, scoringWindow}: MissesProps) {
   ));
 }
 
-export function MissLegend({scene, scoringWindow}: MissesProps) {
+export function MissLegend({scene, explanation}: MissesProps) {
   const t = useTranslation();
   const {colors} = useTheme();
   return (
     <>
       <AppText size="small" bold>
-        {describeScoringWindow(t, scene.layout.game, scoringWindow)}
+        {describeScoringWindow(t, scene.layout.game, explanation)}
       </AppText>
       <View style={styles.legend}>
-        {describeMisses(t, scoringWindow).map((label, index) => (
+        {describeMisses(t, explanation).map((label, index) => (
           <View key={index} style={styles.legend}>
             <Svg width={24} height={4}>
               <Path

@@ -1,5 +1,6 @@
 import Split from 'lucide-react-native/icons/split';
 import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AdviceCard} from '@/components/advice/AdviceCard';
 import {AdvicePictures} from '@/components/advice/AdvicePictures';
 import {PlaybackControls} from '@/components/playback/PlaybackControls';
@@ -18,37 +19,37 @@ import {usePathDetailViewModel} from './usePathDetailViewModel';
 /** Below this height the pictures have no room for their titles. */
 const MIN_TITLED_PICTURES_HEIGHT = 400;
 
+/** Below this screen height the actions scroll, to leave room for the advice. */
+const MIN_FIXED_ACTIONS_HEIGHT = 660;
+
 export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
   const t = useTranslation();
   const {layout, path} = params;
-  const {playback, scoringWindow, toggleMisses, openPractice} =
+  const {playback, missExplanation, toggleMisses, openPractice} =
     usePathDetailViewModel(params);
   const {scene} = playback;
   const isSafety = path.shotPattern === 'safety';
   const title = getPathTitle(t, path);
 
-  const footer = (
-    <>
-      <PlaybackControls playback={playback} />
-      {!isSafety && (
-        <View style={styles.actions}>
-          <Button
-            role="switch"
-            aria-checked={Boolean(scoringWindow)}
-            variant={scoringWindow ? 'selected' : 'secondary'}
-            icon={Split}
-            label={t('playback.misses')}
-            onPress={toggleMisses}
-          />
-          <Button
-            variant="emphasis"
-            label={t('playback.practice')}
-            onPress={openPractice}
-            style={styles.fill}
-          />
-        </View>
-      )}
-    </>
+  const isShortScreen = useSafeAreaFrame().height < MIN_FIXED_ACTIONS_HEIGHT;
+
+  const actions = !isSafety && (
+    <View style={styles.actions}>
+      <Button
+        role="switch"
+        aria-checked={Boolean(missExplanation)}
+        variant={missExplanation ? 'selected' : 'secondary'}
+        icon={Split}
+        label={t('playback.misses')}
+        onPress={toggleMisses}
+      />
+      <Button
+        variant="emphasis"
+        label={t('playback.practice')}
+        onPress={openPractice}
+        style={styles.fill}
+      />
+    </View>
   );
 
   return (
@@ -56,11 +57,16 @@ export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
       title={isSafety ? title : `${path.rank} · ${title}`}
       rightAction={<ShareButton variant="icon" layout={layout} path={path} />}
       scrollable
-      footer={footer}>
+      footer={
+        <>
+          <PlaybackControls playback={playback} />
+          {!isShortScreen && actions}
+        </>
+      }>
       <View style={styles.diagrams}>
         <PlaybackTable scene={scene} style={styles.table}>
-          {scoringWindow && (
-            <MissLines scene={scene} scoringWindow={scoringWindow} />
+          {missExplanation && (
+            <MissLines scene={scene} explanation={missExplanation} />
           )}
         </PlaybackTable>
         <MeasuredArea style={styles.pictureArea}>
@@ -75,10 +81,11 @@ export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
         </MeasuredArea>
       </View>
       <AdviceCard layout={layout} path={path}>
-        {scoringWindow && (
-          <MissLegend scene={scene} scoringWindow={scoringWindow} />
+        {missExplanation && (
+          <MissLegend scene={scene} explanation={missExplanation} />
         )}
       </AdviceCard>
+      {isShortScreen && actions}
     </Screen>
   );
 }

@@ -1,22 +1,22 @@
 import {useState} from 'react';
 import {usePlayback} from '@/components/playback/usePlayback';
 import {
-  findScoringWindow,
-  type ScoringWindow,
-} from '@/engine/search/scoringWindow';
+  explainMisses,
+  type MissExplanation,
+} from '@/domain/playback/missExplanation';
 import {useAppNavigation, type RouteParams} from '../routes';
 
 export function usePathDetailViewModel(params: RouteParams['PathDetail']) {
   const {layout, path} = params;
   const navigation = useAppNavigation();
   /** Present while the misses are shown. */
-  const [scoringWindow, setScoringWindow] = useState<ScoringWindow>();
+  const [missExplanation, setMissExplanation] = useState<MissExplanation>();
   return {
     playback: usePlayback(layout, path),
-    scoringWindow,
+    missExplanation,
     toggleMisses: () =>
-      setScoringWindow(
-        scoringWindow ? undefined : findScoringWindow(layout, path),
+      setMissExplanation(
+        missExplanation ? undefined : explainMisses(layout, path),
       ),
     openPractice: () => navigation.navigate('Practice', params),
   };
