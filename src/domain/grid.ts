@@ -45,7 +45,7 @@ export function getSquaredDistance(
   return longOffset * longOffset + shortOffset * shortOffset;
 }
 
-function arePointsSeparated(points: readonly GridPoint[]): boolean {
+export function arePointsSeparated(points: readonly GridPoint[]): boolean {
   return points.every((point, index) => {
     const minDistance =
       index === 0 ? MIN_CUE_BALL_DISTANCE : MIN_OBJECT_BALL_DISTANCE;

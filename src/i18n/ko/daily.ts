@@ -1,3 +1,9 @@
 import type {en} from '../en';
 
-export const daily: typeof en.daily = {};
+export const daily: typeof en.daily = {
+  streak: '연속 참여 일수',
+  played: '오늘의 배치를 쳤어요!',
+  notPlayed: '한 번만 기록해도 참여로 인정돼요',
+  resetToday: '다음 배치: 오늘 %{time}',
+  resetTomorrow: '다음 배치: 내일 %{time}',
+};

@@ -1,3 +1,9 @@
 import type {en} from '../en';
 
-export const daily: typeof en.daily = {};
+export const daily: typeof en.daily = {
+  streak: 'Ngày liên tiếp',
+  played: 'Đã chơi. Ngày này được tính!',
+  notPlayed: 'Ghi một lần đánh để tính ngày này',
+  resetToday: 'Thế bi mới lúc %{time} hôm nay',
+  resetTomorrow: 'Thế bi mới lúc %{time} ngày mai',
+};

@@ -1,5 +1,55 @@
+import {View} from 'react-native';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
+import {useLanguage, useTranslation} from '@/i18n/useTranslation';
+import {LockedTable} from '../locked-table/LockedTable';
+import {ShareButton} from '../share/ShareButton';
+import {DailyStreak} from './DailyStreak';
+import {styles} from './styles';
+import {useDailyViewModel} from './useDailyViewModel';
 
 export function DailyScreen() {
-  return <Screen title="Daily">{null}</Screen>;
+  const t = useTranslation();
+  const language = useLanguage();
+  const {now, layout, streak, isPlayed, resetTime, isResetToday, openResults} =
+    useDailyViewModel();
+  const date = now.toLocaleDateString(language, {
+    month: 'short',
+    day: 'numeric',
+    timeZone: 'UTC',
+  });
+  const time = resetTime.toLocaleTimeString(language, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+  return (
+    <Screen
+      title={`${t('settings.menu.daily')} · ${date}`}
+      rightAction={<ShareButton variant="icon" layout={layout} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('common.analyse')}
+          onPress={openResults}
+        />
+      }>
+      <LockedTable layout={layout}>
+        <View style={styles.summary}>
+          <DailyStreak streak={streak} isPlayed={isPlayed} />
+          <View style={styles.status}>
+            <AppText size="small" bold color={isPlayed ? 'success' : 'text'}>
+              {t(isPlayed ? 'daily.played' : 'daily.notPlayed')}
+            </AppText>
+            <AppText size="small" color="textSecondary">
+              {t(isResetToday ? 'daily.resetToday' : 'daily.resetTomorrow', {
+                time,
+              })}
+            </AppText>
+          </View>
+        </View>
+      </LockedTable>
+    </Screen>
+  );
 }

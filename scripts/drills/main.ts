@@ -1,0 +1,59 @@
+import {writeFile} from 'node:fs/promises';
+import {parseArgs} from 'node:util';
+import {format} from 'prettier';
+import {mean} from 'simple-statistics';
+import {DRILL_PROBLEMS} from '@/domain/drills/course';
+import {DRILL_LEVELS, type DrillProblem} from '@/domain/drills/drillProblem';
+import {GAMES, type Game} from '@/engine/table/types';
+import {runCommand} from '../runCommand';
+import {createProblemSearch} from './problemSearch';
+import {createSlots} from './syllabus';
+import {isTaughtAtEveryHandicap} from './taughtPaths';
+
+const OUTPUT_PATH = require.resolve('@/domain/drills/problems.json');
+
+/** Keeps each of `previousProblems` that still teaches its pattern, and searches for the rest. */
+function generateCourse(
+  game: Game,
+  previousProblems: DrillProblem[],
+): DrillProblem[] {
+  const findProblem = createProblemSearch(game);
+  const course = previousProblems.filter(
+    problem => problem.game === game && isTaughtAtEveryHandicap(problem),
+  );
+  console.log(`${game}: ${course.length} problems kept`);
+  return createSlots(game).map(slot => {
+    const keptProblem = course.find(({id}) => id === slot.id);
+    if (keptProblem) {
+      return keptProblem;
+    }
+    const problem = findProblem(slot, course);
+    course.push(problem);
+    console.log(`${problem.id}: new ${problem.shotPattern} layout`);
+    return problem;
+  });
+}
+
+function printSuccessByLevel(problems: DrillProblem[]) {
+  for (const game of GAMES) {
+    const levelSummaries = DRILL_LEVELS.map(level => {
+      const successes = problems
+        .filter(problem => problem.game === game && problem.level === level)
+        .map(({successEst}) => successEst);
+      return `${level} ${Math.round(100 * mean(successes))}%`;
+    });
+    console.log(`${game} mean success: ${levelSummaries.join(', ')}`);
+  }
+}
+
+runCommand(async () => {
+  const {values} = parseArgs({options: {fresh: {type: 'boolean'}}});
+  const problems = GAMES.flatMap(game =>
+    generateCourse(game, values.fresh ? [] : DRILL_PROBLEMS),
+  );
+  await writeFile(
+    OUTPUT_PATH,
+    await format(JSON.stringify(problems), {filepath: OUTPUT_PATH}),
+  );
+  printSuccessByLevel(problems);
+});

@@ -1,0 +1,189 @@
+import {mean} from 'simple-statistics';
+import {createSeededRandom} from '@/domain/daily/seededRandom';
+import {hasSamePattern, type DrillProblem} from '@/domain/drills/drillProblem';
+import {
+  arePointsSeparated,
+  drawGridPoints,
+  GRID_LENGTH,
+  GRID_WIDTH,
+  type GridPoint,
+  type RandomIndex,
+} from '@/domain/grid';
+import {DEFAULT_HANDICAPS} from '@/domain/handicap/handicap';
+import type {Path} from '@/engine/analysis/types';
+import {GAME_BALL_IDS} from '@/engine/table/dimensions';
+import {getUnitVector} from '@/engine/table/geometry';
+import type {Game} from '@/engine/table/types';
+import type {Slot} from './syllabus';
+import {getLayoutDistance, mirrorPoints} from './symmetry';
+import {
+  findTaughtPaths,
+  findTopPaths,
+  isTaughtAtEveryHandicap,
+  MAX_TAUGHT_RANK,
+} from './taughtPaths';
+import {countRuleViolations} from './textbookRules';
+
+const INITIAL_SAMPLE_COUNT = 600;
+const MAX_STEP_COUNT = 1000;
+
+/** Quarter diamonds, as `getLayoutDistance` measures them. */
+export const MIN_LAYOUT_DISTANCE = 8;
+const MIN_SAME_PATTERN_DISTANCE = 12;
+const MAX_BALL_SHIFT = 2;
+
+/** In units of success probability. */
+const COST_PER_RANK = 0.08;
+const COST_PER_VIOLATION = 0.08;
+const COST_PER_VISIT = 0.03;
+
+/** A layout with its top paths on the medium table at the default handicap. */
+interface Sample {
+  points: GridPoint[];
+  paths: Path[];
+}
+
+/** A sample that lists a slot's pattern. */
+interface Candidate {
+  points: GridPoint[];
+  path: Path;
+  /** 0 while the sample meets the slot's demands and is untried. */
+  cost: number;
+}
+
+function isDistinct(
+  slot: Slot,
+  points: GridPoint[],
+  course: DrillProblem[],
+): boolean {
+  return course.every(
+    problem =>
+      getLayoutDistance(problem.points, points) >=
+      (hasSamePattern(problem, slot)
+        ? MIN_SAME_PATTERN_DISTANCE
+        : MIN_LAYOUT_DISTANCE),
+  );
+}
+
+function getSuccessError(
+  {successRange: [min, max]}: Slot,
+  success: number,
+): number {
+  return Math.max(0, min - success, success - max);
+}
+
+function createCandidate(
+  slot: Slot,
+  {points, paths}: Sample,
+): Candidate | undefined {
+  const path = paths.find(topPath => hasSamePattern(topPath, slot));
+  return (
+    path && {
+      points,
+      path,
+      cost:
+        getSuccessError(slot, path.successEst) +
+        COST_PER_RANK * (path.rank - 1) +
+        COST_PER_VIOLATION * countRuleViolations(slot, points, path),
+    }
+  );
+}
+
+/** The mirror image that is played up the screen, on the left and right of the ball in turn. */
+function orientCandidate(
+  {points, path}: Candidate,
+  index: number,
+): GridPoint[] {
+  const mirrorLong = getUnitVector(path.shot.directionDegrees).x < 0;
+  const swapSides = path.side === (index % 2 === 1 ? 'right' : 'left');
+  return mirrorPoints(points, mirrorLong, mirrorLong !== swapSides);
+}
+
+/** Demands a rank to spare, for the handicaps between the checked ones. */
+function verifyProblem(slot: Slot, points: GridPoint[]): DrillProblem | null {
+  const {id, game, level, index, shotPattern, isTwiceAround} = slot;
+  const draft = {id, game, level, index, shotPattern, isTwiceAround, points};
+  const paths = findTaughtPaths(draft, DEFAULT_HANDICAPS[game], 1);
+  if (
+    !paths ||
+    paths.some(path => countRuleViolations(slot, points, path) > 0)
+  ) {
+    return null;
+  }
+  const successEst = Number(
+    mean(paths.map(path => path.successEst)).toFixed(3),
+  );
+  return getSuccessError(slot, successEst) === 0 &&
+    isTaughtAtEveryHandicap(draft, MAX_TAUGHT_RANK - 1)
+    ? {...draft, successEst}
+    : null;
+}
+
+function drawNeighbor(
+  points: GridPoint[],
+  randomIndex: RandomIndex,
+): GridPoint[] {
+  function shiftIndex(gridIndex: number, gridSize: number) {
+    const shift = randomIndex(2 * MAX_BALL_SHIFT + 1) - MAX_BALL_SHIFT;
+    return Math.min(Math.max(gridIndex + shift, 1), gridSize - 1);
+  }
+  return points.map(([long, short]) => [
+    shiftIndex(long, GRID_LENGTH),
+    shiftIndex(short, GRID_WIDTH),
+  ]);
+}
+
+/**
+ * Returns a best-first search for a slot's layout. It starts from seeded random layouts, and
+ * samples the neighbours of whichever comes closest to the slot. Later slots reuse every sample.
+ */
+export function createProblemSearch(game: Game) {
+  const randomIndex = createSeededRandom(`drills ${game}`);
+  const samples: Sample[] = [];
+
+  function addSample(points: GridPoint[]): Sample {
+    const paths = findTopPaths(
+      {game, points},
+      'medium',
+      DEFAULT_HANDICAPS[game],
+    );
+    samples.push({points, paths});
+    return {points, paths};
+  }
+
+  return function findProblem(
+    slot: Slot,
+    course: DrillProblem[],
+  ): DrillProblem {
+    while (samples.length < INITIAL_SAMPLE_COUNT) {
+      addSample(drawGridPoints(randomIndex, GAME_BALL_IDS[game].length));
+    }
+    const candidates = samples
+      .flatMap(sample => createCandidate(slot, sample) ?? [])
+      .filter(({points}) => isDistinct(slot, points, course));
+
+    for (let step = 0; step < MAX_STEP_COUNT && candidates.length > 0; step++) {
+      const [best] = candidates.sort(
+        (first, second) => first.cost - second.cost,
+      );
+      const problem =
+        best.cost === 0 &&
+        verifyProblem(slot, orientCandidate(best, slot.index));
+      if (problem) {
+        return problem;
+      }
+      best.cost += COST_PER_VISIT;
+      const points = drawNeighbor(best.points, randomIndex);
+      const neighbor =
+        arePointsSeparated(points) &&
+        isDistinct(slot, points, course) &&
+        createCandidate(slot, addSample(points));
+      if (neighbor) {
+        candidates.push(neighbor);
+      }
+    }
+    throw new Error(
+      `No ${slot.shotPattern} layout found for ${slot.id} with success in [${slot.successRange.join(', ')}]`,
+    );
+  };
+}

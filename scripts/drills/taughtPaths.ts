@@ -1,0 +1,53 @@
+import {hasSamePattern, type DrillProblem} from '@/domain/drills/drillProblem';
+import {createGridLayout} from '@/domain/grid';
+import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
+import type {Path} from '@/engine/analysis/types';
+import {TABLE_SIZES, type Game, type TableSize} from '@/engine/table/types';
+
+/** A problem's pattern must rank this high for every player who opens it. */
+export const MAX_TAUGHT_RANK = 3;
+
+/** They span each game's scale. The extremes come first, since they fail most often. */
+export const CHECKED_HANDICAPS: Record<Game, number[]> = {
+  '3cushion': [5, 50, 10, 30, 20, 15],
+  '4ball': [500, 50, 300, 200, 100],
+};
+
+export type ProblemDraft = Omit<DrillProblem, 'successEst'>;
+
+export function findTopPaths(
+  {game, points}: Pick<DrillProblem, 'game' | 'points'>,
+  tableSize: TableSize,
+  handicap: number,
+): Path[] {
+  const layout = createGridLayout(points, game, tableSize);
+  return analyzeLayout({layout, handicap}).paths.slice(0, MAX_TAUGHT_RANK);
+}
+
+/** The path with the problem's pattern on each table size; null when it ranks below `maxRank` on any. */
+export function findTaughtPaths(
+  problem: ProblemDraft,
+  handicap: number,
+  maxRank = MAX_TAUGHT_RANK,
+): Path[] | null {
+  const taughtPaths: Path[] = [];
+  for (const tableSize of TABLE_SIZES) {
+    const taughtPath = findTopPaths(problem, tableSize, handicap).find(
+      path => path.rank <= maxRank && hasSamePattern(path, problem),
+    );
+    if (!taughtPath) {
+      return null;
+    }
+    taughtPaths.push(taughtPath);
+  }
+  return taughtPaths;
+}
+
+export function isTaughtAtEveryHandicap(
+  problem: ProblemDraft,
+  maxRank = MAX_TAUGHT_RANK,
+): boolean {
+  return CHECKED_HANDICAPS[problem.game].every(handicap =>
+    findTaughtPaths(problem, handicap, maxRank),
+  );
+}

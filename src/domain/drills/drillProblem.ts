@@ -1,0 +1,35 @@
+import type {ShotNotation, ShotPattern} from '@/engine/notation/types';
+import type {Game} from '@/engine/table/types';
+import type {GridPoint} from '../grid';
+
+export const DRILL_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export type DrillLevel = (typeof DRILL_LEVELS)[number];
+
+export type DrillPattern = Exclude<ShotPattern, 'safety' | 'curveBack'>;
+
+export interface DrillProblem {
+  /** Stars are stored under it, so it never changes. */
+  id: string;
+  game: Game;
+  level: DrillLevel;
+  /** 1 to 20 within the level. */
+  index: number;
+  shotPattern: DrillPattern;
+  isTwiceAround: boolean;
+  /** Of the taught path at the game's default handicap, averaged over the table sizes. */
+  successEst: number;
+  points: GridPoint[];
+}
+
+type PatternName = Pick<ShotNotation, 'shotPattern' | 'isTwiceAround'>;
+
+/** Whether two problems or paths have the same title. */
+export function hasSamePattern(
+  first: PatternName,
+  second: PatternName,
+): boolean {
+  return (
+    first.shotPattern === second.shotPattern &&
+    first.isTwiceAround === second.isTwiceAround
+  );
+}

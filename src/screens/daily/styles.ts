@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '@/theme/tokens';
+
+export const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  streak: {alignItems: 'center'},
+  streakValue: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs},
+  status: {flex: 1},
+});

@@ -1,0 +1,35 @@
+import {isSameDay} from 'date-fns/isSameDay';
+import {useMemo} from 'react';
+import {useAppSelector} from '@/data/hooks';
+import {
+  selectDailyStreak,
+  selectIsDailyPlayed,
+} from '@/data/practice/practiceSelectors';
+import {selectSettings} from '@/data/settings/settingsSlice';
+import {generateDailyPoints} from '@/domain/daily/dailyPoints';
+import {getUtcDateKey, shiftDateKey} from '@/domain/practice/dateKeys';
+import {useGridLayout} from '../locked-table/useGridLayout';
+import {useNow} from '../my-practice/useNow';
+import {useAppNavigation} from '../routes';
+
+export function useDailyViewModel() {
+  const navigation = useAppNavigation();
+  const {game} = useAppSelector(selectSettings);
+  const now = useNow();
+  const date = getUtcDateKey(now);
+  const points = useMemo(() => generateDailyPoints(date), [date]);
+  const layout = useGridLayout(points, game);
+  // A date without a time is parsed as UTC midnight.
+  const resetTime = new Date(shiftDateKey(date, 1));
+
+  return {
+    now,
+    layout,
+    streak: useAppSelector(state => selectDailyStreak(state, date)),
+    isPlayed: useAppSelector(state => selectIsDailyPlayed(state, date)),
+    resetTime,
+    isResetToday: isSameDay(resetTime, now),
+    openResults: () =>
+      navigation.navigate('Results', {layout, origin: {source: 'daily', date}}),
+  };
+}

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '@/theme/tokens';
+
+export const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  fill: {flex: 1},
+});

@@ -1,0 +1,34 @@
+import {useAppSelector} from '@/data/hooks';
+import {selectDrillProgress} from '@/data/practice/practiceSelectors';
+import {findAdjacentProblem, getDrillProblem} from '@/domain/drills/course';
+import {useGridLayout} from '../locked-table/useGridLayout';
+import type {ScreenProps} from '../routes';
+
+export function useDrillProblemViewModel({
+  navigation,
+  route,
+}: ScreenProps<'DrillProblem'>) {
+  const {problemId} = route.params;
+  const problem = getDrillProblem(problemId);
+  const layout = useGridLayout(problem.points, problem.game);
+  const progress = useAppSelector(selectDrillProgress)[problemId];
+
+  /** Undefined at either end of the course. */
+  function createStepHandler(offset: -1 | 1) {
+    const target = findAdjacentProblem(problem, offset);
+    return target && (() => navigation.setParams({problemId: target.id}));
+  }
+
+  return {
+    problem,
+    layout,
+    stars: progress?.stars ?? 0,
+    openPrevious: createStepHandler(-1),
+    openNext: createStepHandler(1),
+    openResults: () =>
+      navigation.navigate('Results', {
+        layout,
+        origin: {source: 'drill', problemId},
+      }),
+  };
+}

@@ -1,0 +1,74 @@
+import {FlatList, View} from 'react-native';
+import {AppText} from '@/components/ui/AppText';
+import {groupIntoLessons} from '@/domain/drills/course';
+import type {DrillProblem} from '@/domain/drills/drillProblem';
+import {getPathTitle} from '@/i18n/advice/describePath';
+import {useTranslation} from '@/i18n/useTranslation';
+import {ProblemTile} from './ProblemTile';
+import {COLUMN_GAP, useStyles} from './styles';
+
+const COLUMN_COUNT = 4;
+/** As many as a phone shows. The others are rendered after the first frame. */
+const INITIAL_ROW_COUNT = 3;
+
+interface ProblemGridProps {
+  label: string;
+  problems: DrillProblem[];
+  getStars: (problemId: string) => number;
+  width: number;
+}
+
+/** A level's problems, under the name of the pattern that each lesson teaches. */
+export function ProblemGrid({
+  label,
+  problems,
+  getStars,
+  width,
+}: ProblemGridProps) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const columnPitch = (width + COLUMN_GAP) / COLUMN_COUNT;
+  const getSpanWidth = (columnCount: number) =>
+    columnCount * columnPitch - COLUMN_GAP;
+  const rows = Array.from(
+    {length: Math.ceil(problems.length / COLUMN_COUNT)},
+    (_, row) => problems.slice(row * COLUMN_COUNT, (row + 1) * COLUMN_COUNT),
+  );
+
+  const renderLesson = (lesson: DrillProblem[]) => (
+    <View
+      key={lesson[0].id}
+      style={[styles.lesson, {width: getSpanWidth(lesson.length)}]}>
+      <AppText role="heading" bold compact>
+        {getPathTitle(t, lesson[0])}
+      </AppText>
+      <View style={styles.row}>
+        {lesson.map(problem => (
+          <ProblemTile
+            key={problem.id}
+            problem={problem}
+            stars={getStars(problem.id)}
+            width={getSpanWidth(1)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+
+  return (
+    <FlatList
+      role="tabpanel"
+      aria-label={label}
+      data={rows}
+      keyExtractor={([{id}]) => id}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      renderItem={({item}) => (
+        <View style={styles.row}>
+          {groupIntoLessons(item).map(renderLesson)}
+        </View>
+      )}
+      style={styles.grid}
+      contentContainerStyle={styles.gridContent}
+    />
+  );
+}

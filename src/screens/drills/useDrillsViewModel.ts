@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {useAppSelector} from '@/data/hooks';
+import {selectDrillProgress} from '@/data/practice/practiceSelectors';
+import {selectSettings} from '@/data/settings/settingsSlice';
+import {getLevelProblems} from '@/domain/drills/course';
+import {DRILL_LEVELS, type DrillLevel} from '@/domain/drills/drillProblem';
+import {STAR_RUNS} from '@/domain/practice/stars';
+
+export interface LevelProgress {
+  level: DrillLevel;
+  stars: number;
+  maxStars: number;
+}
+
+export function useDrillsViewModel() {
+  const {game} = useAppSelector(selectSettings);
+  const progress = useAppSelector(selectDrillProgress);
+  const getStars = (problemId: string) => progress[problemId]?.stars ?? 0;
+
+  const levels = DRILL_LEVELS.map((level): LevelProgress => {
+    const problems = getLevelProblems(game, level);
+    return {
+      level,
+      stars: problems.reduce((sum, {id}) => sum + getStars(id), 0),
+      maxStars: problems.length * STAR_RUNS.length,
+    };
+  });
+  const highestStartedLevel = levels.filter(({stars}) => stars > 0).at(-1);
+  const [selectedLevel, selectLevel] = useState(
+    highestStartedLevel?.level ?? 'beginner',
+  );
+
+  return {
+    game,
+    levels,
+    selectedLevel,
+    selectLevel,
+    problems: getLevelProblems(game, selectedLevel),
+    getStars,
+  };
+}
