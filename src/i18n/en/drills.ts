@@ -8,6 +8,7 @@ export const drills = {
   problem: 'Problem %{index}',
   previous: 'Previous problem',
   next: 'Next problem',
+  taughtPath: 'This drill teaches path %{rank}.',
   locked: 'Balls are locked · You play white',
   hint: {
     outsideAngle:

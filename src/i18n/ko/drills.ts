@@ -6,6 +6,7 @@ export const drills: typeof en.drills = {
   problem: '%{index}번 문제',
   previous: '이전 문제',
   next: '다음 문제',
+  taughtPath: '이 문제에서 익힐 길은 %{rank}번이에요.',
   locked: '공은 옮길 수 없어요 · 흰 공이 수구예요',
   hint: {
     outsideAngle: '1적구 바깥쪽을 맞히고 장쿠션부터 뒤로 크게 돌려요.',

@@ -6,6 +6,7 @@ export const drills: typeof en.drills = {
   problem: 'Bài %{index}',
   previous: 'Bài trước',
   next: 'Bài tiếp theo',
+  taughtPath: 'Bài này luyện đường bi số %{rank}.',
   locked: 'Các bi đã khóa · Bi chủ là bi trắng',
   hint: {
     outsideAngle: 'Chạm mặt ngoài bi 1, vào băng dài rồi vòng qua cuối bàn.',
