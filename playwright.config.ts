@@ -19,6 +19,8 @@ export default defineConfig({
   webServer: {
     // The development bundle keeps React's and Reanimated's warnings, which fail a test.
     command: 'npm run dev -- --port 0 --bundle development',
+    // Blank values keep the tests off a developer's own database and address.
+    env: {DATABASE_URL: '', PUBLIC_URL: ''},
     wait: {stdout: /Caromline: (?<app_url>http\S+)/},
     timeout: 180_000,
   },

@@ -154,3 +154,25 @@ test('an analysis that was left never shows for the next layout', async ({
     ),
   ).toEqual([]);
 });
+
+test('with no scoring path, the safety is offered and plays', async ({
+  page,
+}) => {
+  // The opponent's ball seals one red in the corner.
+  await openApp(page, {
+    layout: createLayout(
+      [2000, 700],
+      [32.75, 32.75],
+      [79.1, 79.1],
+      [2500, 300],
+    ),
+  });
+  await analyzeTable(page);
+  await expect(getVisibleText(page, 'No scoring path found')).toBeVisible();
+  await expect(getPathRows(page)).toHaveText([/^Safety/]);
+  await openPath(page);
+  const cueBall = getVisibleElement(page, 'ball-cue');
+  const startPosition = await getCenter(cueBall);
+  await pressButtons(page, 'Play');
+  await expect.poll(() => getCenter(cueBall)).not.toEqual(startPosition);
+});

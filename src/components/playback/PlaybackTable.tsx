@@ -72,11 +72,7 @@ function SizedPlaybackTable({
         aria-label={describeRoute(t, layout, path)}
         style={styles.description}
       />
-      <ZoomLayer tableZoom={tableZoom}>
-        <PathGuides scene={scene} />
-        {children}
-        <LiveTrails scene={scene} />
-      </ZoomLayer>
+      {/* The markers come first, so that a passing ball is never hidden. */}
       {markers.map((marker, index) => (
         <MarkerLabel
           key={index}
@@ -85,8 +81,10 @@ function SizedPlaybackTable({
           time={time}
         />
       ))}
-      {/* The balls are above the markers, so that a passing ball is never hidden. */}
       <ZoomLayer tableZoom={tableZoom}>
+        <PathGuides scene={scene} />
+        {children}
+        <LiveTrails scene={scene} />
         <MovingBalls scene={scene} />
       </ZoomLayer>
     </ZoomableTable>

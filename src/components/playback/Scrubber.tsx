@@ -115,7 +115,8 @@ export function Scrubber({playback}: {playback: Playback}) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  area: {height: MIN_TOUCH_SIZE},
+  // The margin keeps the thumb out of the system's back-gesture zone.
+  area: {height: MIN_TOUCH_SIZE, marginHorizontal: SPACING.md},
   scrubber: {flex: 1, justifyContent: 'flex-end', padding: THUMB_SIZE / 2},
   trackRow: {justifyContent: 'center', pointerEvents: 'none'},
   track: {

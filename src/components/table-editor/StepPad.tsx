@@ -17,6 +17,7 @@ import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import {IconButton} from '../ui/IconButton';
 import {SegmentedControl} from '../ui/SegmentedControl';
+import {useAnnouncement} from '../ui/useAnnouncement';
 
 /** Screen directions on the upright table, in table coordinates. */
 const DIRECTIONS = [
@@ -45,13 +46,15 @@ export function StepPad({layout, ball, edge, onMove, onClose}: StepPadProps) {
   const step = {fine: SNAP_STEP, point: length / 80, diamond: length / 8}[
     stepName
   ];
+  const position = describePosition(t, ball, layout.tableSize);
+  useAnnouncement(position);
 
   return (
     <Card style={[styles.pad, {[edge]: 0}]}>
       <View style={styles.row}>
         <BallIcon color={getBallColor(ball.id, layout.cueColor)} />
         <AppText aria-live="polite" size="small" bold compact>
-          {describePosition(t, ball, layout.tableSize)}
+          {position}
         </AppText>
       </View>
       <View style={styles.row}>

@@ -21,7 +21,9 @@ export function MeasuredArea({
   const [area, setArea] = useState<Size | null>(null);
 
   function handleLayout({nativeEvent}: LayoutChangeEvent) {
-    const {width, height} = nativeEvent.layout;
+    // An Svg drops the fraction of its size.
+    const width = Math.floor(nativeEvent.layout.width);
+    const height = Math.floor(nativeEvent.layout.height);
     // A screen that another one covers can measure zero; its content keeps its state.
     if (
       width > 0 &&

@@ -28,7 +28,10 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}>
       <View style={[styles.column, safeAreaPadding]}>
         <Header {...headerProps} />
         {scrollable ? (

@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -27,6 +29,18 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
   const t = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+  // A sheet is above every screen, also one that an incoming link opens.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
   return (
     <Modal
       aria-label={title}
@@ -34,7 +48,10 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.overlay}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -42,7 +59,9 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
           onPress={onClose}
           style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
         />
-        <View style={[styles.panel, {paddingBottom: insets.bottom}]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, {paddingBottom: insets.bottom}]}>
           <View style={styles.titleRow}>
             <AppText role="heading" size="heading" bold style={styles.title}>
               {title}

@@ -9,6 +9,7 @@ import {
 import {createThemedStyles, useTheme} from '@/theme/theme';
 import {FONT_SIZE, RADIUS, SPACING} from '@/theme/tokens';
 import {AppText} from './AppText';
+import {useAnnouncement} from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -28,6 +29,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const {colors} = useTheme();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <AppText aria-hidden size="small" color="textSecondary">
@@ -47,7 +49,7 @@ export function TextField({
       {error ? (
         <AppText
           role="alert"
-          aria-live="polite"
+
           size="small"
           color="accentText">
           {error}
