@@ -5,12 +5,23 @@ import {pipeline} from 'node:stream/promises';
 /** Throws for an invalid request. */
 export type RequestHandler = (request: unknown) => object | Promise<object>;
 
+function parseLine(line: string, lineNumber: number): unknown {
+  try {
+    return JSON.parse(line);
+  } catch (error) {
+    throw new Error(
+      `Line ${lineNumber} is not valid JSON. ${(error as Error).message}`,
+    );
+  }
+}
+
 async function getResponse(
   line: string,
+  lineNumber: number,
   handleRequest: RequestHandler,
 ): Promise<object> {
   try {
-    return await handleRequest(JSON.parse(line));
+    return await handleRequest(parseLine(line, lineNumber));
   } catch (error) {
     return {error: (error as Error).message};
   }
@@ -23,11 +34,14 @@ export function serveRequests(
   handleRequest: RequestHandler,
 ): Promise<void> {
   return pipeline(async function* () {
-    for await (const rawLine of createInterface({input})) {
+    let lineNumber = 0;
+    for await (const rawLine of createInterface({input, crlfDelay: Infinity})) {
+      lineNumber++;
       // trim() also removes a byte order mark.
       const line = rawLine.trim();
       if (line !== '') {
-        yield `${JSON.stringify(await getResponse(line, handleRequest))}\n`;
+        const response = await getResponse(line, lineNumber, handleRequest);
+        yield `${JSON.stringify(response)}\n`;
       }
     }
   }, output);

@@ -1,4 +1,9 @@
-import {createShot, SPEED_LEVELS, TIP_POSITIONS} from '@/engine/notation/grids';
+import {
+  createShot,
+  SPEED_LEVELS,
+  TIP_POSITIONS,
+  type TipAndSpeed,
+} from '@/engine/notation/grids';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import type {Shot} from '@/engine/physics/types';
 import {isOpeningFoul} from '@/engine/rules/fouls';
@@ -26,6 +31,10 @@ export const SWEEP_SETTINGS = {
   tipOffsetError: 0.06,
   minimumSuccessRate: 0.15,
 };
+
+const SWEPT_TIPS_AND_SPEEDS = SWEEP_SETTINGS.tipPositions.flatMap(tip =>
+  SPEED_LEVELS.map(speed => ({...tip, speed})),
+);
 
 /** The route by which a shot scores legally and without a kiss. Equal routes are one object. */
 type RouteFinder = (shot: Shot) => RouteIdentity | null;
@@ -72,16 +81,14 @@ function createRouteFinder(layout: TableLayout): RouteFinder {
 
 function findAimWindows(
   findRoute: RouteFinder,
+  tipsAndSpeeds: TipAndSpeed[],
 ): Map<RouteIdentity, AimWindow[]> {
-  const {aimStepDegrees, tipPositions} = SWEEP_SETTINGS;
+  const {aimStepDegrees} = SWEEP_SETTINGS;
   const windowsByRoute = new Map<RouteIdentity, AimWindow[]>();
-  const strokes = tipPositions.flatMap(tip =>
-    SPEED_LEVELS.map(speed => ({...tip, speed})),
-  );
-  for (const stroke of strokes) {
+  for (const tipAndSpeed of tipsAndSpeeds) {
     let previousRoute = null;
     for (let aim = 0; aim < 360; aim += aimStepDegrees) {
-      const shot = createShot(aim, stroke);
+      const shot = createShot(aim, tipAndSpeed);
       const route = findRoute(shot);
       if (route) {
         const windows = windowsByRoute.get(route) ?? [];
@@ -153,9 +160,12 @@ function isPlayable(
 }
 
 /** Finds the playable routes by exhaustive search, with none of the analysis's heuristics. */
-export function findPlayableRoutes(layout: TableLayout): RouteIdentity[] {
+export function findPlayableRoutes(
+  layout: TableLayout,
+  tipsAndSpeeds = SWEPT_TIPS_AND_SPEEDS,
+): RouteIdentity[] {
   const findRoute = createRouteFinder(layout);
-  return [...findAimWindows(findRoute)]
+  return [...findAimWindows(findRoute, tipsAndSpeeds)]
     .filter(([route, windows]) => isPlayable(findRoute, route, windows))
     .map(([route]) => route);
 }

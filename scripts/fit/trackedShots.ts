@@ -32,6 +32,10 @@ export interface TrackedShot {
   samples: TrackSample[];
 }
 
+function isComparedSample([time]: number[]): boolean {
+  return time > 0 && time <= COMPARED_DURATION;
+}
+
 const recordSchema = z.object({
   id: z.string(),
   strokeEstimate: z.object({
@@ -41,10 +45,15 @@ const recordSchema = z.object({
     tipOffsetY: z.number(),
     strikeTime: z.number(),
   }),
-  tracks: z.partialRecord(
-    z.enum(BALL_IDS),
-    z.array(z.tuple([z.number(), z.number(), z.number()])),
-  ),
+  tracks: z
+    .partialRecord(
+      z.enum(BALL_IDS),
+      z.array(z.tuple([z.number(), z.number(), z.number()])),
+    )
+    .refine(
+      tracks => Object.values(tracks).flat().some(isComparedSample),
+      `Expected a sample in the first ${COMPARED_DURATION} s`,
+    ),
 });
 
 function getSamples(
@@ -52,12 +61,10 @@ function getSamples(
   tracks: z.infer<typeof recordSchema>['tracks'],
 ): TrackSample[] {
   const samples = layout.balls.flatMap(({id}, ballIndex) =>
-    (tracks[id] ?? [])
-      .filter(([time]) => time > 0 && time <= COMPARED_DURATION)
-      .map(([time, x, y]) => {
-        const weight = (id === 'cue' ? CUE_BALL_WEIGHT : 1) / (1 + time);
-        return {ballIndex, time, x, y, weight};
-      }),
+    (tracks[id] ?? []).filter(isComparedSample).map(([time, x, y]) => {
+      const weight = (id === 'cue' ? CUE_BALL_WEIGHT : 1) / (1 + time);
+      return {ballIndex, time, x, y, weight};
+    }),
   );
   const totalWeight = sum(samples.map(({weight}) => weight));
   return samples.map(({ballIndex, time, x, y, weight}) => {

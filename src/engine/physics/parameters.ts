@@ -94,21 +94,41 @@ function deriveUnheatedConstants(
   };
 }
 
-const MATERIAL_CONSTANTS: Record<TableSize, MaterialConstants> = {
-  small: deriveUnheatedConstants(75, 0.03),
-  medium: deriveUnheatedConstants(65, 0.02),
-  large: LARGE_TABLE_CONSTANTS,
+const MEDIUM_TABLE_CONSTANTS = deriveUnheatedConstants(65, 0.02);
+const SMALL_TABLE_CONSTANTS = deriveUnheatedConstants(75, 0.03);
+
+function createParameters(
+  game: Game,
+  tableSize: TableSize,
+  constants: MaterialConstants,
+): PhysicsParameters {
+  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  return Object.freeze({
+    ...constants,
+    tableLength: length,
+    tableWidth: width,
+    ballRadius: BALL_RADIUS[game],
+  });
+}
+
+function createParametersBySize(
+  game: Game,
+): Record<TableSize, PhysicsParameters> {
+  return {
+    small: createParameters(game, 'small', SMALL_TABLE_CONSTANTS),
+    medium: createParameters(game, 'medium', MEDIUM_TABLE_CONSTANTS),
+    large: createParameters(game, 'large', LARGE_TABLE_CONSTANTS),
+  };
+}
+
+const PARAMETERS = {
+  '3cushion': createParametersBySize('3cushion'),
+  '4ball': createParametersBySize('4ball'),
 };
 
 export function getPhysicsParameters(
   game: Game,
   tableSize: TableSize,
 ): PhysicsParameters {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
-  return Object.freeze({
-    ...MATERIAL_CONSTANTS[tableSize],
-    tableLength: length,
-    tableWidth: width,
-    ballRadius: BALL_RADIUS[game],
-  });
+  return PARAMETERS[game][tableSize];
 }

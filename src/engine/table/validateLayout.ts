@@ -6,8 +6,8 @@ import {
 } from './dimensions';
 import type {TableLayout} from './types';
 
-/** Millimetres of overlap that still count as touching, since stored positions are rounded. */
-const OVERLAP_TOLERANCE = 0.01;
+/** Millimetres of overlap that still count as touching: what rounding positions to 0.01 mm can cause. */
+const OVERLAP_TOLERANCE = 0.015;
 
 function validateBallIds({game, balls}: TableLayout): void {
   const expectedIds = GAME_BALL_IDS[game];
