@@ -8,21 +8,23 @@ import {isOpeningLayout} from '@/engine/table/startingSpots';
 import {useTranslation} from '@/i18n/useTranslation';
 import type {RouteParams} from '../routes';
 import {useStyles} from './styles';
-import type {AnalysisState} from './useAnalysis';
+import type {ResultsViewModel} from './useResultsViewModel';
 
 interface SummaryProps {
   params: RouteParams['Results'];
-  analysis: AnalysisState;
+  viewModel: ResultsViewModel;
 }
 
-function CompleteSummary({params: {layout, seedShot}, analysis}: SummaryProps) {
+function CompleteSummary({
+  params: {layout, seedShot},
+  viewModel: {analysis, featuredPath},
+}: SummaryProps) {
   const t = useTranslation();
   const styles = useStyles();
   const handicap = useAppSelector(
     state => selectSettings(state).handicaps[layout.game],
   );
-  const {paths, safetyPath, seedRouteKey} = analysis.result;
-  const seedPath = paths.find(({routeKey}) => routeKey === seedRouteKey);
+  const {paths, safetyPath} = analysis.result;
   return (
     <View style={styles.status}>
       {paths.length === 0 && (
@@ -40,11 +42,16 @@ function CompleteSummary({params: {layout, seedShot}, analysis}: SummaryProps) {
           {t('results.openingRule')}
         </AppText>
       )}
-      {seedShot && (
-        <AppText size="small" color={seedPath ? 'text' : 'warning'}>
-          {seedPath
-            ? t('results.sharedRoute', {rank: seedPath.rank})
-            : t('results.sharedRouteMisses')}
+      {featuredPath && (
+        <AppText size="small">
+          {t(seedShot ? 'results.sharedRoute' : 'drills.taughtPath', {
+            rank: featuredPath.rank,
+          })}
+        </AppText>
+      )}
+      {seedShot && !featuredPath && (
+        <AppText size="small" color="warning">
+          {t('results.sharedRouteMisses')}
         </AppText>
       )}
     </View>
@@ -52,21 +59,19 @@ function CompleteSummary({params: {layout, seedShot}, analysis}: SummaryProps) {
 }
 
 interface AnalysisStatusProps extends SummaryProps {
-  onCancel: () => void;
   onRetry: () => void;
 }
 
 export function AnalysisStatus({
   params,
-  analysis,
-  onCancel,
+  viewModel,
   onRetry,
 }: AnalysisStatusProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const {status, progress, result} = analysis;
+  const {status, progress, result} = viewModel.analysis;
   if (status === 'complete') {
-    return <CompleteSummary params={params} analysis={analysis} />;
+    return <CompleteSummary params={params} viewModel={viewModel} />;
   }
   if (status === 'running') {
     return (
@@ -74,7 +79,7 @@ export function AnalysisStatus({
         <View style={styles.fill}>
           <ProgressBar label={t('results.analysing')} fraction={progress} />
         </View>
-        <Button label={t('common.cancel')} onPress={onCancel} />
+        <Button label={t('common.cancel')} onPress={viewModel.cancelAnalysis} />
       </View>
     );
   }

@@ -25,12 +25,7 @@ function Results({
       ? t('results.title', {count: pathCount})
       : t('results.emptyTitle');
   const status = (
-    <AnalysisStatus
-      params={params}
-      analysis={analysis}
-      onCancel={viewModel.cancelAnalysis}
-      onRetry={onRetry}
-    />
+    <AnalysisStatus params={params} viewModel={viewModel} onRetry={onRetry} />
   );
 
   return (

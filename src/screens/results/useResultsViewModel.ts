@@ -1,4 +1,5 @@
 import {useCallback, useState} from 'react';
+import {findTaughtPath} from '@/domain/drills/course';
 import type {Path} from '@/engine/analysis/types';
 import {useAppNavigation, type RouteParams} from '../routes';
 import {useAnalysis} from './useAnalysis';
@@ -25,19 +26,23 @@ export function useResultsViewModel({
   }
 
   const {paths, safetyPath, seedRouteKey} = analysis.result;
-  const seedPath = paths.find(({routeKey}) => routeKey === seedRouteKey);
+  /** The path that the user came for: a shared one, or the one that a drill teaches. */
+  const featuredPath =
+    paths.find(({routeKey}) => routeKey === seedRouteKey) ??
+    findTaughtPath(origin, paths);
   const shownPaths = paths.filter(
     (path, index) =>
-      isExpanded || index < INITIAL_ROW_COUNT || path === seedPath,
+      isExpanded || index < INITIAL_ROW_COUNT || path === featuredPath,
   );
 
   return {
     analysis,
     cancelAnalysis,
+    featuredPath,
     shownPaths,
     hiddenPathCount: paths.length - shownPaths.length,
     showAllPaths: () => setIsExpanded(true),
-    selectedPath: playedPath ?? seedPath ?? paths.at(0) ?? safetyPath,
+    selectedPath: playedPath ?? featuredPath ?? paths.at(0) ?? safetyPath,
     playedPath,
     setPlayedPath,
     setIsRowPressed,
