@@ -1,4 +1,5 @@
 export const daily = {
+  title: 'Daily · %{date}',
   streak: 'Daily streak',
   played: 'Played. This day counts!',
   notPlayed: 'Log one shot to count this day',

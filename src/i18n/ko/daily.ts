@@ -1,6 +1,7 @@
 import type {en} from '../en';
 
 export const daily: typeof en.daily = {
+  title: '오늘의 배치 · %{date}',
   streak: '연속 참여 일수',
   played: '오늘의 배치를 쳤어요!',
   notPlayed: '한 번만 기록해도 참여로 인정돼요',

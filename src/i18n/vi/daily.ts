@@ -1,6 +1,7 @@
 import type {en} from '../en';
 
 export const daily: typeof en.daily = {
+  title: 'Thế bi ngày %{date}',
   streak: 'Ngày liên tiếp',
   played: 'Đã chơi. Ngày này được tính!',
   notPlayed: 'Ghi một lần đánh để tính ngày này',

@@ -26,7 +26,7 @@ export function DailyScreen() {
 
   return (
     <Screen
-      title={`${t('settings.menu.daily')} · ${date}`}
+      title={t('daily.title', {date})}
       rightAction={<ShareButton variant="icon" layout={layout} />}
       footer={
         <Button
