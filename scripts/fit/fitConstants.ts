@@ -1,5 +1,5 @@
 import {Matrix, solve} from 'ml-matrix';
-import {sum} from 'simple-statistics';
+import {mean} from 'simple-statistics';
 import type {PhysicsParameters} from '@/engine/physics/parameters';
 import type {ConstantVariable} from './constantVariables';
 import {createTimedShot, fitShot, refineShot, SHOT_VARIABLES} from './fitShot';
@@ -19,12 +19,12 @@ interface Calibration {
 
 /** Millimetres. The loss grows only logarithmically beyond this, so mistracked shots weigh little. */
 const LOSS_SCALE = 15;
-const DAMPING_VALUES = [1, 10, 100, 1e3, 1e4];
-const MINIMUM_LOSS_DECREASE = 0.01;
+const DAMPING_VALUES = [0.01, 0.1, 1, 10, 100];
+const MINIMUM_LOSS_DECREASE = 1e-4;
 const RESTART_COUNT = 3;
 
 function getLoss({fits}: Calibration): number {
-  return sum(fits.map(({error}) => Math.log1p((error / LOSS_SCALE) ** 2)));
+  return mean(fits.map(({error}) => Math.log1p((error / LOSS_SCALE) ** 2)));
 }
 
 function replaceConstants(
@@ -85,7 +85,8 @@ function improveCalibration(
     .map((shot, index) =>
       getReducedEquations(shot, fits[index], parameters, variables),
     )
-    .reduce((total, equations) => total.add(equations));
+    .reduce((total, equations) => total.add(equations))
+    .div(trackedShots.length);
   const gradient = system.getColumnVector(variables.length);
   const hessian = system.removeColumn(variables.length);
   const values = variables.map(({name}) => parameters[name]);

@@ -1,10 +1,7 @@
 import {execFile} from 'node:child_process';
-import path from 'node:path';
 import {promisify} from 'node:util';
-import {transformAsync} from '@babel/core';
-import {build} from 'rolldown';
+import {bundleModule} from '../worklets/bundleModule';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const ENTRY_VARIABLE = 'hermesEntry';
 
 const PACKAGED_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
@@ -12,19 +9,6 @@ const PACKAGED_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermes',
   win32: 'win64-bin/hermes.exe',
 };
-
-/** Babel transforms for the syntax that Hermes 0.12 lacks. */
-const SYNTAX_TRANSFORMS = [
-  'transform-async-generator-functions',
-  'transform-async-to-generator',
-  'transform-block-scoping',
-  'transform-class-properties',
-  'transform-class-static-block',
-  'transform-classes',
-  'transform-named-capturing-groups-regex',
-  'transform-private-methods',
-  'transform-unicode-property-regex',
-];
 
 /** Runs in a fresh VM at each call. `input` and the result must be JSON values. */
 export type HermesFunction<Input, Output> = (input: Input) => Promise<Output>;
@@ -43,31 +27,12 @@ export async function runHermesSource(source: string): Promise<string> {
   });
   // A VM that exits early breaks the pipe; its exit status is the error to report.
   execution.child.stdin?.on('error', () => {}).end(source);
-  return (await execution).stdout;
-}
-
-async function bundleEntry(entryPath: string): Promise<string> {
-  const {output} = await build({
-    input: entryPath,
-    tsconfig: path.join(PROJECT_DIRECTORY, 'tsconfig.json'),
-    transform: {define: {'process.env.NODE_ENV': '"production"'}},
-    output: {format: 'iife', name: ENTRY_VARIABLE, strict: true},
-    write: false,
+  const {stdout} = await execution.catch((error: Error) => {
+    throw new Error(
+      `The Hermes VM failed (HERMES_PATH selects another): ${error.message}`,
+    );
   });
-  const lowered = await transformAsync(output[0].code, {
-    cwd: PROJECT_DIRECTORY,
-    babelrc: false,
-    configFile: false,
-    compact: false,
-    sourceType: 'script',
-    presets: [
-      [
-        '@babel/preset-env',
-        {targets: {node: '20'}, include: SYNTAX_TRANSFORMS},
-      ],
-    ],
-  });
-  return lowered!.code!;
+  return stdout;
 }
 
 /**
@@ -79,7 +44,7 @@ export async function createHermesFunction<Input, Output>(
   entryPath: string,
   exportName: string,
 ): Promise<HermesFunction<Input, Output>> {
-  const bundle = await bundleEntry(entryPath);
+  const bundle = await bundleModule(entryPath, ENTRY_VARIABLE);
   return async input => {
     const inputLiteral = JSON.stringify(JSON.stringify({input}));
     const printed = await runHermesSource(`${bundle}
