@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 const MAX_URL_LENGTH = 2048;
 const MAX_ICON_LENGTH = 16_384;
+const MAX_LABEL_LENGTH = 200;
 const MAX_GAME_COUNT = 50;
 
 // Patterns, because React Native's URL class validates nothing.
@@ -12,7 +13,7 @@ const httpsUrlSchema = z.string().max(MAX_URL_LENGTH).regex(HTTPS_URL);
 const iconSchema = httpsUrlSchema.or(
   z.string().max(MAX_ICON_LENGTH).regex(PNG_DATA_URL),
 );
-const labelSchema = z.string().trim().min(1).max(200);
+const labelSchema = z.string().trim().min(1).max(MAX_LABEL_LENGTH);
 
 export const moreGameSchema = z.object({
   name: labelSchema,

@@ -11,6 +11,17 @@
   src: url('Nunito-ExtraBold.ttf');
 }
 
+/* Downloaded only for Korean text, on a device with none of these fonts. */
+@font-face {
+  font-family: Hangul;
+  font-display: swap;
+  src:
+    local('Apple SD Gothic Neo'), local('AppleSDGothicNeo-Regular'),
+    local('Noto Sans CJK KR'), local('Malgun Gothic'),
+    url('Pretendard-Medium.otf');
+  unicode-range: U+AC00-D7A3;
+}
+
 * {
   margin: 0;
 }
@@ -23,7 +34,7 @@ body {
   color: #fff;
   font:
     16px/1.4 Nunito,
-    system-ui,
+    Hangul,
     sans-serif;
   word-break: keep-all;
 }

@@ -24,7 +24,7 @@ export const CONTENT_HASH_LENGTH = 24;
 
 const MAX_CODE_LENGTH = 512;
 const COORDINATE_WIDTH = 3;
-const DIRECTION_STEPS_PER_DEGREE = 1000;
+export const DIRECTION_STEPS_PER_DEGREE = 1000;
 const DIRECTION_STEP_COUNT = 360 * DIRECTION_STEPS_PER_DEGREE;
 
 /** Sent links hold an index into this list, so its order is fixed. */

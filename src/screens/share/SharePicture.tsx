@@ -1,17 +1,13 @@
-import type {ComponentProps, Ref} from 'react';
-import Svg, {Circle, G, Rect, Text} from 'react-native-svg';
+import type {Ref} from 'react';
+import Svg, {Circle, Rect} from 'react-native-svg';
 import {PictureBall} from '@/components/advice/PictureCard';
 import {LayoutBalls} from '@/components/diagram/Ball';
 import {DiagramCanvas} from '@/components/diagram/DiagramCanvas';
 import {TableSurface} from '@/components/diagram/TableSurface';
 import {PathOverlay} from '@/components/playback/PathOverlay';
-import {
-  fitViewport,
-  toScreenPoint,
-  type Viewport,
-} from '@/domain/diagram/geometry';
+import {fitViewport, type Viewport} from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
-import {createMarkers, type Marker} from '@/domain/playback/markers';
+import {createMarkers} from '@/domain/playback/markers';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import type {Path} from '@/engine/analysis/types';
 import {getPathTitle} from '@/i18n/advice/describePath';
@@ -19,7 +15,8 @@ import {getInstructionParts} from '@/i18n/advice/describeStroke';
 import {describeSetup} from '@/i18n/describeSetup';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
-import {FONT_SIZE, RADIUS, SPACING} from '@/theme/tokens';
+import {FONT_SIZE, SPACING} from '@/theme/tokens';
+import {PictureMarker, PictureText} from './pictureLabels';
 
 /** The table is centred, so that a messenger's wide crop of the picture shows just the table. */
 export const PICTURE_SIZE = {width: 480, height: 384};
@@ -28,48 +25,6 @@ const MARGIN = SPACING.sm;
 const TIP_BALL = {x: 34, y: 350, radius: 22};
 const ADVICE_LEFT = 66;
 const BASELINES = {title: 34, setup: 55, hit: 345, stroke: 365};
-
-function Label({
-  bold,
-  ...textProps
-}: ComponentProps<typeof Text> & {bold?: boolean}) {
-  const {colors, fonts} = useTheme();
-  return (
-    <Text
-      fill={colors.text}
-      // A browser draws an exported SVG without the page's fonts.
-      fontFamily={`${bold ? fonts.bold : fonts.regular}, sans-serif`}
-      fontSize={FONT_SIZE.small}
-      {...textProps}
-    />
-  );
-}
-
-function MarkerShape({marker, viewport}: {marker: Marker; viewport: Viewport}) {
-  const {colors} = useTheme();
-  const {x, y} = toScreenPoint(marker.position, viewport);
-  const {width, height} = marker.size;
-  return (
-    <G>
-      <Rect
-        x={x - width / 2}
-        y={y - height / 2}
-        width={width}
-        height={height}
-        rx={Math.min(RADIUS.md, height / 2)}
-        fill={marker.kind === 'cushion' ? colors.table.marker : colors.accent}
-      />
-      <Label
-        bold
-        x={x}
-        y={y + FONT_SIZE.caption / 3}
-        fontSize={FONT_SIZE.caption}
-        textAnchor="middle">
-        {marker.text}
-      </Label>
-    </G>
-  );
-}
 
 interface PathAdviceProps {
   layout: PlayerLayout;
@@ -90,7 +45,7 @@ function PathAdvice({layout, path, viewport}: PathAdviceProps) {
       {markers
         .filter(({kind}) => kind !== 'point')
         .map((marker, index) => (
-          <MarkerShape key={index} marker={marker} viewport={viewport} />
+          <PictureMarker key={index} marker={marker} viewport={viewport} />
         ))}
       <PictureBall color={layout.cueColor} cx={x} cy={y} r={radius} />
       <Circle
@@ -99,12 +54,12 @@ function PathAdvice({layout, path, viewport}: PathAdviceProps) {
         r={radius / 6}
         fill={colors.accent}
       />
-      <Label x={ADVICE_LEFT} y={BASELINES.hit}>
+      <PictureText x={ADVICE_LEFT} y={BASELINES.hit}>
         {hit}
-      </Label>
-      <Label x={ADVICE_LEFT} y={BASELINES.stroke}>
+      </PictureText>
+      <PictureText x={ADVICE_LEFT} y={BASELINES.stroke}>
         {strokeParts.join(' · ')}
-      </Label>
+      </PictureText>
     </>
   );
 }
@@ -131,20 +86,24 @@ export function SharePicture({
   return (
     <DiagramCanvas ref={ref} size={PICTURE_SIZE} viewport={viewport}>
       <Rect {...PICTURE_SIZE} fill={colors.background} />
-      <Label bold x={MARGIN} y={BASELINES.title} fontSize={FONT_SIZE.title}>
+      <PictureText
+        bold
+        x={MARGIN}
+        y={BASELINES.title}
+        fontSize={FONT_SIZE.title}>
         {path ? getPathTitle(t, path) : t('share.invitation')}
-      </Label>
-      <Label x={MARGIN} y={BASELINES.setup} fill={colors.textSecondary}>
+      </PictureText>
+      <PictureText x={MARGIN} y={BASELINES.setup} fill={colors.textSecondary}>
         {describeSetup(t, layout)}
-      </Label>
-      <Label
+      </PictureText>
+      <PictureText
         bold
         x={PICTURE_SIZE.width - MARGIN}
         y={BASELINES.setup}
         textAnchor="end"
         fill={colors.accentText}>
         {t('common.appName')}
-      </Label>
+      </PictureText>
       <TableSurface />
       {path && <PathAdvice layout={layout} path={path} viewport={viewport} />}
       <LayoutBalls layout={layout} />

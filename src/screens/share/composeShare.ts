@@ -1,3 +1,4 @@
+import {fitShotToLink} from '@/domain/share/fitShotToLink';
 import {encodeShareCode, getLayoutHash} from '@/domain/share/shareCode';
 import {getAppLink, getPageLink} from '@/domain/share/shareLink';
 import type {AppServices} from '@/services/types';
@@ -9,10 +10,14 @@ export async function composeShare(
   {layout, path}: PictureContent,
   exportPicture: (content: PictureContent) => Promise<string>,
 ): Promise<{message: string; pngBase64?: string}> {
+  // The recipient looks for the link's shot among the scoring paths, where a safety never is.
+  const sharedPath =
+    path && path.shotPattern !== 'safety'
+      ? {shot: fitShotToLink(layout, path), rank: path.rank}
+      : undefined;
+
   function createLink(contentHash?: string): string {
-    // The recipient looks for the link's shot among the scoring paths, where a safety never is.
-    const scoringPath = path?.shotPattern === 'safety' ? undefined : path;
-    const code = encodeShareCode({layout, path: scoringPath, contentHash});
+    const code = encodeShareCode({layout, path: sharedPath, contentHash});
     return backend ? getPageLink(backend.baseUrl, code) : getAppLink(code);
   }
 

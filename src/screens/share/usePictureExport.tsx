@@ -1,21 +1,24 @@
 import {useRef, useState} from 'react';
-import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import type Svg from 'react-native-svg';
+import {ThemeContext, useTheme, type Theme} from '@/theme/theme';
 import {PICTURE_SIZE, SharePicture, type PictureContent} from './SharePicture';
-
-const PIXELS_PER_UNIT = 2.5;
 
 /** `toDataURL` has no error callback. */
 const EXPORT_TIMEOUT_MILLISECONDS = 5000;
 
-/** iOS takes the size in points; Android and browsers take it in pixels. */
-function getExportSize() {
-  const scale =
-    PIXELS_PER_UNIT / (Platform.OS === 'ios' ? PixelRatio.get() : 1);
-  return {
-    width: Math.round(PICTURE_SIZE.width * scale),
-    height: Math.round(PICTURE_SIZE.height * scale),
-  };
+/** iOS needs the view's own size and applies the screen's scale; the others scale to a size in pixels. */
+const EXPORT_SCALE = Platform.OS === 'ios' ? 1 : 2.5;
+const EXPORT_SIZE = {
+  width: PICTURE_SIZE.width * EXPORT_SCALE,
+  height: PICTURE_SIZE.height * EXPORT_SCALE,
+};
+
+/** The cloth's gradient is dithered, which makes the PNG five times larger. */
+function flattenCloth(theme: Theme): Theme {
+  const {colors} = theme;
+  const table = {...colors.table, clothCenter: colors.table.clothEdge};
+  return {...theme, colors: {...colors, table}};
 }
 
 interface ExportRequest {
@@ -24,14 +27,17 @@ interface ExportRequest {
 }
 
 function HiddenPicture({content, onExported}: ExportRequest) {
+  const theme = useTheme();
   const svg = useRef<Svg>(null);
   return (
     <View
       aria-hidden
       style={styles.hidden}
-      onLayout={() => svg.current?.toDataURL(onExported, getExportSize())}>
+      onLayout={() => svg.current?.toDataURL(onExported, EXPORT_SIZE)}>
       <View style={PICTURE_SIZE}>
-        <SharePicture ref={svg} {...content} />
+        <ThemeContext value={flattenCloth(theme)}>
+          <SharePicture ref={svg} {...content} />
+        </ThemeContext>
       </View>
     </View>
   );
