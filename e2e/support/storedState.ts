@@ -1,27 +1,16 @@
 import {settingsSlice, type Settings} from '@/data/settings/settingsSlice';
-import {serializeDocument} from '@/data/storage/document';
-import {getPrimaryKey} from '@/data/storage/keys';
 import {RECORD_TYPES} from '@/data/storage/recordTypes';
 import {tableSlice} from '@/data/table/tableSlice';
 import type {CueColor} from '@/domain/layout';
 import type {TableLayout} from '@/engine/table/types';
+import {createStoredRecords} from '../../dev/storage/storedRecords';
+
+export {createStoredRecords};
 
 export interface StoredStateOptions {
   settings?: Partial<Settings>;
   /** The table in progress. Its game and size become the settings unless `settings` gives others. */
   layout?: TableLayout & {cueColor?: CueColor};
-}
-
-/** The localStorage entries that hold the given records of each record type. */
-export function createStoredRecords(
-  recordsByType: Partial<Record<keyof typeof RECORD_TYPES, unknown[]>>,
-): Record<string, string> {
-  return Object.fromEntries(
-    Object.entries(recordsByType).map(([name, records]) => [
-      getPrimaryKey(name),
-      serializeDocument(records.map(record => JSON.stringify(record))),
-    ]),
-  );
 }
 
 /** The localStorage entries of an onboarded user. */

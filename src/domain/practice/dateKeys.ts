@@ -1,4 +1,4 @@
-import {utc} from '@date-fns/utc';
+import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {addDays} from 'date-fns/addDays';
 import {formatISO} from 'date-fns/formatISO';
 
@@ -9,10 +9,10 @@ export function getLocalDateKey(time: Date): string {
 
 /** YYYY-MM-DD in UTC. */
 export function getUtcDateKey(time: Date): string {
-  return formatISO(time, {representation: 'date', in: utc});
+  return formatISO(new UTCDateMini(time), {representation: 'date'});
 }
 
 /** Calendar arithmetic in UTC, where every day has 24 hours. */
 export function shiftDateKey(dateKey: string, dayCount: number): string {
-  return getUtcDateKey(addDays(dateKey, dayCount, {in: utc}));
+  return getUtcDateKey(addDays(new UTCDateMini(dateKey), dayCount));
 }

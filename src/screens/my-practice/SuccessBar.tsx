@@ -23,7 +23,7 @@ export function SuccessBar({statistics, isWeakest}: SuccessBarProps) {
       style={[styles.bar, isWeakest && cardStyles.selected]}>
       <View style={styles.barLabels}>
         <AppText bold style={styles.fill}>
-          {t(`advice.pathType.${pathType}`)}
+          {t(`advice.type.${pathType}`)}
         </AppText>
         <AppText size="heading" bold>
           {percentage}

@@ -1,5 +1,37 @@
+import {BallPositionList} from '@/components/BallPositionList';
+import {AppText} from '@/components/ui/AppText';
 import {Screen} from '@/components/ui/Screen';
+import {Touchable} from '@/components/ui/Touchable';
+import {getPathTitle} from '@/i18n/advice/describePath';
+import {useTranslation} from '@/i18n/useTranslation';
+import type {ScreenProps} from '../routes';
+import {PathAdvice} from './PathAdvice';
+import {SessionPanel} from './SessionPanel';
+import {useStyles} from './styles';
 
-export function PracticeScreen() {
-  return <Screen title="Practice">{null}</Screen>;
+export function PracticeScreen({
+  route: {params},
+  navigation,
+}: ScreenProps<'Practice'>) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const {layout, path} = params;
+  return (
+    <Screen
+      title={getPathTitle(t, path)}
+      rightAction={
+        <Touchable
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+          style={styles.endButton}>
+          <AppText color="accentText" bold compact>
+            {t('practice.end')}
+          </AppText>
+        </Touchable>
+      }
+      scrollable
+      footer={<SessionPanel {...params} />}>
+      <PathAdvice layout={layout} path={path} />
+      <BallPositionList layout={layout} />
+    </Screen>
+  );
 }

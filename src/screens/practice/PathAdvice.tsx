@@ -1,0 +1,33 @@
+import {View} from 'react-native';
+import {AdviceCard} from '@/components/advice/AdviceCard';
+import {HitPicture} from '@/components/advice/HitPicture';
+import {SpeedMeter} from '@/components/advice/SpeedMeter';
+import {TipPicture} from '@/components/advice/TipPicture';
+import {PlaybackTable} from '@/components/playback/PlaybackTable';
+import {PlayButton} from '@/components/playback/PlayButton';
+import {usePlayback} from '@/components/playback/usePlayback';
+import type {PlayerLayout} from '@/domain/layout';
+import type {Path} from '@/engine/analysis/types';
+import {useStyles} from './styles';
+
+/** The path to practise, with its animation and how to hit it. */
+export function PathAdvice({layout, path}: {layout: PlayerLayout; path: Path}) {
+  const styles = useStyles();
+  const {scene, status, togglePlay} = usePlayback(layout, path);
+  return (
+    <>
+      <PlaybackTable scene={scene} style={styles.table} />
+      <View style={styles.instruction}>
+        <View style={styles.fill}>
+          <AdviceCard layout={layout} path={path} />
+        </View>
+        <PlayButton status={status} onPress={togglePlay} />
+      </View>
+      <View style={styles.pictures}>
+        <HitPicture layout={layout} notation={path} />
+        <TipPicture cueColor={layout.cueColor} path={path} />
+        <SpeedMeter speed={path.speed} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import {View} from 'react-native';
+import {FigureRow} from '@/components/FigureRow';
+import {StarRating} from '@/components/StarRating';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import {Touchable} from '@/components/ui/Touchable';
+import {STAR_RUNS} from '@/domain/practice/stars';
+import {useTranslation} from '@/i18n/useTranslation';
+import {useTheme} from '@/theme/theme';
+import type {RouteParams} from '../routes';
+import {useStyles} from './styles';
+import {usePracticeViewModel} from './usePracticeViewModel';
+
+function DrillGoal({stars}: {stars: number}) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const run: number | undefined = STAR_RUNS[stars];
+  const goal = stars === 0 ? 'firstStar' : 'nextStar';
+  return (
+    <View style={styles.drillGoal}>
+      <StarRating stars={stars} size={20} />
+      <AppText
+        size="small"
+        color="textSecondary"
+        compact
+        style={styles.shrinkable}>
+        {run ? t(`practice.${goal}`, {run}) : t('practice.allStars')}
+      </AppText>
+    </View>
+  );
+}
+
+function OutcomeButton({
+  made,
+  onPress,
+}: {
+  made: boolean;
+  onPress: (made: boolean) => void;
+}) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const outcome = made ? 'made' : 'missed';
+  const Icon = made ? Check : X;
+  return (
+    <Touchable
+      onPress={() => onPress(made)}
+      style={[styles.outcome, styles[outcome]]}>
+      <Icon color={colors.text} size={26} strokeWidth={3} />
+      <AppText size="title" bold compact>
+        {t(`practice.${outcome}`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The session's figures and buttons. It holds the session, so an attempt re-renders nothing else. */
+export function SessionPanel(params: RouteParams['Practice']) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const viewModel = usePracticeViewModel(params);
+  return (
+    <>
+      {viewModel.drillStars !== null && (
+        <DrillGoal stars={viewModel.drillStars} />
+      )}
+      <View style={styles.row}>
+        <FigureRow
+          figures={[
+            {label: t('practice.streak'), value: viewModel.currentRun},
+            {label: t('practice.bestRun'), value: viewModel.bestRun},
+            {label: t('practice.attempts'), value: viewModel.attemptCount},
+          ]}
+          style={styles.fill}
+        />
+        <Button
+          variant="stacked"
+          icon={Undo2}
+          label={t('practice.undo')}
+          disabled={viewModel.attemptCount === 0}
+          onPress={viewModel.undoOutcome}
+        />
+      </View>
+      <View style={[styles.row, viewModel.isOpening && styles.inert]}>
+        <OutcomeButton made onPress={viewModel.logOutcome} />
+        <OutcomeButton made={false} onPress={viewModel.logOutcome} />
+      </View>
+    </>
+  );
+}
