@@ -40,7 +40,8 @@ export function parseDocument(
   for (const record of envelope.data.records) {
     const result = recordSchema.safeParse(record);
     if (result.success) {
-      document.records.push(result.data);
+      // Immer would otherwise traverse every loaded record at the slice's first change.
+      document.records.push(Object.freeze(result.data));
     } else {
       document.invalidRecords.push(JSON.stringify(record));
     }

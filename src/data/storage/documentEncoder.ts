@@ -28,53 +28,75 @@ function encodeRecord(record: StoredRecord): EncodedRecord {
   return {record, json, byteCount: countBytes(json) + 1};
 }
 
+function sumBytes(encodedRecords: EncodedRecord[]): number {
+  return encodedRecords.reduce((sum, {byteCount}) => sum + byteCount, 0);
+}
+
+/** A record that would exceed `maxBytes` keeps its version in `previousRecords`, if it has one. */
+function encodeWithinLimit(
+  records: StoredRecord[],
+  previousRecords: EncodedRecord[],
+  maxBytes: number,
+) {
+  const ids = new Set(records.map(({id}) => id));
+  const keptRecords = previousRecords.filter(({record}) => ids.has(record.id));
+  const recordsById = new Map(
+    keptRecords.map(encoded => [encoded.record.id, encoded]),
+  );
+  let byteCount = sumBytes(keptRecords);
+  let isChanged = keptRecords.length < previousRecords.length;
+  let isFull = false;
+
+  for (const record of records) {
+    const previous = recordsById.get(record.id);
+    if (previous?.record === record) {
+      continue;
+    }
+    const encoded = encodeRecord(record);
+    const addedBytes = encoded.byteCount - (previous?.byteCount ?? 0);
+    if (addedBytes > 0 && byteCount + addedBytes > maxBytes) {
+      isFull = true;
+    } else {
+      recordsById.set(record.id, encoded);
+      byteCount += addedBytes;
+      isChanged ||= encoded.json !== previous?.json;
+    }
+  }
+  return {encodedRecords: [...recordsById.values()], isChanged, isFull};
+}
+
 /**
  * Returns a function that serializes the successive contents of the key that holds `document`.
- * A record that does not fit keeps its previous version, if any, and is tried again at the next call.
+ * A change that does not fit is tried again at each call.
  */
-export function createDocumentEncoder(document: StoredDocument) {
-  const encodedRecords = new Map<string, EncodedRecord>();
-  document.records.forEach(record =>
-    encodedRecords.set(record.id, encodeRecord(record)),
-  );
-  const fixedByteCount = countBytes(serializeDocument(document.invalidRecords));
+export function createDocumentEncoder({
+  records: storedRecords,
+  invalidRecords,
+}: StoredDocument) {
+  const maxBytes =
+    MAX_DOCUMENT_BYTES - countBytes(serializeDocument(invalidRecords));
+  let previousRecords = storedRecords.map(encodeRecord);
 
   return function encodeDocument(records: StoredRecord[]): EncodedDocument {
-    let byteCount = fixedByteCount;
-    let isChanged = false;
-    let isFull = false;
-
-    const ids = new Set(records.map(record => record.id));
-    encodedRecords.forEach((encoded, id) => {
-      if (ids.has(id)) {
-        byteCount += encoded.byteCount;
-      } else {
-        encodedRecords.delete(id);
-        isChanged = true;
-      }
-    });
-
-    for (const record of records) {
-      const previous = encodedRecords.get(record.id);
-      if (previous?.record === record) {
-        continue;
-      }
-      const encoded = encodeRecord(record);
-      const addedByteCount = encoded.byteCount - (previous?.byteCount ?? 0);
-      if (byteCount + addedByteCount > MAX_DOCUMENT_BYTES) {
-        isFull = true;
-      } else {
-        encodedRecords.set(record.id, encoded);
-        byteCount += addedByteCount;
-        isChanged ||= encoded.json !== previous?.json;
-      }
+    // Logging an attempt changes only the last record, so the unchanged prefix is skipped.
+    let prefixLength = 0;
+    while (
+      prefixLength < records.length &&
+      records[prefixLength] === previousRecords[prefixLength]?.record
+    ) {
+      prefixLength += 1;
     }
+    const prefix = previousRecords.slice(0, prefixLength);
+    const {encodedRecords, isChanged, isFull} = encodeWithinLimit(
+      records.slice(prefixLength),
+      previousRecords.slice(prefixLength),
+      maxBytes - sumBytes(prefix),
+    );
+    previousRecords = prefix.concat(encodedRecords);
 
     const text = isChanged
       ? serializeDocument(
-          document.invalidRecords.concat(
-            Array.from(encodedRecords.values(), ({json}) => json),
-          ),
+          invalidRecords.concat(previousRecords.map(({json}) => json)),
         )
       : null;
     return {text, isFull};

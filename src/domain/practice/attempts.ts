@@ -19,7 +19,6 @@ export interface AttemptGroup {
 
 export interface RunSummary {
   attemptCount: number;
-  madeCount: number;
   currentRun: number;
   bestRun: number;
 }
@@ -69,7 +68,6 @@ export function summarizeRuns(groups: readonly AttemptGroup[]): RunSummary {
   const runs = outcomes.split(MISSED).map(run => run.length);
   return {
     attemptCount: outcomes.length,
-    madeCount: countMade(outcomes),
     currentRun: runs[runs.length - 1],
     bestRun: Math.max(...runs),
   };

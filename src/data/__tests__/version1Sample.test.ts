@@ -1,0 +1,82 @@
+import {selectHandicapGames} from '../handicap/handicapGamesSlice';
+import {
+  selectAttemptCounts,
+  selectSavedLayouts,
+} from '../layouts/layoutSelectors';
+import {
+  selectDailyStreak,
+  selectDayStreak,
+  selectDrillProgress,
+  selectStatistics,
+} from '../practice/practiceSelectors';
+import {createDevice, getProblem} from './testDevice';
+// What release 1.0 stores. Every later release must open it, so the file is never edited.
+import sample from './version1Sample.json';
+
+jest.useFakeTimers();
+
+const TODAY = '2027-01-08';
+
+const getSampleRecords = name => sample[`caromline.${name}`].records;
+
+test.each([1, 2])(
+  'the version 1 sample is whole at launch %i',
+  async launchCount => {
+    const device = createDevice(
+      Object.fromEntries(
+        Object.entries(sample).map(([key, value]) => [
+          key,
+          JSON.stringify(value),
+        ]),
+      ),
+    );
+    let store;
+    for (let launchIndex = 0; launchIndex < launchCount; launchIndex++) {
+      store = await device.launchApp();
+    }
+    const state = store.getState();
+
+    expect(getProblem(store)).toBeUndefined();
+    expect(state.settings).toMatchObject({
+      game: '4ball',
+      tableSize: 'medium',
+      handicaps: {'3cushion': 17, '4ball': 250},
+      highContrast: 'on',
+      onboarded: true,
+    });
+    expect(state.table).toMatchObject(getSampleRecords('table')[0].value);
+    expect(state.moreGames).toMatchObject(
+      getSampleRecords('moreGames')[0].value,
+    );
+
+    const layouts = selectSavedLayouts(state);
+    expect(layouts).toMatchObject([
+      {name: 'From a friend'},
+      ...getSampleRecords('layouts').toReversed(),
+    ]);
+    expect(layouts.map(({id}) => selectAttemptCounts(state).get(id))).toEqual([
+      2, 4, 7,
+    ]);
+
+    expect(Object.values(state.sessions)).toMatchObject(
+      getSampleRecords('sessions'),
+    );
+    // The last record belongs to the pending deletion.
+    expect(Object.values(state.attempts)).toMatchObject(
+      getSampleRecords('attempts').slice(0, -1),
+    );
+    expect(selectStatistics(state, TODAY)).toMatchObject({
+      shotsToday: 17,
+      weakestPathType: 'bank',
+    });
+    expect(selectDayStreak(state, TODAY)).toBe(3);
+    expect(selectDailyStreak(state, TODAY)).toBe(2);
+    expect(selectDrillProgress(state)).toEqual({
+      '3cushion-beginner-1': {stars: 2, bestRun: 3},
+    });
+    expect([
+      ...selectHandicapGames(state, '3cushion'),
+      ...selectHandicapGames(state, '4ball'),
+    ]).toMatchObject(getSampleRecords('handicapGames'));
+  },
+);
