@@ -12,7 +12,7 @@ interface FigureRowProps {
 /** Live figures in one card that is low enough for a screen's footer. */
 export function FigureRow({figures, style}: FigureRowProps) {
   return (
-    <Card aria-live="polite" style={[styles.row, style]}>
+    <Card style={[styles.row, style]}>
       {figures.map(({label, value = '–'}) => (
         <View
           key={label}

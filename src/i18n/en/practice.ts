@@ -6,6 +6,7 @@ export const practice = {
   streak: 'Streak',
   bestRun: 'Best run',
   attempts: 'Attempts',
+  announcement: 'Attempt %{attemptCount}, streak %{currentRun}',
   ballPositions: 'Ball positions',
   stars: '%{stars} of %{maxStars} stars',
   firstStar: 'Make it once for a star',

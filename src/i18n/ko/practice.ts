@@ -8,6 +8,7 @@ export const practice: typeof en.practice = {
   streak: '연속 성공',
   bestRun: '하이런',
   attempts: '시도',
+  announcement: '%{attemptCount}번째 시도, %{currentRun}번 연속 성공',
   ballPositions: '공 위치',
   stars: '별 %{maxStars}개 중 %{stars}개',
   firstStar: '한 번 성공하면 첫 별을 받아요',

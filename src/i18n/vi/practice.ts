@@ -8,6 +8,7 @@ export const practice: typeof en.practice = {
   streak: 'Sê-ri',
   bestRun: 'Sê-ri cao nhất',
   attempts: 'Lần đánh',
+  announcement: 'Lần đánh thứ %{attemptCount}, sê-ri %{currentRun}',
   ballPositions: 'Vị trí các bi',
   stars: '%{stars} trên %{maxStars} sao',
   firstStar: 'Trúng một lần để có sao đầu tiên',

@@ -2,6 +2,14 @@ import {StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE, SPACING} from '@/theme/tokens';
 
 export const styles = StyleSheet.create({
+  // Reaches into the screen's margins, so that the button's glow is not clipped.
+  scrollArea: {marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xs},
+  form: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs},
   // The top margins skip the labels above the inputs.
   rowNumber: {
@@ -13,6 +21,5 @@ export const styles = StyleSheet.create({
   },
   removeButton: {marginTop: SPACING.lg},
   fill: {flex: 1},
-  estimate: {flexDirection: 'row', paddingVertical: SPACING.xxs},
-  figure: {flexGrow: 1, flexShrink: 1},
+  saveButton: {marginTop: 'auto'},
 });

@@ -1,4 +1,4 @@
-import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import {View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -53,7 +53,7 @@ export function MyPracticeScreen() {
         </Section>
       ) : (
         <EmptyState
-          icon={ChartBar}
+          icon={ChartColumn}
           title={t('practice.empty.title')}
           message={t('practice.empty.message')}>
           <Button

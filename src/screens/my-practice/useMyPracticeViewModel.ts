@@ -5,7 +5,7 @@ import {
 } from '@/data/practice/practiceSelectors';
 import {getLocalDateKey} from '@/domain/practice/dateKeys';
 import {useAppNavigation} from '../routes';
-import {useNow} from './useNow';
+import {useNow} from '../shared/useNow';
 
 export function useMyPracticeViewModel() {
   const navigation = useAppNavigation();

@@ -7,6 +7,7 @@ import {StarRating} from '@/components/StarRating';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Touchable} from '@/components/ui/Touchable';
+import {useAnnouncement} from '@/components/ui/useAnnouncement';
 import {STAR_RUNS} from '@/domain/practice/stars';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
@@ -62,6 +63,12 @@ export function SessionPanel(params: RouteParams['Practice']) {
   const t = useTranslation();
   const styles = useStyles();
   const viewModel = usePracticeViewModel(params);
+  const {currentRun, bestRun, attemptCount} = viewModel;
+  useAnnouncement(
+    attemptCount > 0
+      ? t('practice.announcement', {attemptCount, currentRun})
+      : undefined,
+  );
   return (
     <>
       {viewModel.drillStars !== null && (
@@ -70,9 +77,9 @@ export function SessionPanel(params: RouteParams['Practice']) {
       <View style={styles.row}>
         <FigureRow
           figures={[
-            {label: t('practice.streak'), value: viewModel.currentRun},
-            {label: t('practice.bestRun'), value: viewModel.bestRun},
-            {label: t('practice.attempts'), value: viewModel.attemptCount},
+            {label: t('practice.streak'), value: currentRun},
+            {label: t('practice.bestRun'), value: bestRun},
+            {label: t('practice.attempts'), value: attemptCount},
           ]}
           style={styles.fill}
         />
@@ -80,7 +87,7 @@ export function SessionPanel(params: RouteParams['Practice']) {
           variant="stacked"
           icon={Undo2}
           label={t('practice.undo')}
-          disabled={viewModel.attemptCount === 0}
+          disabled={attemptCount === 0}
           onPress={viewModel.undoOutcome}
         />
       </View>
