@@ -1,10 +1,10 @@
 import type {BallColor, Game} from '@/engine/table/types';
+import {getCombinations} from '../collections';
 import type {Color} from '../image/raster';
-import {getCombinations, getRamp} from '../statistics';
+import {getRamp} from '../statistics';
 import type {DetectedBall} from '../types';
 import type {BallCandidate} from './candidates';
 
-const MIN_CANDIDATE_SCORE = 0.25;
 const MAX_CANDIDATE_COUNT = 7;
 const GAME_COLORS: Record<Game, readonly BallColor[]> = {
   '3cushion': ['white', 'yellow', 'red'],
@@ -39,7 +39,7 @@ function scoreColor(color: Color, ballColor: BallColor): number {
       return getRamp(warmth, 0.65, 0.45) * getRamp(warmth, -0.5, -0.3);
     case 'yellow':
       return (
-        getRamp(warmth, 0.05, 0.2) * getRamp(hue, 5, 18) * getRamp(hue, 100, 80)
+        getRamp(warmth, 0.05, 0.2) * getRamp(hue, 3, 15) * getRamp(hue, 100, 80)
       );
     case 'red':
       return (
@@ -80,26 +80,22 @@ function createBallSet(
   };
 }
 
-/** Every way to choose the balls of `game` from `candidates`, the likeliest first. */
-export function rankBallSets(
+/** Every way to choose the balls of `game` from the first of `candidates`. */
+export function listBallSets(
   candidates: BallCandidate[],
   game: Game,
 ): BallSet[] {
   const colors = GAME_COLORS[game];
-  const shortlist = candidates
-    .filter(candidate => candidate.score >= MIN_CANDIDATE_SCORE)
-    .slice(0, MAX_CANDIDATE_COUNT);
-  return getCombinations(shortlist, colors.length)
-    .flatMap(members =>
-      getCombinations(members, 2).flatMap(([first, second]) => {
-        const reds = members.filter(
-          member => member !== first && member !== second,
-        );
-        return [
-          createBallSet([first, second, ...reds], colors),
-          createBallSet([second, first, ...reds], colors),
-        ];
-      }),
-    )
-    .sort((first, second) => second.score - first.score);
+  const shortlist = candidates.slice(0, MAX_CANDIDATE_COUNT);
+  return getCombinations(shortlist, colors.length).flatMap(members =>
+    getCombinations(members, 2).flatMap(([first, second]) => {
+      const reds = members.filter(
+        member => member !== first && member !== second,
+      );
+      return [
+        createBallSet([first, second, ...reds], colors),
+        createBallSet([second, first, ...reds], colors),
+      ];
+    }),
+  );
 }

@@ -1,7 +1,5 @@
-import {getDistance} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
 import {createDirections} from '../geometry/circles';
-import {unprojectPoint} from '../geometry/homography';
 import {
   getColorDistance,
   getMedianColor,
@@ -9,42 +7,42 @@ import {
   type Color,
   type Raster,
 } from '../image/raster';
-import {getRamp, suppressDuplicates} from '../statistics';
-import {
-  getCushionDistance,
-  isBehindCushion,
-  type TableView,
-} from '../table/tableView';
-import {createBallFrame, type BallFrame} from './ballFrame';
-import {findBlobs} from './blobs';
+import type {TableView} from '../table/tableView';
 import {createRedExcessSampler} from './redExcess';
-import {fitSilhouette, type Silhouette} from './silhouette';
+import {
+  findRoundObjects,
+  getObjectPixel,
+  getRelativeDistance,
+  type RoundObject,
+} from './roundObjects';
 
 const DIRECTIONS = createDirections(16);
 /** In radii of the object. */
-const COLOR_DISTANCES = [0.25, 0.45, 0.65];
+const COLOR_DISTANCES = [0.25, 0.5, 0.7];
+const MIN_COLOR_SAMPLE_COUNT = 6;
 /** In radii of the object; a touching ball of the same color ends at 3. */
 const LIMB_DISTANCES = [1.3, 2, 2.7, 3.4];
-const LIMB_SCORE_FACTOR = 0.4;
+/** A rounder object is a ball even when a cue of its color points at it. */
+const MAX_LIMB_ROUNDNESS = 0.8;
 
-interface FittedObject {
-  position: Point;
-  frame: BallFrame;
-  silhouette: Silhouette;
-}
-
-export interface BallCandidate extends FittedObject {
+export interface BallCandidate extends RoundObject {
   color: Color;
-  /** From 0 to 1: how well shape, size and position suit a ball. */
-  score: number;
 }
 
-/** Leaves out the underside, which reflects the cloth, and the highlights. */
-function measureColor(photo: Raster, {frame, silhouette}: FittedObject): Color {
-  const colors = COLOR_DISTANCES.flatMap(distance =>
-    DIRECTIONS.map(direction =>
-      frame.getPixel(direction, distance * silhouette.radius),
-    ),
+/** Leaves out what `neighbors` may cover, the highlights, and the underside, which reflects the cloth. */
+function measureColor(
+  photo: Raster,
+  object: RoundObject,
+  neighbors: RoundObject[],
+): Color {
+  const pixels = COLOR_DISTANCES.flatMap(distance =>
+    DIRECTIONS.map(direction => getObjectPixel(object, direction, distance)),
+  );
+  const ownPixels = pixels.filter(pixel =>
+    neighbors.every(neighbor => getRelativeDistance(neighbor, pixel) > 1),
+  );
+  const colors = (
+    ownPixels.length >= MIN_COLOR_SAMPLE_COUNT ? ownPixels : pixels
   )
     .map(({x, y}) => sampleColor(photo, x, y))
     .sort((first, second) => first.red - second.red);
@@ -53,37 +51,21 @@ function measureColor(photo: Raster, {frame, silhouette}: FittedObject): Color {
   );
 }
 
-/** Whether the object's color continues far in some direction, as at the end of an arm. */
+/** Whether the candidate's color continues far in some direction, as a fist's does. */
 function isEndOfLimb(
   photo: Raster,
-  {frame, silhouette}: FittedObject,
-  color: Color,
+  candidate: BallCandidate,
   clothColor: Color,
 ): boolean {
-  const tolerance = getColorDistance(color, clothColor) / 4;
-  return DIRECTIONS.some(direction =>
-    LIMB_DISTANCES.every(distance => {
-      const {x, y} = frame.getPixel(direction, distance * silhouette.radius);
-      return getColorDistance(sampleColor(photo, x, y), color) < tolerance;
-    }),
-  );
-}
-
-/** The size range allows for blur and for a wrong table size; chalk is smaller, and lies beyond the noses. */
-function scoreGeometry(
-  view: TableView,
-  {position, silhouette}: FittedObject,
-  ballRadius: number,
-): number {
+  const tolerance = getColorDistance(candidate.color, clothColor) / 4;
+  const hasSameColor = ({x, y}: Point) =>
+    getColorDistance(sampleColor(photo, x, y), candidate.color) < tolerance;
   return (
-    silhouette.roundness *
-    getRamp(silhouette.radius, 0.6, 0.85) *
-    getRamp(silhouette.radius, 1.8, 1.4) *
-    getRamp(silhouette.contrast, 10, 40) *
-    getRamp(
-      getCushionDistance(view, position),
-      -1.5 * ballRadius,
-      -0.5 * ballRadius,
+    candidate.silhouette.roundness < MAX_LIMB_ROUNDNESS &&
+    DIRECTIONS.some(direction =>
+      LIMB_DISTANCES.every(distance =>
+        hasSameColor(getObjectPixel(candidate, direction, distance)),
+      ),
     )
   );
 }
@@ -95,48 +77,19 @@ export function findBallCandidates(
   view: TableView,
   ballRadius: number,
 ): BallCandidate[] {
-  const sampleRedExcess = createRedExcessSampler(photo, clothColor);
-  const fitObject = (frame: BallFrame): FittedObject | null => {
-    const silhouette = fitSilhouette(sampleRedExcess, frame, pixel =>
-      isBehindCushion(view, pixel),
-    );
-    if (!silhouette) {
-      return null;
-    }
-    const position = unprojectPoint(
-      view.homography,
-      frame.getPixel(silhouette),
-    );
-    return {
-      position,
-      silhouette,
-      frame: createBallFrame(view, position, ballRadius),
-    };
-  };
-
-  const candidates = findBlobs(sampleRedExcess, view, ballRadius).flatMap(
-    frame => {
-      const estimate = fitObject(frame);
-      // Rays from the true centre meet the edge squarely, so the second fit is the reliable one.
-      const object = estimate && fitObject(estimate.frame);
-      if (!object) {
-        return [];
-      }
-      const color = measureColor(photo, object);
-      const limbFactor = isEndOfLimb(photo, object, color, clothColor)
-        ? LIMB_SCORE_FACTOR
-        : 1;
-      return {
-        ...object,
-        color,
-        score: limbFactor * scoreGeometry(view, object, ballRadius),
-      };
-    },
+  const objects = findRoundObjects(
+    createRedExcessSampler(photo, clothColor),
+    view,
+    ballRadius,
   );
-  return suppressDuplicates(
-    candidates.sort((first, second) => second.score - first.score),
-    (first, second) =>
-      getDistance(first.frame.center, second.frame.center) <
-      0.8 * first.frame.radius,
-  );
+  return objects
+    .map(object => ({
+      ...object,
+      color: measureColor(
+        photo,
+        object,
+        objects.filter(other => other !== object),
+      ),
+    }))
+    .filter(candidate => !isEndOfLimb(photo, candidate, clothColor));
 }

@@ -1,18 +1,12 @@
 import type {Point} from '@/engine/table/types';
+import {createRange, findBest} from '../collections';
 import {
   createDirections,
   fitCircle,
   getRadialError,
   type Circle,
 } from '../geometry/circles';
-import {
-  createRange,
-  findBest,
-  getMedian,
-  getQuantile,
-  getRamp,
-  getSum,
-} from '../statistics';
+import {getMedian, getQuantile, getRamp, getSum} from '../statistics';
 import type {BallFrame} from './ballFrame';
 import type {RedExcessSampler} from './redExcess';
 
@@ -26,12 +20,16 @@ const EXTERIOR_INDEX = 14;
 /** Share of the contrast at which the edge lies; below a half, so that the shaded underside counts as ball. */
 const EDGE_LEVEL = 0.3;
 const MIN_EDGE_POINT_COUNT = 8;
+/** In ball radii. The small shift keeps a fit from moving to an overlapping ball. */
 const MAX_RADIUS = 1.8;
+const MAX_CENTER_SHIFT = 0.65;
 
 /** In the coordinates of a `BallFrame`. */
 export interface Silhouette extends Circle {
   /** Share of the circumference on which an edge lies. */
   roundness: number;
+  /** Share of the interior that stands out from the cloth. */
+  solidity: number;
   /** Red excess above the surroundings. */
   contrast: number;
 }
@@ -70,7 +68,8 @@ function fitEdgePoints(points: Point[], tolerance: number) {
   });
   const estimate = findBest(
     circles.filter(
-      ({x, y, radius}) => radius < MAX_RADIUS && Math.hypot(x, y) < 1,
+      ({x, y, radius}) =>
+        radius < MAX_RADIUS && Math.hypot(x, y) < MAX_CENTER_SHIFT,
     ),
     getRoundness,
   );
@@ -103,16 +102,19 @@ export function fitSilhouette(
   );
   const contrast =
     getMedian(profiles.map(profile => profile[INTERIOR_INDEX])) - background;
+  const edgeLevel = background + EDGE_LEVEL * contrast;
+  const interior = profiles.flatMap(profile =>
+    profile.slice(1, INTERIOR_INDEX + 2),
+  );
+  const solidity =
+    interior.filter(value => value > edgeLevel).length / interior.length;
   const points = RAY_DIRECTIONS.flatMap(({x, y}, index) => {
-    const distance = findEdgeDistance(
-      profiles[index],
-      background + EDGE_LEVEL * contrast,
-    );
+    const distance = findEdgeDistance(profiles[index], edgeLevel);
     return distance === null ? [] : {x: distance * x, y: distance * y};
   }).filter(point => !isHidden(frame.getPixel(point)));
   if (points.length < MIN_EDGE_POINT_COUNT) {
     return null;
   }
   const circle = fitEdgePoints(points, 0.16 + 0.5 / frame.radius);
-  return circle && {...circle, contrast};
+  return circle && {...circle, solidity, contrast};
 }

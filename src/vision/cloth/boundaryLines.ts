@@ -1,7 +1,8 @@
+import {findMaximumIndex} from '../collections';
 import {createDirections} from '../geometry/circles';
 import {fitLine, selectNearPoints, type Line} from '../geometry/lines';
-import {findMaximumIndex} from '../statistics';
-import {findBoundaryPoints, type BoundaryPoint, type Region} from './regions';
+import {findBoundaryPoints, type BoundaryPoint} from './boundaryPoints';
+import type {Region} from './clothRegion';
 
 const MAX_LINE_COUNT = 9;
 const MIN_POINT_COUNT = 12;

@@ -1,10 +1,11 @@
+import {createRange, findBest} from '../collections';
 import {
   getMedianColor,
   sampleColor,
   type Color,
   type Raster,
 } from '../image/raster';
-import {createRange, findBest, getRamp, getSum} from '../statistics';
+import {getRamp, getSum} from '../statistics';
 import {createClothDistance} from './clothDistance';
 
 const GRID_SIZE = 28;

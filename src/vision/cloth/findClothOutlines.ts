@@ -1,4 +1,5 @@
 import {getDistance} from '@/engine/table/dimensions';
+import {suppressDuplicates} from '../collections';
 import {createInteriorGrid, getArea, type Polygon} from '../geometry/polygons';
 import {
   getMedianColor,
@@ -6,15 +7,18 @@ import {
   type Color,
   type Raster,
 } from '../image/raster';
-import {suppressDuplicates} from '../statistics';
+import {findCentralRegion} from './centralRegion';
 import {createClothDistance} from './clothDistance';
+import {bridgeGaps, createDistanceMap, createRegion} from './clothRegion';
 import {findDominantColors} from './dominantColors';
 import {findQuadrilateral} from './quadrilateral';
-import {createDistanceMap, findCentralRegion} from './regions';
 import {convertToPhotoPoint, createThumbnail} from './thumbnail';
 
-/** In units of `ClothDistance`: one for unevenly lit cloth, and one for rails of nearly the cloth's color. */
-const REGION_TOLERANCES = [1, 0.55];
+/** In units of `ClothDistance`: for unevenly lit cloth, and for rails of nearly the cloth's color. */
+const LOOSE_TOLERANCE = 1;
+const STRICT_TOLERANCE = 0.55;
+/** Thumbnail pixels. A cue that lies across the table must not divide its cloth. */
+const MAX_CUE_WIDTH = 5;
 /** Thumbnail pixels. */
 const SAME_CORNER_DISTANCE = 3;
 
@@ -39,10 +43,14 @@ export function findClothOutlines(photo: Raster): ClothOutline[] {
         thumbnail,
         createClothDistance(color),
       );
-      return REGION_TOLERANCES.flatMap(
-        tolerance => findCentralRegion(thumbnail, distances, tolerance) ?? [],
-      );
+      const strictRegion = createRegion(thumbnail, distances, STRICT_TOLERANCE);
+      return [
+        createRegion(thumbnail, distances, LOOSE_TOLERANCE),
+        strictRegion,
+        bridgeGaps(strictRegion, MAX_CUE_WIDTH),
+      ];
     })
+    .flatMap(region => findCentralRegion(region) ?? [])
     .map(findQuadrilateral)
     .filter(corners => corners !== undefined)
     .sort((first, second) => getArea(second) - getArea(first));

@@ -1,5 +1,6 @@
 import {getDistance} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
+import {getCombinations, sortByScore} from '../collections';
 import {
   clipSegment,
   createInteriorGrid,
@@ -8,9 +9,9 @@ import {
   type Polygon,
 } from '../geometry/polygons';
 import {isInsideRaster} from '../image/raster';
-import {getCombinations, getMean, getSum} from '../statistics';
+import {getMean, getSum} from '../statistics';
 import {findBoundaryLines, type BoundaryLine} from './boundaryLines';
-import type {Region} from './regions';
+import type {Region} from './clothRegion';
 
 /** Cost of a pixel of a side that is in the frame but off the region's boundary, as behind a player. */
 const GAP_PENALTY = 0.5;
@@ -61,24 +62,19 @@ export function findQuadrilateral(region: Region): Polygon | undefined {
       Math.atan2(first.normalY, first.normalX) -
       Math.atan2(second.normalY, second.normalX),
   );
-  return getCombinations(lines, 4)
-    .flatMap(sides => {
-      const corners = intersectSides(sides);
-      if (!corners) {
-        return [];
-      }
-      const score = getSum(
-        sides.map((side, index) =>
-          scoreSide(
-            region,
-            side,
-            corners[index],
-            getNextCorner(corners, index),
-          ),
-        ),
-      );
-      return score > 0 ? [{corners, score}] : [];
-    })
-    .sort((first, second) => second.score - first.score)
-    .find(({corners}) => isFilledByRegion(corners, region))?.corners;
+  const candidates = getCombinations(lines, 4).flatMap(sides => {
+    const corners = intersectSides(sides);
+    if (!corners) {
+      return [];
+    }
+    const score = getSum(
+      sides.map((side, index) =>
+        scoreSide(region, side, corners[index], getNextCorner(corners, index)),
+      ),
+    );
+    return score > 0 ? [{corners, score}] : [];
+  });
+  return sortByScore(candidates).find(({corners}) =>
+    isFilledByRegion(corners, region),
+  )?.corners;
 }

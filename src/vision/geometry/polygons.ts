@@ -1,5 +1,6 @@
 import type {Point} from '@/engine/table/types';
-import {createRange, getSum} from '../statistics';
+import {createRange} from '../collections';
+import {getSum} from '../statistics';
 import {
   createLine,
   getSignedDistance,

@@ -1,4 +1,5 @@
 import type {Point} from '@/engine/table/types';
+import {createRange} from '../collections';
 import {projectPoint} from '../geometry/homography';
 import {
   createLine,
@@ -8,10 +9,10 @@ import {
   type Line,
 } from '../geometry/lines';
 import {isInsideRaster, sampleColor, type Raster} from '../image/raster';
-import {createRange} from '../statistics';
 import {
   findClothEdgeOffset,
   findNoseOffset,
+  isBedContinuous,
   type ProfileSampler,
 } from './cushionProfile';
 import type {TableView} from './tableView';
@@ -26,8 +27,8 @@ const MIN_FACE_WIDTH = 35;
 const PROFILE_COUNT = 32;
 /** As a share of the photo's diagonal. */
 const INLIER_DISTANCE = 0.0013;
-/** The nose is preferred down to this share of the cloth edge's support. */
-const MIN_NOSE_SUPPORT_RATIO = 0.5;
+/** With less support the face is not dark, as under a flash. */
+const MIN_NOSE_SUPPORT = 0.25;
 
 export interface CushionLine extends Line {
   /** Millimetres from the nose outward to what the line follows. */
@@ -62,16 +63,24 @@ export function findCushionLine(
       return isInsideRaster(photo, x, y);
     });
 
+  // A point 1 mm above the noses' plane is seen this many millimetres further out.
+  const parallax = getSignedDistance(nose, cameraPosition) / cameraPosition.z;
+  const faceWidth = Math.max(0, NOSE_HEIGHT * parallax);
+
   const fitFeature = (
     margin: number,
     findOffset: (sampleProfile: ProfileSampler) => number | null,
   ): CushionLine => {
     const points = fractions.flatMap(fraction => {
-      const featureOffset = findOffset(offset => {
+      const sampleProfile: ProfileSampler = offset => {
         const {x, y} = getPixel(fraction, offset);
         return sampleColor(photo, x, y);
-      });
-      return featureOffset === null ? [] : getPixel(fraction, featureOffset);
+      };
+      const offset = findOffset(sampleProfile);
+      return offset !== null &&
+        isBedContinuous(sampleProfile, offset - margin - 2 * faceWidth)
+        ? getPixel(fraction, offset)
+        : [];
     });
     const {line, inlierCount} = fitConsensusLine(
       points,
@@ -85,22 +94,13 @@ export function findCushionLine(
     };
   };
 
-  // A point 1 mm above the noses' plane is seen this many millimetres further out.
-  const parallax = getSignedDistance(nose, cameraPosition) / cameraPosition.z;
-  const faceWidth = NOSE_HEIGHT * parallax;
   const noseLine =
     faceWidth >= MIN_FACE_WIDTH
       ? fitFeature(0, sampleProfile => findNoseOffset(sampleProfile, faceWidth))
       : null;
-  if (noseLine && noseLine.support >= MIN_NOSE_SUPPORT_RATIO) {
-    return noseLine;
-  }
-  const edgeLine = fitFeature(
-    CUSHION_WIDTH + CUSHION_RISE * parallax,
-    sampleProfile => findClothEdgeOffset(sampleProfile, CUSHION_WIDTH),
-  );
-  return noseLine &&
-    noseLine.support >= MIN_NOSE_SUPPORT_RATIO * edgeLine.support
+  return noseLine && noseLine.support >= MIN_NOSE_SUPPORT
     ? noseLine
-    : edgeLine;
+    : fitFeature(CUSHION_WIDTH + CUSHION_RISE * parallax, sampleProfile =>
+        findClothEdgeOffset(sampleProfile, CUSHION_WIDTH),
+      );
 }

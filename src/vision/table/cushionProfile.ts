@@ -1,12 +1,7 @@
 import {createClothDistance} from '../cloth/clothDistance';
+import {createRange, findMaximumIndex} from '../collections';
 import {getColorDistance, getMedianColor, type Color} from '../image/raster';
-import {
-  createRange,
-  findMaximumIndex,
-  findPeak,
-  getMean,
-  getMedian,
-} from '../statistics';
+import {findPeak, getMean, getMedian} from '../statistics';
 
 /** The color at `offset` millimetres outward from the estimated cushion nose. */
 export type ProfileSampler = (offset: number) => Color;
@@ -23,6 +18,13 @@ const MIN_EDGE_CONTRAST = 0.12;
 const FACE_STEP_COUNT = 8;
 /** As a share of the bed's brightness. */
 const MIN_FACE_CONTRAST = 0.12;
+/** Share of the fall in brightness that the cushion's top must regain; ripples inside the band regain less. */
+const MIN_RECOVERY = 0.4;
+
+/** Millimetres inward from the foot of a cushion, from clear of its shadow to well into the bed. */
+const BED_DISTANCES = createRange(6).map(index => 50 + 120 * index);
+/** In units of `ClothDistance`. */
+const BED_TOLERANCE = 0.7;
 
 function getLuma({red, green, blue}: Color): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
@@ -94,9 +96,11 @@ export function findNoseOffset(
     const bed = getMedian(
       lumas.slice(index - 2 * FACE_STEP_COUNT, index - FACE_STEP_COUNT),
     );
-    const beyond = lumas.slice(index, index + 1.5 * FACE_STEP_COUNT);
+    const beyond = lumas.slice(index, index + 2 * FACE_STEP_COUNT);
     const contrast = Math.min(bed, Math.max(...beyond)) - face;
-    if (contrast > MIN_FACE_CONTRAST * bed) {
+    if (
+      contrast > Math.max(MIN_FACE_CONTRAST * bed, MIN_RECOVERY * (bed - face))
+    ) {
       const level = face + contrast / 2;
       const crossing = beyond.findIndex(luma => luma > level);
       return getOffset(
@@ -108,4 +112,21 @@ export function findNoseOffset(
     }
   }
   return null;
+}
+
+/** Whether the bed's cloth reaches the foot of a cushion at `footOffset`, as it does not at a line on the floor. */
+export function isBedContinuous(
+  sampleProfile: ProfileSampler,
+  footOffset: number,
+): boolean {
+  const colors = BED_DISTANCES.map(distance =>
+    sampleProfile(footOffset - distance),
+  );
+  return colors
+    .slice(0, -1)
+    .every(
+      ({red, green, blue}, index) =>
+        createClothDistance(colors[index + 1])(red, green, blue) <
+        BED_TOLERANCE,
+    );
 }

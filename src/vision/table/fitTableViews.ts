@@ -7,13 +7,15 @@ import {
 } from '../geometry/polygons';
 import type {Raster} from '../image/raster';
 import {CUSHION_WIDTH, findCushionLine} from './cushionLines';
-import {createTableView, type TableView} from './tableView';
+import {createTableView, scoreView, type TableView} from './tableView';
 
-/** Cropping and stretching distort a view; taking a long side for a short one gives up to 1.4. */
-const MAX_DISTORTION = 0.6;
+const MIN_VIEW_SCORE = 0.3;
 const MIN_CUSHION_SUPPORT = 0.25;
-/** Millimetres above the noses. From lower down, the cushions hide much of the bed. */
-const MIN_CAMERA_HEIGHT = 200;
+
+export interface FittedView extends TableView {
+  /** From 0 to 1: the product of the four cushion lines' support. */
+  support: number;
+}
 
 /** `margins` are the millimetres by which the sides of `corners` lie outside the noses. */
 function createView(
@@ -33,15 +35,15 @@ function createView(
   );
 }
 
-function isPlausibleView({distortion, cameraPosition}: TableView): boolean {
-  return distortion < MAX_DISTORTION && cameraPosition.z > MIN_CAMERA_HEIGHT;
+function isPlausibleView(view: TableView): boolean {
+  return scoreView(view) >= MIN_VIEW_SCORE;
 }
 
 function refineView(
   photo: Raster,
   table: TableDimensions,
   estimate: TableView,
-): TableView | null {
+): FittedView | null {
   const noseCorners = [
     {x: 0, y: 0},
     {x: table.length, y: 0},
@@ -51,17 +53,15 @@ function refineView(
   const lines = noseCorners.map((corner, index) =>
     findCushionLine(photo, estimate, corner, getNextCorner(noseCorners, index)),
   );
-
   const corners = intersectSides(lines);
   if (!corners || lines.some(line => line.support < MIN_CUSHION_SUPPORT)) {
     return null;
   }
-  return createView(
-    photo,
-    table,
-    corners,
-    lines.map(line => line.margin),
-  );
+  const margins = lines.map(line => line.margin);
+  return {
+    ...createView(photo, table, corners, margins),
+    support: lines.reduce((product, line) => product * line.support, 1),
+  };
 }
 
 /**
@@ -72,7 +72,7 @@ export function fitTableViews(
   photo: Raster,
   outline: Polygon,
   table: TableDimensions,
-): TableView[] {
+): FittedView[] {
   return [0, 1]
     .map(originIndex => {
       // Table coordinates run counter-clockwise as seen from above, and `outline` clockwise.

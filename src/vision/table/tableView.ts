@@ -1,5 +1,6 @@
 import type {TableDimensions} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
+import {createRange, findMaximumIndex} from '../collections';
 import {
   getCrossProduct,
   getDotProduct,
@@ -9,9 +10,8 @@ import {
   type Homography,
   type Vector3,
 } from '../geometry/homography';
-
 import type {Raster} from '../image/raster';
-import {createRange, findMaximumIndex} from '../statistics';
+import {getRamp} from '../statistics';
 
 /** In image diagonals, from a phone's ultra-wide lens to a broadcast camera's. */
 const FOCAL_LENGTHS = createRange(80).map(index => 0.28 * 1.04 ** index);
@@ -20,6 +20,8 @@ const TYPICAL_FOCAL_LENGTH = 0.8;
 const FOCAL_LENGTH_PRIOR_WEIGHT = 0.03;
 /** Millimetres of uncertainty in a nose's position. */
 const NOSE_TOLERANCE = 8;
+/** Millimetres above the noses. From lower down, the cushions hide much of the bed. */
+const MIN_CAMERA_HEIGHT = 200;
 /** Relative difference in depth below which neither end of the table is the nearer. */
 const MIN_DEPTH_CHANGE = 0.1;
 
@@ -92,6 +94,13 @@ export function createTableView(
         Math.abs(Math.log(FOCAL_LENGTHS[index] / TYPICAL_FOCAL_LENGTH)),
   );
   return views[findMaximumIndex(scores)];
+}
+
+/** From 0 to 1. Cropping and stretching distort a view a little; taking a long side for a short one, up to 1.4. */
+export function scoreView({distortion, cameraPosition}: TableView): number {
+  return cameraPosition.z > MIN_CAMERA_HEIGHT
+    ? getRamp(distortion, 0.75, 0.1)
+    : 0;
 }
 
 /** Millimetres from the table position to the nearest nose; negative beyond it. */

@@ -1,0 +1,127 @@
+import {getDistance} from '@/engine/table/dimensions';
+import type {Point} from '@/engine/table/types';
+import {sortByScore, suppressDuplicates} from '../collections';
+import {createDirections} from '../geometry/circles';
+import {unprojectPoint} from '../geometry/homography';
+import {getRamp} from '../statistics';
+import {
+  getCushionDistance,
+  isBehindCushion,
+  type TableView,
+} from '../table/tableView';
+import {createBallFrame, type BallFrame} from './ballFrame';
+import {findBlobs} from './blobs';
+import type {RedExcessSampler} from './redExcess';
+import {fitSilhouette, type Silhouette} from './silhouette';
+
+const MIN_BALL_SCORE = 0.45;
+/** A silhouette at least this round overlaps no other ball. */
+const ISOLATED_ROUNDNESS = 0.85;
+/** In radii: where a partly hidden ball is looked for. */
+const NEIGHBOR_DISTANCE = 1.25;
+const NEIGHBOR_DIRECTIONS = createDirections(8);
+const MAX_BALL_COUNT = 4;
+
+export interface RoundObject {
+  position: Point;
+  /** Centred on the object. */
+  frame: BallFrame;
+  silhouette: Silhouette;
+  /** From 0 to 1: how well shape, size and position suit a ball. */
+  score: number;
+}
+
+/** From the centre of `object` to `pixel`, in the object's radii. */
+export function getRelativeDistance(
+  {frame, silhouette}: RoundObject,
+  pixel: Point,
+): number {
+  return getDistance(frame.center, pixel) / (frame.radius * silhouette.radius);
+}
+
+/** The pixel at `distance` of the object's radii from its centre. */
+export function getObjectPixel(
+  {frame, silhouette}: RoundObject,
+  direction: Point,
+  distance: number,
+): Point {
+  return frame.getPixel(direction, distance * silhouette.radius);
+}
+
+/** The size range allows for blur and for a wrong table size. Chalk is smaller, and lies beyond the noses. */
+function scoreGeometry(
+  {roundness, solidity, radius, contrast}: Silhouette,
+  cushionDistanceInRadii: number,
+): number {
+  return (
+    roundness *
+    getRamp(solidity, 0.5, 0.8) *
+    getRamp(radius, 0.6, 0.85) *
+    getRamp(radius, 1.8, 1.4) *
+    getRamp(contrast, 10, 40) *
+    getRamp(cushionDistanceInRadii, -1.5, -0.5)
+  );
+}
+
+function selectDistinctObjects(objects: RoundObject[]): RoundObject[] {
+  return suppressDuplicates(
+    sortByScore(objects.filter(({score}) => score >= MIN_BALL_SCORE)),
+    (kept, object) =>
+      getRelativeDistance(kept, object.frame.center) <
+      (kept.silhouette.roundness < ISOLATED_ROUNDNESS ? 0.6 : 1.2),
+  );
+}
+
+/** The objects on the table that have a ball's shape and size. */
+export function findRoundObjects(
+  sampleRedExcess: RedExcessSampler,
+  view: TableView,
+  ballRadius: number,
+): RoundObject[] {
+  const fitObject = (frame: BallFrame): RoundObject[] => {
+    const silhouette = fitSilhouette(sampleRedExcess, frame, pixel =>
+      isBehindCushion(view, pixel),
+    );
+    if (!silhouette) {
+      return [];
+    }
+    const position = unprojectPoint(
+      view.homography,
+      frame.getPixel(silhouette),
+    );
+    const score = scoreGeometry(
+      silhouette,
+      getCushionDistance(view, position) / ballRadius,
+    );
+    return [
+      {
+        position,
+        silhouette,
+        score,
+        frame: createBallFrame(view, position, ballRadius),
+      },
+    ];
+  };
+  // Rays from the true centre meet the edge squarely, so the second fit is the reliable one.
+  const fitObjects = (frames: BallFrame[]) =>
+    frames.flatMap(fitObject).flatMap(estimate => fitObject(estimate.frame));
+
+  const objects = selectDistinctObjects(
+    fitObjects(findBlobs(sampleRedExcess, view, ballRadius)),
+  );
+  // Overlapping balls form one blob, which yields only one of them.
+  const neighborFrames = objects
+    .slice(0, MAX_BALL_COUNT)
+    .filter(({silhouette}) => silhouette.roundness < ISOLATED_ROUNDNESS)
+    .flatMap(object =>
+      NEIGHBOR_DIRECTIONS.map(direction =>
+        getObjectPixel(object, direction, NEIGHBOR_DISTANCE),
+      ).filter(
+        pixel => sampleRedExcess(pixel) > 0.4 * object.silhouette.contrast,
+      ),
+    )
+    .map(pixel =>
+      createBallFrame(view, unprojectPoint(view.homography, pixel), ballRadius),
+    );
+  return selectDistinctObjects([...objects, ...fitObjects(neighborFrames)]);
+}
