@@ -14,7 +14,7 @@ export interface PathTypeStatistics {
 
 interface PracticeStatistics {
   shotsToday: number;
-  /** The practised types, from the highest success rate to the lowest. */
+  /** The practised types, from the lowest success rate to the highest. */
   pathTypes: PathTypeStatistics[];
   weakestPathType?: PathType;
 }
@@ -50,11 +50,11 @@ export function computeStatistics(
     // Of two equal rates, the one from more attempts is the surer weakness.
     .sort(
       (first, second) =>
-        second.successRate - first.successRate ||
-        first.attemptCount - second.attemptCount,
+        first.successRate - second.successRate ||
+        second.attemptCount - first.attemptCount,
     );
-  const weakest = pathTypes
-    .filter(({attemptCount}) => attemptCount >= MIN_ATTEMPTS_FOR_WEAKEST)
-    .pop();
+  const weakest = pathTypes.find(
+    ({attemptCount}) => attemptCount >= MIN_ATTEMPTS_FOR_WEAKEST,
+  );
   return {shotsToday, pathTypes, weakestPathType: weakest?.pathType};
 }

@@ -29,9 +29,9 @@ test('success is summed by path type over all sessions and days', () => {
   expect(computeStatistics(sessions, TODAY)).toEqual({
     shotsToday: 12,
     pathTypes: [
-      {pathType: 'around', attemptCount: 5, madeCount: 4, successRate: 0.8},
-      {pathType: 'bank', attemptCount: 5, madeCount: 2, successRate: 0.4},
       {pathType: 'draw', attemptCount: 4, madeCount: 0, successRate: 0},
+      {pathType: 'bank', attemptCount: 5, madeCount: 2, successRate: 0.4},
+      {pathType: 'around', attemptCount: 5, madeCount: 4, successRate: 0.8},
     ],
     weakestPathType: 'bank',
   });
