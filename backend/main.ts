@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {pino} from 'pino';
 import {getAppLink} from '@/domain/share/shareLink';
@@ -16,13 +15,13 @@ async function main() {
   const store = await openDatabase(DATABASE_URL, logger);
   const server = createServer(createApp({store, settings, logger, getAppLink}));
   const port = await listenOnPort(server, settings.PORT, settings.BIND_ADDRESS);
-  const shutdownRequest = Promise.race([
-    once(process, 'SIGTERM'),
-    once(process, 'SIGINT'),
-  ]);
+  // The listeners stay, because npm repeats a signal that the terminal has already sent.
+  const shutdownRequest = new Promise<string>(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
   logger.info({host: settings.BIND_ADDRESS, port}, 'Listening');
 
-  const [signal] = await shutdownRequest;
+  const signal = await shutdownRequest;
   logger.info({signal}, 'Shutting down');
   await closeServer(server);
   await store.close();

@@ -19,6 +19,7 @@ export function describeWithPostgres(title, defineTests) {
     describe(title, defineTests);
   } else {
     process.stderr.write(`Skipped "${title}": TEST_DATABASE_URL is not set.\n`);
+    // eslint-disable-next-line jest/no-disabled-tests -- the summary then counts the skipped tests
     describe.skip(title, defineTests);
   }
 }

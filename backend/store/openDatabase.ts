@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {setTimeout} from 'node:timers';
+import {setTimeout} from 'node:timers/promises';
 import {runner} from 'node-pg-migrate';
 import {Client} from 'pg';
 import type {Logger} from 'pino';
@@ -47,7 +47,9 @@ export async function openDatabase(
       await runMigrations(databaseUrl, logger);
     } catch (err) {
       logger.error({err}, 'Database migration failed; retrying');
-      setTimeout(attemptMigration, RETRY_DELAY_MILLISECONDS).unref();
+      setTimeout(RETRY_DELAY_MILLISECONDS, undefined, {ref: false}).then(
+        attemptMigration,
+      );
     }
   }
   await attemptMigration();

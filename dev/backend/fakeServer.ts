@@ -1,5 +1,5 @@
 import {createServer} from 'node:http';
-import {setTimeout} from 'node:timers';
+import {setTimeout} from 'node:timers/promises';
 import cors from 'cors';
 import express, {type Express, type RequestHandler} from 'express';
 import {CONTENT_HASH_LENGTH} from '@/domain/share/shareCode';
@@ -13,7 +13,7 @@ const DELAY_MILLISECONDS = 30_000;
 const FAULT_HANDLERS = {
   none: (_request, _response, next) => next(),
   delay: (_request, _response, next) =>
-    setTimeout(next, DELAY_MILLISECONDS).unref(),
+    setTimeout(DELAY_MILLISECONDS, undefined, {ref: false}).then(next),
   fail: (_, response) => response.status(500).json({error: 'Fake failure.'}),
   forbidden: (_, response) => response.status(403).json({error: 'Forbidden.'}),
   disconnect: request => request.socket.destroy(),

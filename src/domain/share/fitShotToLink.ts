@@ -29,7 +29,7 @@ function joinTargets(contacts: readonly Contact[]): string {
 
 /**
  * A link rounds the balls, which can send the exact shot along another route. Gives the nearest aim
- * that repeats the path's contacts on the rounded layout, or the exact shot when none does.
+ * that repeats the path's contacts on the rounded layout, or else the aim of equal thickness.
  */
 export function fitShotToLink(layout: PlayerLayout, path: Path): Shot {
   const decoded = decodeShareCode(encodeShareCode({layout}));
@@ -44,17 +44,18 @@ export function fitShotToLink(layout: PlayerLayout, path: Path): Shot {
   const directionSteps = Math.round(
     (path.shot.directionDegrees + turnDegrees) * DIRECTION_STEPS_PER_DEGREE,
   );
-  const fittedShot = AIM_OFFSETS.map(offset =>
+  const candidates = AIM_OFFSETS.map(offset =>
     redirectShot(
       path.shot,
       (directionSteps + offset) / DIRECTION_STEPS_PER_DEGREE,
     ),
-  ).find(shot => {
+  );
+  const fittedShot = candidates.find(shot => {
     const {contacts} = simulateShot(decoded.layout, shot);
     return (
       joinTargets(getRouteContacts(layout.game, contacts)) ===
         joinTargets(path.contacts) && !hasKiss(layout.game, contacts)
     );
   });
-  return fittedShot ?? path.shot;
+  return fittedShot ?? candidates[0];
 }
