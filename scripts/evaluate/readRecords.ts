@@ -5,22 +5,16 @@ import type {TableLayout} from '@/engine/table/types';
 import {parseLayout} from '../engine/parseLayout';
 import {parseRequest} from '../engine/parseRequest';
 
-/** Reads a JSON Lines file whose records are layouts with the further fields of `schema`. */
-export async function readRecords<Fields extends object>(
-  dataDirectory: string,
-  fileName: string,
-  schema: z.ZodType<Fields>,
-): Promise<(Fields & {layout: TableLayout})[]> {
-  const filePath = path.join(dataDirectory, fileName);
+/** An error from `parseRecord` is reported with the file and line. */
+export async function readJsonLines<Parsed>(
+  filePath: string,
+  parseRecord: (record: unknown) => Parsed,
+): Promise<Parsed[]> {
   const lines = (await readFile(filePath, 'utf8')).split('\n');
   const records = lines.flatMap((rawLine, index) => {
     const line = rawLine.trim();
-    if (line === '') {
-      return [];
-    }
     try {
-      const record = JSON.parse(line);
-      return [{layout: parseLayout(record), ...parseRequest(schema, record)}];
+      return line === '' ? [] : [parseRecord(JSON.parse(line))];
     } catch (error) {
       throw new Error(`${filePath}:${index + 1}: ${(error as Error).message}`);
     }
@@ -29,4 +23,16 @@ export async function readRecords<Fields extends object>(
     throw new Error(`${filePath} has no records`);
   }
   return records;
+}
+
+/** Reads a JSON Lines file whose records are layouts with the further fields of `schema`. */
+export function readRecords<Fields extends object>(
+  dataDirectory: string,
+  fileName: string,
+  schema: z.ZodType<Fields>,
+): Promise<(Fields & {layout: TableLayout})[]> {
+  return readJsonLines(path.join(dataDirectory, fileName), record => ({
+    layout: parseLayout(record),
+    ...parseRequest(schema, record),
+  }));
 }
