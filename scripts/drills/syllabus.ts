@@ -12,7 +12,7 @@ type SuccessRange = [min: number, max: number];
 type Lesson = [pattern: DrillPattern, count: 2 | 4, variant?: 'twiceAround'];
 
 interface LevelPlan {
-  /** At the game's default handicap. Each lesson descends through the whole range. */
+  /** At the game's default handicap. */
   successRange: SuccessRange;
   lessons: Lesson[];
 }
@@ -20,7 +20,7 @@ interface LevelPlan {
 const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
   '3cushion': {
     beginner: {
-      successRange: [0.42, 0.66],
+      successRange: [0.43, 0.7],
       lessons: [
         ['outsideAngle', 4],
         ['sideAngle', 4],
@@ -30,7 +30,7 @@ const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
       ],
     },
     intermediate: {
-      successRange: [0.28, 0.42],
+      successRange: [0.27, 0.42],
       lessons: [
         ['outsideAngle', 4],
         ['sideAngle', 4],
@@ -43,7 +43,7 @@ const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
       ],
     },
     advanced: {
-      successRange: [0.16, 0.28],
+      successRange: [0.15, 0.26],
       lessons: [
         ['outsideAngle', 2],
         ['sideAngle', 2],
@@ -60,7 +60,7 @@ const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
   },
   '4ball': {
     beginner: {
-      successRange: [0.5, 0.78],
+      successRange: [0.48, 0.84],
       lessons: [
         ['direct', 4],
         ['thinHit', 4],
@@ -70,7 +70,7 @@ const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
       ],
     },
     intermediate: {
-      successRange: [0.32, 0.5],
+      successRange: [0.29, 0.47],
       lessons: [
         ['direct', 2],
         ['thinHit', 2],
@@ -83,7 +83,7 @@ const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
       ],
     },
     advanced: {
-      successRange: [0.18, 0.32],
+      successRange: [0.15, 0.28],
       lessons: [
         ['followShot', 2],
         ['drawShot', 2],
@@ -105,24 +105,32 @@ export interface Slot extends Omit<DrillProblem, 'successEst' | 'points'> {
   successRange: SuccessRange;
 }
 
+/** A lesson descends through this share of its level's range, and starts below the one before. */
+const LESSON_SHARE = 0.6;
+
 function createLevelSlots(game: Game, level: DrillLevel): Slot[] {
   const {successRange, lessons} = SYLLABUS[game][level];
   const [min, max] = successRange;
-  return lessons
-    .flatMap(([shotPattern, count, variant]) =>
-      Array.from({length: count}, (_, step) => ({
+  const lessonSpan = LESSON_SHARE * (max - min);
+  const dropPerLesson = (max - min - lessonSpan) / (lessons.length - 1);
+  const slots: Slot[] = [];
+  lessons.forEach(([shotPattern, count, variant], lessonIndex) => {
+    const getSuccess = (step: number) =>
+      max - lessonIndex * dropPerLesson - (step * lessonSpan) / count;
+    for (let step = 0; step < count; step++) {
+      const index = slots.length + 1;
+      slots.push({
+        id: `${game}-${level}-${index}`,
+        game,
+        level,
+        index,
         shotPattern,
         isTwiceAround: variant === 'twiceAround',
-        successRange: [
-          max - ((max - min) * (step + 1)) / count,
-          max - ((max - min) * step) / count,
-        ] as SuccessRange,
-      })),
-    )
-    .map((slot, offset) => {
-      const index = offset + 1;
-      return {id: `${game}-${level}-${index}`, game, level, index, ...slot};
-    });
+        successRange: [getSuccess(step + 1), getSuccess(step)],
+      });
+    }
+  });
+  return slots;
 }
 
 export function createSlots(game: Game): Slot[] {

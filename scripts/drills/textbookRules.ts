@@ -6,9 +6,10 @@ import {
   type GridPoint,
 } from '@/domain/grid';
 import type {Path} from '@/engine/analysis/types';
+import {isLongShortLong} from '@/engine/notation/routeName';
 import {isCushionName} from '@/engine/table/dimensions';
 import {CUSHION_NORMALS, getCrossProduct} from '@/engine/table/geometry';
-import {BALL_IDS} from '@/engine/table/types';
+import {BALL_IDS, type CushionName} from '@/engine/table/types';
 import type {Slot} from './syllabus';
 
 /** Distances are in quarter diamonds. */
@@ -23,19 +24,19 @@ const LEVEL_LIMITS: Record<DrillLevel, LevelLimits> = {
   beginner: {
     minCushionDistance: 3,
     maxAimDistance: 14,
-    maxKissProbability: 0.06,
-    maxSpeed: 3.5,
+    maxKissProbability: 0.14,
+    maxSpeed: 4,
   },
   intermediate: {
     minCushionDistance: 2,
     maxAimDistance: 20,
-    maxKissProbability: 0.1,
+    maxKissProbability: 0.2,
     maxSpeed: 4.5,
   },
   advanced: {
     minCushionDistance: 2,
     maxAimDistance: 26,
-    maxKissProbability: 0.15,
+    maxKissProbability: 0.25,
     maxSpeed: 4.5,
   },
 };
@@ -45,6 +46,12 @@ const ANGLE_PATTERNS: DrillPattern[] = [
   'sideAngle',
   'insideAngle',
   'biasAngle',
+];
+
+const LONG_SHORT_LONG_PATTERNS: DrillPattern[] = [
+  'outsideAngle',
+  'sideAngle',
+  'threeRailBank',
 ];
 
 /** More cushions than this would blur the pattern that the title names. */
@@ -64,12 +71,10 @@ function getMaxCushionCount({
 }
 
 /** Running spin is left spin for a path that turns left round the table. */
-function hasReverseSpin({contacts, tipX}: Path): boolean {
-  const [first, second] = contacts
-    .map(({target}) => target)
-    .filter(isCushionName)
-    .map(cushion => CUSHION_NORMALS[cushion]);
-  return tipX * getCrossProduct(first, second) > 0;
+function isReverseSpin(tipX: number, [first, second]: CushionName[]): boolean {
+  return (
+    tipX * getCrossProduct(CUSHION_NORMALS[first], CUSHION_NORMALS[second]) > 0
+  );
 }
 
 /** The number of ways in which `path` differs from the textbook form of the slot's pattern. */
@@ -81,6 +86,9 @@ export function countRuleViolations(
   const limits = LEVEL_LIMITS[slot.level];
   const [long, short] = points[0];
   const firstBall = points[BALL_IDS.indexOf(path.firstBallId)];
+  const cushions = path.contacts
+    .map(({target}) => target)
+    .filter(isCushionName);
   const conditions = [
     Math.min(long, GRID_LENGTH - long, short, GRID_WIDTH - short) >=
       limits.minCushionDistance,
@@ -94,12 +102,11 @@ export function countRuleViolations(
       path.thickness >= 1 / 8 && path.thickness <= 7 / 8,
     );
   }
-  if (
-    ANGLE_PATTERNS.includes(slot.shotPattern) ||
-    slot.shotPattern === 'threeRailBank'
-  ) {
-    const [first, second, third] = path.cushions;
-    conditions.push(first !== second && first === third, !hasReverseSpin(path));
+  if (LONG_SHORT_LONG_PATTERNS.includes(slot.shotPattern)) {
+    conditions.push(isLongShortLong(cushions));
+  }
+  if (ANGLE_PATTERNS.includes(slot.shotPattern)) {
+    conditions.push(!isReverseSpin(path.tipX, cushions));
   }
   if (slot.level === 'beginner' && slot.shotPattern !== 'drawShot') {
     conditions.push(path.tipY >= 0);

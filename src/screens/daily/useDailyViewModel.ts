@@ -9,8 +9,8 @@ import {selectSettings} from '@/data/settings/settingsSlice';
 import {generateDailyPoints} from '@/domain/daily/dailyPoints';
 import {getUtcDateKey, shiftDateKey} from '@/domain/practice/dateKeys';
 import {useGridLayout} from '../locked-table/useGridLayout';
-import {useNow} from '../my-practice/useNow';
 import {useAppNavigation} from '../routes';
+import {useNow} from '../shared/useNow';
 
 export function useDailyViewModel() {
   const navigation = useAppNavigation();
