@@ -1,9 +1,19 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {AppRegistry} from 'react-native';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import {AppRegistry, Linking} from 'react-native';
+import {MeasuredArea} from '@/components/ui/MeasuredArea';
+import {encodeShareCode} from '@/domain/share/shareCode';
+import {getAppLink} from '@/domain/share/shareLink';
+import {getStartingBalls} from '@/engine/table/startingSpots';
 
-// React Native loads its components lazily, so the first render includes their Babel transforms.
-jest.setTimeout(180_000);
-const WAIT_OPTIONS = {timeout: 60_000};
+// React Native loads its components lazily, so a first render includes their Babel transforms.
+jest.setTimeout(240_000);
+configure({asyncUtilTimeout: 60_000});
 
 function renderRegisteredApp() {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -15,23 +25,48 @@ function renderRegisteredApp() {
   render(<PhoneApp />);
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}, WAIT_OPTIONS));
+async function pressButtons(...names) {
+  for (const name of names) {
+    fireEvent.press(await screen.findByRole('button', {name}));
+  }
 }
 
-test('the phone entry starts the app on the device services', async () => {
+/** The test renderer computes no layout, and diagrams wait for one. */
+function measureAreas() {
+  const layout = {width: 360, height: 480};
+  for (const area of screen.UNSAFE_getAllByType(MeasuredArea)) {
+    fireEvent(area.children[0], 'layout', {nativeEvent: {layout}});
+  }
+}
+
+test('the phone entry opens a link after onboarding and analyses its layout', async () => {
   const consoleSpies = [
     jest.spyOn(console, 'error'),
     jest.spyOn(console, 'warn'),
   ];
+  const layout = {
+    game: '3cushion',
+    tableSize: 'large',
+    cueColor: 'white',
+    balls: getStartingBalls('3cushion', 'large'),
+  };
+  Linking.getInitialURL.mockResolvedValue(
+    getAppLink(encodeShareCode({layout})),
+  );
   renderRegisteredApp();
 
-  for (const name of ['Next', 'Next', 'Next', 'Place balls']) {
-    await pressButton(name);
-  }
-  expect(
-    await screen.findByRole('button', {name: 'Analyse'}, WAIT_OPTIONS),
-  ).toBeEnabled();
+  await pressButtons('Next', 'Next', 'Next', 'Place balls', 'Open');
+  await screen.findByRole('button', {name: 'Analyse'});
+  measureAreas();
+  expect(screen.getByTestId('ball-cue')).toBeOnTheScreen();
 
+  await pressButtons('Analyse');
+  await screen.findByText(/^\d+ scoring paths$/);
+  measureAreas();
+  expect(screen.getByTestId('route')).toBeOnTheScreen();
+
+  expect(await createAsyncStorage('caromline').getAllKeys()).not.toHaveLength(
+    0,
+  );
   expect(consoleSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
 });
