@@ -1,7 +1,7 @@
 import type {Candidate} from '../search/candidates';
 import {SAFETY_SPEEDS} from '../search/safety';
 import type {Sweep} from '../search/sweep';
-import {SWEEP_PLANS} from '../search/sweepPlan';
+import {SWEEP_PASSES} from '../search/sweepPlan';
 import type {RouteStore} from './routeStore';
 import type {TaskStep} from './tasks';
 import type {AnalysisRequest} from './types';
@@ -20,6 +20,10 @@ const CANDIDATES_PER_ROUTE = 12;
 const OPTIMIZED_ROUTE_COUNT = 8;
 /** The paths that Results shows first, which all get the precise estimate. */
 const TOP_PATH_COUNT = 5;
+
+/** With fewer paths than this, the balls are swept again at a higher precision. */
+const MIN_PATH_COUNT = 3;
+const RETRY_PRECISION = 3;
 
 /** A safety is offered when no path succeeds this often. */
 const MIN_USEFUL_SUCCESS = 0.05;
@@ -42,9 +46,12 @@ function createSweepSteps(allSweeps: Sweep[], precision: number): TaskStep[] {
   ].map(sweeps => ({kind: 'sweep', sweeps, precision}));
 }
 
-function createVerifySteps(allRoutes: Candidate[][]): TaskStep[] {
+function createVerifySteps(
+  allRoutes: Candidate[][],
+  maxCandidateCount = CANDIDATES_PER_ROUTE,
+): TaskStep[] {
   return splitIntoChunks(
-    allRoutes.map(candidates => candidates.slice(0, CANDIDATES_PER_ROUTE)),
+    allRoutes.map(candidates => candidates.slice(0, maxCandidateCount)),
     ROUTES_PER_TASK,
   ).map(routes => ({kind: 'verify', routes}));
 }
@@ -82,27 +89,41 @@ export function* planStages(
   {layout, seedShot}: AnalysisRequest,
   store: RouteStore,
 ): Generator<Stage, undefined> {
-  const {initial, remaining} = SWEEP_PLANS[layout.game];
-  const seedSteps: TaskStep[] = seedShot
-    ? [{kind: 'seed', shot: seedShot}]
-    : [];
-  yield {
-    steps: [...seedSteps, ...createSweepSteps(initial, 1)],
-    endProgress: 0.04,
-  };
-  yield {
-    steps: [
-      ...createVerifySteps(
-        store.getCandidatesByRoute().slice(0, ROUTES_PER_TASK),
-      ),
-      ...createSweepSteps(remaining, 1),
-    ],
-    endProgress: 0.55,
-  };
+  const passes = SWEEP_PASSES[layout.game];
+  if (seedShot) {
+    yield {steps: [{kind: 'seed', shot: seedShot}], endProgress: 0.01};
+  }
+  for (const [index, sweeps] of passes.entries()) {
+    // The best routes of the passes so far are listed while this one runs.
+    const previewRoutes = store
+      .getCandidatesByRoute()
+      .slice(0, ROUTES_PER_TASK);
+    yield {
+      steps: [
+        ...createVerifySteps(previewRoutes),
+        ...createSweepSteps(sweeps, 1),
+      ],
+      endProgress: 0.55 * ((index + 1) / passes.length) ** 2,
+    };
+  }
   yield {
     steps: createVerifySteps(store.getCandidatesByRoute()),
     endProgress: 0.7,
   };
+
+  if (store.getRankedPaths().length < MIN_PATH_COUNT) {
+    const ballFirstSweeps = passes
+      .flat()
+      .filter(sweep => sweep.maxLeadingCushionCount === 0);
+    yield {
+      steps: createSweepSteps(ballFirstSweeps, RETRY_PRECISION),
+      endProgress: 0.8,
+    };
+    yield {
+      steps: createVerifySteps(store.getCandidatesByRoute(), Infinity),
+      endProgress: 0.85,
+    };
+  }
 
   yield* planRefinement(store);
 

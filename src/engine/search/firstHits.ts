@@ -46,11 +46,15 @@ export function getDirectHits(context: SearchContext): FirstHit[] {
     .map(index => getDirectHit(context, index));
 }
 
-/** The hits after 1 to `maxCushionCount` cushions with the tip and speed of `shot`. */
+/**
+ * The hits after 1 to `maxCushionCount` cushions with the tip and speed of `shot`, in which the
+ * whole ball would span at least `minBallWidth` degrees of aim.
+ */
 export function findBankHits(
   context: SearchContext,
   shot: Shot,
   maxCushionCount: number,
+  minBallWidth = 0,
 ): FirstHit[] {
   if (context.isOpening) {
     return [];
@@ -70,13 +74,17 @@ export function findBankHits(
       FULL_CIRCLE_AIMS,
       MIN_BANK_STEP_DEGREES,
     );
-    return mergeWindows(parts, 'cushionCount', MIN_BANK_STEP_DEGREES).map(
-      ({start, end, cushionCount}) => ({
+    return mergeWindows(parts, 'cushionCount', MIN_BANK_STEP_DEGREES)
+      .filter(
+        ({start, end, targetWidth}) =>
+          (end - start) * 4 * context.parameters.ballRadius >=
+          minBallWidth * targetWidth,
+      )
+      .map(({start, end, cushionCount}) => ({
         start,
         end,
         firstBallIndex: targetIndex,
         leadingCushionCount: cushionCount,
-      }),
-    );
+      }));
   });
 }

@@ -30,7 +30,7 @@ function getAimsAcrossBall(
 ): number[] {
   const aims = [];
   for (let index = 0; index <= intervalCount; index++) {
-    const cutAngle = 2.9 * (index / intervalCount - 0.5);
+    const cutAngle = 3.08 * (index / intervalCount - 0.5);
     aims.push((start + end + (end - start) * Math.sin(cutAngle)) / 2);
   }
   return aims;
@@ -54,10 +54,12 @@ export function runSweep(
 ): Candidate[] {
   const isCushionFirst = sweep.maxLeadingCushionCount > 0;
   const shot = createShot(0, sweep);
-  const minHitWidth = getMinBankHitWidth(context) / precision;
   const hits = isCushionFirst
-    ? findBankHits(context, shot, sweep.maxLeadingCushionCount).filter(
-        hit => hit.end - hit.start >= minHitWidth,
+    ? findBankHits(
+        context,
+        shot,
+        sweep.maxLeadingCushionCount,
+        getMinBankHitWidth(context) / precision,
       )
     : getDirectHits(context);
   const minWindow =
@@ -67,7 +69,7 @@ export function runSweep(
     const width = hit.end - hit.start;
 
     const intervalCount = Math.min(
-      14 * precision,
+      Math.ceil(precision * Math.min(32, 12 + width / 3)),
       Math.ceil(width / (2.5 * minWindow)) + 1,
     );
     const aims = getAimsAcrossBall(hit, intervalCount);

@@ -52,21 +52,20 @@ export interface Leg {
   next: Leg | null;
 }
 
-/** The signed distance from the tangent of the ball's path, `duration` into its segment, to a point. */
-function getTangentDistance(
+/** The distance from the ball, `duration` into its segment, to a point at an offset from the segment's start; negative on the ball's right. */
+function getSignedDistance(
   ball: SimulatedBall,
   duration: number,
   offsetX: number,
   offsetY: number,
 ): number {
-  const velocityX = ball.velocityX + ball.accelerationX * duration;
-  const velocityY = ball.velocityY + ball.accelerationY * duration;
-  const x = offsetX - 0.5 * (ball.velocityX + velocityX) * duration;
-  const y = offsetY - 0.5 * (ball.velocityY + velocityY) * duration;
-  return (
-    (velocityX * y - velocityY * x) /
-    sqrt(velocityX * velocityX + velocityY * velocityY)
-  );
+  const {velocityX: startVelocityX, velocityY: startVelocityY} = ball;
+  const velocityX = startVelocityX + ball.accelerationX * duration;
+  const velocityY = startVelocityY + ball.accelerationY * duration;
+  const x = offsetX - 0.5 * (startVelocityX + velocityX) * duration;
+  const y = offsetY - 0.5 * (startVelocityY + velocityY) * duration;
+  const distance = sqrt(x * x + y * y);
+  return velocityX * y > velocityY * x ? distance : -distance;
 }
 
 /**
@@ -158,7 +157,7 @@ export function traceCueBall(
       if (projection > chordX * chordX + chordY * chordY) {
         isTargetAhead = true;
         if (endCushion !== NO_CUSHION) {
-          leg!.missDistance = getTangentDistance(
+          leg!.missDistance = getSignedDistance(
             ball,
             duration,
             offsetX,
@@ -168,8 +167,13 @@ export function traceCueBall(
           // The ball may come to rest against the target before it draws level.
           const gapX = offsetX - chordX;
           const gapY = offsetY - chordY;
-          if (gapX * gapX + gapY * gapY < 2 * diameter * diameter) {
-            leg!.missDistance = getTangentDistance(ball, 0, offsetX, offsetY);
+          if (gapX * gapX + gapY * gapY < 4 * diameter * diameter) {
+            leg!.missDistance = getSignedDistance(
+              ball,
+              0.99 * duration,
+              offsetX,
+              offsetY,
+            );
           }
         }
       } else if (projection > 0 || isTargetAhead) {
@@ -181,7 +185,7 @@ export function traceCueBall(
                 accelerationX * chordX + accelerationY * chordY,
               )
             : 0;
-        leg!.missDistance = getTangentDistance(
+        leg!.missDistance = getSignedDistance(
           ball,
           passingTime,
           offsetX,
