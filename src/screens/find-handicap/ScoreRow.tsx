@@ -52,7 +52,6 @@ export function ScoreRow({
           onChangeText={newText => onChange(field, newText)}
           inputMode="numeric"
           returnKeyType="done"
-          selectTextOnFocus
           error={
             errorFields.includes(field)
               ? t('handicap.invalidNumber', SCORE_RANGES[field])

@@ -1,6 +1,9 @@
-import {ConfirmSheet} from '@/components/ui/ConfirmSheet';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import {Sheet} from '@/components/ui/Sheet';
 import type {SavedLayout} from '@/data/layouts/layoutRecords';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
+import {useDoubleTapGuard} from '../shared/useDoubleTapGuard';
 import {getLayoutTitle} from './describeLayout';
 
 interface DeleteLayoutSheetProps {
@@ -13,23 +16,25 @@ interface DeleteLayoutSheetProps {
 export function DeleteLayoutSheet({
   savedLayout,
   attemptCount,
-  ...handlers
+  onConfirm,
+  onCancel,
 }: DeleteLayoutSheetProps) {
   const t = useTranslation();
   const title = getLayoutTitle(savedLayout, useLanguage());
+  const guardStyle = useDoubleTapGuard();
+  const message = attemptCount > 0 ? 'messageWithAttempts' : 'message';
   return (
-    <ConfirmSheet
-      title={t('layouts.deletion.title')}
-      message={
-        attemptCount > 0
-          ? t('layouts.deletion.messageWithAttempts', {
-              title,
-              count: attemptCount,
-            })
-          : t('layouts.deletion.message', {title})
-      }
-      confirmLabel={t('common.delete')}
-      {...handlers}
-    />
+    <Sheet title={t('layouts.deletion.title')} onClose={onCancel}>
+      <AppText color="textSecondary">
+        {t(`layouts.deletion.${message}`, {title, count: attemptCount})}
+      </AppText>
+      <Button
+        variant="primary"
+        label={t('common.delete')}
+        onPress={onConfirm}
+        style={guardStyle}
+      />
+      <Button label={t('common.cancel')} onPress={onCancel} />
+    </Sheet>
   );
 }

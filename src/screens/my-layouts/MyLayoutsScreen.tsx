@@ -4,6 +4,7 @@ import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
+import {useDoubleTapGuard} from '../shared/useDoubleTapGuard';
 import {DeleteLayoutSheet} from './DeleteLayoutSheet';
 import {LayoutNameSheet} from './LayoutNameSheet';
 import {SavedLayoutRow} from './SavedLayoutRow';
@@ -14,6 +15,7 @@ export function MyLayoutsScreen() {
   const t = useTranslation();
   const viewModel = useMyLayoutsViewModel();
   const {layoutToRename, layoutToDelete} = viewModel;
+  const guardStyle = useDoubleTapGuard(viewModel.savedLayouts);
 
   return (
     <Screen title={t('settings.menu.myLayouts')}>
@@ -22,7 +24,7 @@ export function MyLayoutsScreen() {
         initialNumToRender={7}
         maxToRenderPerBatch={4}
         windowSize={5}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, guardStyle]}
         renderItem={({item}) => (
           <SavedLayoutRow
             savedLayout={item}

@@ -34,11 +34,6 @@ export const SavedLayoutRow = memo(
     const language = useLanguage();
     const {layout, name} = savedLayout;
     const title = getLayoutTitle(savedLayout, language);
-    const details = [
-      t(`common.game.${layout.game}`),
-      t(`common.tableSize.${layout.tableSize}`),
-      attemptCount > 0 && t('layouts.attemptCount', {count: attemptCount}),
-    ];
     return (
       <Card style={styles.row}>
         <Touchable onPress={() => onOpen(savedLayout)} style={styles.summary}>
@@ -48,8 +43,14 @@ export const SavedLayoutRow = memo(
               {title}
             </AppText>
             <AppText size="small" color="textSecondary">
-              {details.filter(Boolean).join(' · ')}
+              {t(`common.game.${layout.game}`)} ·{' '}
+              {t(`common.tableSize.${layout.tableSize}`)}
             </AppText>
+            {attemptCount > 0 && (
+              <AppText size="small" color="textSecondary">
+                {t('layouts.attemptCount', {count: attemptCount})}
+              </AppText>
+            )}
             {name ? (
               <AppText size="caption" color="textSecondary">
                 {formatCreationTime(savedLayout, language)}

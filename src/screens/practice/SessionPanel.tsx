@@ -12,6 +12,7 @@ import {STAR_RUNS} from '@/domain/practice/stars';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import type {RouteParams} from '../routes';
+import {useDoubleTapGuard} from '../shared/useDoubleTapGuard';
 import {useStyles} from './styles';
 import {usePracticeViewModel} from './usePracticeViewModel';
 
@@ -62,6 +63,7 @@ function OutcomeButton({
 export function SessionPanel(params: RouteParams['Practice']) {
   const t = useTranslation();
   const styles = useStyles();
+  const guardStyle = useDoubleTapGuard();
   const viewModel = usePracticeViewModel(params);
   const {currentRun, bestRun, attemptCount} = viewModel;
   useAnnouncement(
@@ -91,7 +93,7 @@ export function SessionPanel(params: RouteParams['Practice']) {
           onPress={viewModel.undoOutcome}
         />
       </View>
-      <View style={[styles.row, viewModel.isOpening && styles.inert]}>
+      <View style={[styles.row, guardStyle]}>
         <OutcomeButton made onPress={viewModel.logOutcome} />
         <OutcomeButton made={false} onPress={viewModel.logOutcome} />
       </View>

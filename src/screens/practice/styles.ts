@@ -9,7 +9,11 @@ export const useStyles = createThemedStyles(({colors, lineWidth}) => ({
     marginHorizontal: -SPACING.xs,
     marginVertical: -SPACING.xs,
   },
-  instruction: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  instruction: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+  },
   pictures: {
     flexGrow: 1,
     minHeight: 112,
@@ -37,7 +41,6 @@ export const useStyles = createThemedStyles(({colors, lineWidth}) => ({
   },
   made: {backgroundColor: colors.successSurface},
   missed: {backgroundColor: colors.accent},
-  inert: {pointerEvents: 'none'},
   fill: {flex: 1},
   shrinkable: {flexShrink: 1},
 }));
