@@ -13,7 +13,7 @@ import {
 } from '@/domain/playback/timeline';
 import {useTranslation} from '@/i18n/useTranslation';
 import {createThemedStyles} from '@/theme/theme';
-import {MIN_TOUCH_SIZE, RADIUS} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '@/theme/tokens';
 import {MeasuredArea} from '../ui/MeasuredArea';
 import {ScrubberMarks} from './ScrubberMarks';
 import type {Playback} from './usePlayback';
