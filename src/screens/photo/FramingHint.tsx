@@ -10,7 +10,11 @@ function FramingPicture() {
   const {colors, lineWidth} = useTheme();
   const {rail, cushion, clothCenter, balls} = colors.table;
   return (
-    <Svg viewBox="0 0 240 180" style={StyleSheet.absoluteFill}>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 240 180"
+      style={StyleSheet.absoluteFill}>
       <Path
         d="M82 28H158L216 152H24Z"
         fill={rail}

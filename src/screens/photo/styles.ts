@@ -12,8 +12,8 @@ export const useStyles = createThemedStyles(({colors}) => ({
   centered: {flexGrow: 1, justifyContent: 'center', gap: SPACING.xs},
   picture: {
     flexGrow: 1,
-    minHeight: 110,
-    maxHeight: 260,
+    minHeight: 72,
+    maxHeight: 240,
     marginBottom: SPACING.xs,
   },
 }));

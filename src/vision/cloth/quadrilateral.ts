@@ -16,7 +16,7 @@ import type {Region} from './clothRegion';
 /** Cost of a pixel of a side that is in the frame but off the region's boundary, as behind a player. */
 const GAP_PENALTY = 0.5;
 const MIN_SIDE_SUPPORT = 0.25;
-const MIN_VISIBLE_SHARE = 0.7;
+const MIN_VISIBLE_SHARE = 0.5;
 const MIN_CLOTH_SHARE = 0.7;
 
 function scoreSide(

@@ -25,6 +25,8 @@ const CUSHION_RISE = 6;
 /** Millimetres of the noses' plane that a cushion's face must cover to be located reliably. */
 const MIN_FACE_WIDTH = 35;
 const PROFILE_COUNT = 32;
+/** A shorter part of a cushion does not fix its direction. */
+const MIN_VISIBLE_SHARE = 0.12;
 /** As a share of the photo's diagonal. */
 const INLIER_DISTANCE = 0.0013;
 /** With less support the face is not dark, as under a flash. */
@@ -35,6 +37,12 @@ export interface CushionLine extends Line {
   margin: number;
   /** Share of the cushion's visible length that confirms the line. */
   support: number;
+}
+
+function spreadFractions(start: number, end: number): number[] {
+  return createRange(PROFILE_COUNT).map(
+    index => start + ((end - start) * (index + 0.5)) / PROFILE_COUNT,
+  );
 }
 
 /**
@@ -56,12 +64,17 @@ export function findCushionLine(
       y: y - offset * nose.normalY,
     });
   };
-  const fractions = createRange(PROFILE_COUNT)
-    .map(index => (index + 1) / (PROFILE_COUNT + 1))
-    .filter(fraction => {
-      const {x, y} = getPixel(fraction, CUSHION_WIDTH);
-      return isInsideRaster(photo, x, y);
-    });
+  const visibleFractions = spreadFractions(0, 1).filter(fraction => {
+    const {x, y} = getPixel(fraction, CUSHION_WIDTH);
+    return isInsideRaster(photo, x, y);
+  });
+  const fractions =
+    visibleFractions.length < MIN_VISIBLE_SHARE * PROFILE_COUNT
+      ? []
+      : spreadFractions(
+          Math.min(...visibleFractions),
+          Math.max(...visibleFractions),
+        );
 
   // A point 1 mm above the noses' plane is seen this many millimetres further out.
   const parallax = getSignedDistance(nose, cameraPosition) / cameraPosition.z;
@@ -90,7 +103,7 @@ export function findCushionLine(
     return {
       ...line,
       margin,
-      support: inlierCount / Math.max(fractions.length, PROFILE_COUNT / 4),
+      support: inlierCount / PROFILE_COUNT,
     };
   };
 
