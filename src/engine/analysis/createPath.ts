@@ -17,7 +17,9 @@ import {
   getFamiliarity,
 } from '../ranking/skillModel';
 import {
+  applyPrior,
   estimateSuccess,
+  WEAK_PRIOR,
   type SuccessEstimate,
 } from '../ranking/successEstimate';
 import {isLegalShot} from '../rules/fouls';
@@ -101,6 +103,7 @@ export function createRatedPath(
   handicap: number,
   shot: Shot,
   samples: readonly ErrorSample[],
+  prior = WEAK_PRIOR,
 ): RatedPath | null {
   const {layout, parameters} = context;
   const {game} = layout;
@@ -116,7 +119,11 @@ export function createRatedPath(
   }
   const described = {...describeShot(layout, shot, simulation), shot};
   const route = getCleanRoute(context, shot, shot.directionDegrees);
-  const estimate = estimatePathSuccess(context, handicap, described, samples);
+  const estimate = applyPrior(
+    estimatePathSuccess(context, handicap, described, samples),
+    samples.length,
+    prior,
+  );
   const rating = {
     routeKey: getRouteKey(route, described.stroke),
     successEst: estimate.successRate,

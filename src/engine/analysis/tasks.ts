@@ -1,8 +1,8 @@
 import type {Shot} from '../physics/types';
-import {getErrorSampleSets, type ErrorSample} from '../ranking/errorSamples';
+import {getErrorSampleSets} from '../ranking/errorSamples';
 import type {RatedPath} from '../ranking/rankPaths';
-import {findFirstCleanShot} from '../search/aimShot';
-import type {Candidate} from '../search/candidates';
+import {findCleanShot} from '../search/aimShot';
+import {PREDICTION_SAMPLE_COUNT, type Candidate} from '../search/candidates';
 import {optimizeShot} from '../search/optimizeShot';
 import {findSafety} from '../search/safety';
 import {createSearchContext, type SearchContext} from '../search/searchContext';
@@ -37,23 +37,40 @@ export interface AnalysisTaskResult extends TaskOutput {
   simulationCount: number;
 }
 
-const ROUGH_SAMPLE_COUNT = 24;
-const INTERMEDIATE_SAMPLE_COUNT = 64;
+const ROUGH_SAMPLE_COUNT = 16;
+const INTERMEDIATE_SAMPLE_COUNT = 48;
+
+function verifyRoute(
+  context: SearchContext,
+  handicap: number,
+  candidates: Candidate[],
+): RatedPath | null {
+  const samples = getErrorSampleSets(context.layout).selection.slice(
+    0,
+    ROUGH_SAMPLE_COUNT,
+  );
+  for (const candidate of candidates) {
+    const shot = findCleanShot(context, candidate);
+    if (shot) {
+      return createRatedPath(context, handicap, shot, samples, {
+        rate: candidate.predictedRate,
+        sampleCount: PREDICTION_SAMPLE_COUNT,
+      });
+    }
+  }
+  return null;
+}
 
 function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
   const {handicap} = task;
-  const {selection, estimation} = getErrorSampleSets(task.layout);
 
-  function rateShots(
-    shots: (Shot | null)[],
-    samples: ErrorSample[],
-  ): TaskOutput {
-    return {
-      ratedPaths: shots.flatMap(
-        shot =>
-          (shot && createRatedPath(context, handicap, shot, samples)) ?? [],
-      ),
-    };
+  function rateShot(shot: Shot | null, sampleCount?: number): TaskOutput {
+    const samples = getErrorSampleSets(task.layout).estimation.slice(
+      0,
+      sampleCount,
+    );
+    const ratedPath = shot && createRatedPath(context, handicap, shot, samples);
+    return ratedPath ? {ratedPaths: [ratedPath]} : {};
   }
 
   switch (task.kind) {
@@ -64,19 +81,20 @@ function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
         ),
       };
     case 'verify':
-      return rateShots(
-        task.routes.map(candidates => findFirstCleanShot(context, candidates)),
-        selection.slice(0, ROUGH_SAMPLE_COUNT),
-      );
+      return {
+        ratedPaths: task.routes.flatMap(
+          candidates => verifyRoute(context, handicap, candidates) ?? [],
+        ),
+      };
     case 'optimize':
-      return rateShots(
-        [optimizeShot(context, handicap, task.candidates)],
-        estimation.slice(0, INTERMEDIATE_SAMPLE_COUNT),
+      return rateShot(
+        optimizeShot(context, handicap, task.candidates),
+        INTERMEDIATE_SAMPLE_COUNT,
       );
     case 'estimate':
-      return rateShots([task.shot], estimation);
+      return rateShot(task.shot);
     case 'seed':
-      return rateShots([recoverSeedShot(context, task.shot)], estimation);
+      return rateShot(recoverSeedShot(context, task.shot));
     case 'safety': {
       const safety = findSafety(context, handicap, task.speed);
       return safety

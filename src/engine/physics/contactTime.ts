@@ -5,6 +5,9 @@ const {sqrt} = Math;
 /** The time of an event that does not occur. `Infinity` itself is a global lookup on Hermes. */
 export const NEVER = Infinity;
 
+/** Seconds. Events this close resolve in a fixed order, so that rounding cannot break a symmetry. */
+export const SIMULTANEITY_TOLERANCE = 1e-9;
+
 /** Millimetres. Surfaces closer than this are in contact. */
 const CONTACT_GAP = 1e-7;
 

@@ -1,4 +1,8 @@
-import {findBallContactTime, NEVER} from './contactTime';
+import {
+  findBallContactTime,
+  NEVER,
+  SIMULTANEITY_TOLERANCE,
+} from './contactTime';
 import {
   advanceSegment,
   NO_CUSHION,
@@ -17,6 +21,44 @@ export interface EventLoopOptions {
   onBallContact(first: SimulatedBall, second: SimulatedBall): boolean;
   onRest(ball: SimulatedBall): boolean;
   maxEventCount: number;
+}
+
+interface PredictedContact {
+  time: number;
+  first: SimulatedBall;
+  second: SimulatedBall;
+}
+
+function updateEarliestContact(
+  contact: PredictedContact,
+  time: number,
+  ball: SimulatedBall,
+  other: SimulatedBall,
+): void {
+  if (time < contact.time - SIMULTANEITY_TOLERANCE) {
+    contact.time = time;
+    contact.first = ball.index < other.index ? ball : other;
+    contact.second = ball.index < other.index ? other : ball;
+  }
+}
+
+function predictAllContacts(
+  contact: PredictedContact,
+  balls: readonly SimulatedBall[],
+  diameter: number,
+): void {
+  contact.time = NEVER;
+  for (let index = 1; index < balls.length; index++) {
+    const ball = balls[index];
+    for (let otherIndex = 0; otherIndex < index; otherIndex++) {
+      const other = balls[otherIndex];
+      const time =
+        ball.startTime > other.startTime
+          ? findBallContactTime(ball, other, diameter)
+          : findBallContactTime(other, ball, diameter);
+      updateEarliestContact(contact, time, ball, other);
+    }
+  }
 }
 
 /**
@@ -40,35 +82,9 @@ export function runEventLoop(
 
   // A contact is predicted only inside both balls' segments, so nothing but an earlier ball
   // contact can invalidate it, and the earliest one is all that has to be kept.
-  let contactTime = NEVER;
-  let first = balls[0];
-  let second = first;
+  const contact = {time: NEVER, first: balls[0], second: balls[0]};
+  predictAllContacts(contact, balls, diameter);
 
-  function predictContact(ball: SimulatedBall, other: SimulatedBall) {
-    const time = findBallContactTime(ball, other, diameter);
-    if (time < contactTime) {
-      contactTime = time;
-      first = ball.index < other.index ? ball : other;
-      second = first === ball ? other : ball;
-    }
-  }
-
-  function predictAllContacts() {
-    contactTime = NEVER;
-    for (let index = 1; index < ballCount; index++) {
-      for (let otherIndex = 0; otherIndex < index; otherIndex++) {
-        const ball = balls[index];
-        const other = balls[otherIndex];
-        if (ball.startTime > other.startTime) {
-          predictContact(ball, other);
-        } else {
-          predictContact(other, ball);
-        }
-      }
-    }
-  }
-
-  predictAllContacts();
   for (let eventCount = 0; eventCount < maxEventCount; eventCount++) {
     let ball = balls[0];
     let time = ball.endTime;
@@ -83,9 +99,10 @@ export function runEventLoop(
       return;
     }
 
-    if (contactTime <= time) {
-      advanceSegment(first, contactTime);
-      advanceSegment(second, contactTime);
+    if (contact.time <= time) {
+      const {first, second} = contact;
+      advanceSegment(first, contact.time);
+      advanceSegment(second, contact.time);
       const isNewContact = reboundBalls(first, second, parameters);
       startSegment(first, parameters);
       startSegment(second, parameters);
@@ -94,7 +111,7 @@ export function runEventLoop(
       if (isNewContact && onBallContact(first, second)) {
         return;
       }
-      predictAllContacts();
+      predictAllContacts(contact, balls, diameter);
       continue;
     }
 
@@ -114,8 +131,10 @@ export function runEventLoop(
     }
     for (let index = 0; index < ballCount; index++) {
       const other = balls[index];
-      if (other !== ball) {
-        predictContact(ball, other);
+      const contactTime =
+        other === ball ? NEVER : findBallContactTime(ball, other, diameter);
+      if (contactTime !== NEVER) {
+        updateEarliestContact(contact, contactTime, ball, other);
       }
     }
   }

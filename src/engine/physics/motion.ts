@@ -1,5 +1,5 @@
 import {CUSHION_NAMES, type Point} from '../table/types';
-import {getClosingTime, NEVER} from './contactTime';
+import {getClosingTime, NEVER, SIMULTANEITY_TOLERANCE} from './contactTime';
 import {GRAVITY, type PhysicsParameters} from './parameters';
 import type {BallState, MotionSegment, Shot} from './types';
 
@@ -134,14 +134,14 @@ export function startSegment(
   const endX = x + (velocityX + 0.5 * accelerationX * duration) * duration;
   if (endX < radius || controlX < radius) {
     const time = getClosingTime(x - radius, -velocityX, -accelerationX);
-    if (time < duration) {
+    if (time < duration - SIMULTANEITY_TOLERANCE) {
       duration = time;
       endCushion = LEFT;
     }
   }
   if (endX > maxX || controlX > maxX) {
     const time = getClosingTime(maxX - x, velocityX, accelerationX);
-    if (time < duration) {
+    if (time < duration - SIMULTANEITY_TOLERANCE) {
       duration = time;
       endCushion = RIGHT;
     }

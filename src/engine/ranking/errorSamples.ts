@@ -22,7 +22,7 @@ export interface ErrorSampleSets {
 }
 
 const SELECTION_SAMPLE_COUNT = 56;
-const ESTIMATION_SAMPLE_COUNT = 192;
+const ESTIMATION_SAMPLE_COUNT = 160;
 
 /** Relative standard deviations of what a player does not know about the table. */
 const TABLE_VARIATION = [

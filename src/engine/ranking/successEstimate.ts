@@ -64,12 +64,35 @@ export function estimateSuccess(
     }
   }
   return {
-    // Adds a third of a point and of a miss, so that no finite sample claims 0 or 1.
-    successRate: (successCount + 1 / 3) / (samples.length + 2 / 3),
+    successRate: successCount / samples.length,
     plannedRate: plannedCount / samples.length,
     kissRate: kissCount / samples.length,
     neighborRoutes: [...otherRouteCounts]
       .filter(([, count]) => count >= MIN_NEIGHBOR_SHARE * plannedCount)
       .map(([route]) => route),
+  };
+}
+
+/** A success rate expected beforehand, and how many samples that expectation is worth. */
+export interface SuccessPrior {
+  rate: number;
+  sampleCount: number;
+}
+
+/** Only keeps a finite sample from claiming 0 or 1. */
+export const WEAK_PRIOR: SuccessPrior = {rate: 0.5, sampleCount: 1};
+
+/** The posterior means of an `estimate` that was made from `sampleCount` samples. */
+export function applyPrior(
+  estimate: SuccessEstimate,
+  sampleCount: number,
+  prior: SuccessPrior,
+): SuccessEstimate {
+  const priorShare = prior.sampleCount / (prior.sampleCount + sampleCount);
+  const blendRate = (rate: number) => rate + priorShare * (prior.rate - rate);
+  return {
+    ...estimate,
+    successRate: blendRate(estimate.successRate),
+    plannedRate: blendRate(estimate.plannedRate),
   };
 }

@@ -29,16 +29,6 @@ export function findCleanShot(
   return null;
 }
 
-export function findFirstCleanShot(
-  context: SearchContext,
-  candidates: readonly Candidate[],
-): Shot | null {
-  return candidates.reduce<Shot | null>(
-    (shot, candidate) => shot ?? findCleanShot(context, candidate),
-    null,
-  );
-}
-
 /**
  * Moves a shot that scores by the candidate's route towards the centre of its scoring range. That range may
  * span neighbouring routes, such as both orders of a corner's cushions; the shot keeps its own.

@@ -3,17 +3,14 @@ import {getBallHit, getRollRatio, getStroke} from '../notation/stroke';
 import type {Shot} from '../physics/types';
 import {getCueObstruction} from '../ranking/cueObstruction';
 import {getStrokeWeight, type StrokeFeatures} from '../ranking/difficulty';
-import {
-  getErrorScale,
-  getExecutionErrors,
-  type ExecutionErrors,
-} from '../ranking/skillModel';
+import {getErrorScale, getExecutionErrors} from '../ranking/skillModel';
 import {getDistance} from '../table/dimensions';
 import {mergeWindows, scanAims, type AimWindow} from './aimWindows';
 import {OBJECT_BALL_INDICES, type FirstHit} from './firstHits';
-import {getRouteKey, MAX_CUSHION_COUNT, type RouteCode} from './routeCode';
-import {redirectShot, type SearchContext} from './searchContext';
-import {NO_PASS, traceCueBall, type Leg, type TracePlan} from './traceCueBall';
+import {predictSuccess} from './predictSuccess';
+import {getRouteKey, type RouteCode} from './routeCode';
+import type {SearchContext} from './searchContext';
+import {traceCueBall, type TracePlan} from './traceCueBall';
 
 /** A tip and speed with an aim window in which the cue ball, traced alone, scores. */
 export interface Candidate extends StrokeFeatures, FirstHit {
@@ -21,9 +18,11 @@ export interface Candidate extends StrokeFeatures, FirstHit {
   routeKey: string;
   /** How well the stroke suits the player, whatever its success. */
   weight: number;
-  /** The linearized success probability × `weight`. */
-  predictedScore: number;
+  predictedRate: number;
 }
+
+/** A predicted rate knows no kisses but has no sampling noise. It is worth this many samples. */
+export const PREDICTION_SAMPLE_COUNT = 10;
 
 function createTracePlan(
   {layout: {game}}: SearchContext,
@@ -41,44 +40,7 @@ function createTracePlan(
   };
 }
 
-/** Millimetres. The displacement assumed when an error changes the route altogether. */
-const LOST_ROUTE_DISPLACEMENT = 150;
-
-/** How far apart two traces pass the target on their last comparable leg. */
-function getDisplacement(nominalLegs: Leg, perturbedLegs: Leg | null): number {
-  let displacement = LOST_ROUTE_DISPLACEMENT;
-  let perturbed = perturbedLegs;
-  for (let leg: Leg | null = nominalLegs; leg !== null; leg = leg.next) {
-    if (perturbed === null) {
-      return LOST_ROUTE_DISPLACEMENT;
-    }
-    if (
-      leg.cushionHash === perturbed.cushionHash &&
-      leg.missDistance !== NO_PASS
-    ) {
-      displacement =
-        perturbed.missDistance === NO_PASS
-          ? LOST_ROUTE_DISPLACEMENT
-          : perturbed.missDistance - leg.missDistance;
-    }
-    perturbed = perturbed.next;
-  }
-  return displacement;
-}
-
-/** `shot` with one standard error in speed, in side spin and in follow. */
-function getErrorShots(shot: Shot, errors: ExecutionErrors): Shot[] {
-  const slower = redirectShot(shot, shot.directionDegrees);
-  slower.speedMetersPerSecond *= 1 - errors.speedRatio;
-  const lessSide = redirectShot(shot, shot.directionDegrees);
-  lessSide.tipOffsetX -=
-    shot.tipOffsetX > 0 ? errors.tipOffset : -errors.tipOffset;
-  const lower = redirectShot(shot, shot.directionDegrees);
-  lower.tipOffsetY -= errors.tipOffset;
-  return [slower, lessSide, lower];
-}
-
-/** Rates a window from four traces: its centre, and one for each error other than aim. */
+/** Null when the trace at the window's centre misses the first ball. */
 export function createCandidate(
   context: SearchContext,
   handicap: number,
@@ -109,15 +71,6 @@ export function createCandidate(
     shot,
     aimDistance,
   );
-  // Where the paths converge on the target's edge, they cross little of it, yet half of all errors
-  // move them further onto it.
-  const targetWidth = Math.max(window.targetWidth, 2.5 * parameters.ballRadius);
-  const deviation = Math.hypot(
-    (targetWidth * errors.aimDegrees) / (end - start),
-    ...getErrorShots(shot, errors).map(errorShot =>
-      getDisplacement(legs, traceCueBall(context, plan, errorShot)),
-    ),
-  );
   const candidate: Candidate = {
     tipX: tipAndSpeed.tipX,
     tipY: tipAndSpeed.tipY,
@@ -137,12 +90,11 @@ export function createCandidate(
     route,
     routeKey: getRouteKey(route, getStroke(tipAndSpeed, rollRatio, thickness)),
     weight: 0,
-    predictedScore: 0,
+    predictedRate: predictSuccess(shot, window, legs, errors, errorShot =>
+      traceCueBall(context, plan, errorShot),
+    ),
   };
   candidate.weight = getStrokeWeight(layout.game, handicap, candidate);
-  // tanh(0.8 z) approximates the probability that a standard normal value is within ±z.
-  candidate.predictedScore =
-    candidate.weight * Math.tanh((0.4 * targetWidth) / deviation);
   return candidate;
 }
 
@@ -153,7 +105,7 @@ export function findScoringWindows(
   shot: Shot,
   aims: readonly number[],
   minStep: number,
-  maxCushionCount = MAX_CUSHION_COUNT,
+  maxCushionCount: number,
 ): AimWindow[] {
   const plan = createTracePlan(context, hit, maxCushionCount);
   return mergeWindows(
@@ -166,7 +118,7 @@ export function findScoringWindows(
 /** Best first. The order is total, so it does not depend on which thread finished first. */
 export function compareCandidates(first: Candidate, second: Candidate): number {
   return (
-    second.predictedScore - first.predictedScore ||
+    second.predictedRate * second.weight - first.predictedRate * first.weight ||
     first.start - second.start ||
     first.speed - second.speed ||
     first.tipX - second.tipX ||

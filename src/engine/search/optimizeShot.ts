@@ -5,7 +5,11 @@ import {getErrorScale, getExecutionErrors} from '../ranking/skillModel';
 import {estimateSuccess} from '../ranking/successEstimate';
 import {findAdjacentCandidates, getAdjacentStrokes} from './adjacentCandidates';
 import {centerShot, findCleanShot} from './aimShot';
-import {compareCandidates, type Candidate} from './candidates';
+import {
+  compareCandidates,
+  PREDICTION_SAMPLE_COUNT,
+  type Candidate,
+} from './candidates';
 import type {SearchContext} from './searchContext';
 
 const INITIAL_TRIAL_COUNT = 4;
@@ -15,9 +19,6 @@ const FINALIST_COUNT = 3;
 
 /** Every trial is screened with this many samples; the finalists get the rest of the set. */
 const SCREENING_SAMPLE_COUNT = 16;
-
-/** The prediction knows no kisses but has no sampling noise. It counts as this many samples. */
-const PREDICTION_SAMPLE_COUNT = 8;
 
 interface Trial {
   candidate: Candidate;
@@ -75,7 +76,8 @@ export function optimizeShot(
       const shot =
         trials.length < maxLength && findCleanShot(context, candidate);
       if (shot) {
-        const score = PREDICTION_SAMPLE_COUNT * candidate.predictedScore;
+        const score =
+          PREDICTION_SAMPLE_COUNT * candidate.predictedRate * candidate.weight;
         trials.push(
           sampleTrial({candidate, shot, score}, 0, SCREENING_SAMPLE_COUNT),
         );

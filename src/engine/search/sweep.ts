@@ -11,6 +11,7 @@ import {
   OBJECT_BALL_INDICES,
   type FirstHit,
 } from './firstHits';
+import {MAX_CUSHION_COUNT} from './routeCode';
 import type {SearchContext} from './searchContext';
 
 /** One tip and speed, aimed across each object ball or through 360° at the cushions. */
@@ -43,6 +44,13 @@ function getMinBankHitWidth({layout, positions}: SearchContext): number {
     1.2,
     0.3 + getDistance(positions[first], positions[second]) / 500,
   );
+}
+
+/** Routes with more cushions than this are almost never playable. */
+function getMaxCushionCount({leadingCushionCount}: FirstHit): number {
+  return leadingCushionCount === 0
+    ? 6
+    : Math.min(MAX_CUSHION_COUNT, Math.max(5, leadingCushionCount + 2));
 }
 
 /** `precision` multiplies the density of the aims and admits narrower windows. */
@@ -80,6 +88,7 @@ export function runSweep(
       shot,
       aims,
       minStep,
+      getMaxCushionCount(hit),
     )) {
       const candidate =
         window.end - window.start >= minWindow &&
