@@ -45,9 +45,9 @@ runCommand(async () => {
     console.log(USAGE);
     return;
   }
-  const handleRequest = await loadHandler(
-    positionals.join(' '),
-    options.runtime,
-  );
+  if (positionals.length !== 1) {
+    throw new Error(USAGE);
+  }
+  const handleRequest = await loadHandler(positionals[0], options.runtime);
   await serveRequests(process.stdin, process.stdout, handleRequest);
 });

@@ -40,7 +40,11 @@ function runEngine(commandArguments, input) {
   return spawnSync(
     process.execPath,
     ['--import', 'tsx', require.resolve('../main'), ...commandArguments],
-    {input, encoding: 'utf8'},
+    {
+      input,
+      encoding: 'utf8',
+      env: {...process.env, HERMES_PATH: require.resolve('./hermesStandIn')},
+    },
   );
 }
 
@@ -172,6 +176,19 @@ describe('the command', () => {
       requestLines.map(() => true),
     );
   });
+
+  test('analyze runs its bundle on the VM at HERMES_PATH, and reports errors from there', async () => {
+    const requestLines = [-1, 20].map(handicap =>
+      JSON.stringify({...LAYOUT, handicap}),
+    );
+    const [refusal, analysis] = parseLines(
+      runEngine(['analyze', '--runtime', 'hermes'], requestLines.join('\n'))
+        .stdout,
+    );
+    expect(refusal).toEqual({error: expect.stringContaining('handicap is -1')});
+    const [nodeAnalysis] = await serve(requestLines[1], handleAnalyzeRequest);
+    expect(analysis.paths).toEqual(nodeAnalysis.paths);
+  }, 60_000);
 
   test('fails with its usage for an unknown name', () => {
     expect(runEngine(['solve'], '')).toMatchObject({

@@ -20,7 +20,7 @@ export const SPEED_LEVELS = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
 /** The cue ball's speed in m/s at each of SPEED_LEVELS. */
 const LEVEL_SPEEDS = [0.8, 1.1, 1.4, 1.9, 2.4, 2.9, 3.5, 4.1, 4.8];
 
-export function getSpeedMetersPerSecond(speedLevel: number): number {
+function getSpeedMetersPerSecond(speedLevel: number): number {
   const index = SPEED_LEVELS.indexOf(speedLevel);
   if (index < 0) {
     throw new RangeError(

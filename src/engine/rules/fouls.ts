@@ -67,7 +67,7 @@ export function isOpeningFoul(
 }
 
 /** Whether the cue ball touches the opponent's ball in 4-Ball. */
-export function isOpponentBallFoul(
+function isOpponentBallFoul(
   game: Game,
   contacts: readonly ContactPair[],
 ): boolean {
