@@ -1,4 +1,5 @@
 import sharp, {type Sharp} from 'sharp';
+import {createRandom} from '../benchmark/generateLayouts';
 
 export interface PhotoVariant {
   name: string;
@@ -31,13 +32,10 @@ function recolorCloth(image: Sharp, mapColor: ColorMap): Promise<Sharp> {
   });
 }
 
-function addNoise(image: Sharp, amplitude: number): Promise<Sharp> {
-  let state = 1;
+export function addNoise(image: Sharp, amplitude: number): Promise<Sharp> {
+  const random = createRandom(1);
   return mapColors(image, (...color) =>
-    color.map(value => {
-      state = (state * 48271) % 2147483647;
-      return value + amplitude * (state / 2 ** 30 - 1);
-    }),
+    color.map(value => value + amplitude * (2 * random() - 1)),
   );
 }
 
@@ -55,11 +53,6 @@ async function cropImage(
     height: Math.round((1 - bottomShare) * height),
   });
 }
-
-export const ORIGINAL_PHOTO: PhotoVariant = {
-  name: 'original',
-  transform: image => image,
-};
 
 /** Stand-ins for other cameras and halls. */
 export const PHOTO_VARIANTS: PhotoVariant[] = [
