@@ -13,11 +13,7 @@ import {expect, test} from './support/test';
 const BANK_LAYOUT = createLayout([300, 160], [130, 1330], [210, 1345]);
 
 function getRouteLabels(page: Page) {
-  return getPathRows(page)
-    .getByRole('button', {name: /touches/})
-    .evaluateAll(rows =>
-      rows.map(row => row.ariaLabel!.replace(/^\d+\. |\. [^.]*$/g, '')),
-    );
+  return getPathRows(page).evaluateAll(rows => rows.map(row => row.ariaLabel!));
 }
 
 /** Lets a test make the analysis threads hang or fail, by setting `threadMode` in the page. */

@@ -81,7 +81,7 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
 
 const useStyles = createThemedStyles(({colors, lineWidth}) => ({
   overlay: {flex: 1, backgroundColor: colors.scrim},
-  backdrop: {flex: 1, outlineWidth: 0},
+  backdrop: {flex: 1, outlineStyle: 'solid', outlineWidth: 0},
   panel: {
     flexShrink: 1,
     width: '100%',

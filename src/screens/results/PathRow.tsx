@@ -11,7 +11,6 @@ import type {PlayerLayout} from '@/domain/layout';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import type {Path} from '@/engine/analysis/types';
 import {
-  describeChances,
   describeRoute,
   formatEstimate,
   getPathTitle,
@@ -119,16 +118,14 @@ export const PathRow = memo(function PathRow({
     onPressOut: () => onPressChange(false),
   };
   const route = describeRoute(t, layout, path);
-  const label =
-    path.shotPattern === 'safety'
-      ? route
-      : `${path.rank}. ${route} ${describeChances(t, path)}`;
   return (
     <Card
+      role="group"
+      aria-label={route}
       testID="path-row"
       style={[styles.pathRow, isSelected && cardStyles.selected]}>
       <Touchable
-        aria-label={label}
+        accessibilityHint={route}
         {...pressProps}
         onPress={() => onOpen(path)}
         style={[styles.row, styles.summary]}>
