@@ -4,6 +4,7 @@ import {parseRequest} from '../engine/parseRequest';
 import {runCommand} from '../runCommand';
 import type {EvaluationOptions} from './evaluationInputs';
 import {evaluateHandicaps} from './handicaps';
+import {evaluatePhotos} from './photos';
 import {evaluatePlayableRoutes} from './playableRoutes';
 import {evaluatePlayerRoutes} from './playerRoutes';
 import {evaluatePositionError} from './positionError';
@@ -22,6 +23,7 @@ const METRICS: Record<
   'success-estimates': evaluateSuccessEstimates,
   'table-sizes': evaluateTableSizes,
   replay: evaluateReplay,
+  photos: ({dataDirectory}) => evaluatePhotos(dataDirectory),
   'playable-routes': evaluatePlayableRoutes,
 };
 const METRIC_NAMES = Object.keys(METRICS);

@@ -60,29 +60,45 @@ describe.each([
 ])('mirrored in $axis', ({axis, extent, axisDegrees, targets}) => {
   const mirrorPoint = point => ({...point, [axis]: extent - point[axis]});
 
-  test('a shot gives the mirrored result', () => {
-    assertProperty([arbitraryLayout, arbitraryShot()], (layout, shot) => {
-      const original = simulateShot(layout, shot);
-      const mirrored = simulateShot(
-        {...layout, balls: layout.balls.map(mirrorPoint)},
-        {
-          ...shot,
-          directionDegrees: 2 * axisDegrees - shot.directionDegrees,
-          tipOffsetX: -shot.tipOffsetX,
-        },
-      );
-      expect(
-        mirrored.contacts.map(({target}) => targets[target] ?? target),
-      ).toEqual(original.contacts.map(({target}) => target));
-      expect(mirrored.finalBalls.map(mirrorPoint)).toEqual(
-        original.finalBalls.map(({id, x, y}) => ({
-          id,
-          x: expect.closeTo(x, 1),
-          y: expect.closeTo(y, 1),
-        })),
-      );
-    });
+  function expectMirroredResult(layout, shot) {
+    const original = simulateShot(layout, shot);
+    const mirrored = simulateShot(
+      {...layout, balls: layout.balls.map(mirrorPoint)},
+      {
+        ...shot,
+        directionDegrees: 2 * axisDegrees - shot.directionDegrees,
+        tipOffsetX: -shot.tipOffsetX,
+      },
+    );
+    expect(
+      mirrored.contacts.map(({target}) => targets[target] ?? target),
+    ).toEqual(original.contacts.map(({target}) => target));
+    expect(mirrored.finalBalls.map(mirrorPoint)).toEqual(
+      original.finalBalls.map(({id, x, y}) => ({
+        id,
+        x: expect.closeTo(x, 1),
+        y: expect.closeTo(y, 1),
+      })),
+    );
+  }
+
+  test('any shot gives the mirrored result', () => {
+    assertProperty([arbitraryLayout, arbitraryShot()], expectMirroredResult);
   });
+
+  test.each([
+    ['two cushions', createLayout([500, 500]), 225],
+    ['two balls', createLayout([500, 710], [1000, 679.25], [1000, 740.75]), 0],
+  ])(
+    'a simultaneous contact with %s gives the mirrored result',
+    (_name, layout, direction) => {
+      assertProperty(
+        [fc.constant(layout), arbitraryShot(fc.constant(direction))],
+        expectMirroredResult,
+        40,
+      );
+    },
+  );
 });
 
 describe('after a round trip through JSON', () => {
