@@ -21,7 +21,7 @@ export function MyLayoutsScreen() {
     <Screen title={t('settings.menu.myLayouts')}>
       <FlatList
         data={viewModel.savedLayouts}
-        initialNumToRender={7}
+        initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
         contentContainerStyle={[styles.list, guardStyle]}
