@@ -13,6 +13,8 @@ const DIRECTIONS = Array.from({length: 16}, (_, index) =>
 const RING_SPACING = 4;
 /** How much farther from its anchor a marker may go per unit that it would cover a line. */
 const LINE_OVERLAP_COST = 3;
+/** How much farther from its anchor a marker may go to stay inside its preferred bounds. */
+const OUTSIDE_COST = 14;
 
 export function doBoxesOverlap(first: Box, second: Box): boolean {
   return (
@@ -51,6 +53,8 @@ function getDistanceToLine(point: Point, line: readonly Point[]): number {
 interface MarkerConstraints {
   /** Markers stay inside this. */
   bounds: Box;
+  /** Markers leave this only when it is crowded. */
+  preferredBounds: Box;
   /** Markers never overlap these. */
   obstacles: readonly Box[];
   /** Markers avoid this line where there is room. */
@@ -61,7 +65,7 @@ interface MarkerConstraints {
 export function findMarkerBox(
   anchor: Point,
   size: Size,
-  {bounds, obstacles, line}: MarkerConstraints,
+  {bounds, preferredBounds, obstacles, line}: MarkerConstraints,
 ): Box {
   let best = {
     box: {x: anchor.x, y: anchor.y, ...size},
@@ -86,7 +90,10 @@ export function findMarkerBox(
           0,
           size.width / 2 + BOX_GAP - getDistanceToLine(box, line),
         );
-        const cost = distance + LINE_OVERLAP_COST * lineOverlap;
+        const cost =
+          distance +
+          LINE_OVERLAP_COST * lineOverlap +
+          (isBoxInside(box, preferredBounds) ? 0 : OUTSIDE_COST);
         best = cost < best.cost ? {box, cost} : best;
       }
     }

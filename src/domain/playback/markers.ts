@@ -8,6 +8,7 @@ import {BALL_RADIUS} from '@/engine/table/dimensions';
 import type {Point, TableLayout} from '@/engine/table/types';
 import {
   getOuterSize,
+  TABLE_BORDER,
   toScreenPoint,
   toTablePoint,
   type Size,
@@ -116,6 +117,17 @@ function getMarkerRequests(
     : contactRequests;
 }
 
+/** The table on screen, rails included, grown by `margin` on each side. */
+function getTableBox(viewport: Viewport, margin: number): Box {
+  const {width, height} = getOuterSize(viewport.table, viewport.orientation);
+  return {
+    x: viewport.centerX,
+    y: viewport.centerY,
+    width: width * viewport.scale + 2 * margin,
+    height: height * viewport.scale + 2 * margin,
+  };
+}
+
 /**
  * The labels of a shot, placed for the unzoomed `viewport` so that none overlaps another, a resting
  * ball or the cue ball at a contact. Zooming in only moves them farther apart.
@@ -143,13 +155,8 @@ export function createMarkers(
       ...size,
     })),
   );
-  const outerSize = getOuterSize(viewport.table, viewport.orientation);
-  const bounds = {
-    x: viewport.centerX,
-    y: viewport.centerY,
-    width: outerSize.width * viewport.scale + 2 * RAIL_OVERHANG,
-    height: outerSize.height * viewport.scale + 2 * RAIL_OVERHANG,
-  };
+  const bounds = getTableBox(viewport, RAIL_OVERHANG);
+  const preferredBounds = getTableBox(viewport, -TABLE_BORDER * viewport.scale);
   const line = getTrailPoints(playback.cueTrail, 0, playback.routeEndTime).map(
     point => toScreenPoint(point, viewport),
   );
@@ -158,6 +165,7 @@ export function createMarkers(
     const size = MARKER_SIZES[request.kind];
     const box = findMarkerBox(toScreenPoint(request.position, viewport), size, {
       bounds,
+      preferredBounds,
       obstacles,
       line,
     });
