@@ -2,7 +2,7 @@ import {serializeDocument, type StoredDocument} from './document';
 import type {StoredRecord} from './recordType';
 
 /** Android reads a value through a cursor window of 2 MiB, so a larger one could not be read back. */
-export const MAX_DOCUMENT_BYTES = 2_000_000;
+const MAX_DOCUMENT_BYTES = 2_000_000;
 
 interface EncodedRecord {
   record: StoredRecord;

@@ -1,7 +1,7 @@
 const MADE = '1';
 const MISSED = '0';
 
-export interface Attempt {
+interface Attempt {
   made: boolean;
   /** The local date on which it was logged. */
   date: string;
@@ -17,7 +17,7 @@ export interface AttemptGroup {
   elapsedSeconds: number[];
 }
 
-export interface RunSummary {
+interface RunSummary {
   attemptCount: number;
   currentRun: number;
   bestRun: number;

@@ -1,5 +1,4 @@
-import {UTCDateMini} from '@date-fns/utc/date/mini';
-import {addDays} from 'date-fns/addDays';
+import {addHours} from 'date-fns/addHours';
 import {formatISO} from 'date-fns/formatISO';
 
 /** YYYY-MM-DD in the device's time zone. */
@@ -9,10 +8,10 @@ export function getLocalDateKey(time: Date): string {
 
 /** YYYY-MM-DD in UTC. */
 export function getUtcDateKey(time: Date): string {
-  return formatISO(new UTCDateMini(time), {representation: 'date'});
+  return time.toISOString().slice(0, 10);
 }
 
-/** Calendar arithmetic in UTC, where every day has 24 hours. */
+/** A date key parses as midnight in UTC, where every day has 24 hours. */
 export function shiftDateKey(dateKey: string, dayCount: number): string {
-  return getUtcDateKey(addDays(new UTCDateMini(dateKey), dayCount));
+  return getUtcDateKey(addHours(dateKey, 24 * dayCount));
 }
