@@ -56,6 +56,8 @@ const STRETCH_LIMIT = 1.6;
 
 /** Tips above the centre at which a relaxed stroke lands. */
 const NATURAL_TIP_Y = 0.75;
+/** Tips of side with which players send a ball around the table by habit. */
+const NATURAL_TOUR_SIDE = 1;
 /** Tips from the centre beyond which a miscue becomes a risk. */
 const COMFORTABLE_TIP_RADIUS = 1.6;
 const THIN_HIT_THICKNESS = 0.25;
@@ -112,10 +114,11 @@ function getEffort(game: Game, features: StrokeFeatures): number {
   const {tipX, tipY, speed, cushionCount} = features;
   const {speedCost, routineSpeed} = GAME_STYLES[game];
   // Side spin acts at a cushion, and without one it only spoils the aim.
-  const sideCost = cushionCount > 0 ? 0.01 : 0.25;
+  const sideCost = cushionCount > 0 ? 0.04 : 0.25;
+  const naturalSide = cushionCount >= 3 ? NATURAL_TOUR_SIDE : 0;
   return (
     speedCost * (speed + getExcess(speed, routineSpeed) ** 2 / 2) +
-    sideCost * Math.abs(tipX) +
+    sideCost * Math.abs(Math.abs(tipX) - naturalSide) +
     0.04 * Math.abs(tipY - NATURAL_TIP_Y) +
     0.2 * getTipDemand(features)
   );

@@ -20,10 +20,10 @@ export interface AimWindow extends AimRange {
 }
 
 /** Millimetres. Neighbouring paths that are further apart at the target are not interpolated. */
-const MAX_INTERPOLATION_DISTANCE = 450;
+const MAX_INTERPOLATION_DISTANCE = 700;
 
 /** Millimetres. A leg this near the target is examined when the neighbouring aim has no such leg. */
-const NEAR_MISS_DISTANCE = 200;
+const NEAR_MISS_DISTANCE = 300;
 
 /** Whether a window may lie between two traces that are too different to interpolate. */
 function needsSubdivision(

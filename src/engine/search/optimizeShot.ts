@@ -12,9 +12,9 @@ import {
 } from './candidates';
 import type {SearchContext} from './searchContext';
 
-const INITIAL_TRIAL_COUNT = 4;
-const CLIMB_STEP_COUNT = 3;
-const TRIALS_PER_STEP = 3;
+const INITIAL_TRIAL_COUNT = 6;
+const CLIMB_STEP_COUNT = 2;
+const TRIALS_PER_STEP = 2;
 const FINALIST_COUNT = 3;
 
 /** Every trial is screened with this many samples; the finalists get the rest of the set. */
@@ -100,8 +100,11 @@ export function optimizeShot(
   if (trials.length === 0) {
     return null;
   }
-  for (let step = 0; step < CLIMB_STEP_COUNT; step++) {
-    addTrials(visitAdjacentStrokes(trials[0].candidate), TRIALS_PER_STEP);
+  const origins: Trial[] = [];
+  for (let step = 0; step < Math.min(CLIMB_STEP_COUNT, trials.length); step++) {
+    const origin = trials.find(trial => !origins.includes(trial))!;
+    origins.push(origin);
+    addTrials(visitAdjacentStrokes(origin.candidate), TRIALS_PER_STEP);
   }
   return trials
     .slice(0, FINALIST_COUNT)

@@ -22,7 +22,7 @@ export interface Sweep extends TipAndSpeed {
 
 /** Degrees. A narrower window is too hard to hit for any player. */
 const MIN_DIRECT_WINDOW = 0.05;
-const MIN_BANK_WINDOW = 0.15;
+const MIN_BANK_WINDOW = 0.12;
 
 /** Aims across the ball in equal steps of cut angle, which crowds them at the sensitive thin edges. */
 function getAimsAcrossBall(
@@ -81,7 +81,7 @@ export function runSweep(
       Math.ceil(width / (2.5 * minWindow)) + 1,
     );
     const aims = getAimsAcrossBall(hit, intervalCount);
-    const minStep = Math.max(1.5 * minWindow, width / (60 * precision));
+    const minStep = Math.max(1.2 * minWindow, width / (200 * precision));
     for (const window of findScoringWindows(
       context,
       hit,
