@@ -5,7 +5,7 @@ import {computeStatistics} from '@/domain/practice/statistics';
 import {countStreak} from '@/domain/practice/streaks';
 import type {RootState} from '../store';
 
-export interface DrillProgress {
+interface DrillProgress {
   stars: number;
   bestRun: number;
 }

@@ -4,7 +4,7 @@ import type {Game, TableSize} from '@/engine/table/types';
 import {layoutOpened} from '../table/tableSlice';
 
 export const HIGH_CONTRAST_MODES = ['system', 'on', 'off'] as const;
-export type HighContrastMode = (typeof HIGH_CONTRAST_MODES)[number];
+type HighContrastMode = (typeof HIGH_CONTRAST_MODES)[number];
 
 export interface Settings {
   game: Game;
