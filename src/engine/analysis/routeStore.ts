@@ -1,4 +1,8 @@
-import {rankPaths, type RatedPath} from '../ranking/rankPaths';
+import {
+  getRobustnessWeight,
+  rankPaths,
+  type RatedPath,
+} from '../ranking/rankPaths';
 import {compareCandidates, type Candidate} from '../search/candidates';
 import type {AnalysisTaskResult, TaskStep} from './tasks';
 import type {AnalysisResult} from './types';
@@ -64,8 +68,18 @@ export function createRouteStore(): RouteStore {
     }
   }
 
-  const getRankedPaths = () =>
-    rankPaths([...listings.values()].map(({rated}) => rated));
+  const getCandidates = (routeKey: string) =>
+    candidatesByRoute.get(routeKey) ?? [];
+
+  function getRankedPaths() {
+    return rankPaths(
+      [...listings].map(([routeKey, {rated}]) => ({
+        ...rated,
+        score:
+          rated.score * getRobustnessWeight(getCandidates(routeKey).length),
+      })),
+    );
+  }
 
   return {
     addResult(kind, result) {
@@ -90,7 +104,7 @@ export function createRouteStore(): RouteStore {
       [...candidatesByRoute.values()].sort((first, second) =>
         compareCandidates(first[0], second[0]),
       ),
-    getCandidates: routeKey => candidatesByRoute.get(routeKey) ?? [],
+    getCandidates,
     getRankedPaths,
     getResult: () => ({
       paths: getRankedPaths().map(({path}, index) => ({

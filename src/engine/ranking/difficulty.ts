@@ -61,6 +61,7 @@ const NATURAL_TOUR_SIDE = 1;
 /** Tips from the centre beyond which a miscue becomes a risk. */
 const COMFORTABLE_TIP_RADIUS = 1.6;
 const THIN_HIT_THICKNESS = 0.25;
+const GRAZE_THICKNESS = 0.1;
 
 function getExcess(value: number, threshold: number): number {
   return value > threshold ? value - threshold : 0;
@@ -109,9 +110,9 @@ export function getDifficultyBand(
   return difficulty <= STRETCH_LIMIT * handicap ? 'stretch' : 'hard';
 }
 
-/** The cost of power and spin, so that they are advised only where they raise the success. */
+/** The cost of power, spin and a graze, so that they are advised only where they raise the success. */
 function getEffort(game: Game, features: StrokeFeatures): number {
-  const {tipX, tipY, speed, cushionCount} = features;
+  const {tipX, tipY, speed, thickness, cushionCount} = features;
   const {speedCost, routineSpeed} = GAME_STYLES[game];
   // Side spin acts at a cushion, and without one it only spoils the aim.
   const sideCost = cushionCount > 0 ? 0.04 : 0.25;
@@ -119,8 +120,10 @@ function getEffort(game: Game, features: StrokeFeatures): number {
   return (
     speedCost * (speed + getExcess(speed, routineSpeed) ** 2 / 2) +
     sideCost * Math.abs(Math.abs(tipX) - naturalSide) +
-    0.04 * Math.abs(tipY - NATURAL_TIP_Y) +
-    0.2 * getTipDemand(features)
+    0.02 * getExcess(tipY, NATURAL_TIP_Y) +
+    0.1 * getExcess(NATURAL_TIP_Y, tipY) +
+    0.2 * getTipDemand(features) +
+    4 * getExcess(GRAZE_THICKNESS, thickness)
   );
 }
 

@@ -19,7 +19,12 @@ const WEIGHT_PER_CUSHION: Record<Game, number> = {
   '4ball': 0.8,
 };
 
-const NEAR_DUPLICATE_WEIGHT = 0.1;
+/** Players go to a cushion first only when no ball offers as much. */
+const CUSHION_FIRST_WEIGHT = 0.85;
+
+const STROKE_VARIANT_WEIGHT = 0.05;
+const NEIGHBOR_WEIGHT = 0.2;
+const MAX_NEIGHBOR_THICKNESS_DIFFERENCE = 0.35;
 
 /** Only this many leading paths have their near-duplicates demoted, which bounds the comparisons. */
 const MAX_LEADER_COUNT = 10;
@@ -33,8 +38,14 @@ export function getRankingScore(
   return (
     ((plannedRate + successRate) / 2) *
     getFamiliarity(notation) *
+    (notation.side === 'none' ? CUSHION_FIRST_WEIGHT : 1) *
     WEIGHT_PER_CUSHION[game] ** notation.cushions.length
   );
+}
+
+/** A mild preference for a route that the sweep found with many tips and speeds. */
+export function getRobustnessWeight(candidateCount: number): number {
+  return (1 + candidateCount) ** 0.15;
 }
 
 function compareScores(first: RatedPath, second: RatedPath): number {
@@ -44,13 +55,18 @@ function compareScores(first: RatedPath, second: RatedPath): number {
   );
 }
 
-/** Whether attempts at one path often end up on the other, so that a player sees one shot. */
-function isNearDuplicate(first: RatedPath, second: RatedPath): boolean {
-  return (
-    first.route === second.route ||
-    first.neighborRoutes.includes(second.route) ||
-    second.neighborRoutes.includes(first.route)
-  );
+/** The factor on a path's score for repeating a better one: 1 when a player sees two shots. */
+function getNoveltyWeight(leader: RatedPath, rated: RatedPath): number {
+  if (leader.route === rated.route) {
+    return STROKE_VARIANT_WEIGHT;
+  }
+  // Attempts at one path often end up on the other, as with the two orders of a corner's cushions.
+  const isNeighbor =
+    (leader.neighborRoutes.includes(rated.route) ||
+      rated.neighborRoutes.includes(leader.route)) &&
+    Math.abs(leader.path.thickness - rated.path.thickness) <
+      MAX_NEIGHBOR_THICKNESS_DIFFERENCE;
+  return isNeighbor ? NEIGHBOR_WEIGHT : 1;
 }
 
 /** Best first. A near-duplicate of a better path drops behind the real alternatives. */
@@ -59,8 +75,12 @@ export function rankPaths(ratedPaths: readonly RatedPath[]): RatedPath[] {
   return [...ratedPaths]
     .sort(compareScores)
     .map(rated => {
-      if (leaders.some(leader => isNearDuplicate(leader, rated))) {
-        return {...rated, score: rated.score * NEAR_DUPLICATE_WEIGHT};
+      const weight = leaders.reduce(
+        (lowest, leader) => Math.min(lowest, getNoveltyWeight(leader, rated)),
+        1,
+      );
+      if (weight < 1) {
+        return {...rated, score: rated.score * weight};
       }
       if (leaders.length < MAX_LEADER_COUNT) {
         leaders.push(rated);

@@ -13,14 +13,14 @@ export interface ExecutionErrors {
 
 /** The 3-Cushion handicap whose errors are the constants below. */
 const REFERENCE_HANDICAP = 20;
-const AIM_ERROR_DEGREES = 0.2;
+const AIM_ERROR_DEGREES = 0.18;
 /** Millimetres. Judging the overlap is imperfect however close the ball is. */
-const OVERLAP_ERROR = 2.3;
+const OVERLAP_ERROR = 3.2;
 const SPEED_ERROR_RATIO = 0.11;
 const TIP_ERROR = 0.08;
 
 /** Calibrated so that rank 1 succeeds as often as real players score: average ÷ (1 + average). */
-const ERROR_SCALE_EXPONENT = 0.7;
+const ERROR_SCALE_EXPONENT = 0.68;
 
 /** The aim error with no ball to aim at. */
 const CUSHION_FIRST_AIM_ERROR_DEGREES = 0.7;
@@ -32,12 +32,12 @@ const AIM_ERROR_PER_SIDE_OFFSET = 0.8;
 const MAX_SPEED_ERROR_RATIO = 0.2;
 const MAX_TIP_ERROR = 0.15;
 
-const ROUTINE = 1.3;
-const RARE = 0.75;
+const ROUTINE = 1.35;
+const RARE = 0.7;
 
 /** The outside and side angles are half of all professional shots; each rare route is about 1%. */
 const PATTERN_FAMILIARITY: Partial<Record<ShotPattern, number>> = {
-  outsideAngle: ROUTINE,
+  outsideAngle: 1.45,
   sideAngle: ROUTINE,
   direct: ROUTINE,
   thinHit: ROUTINE,

@@ -12,7 +12,7 @@ export interface SuccessEstimate {
   /** Attempts that score as planned: off the same first hit, with no kiss and no extra lap. */
   plannedRate: number;
   kissRate: number;
-  /** The other routes that a good part of the planned points take. */
+  /** The other routes that a good part of the points take. */
   neighborRoutes: RouteCode[];
 }
 
@@ -52,15 +52,14 @@ export function estimateSuccess(
       continue;
     }
     successCount++;
-    if (
-      kissTime === NEVER &&
-      cushionCount <= plannedCushionLimit &&
-      hasSameFirstHit(route, plan.route)
-    ) {
+    if (kissTime !== NEVER || cushionCount > plannedCushionLimit) {
+      continue;
+    }
+    if (hasSameFirstHit(route, plan.route)) {
       plannedCount++;
-      if (route !== plan.route) {
-        otherRouteCounts.set(route, (otherRouteCounts.get(route) ?? 0) + 1);
-      }
+    }
+    if (route !== plan.route) {
+      otherRouteCounts.set(route, (otherRouteCounts.get(route) ?? 0) + 1);
     }
   }
   return {
@@ -68,7 +67,9 @@ export function estimateSuccess(
     plannedRate: plannedCount / samples.length,
     kissRate: kissCount / samples.length,
     neighborRoutes: [...otherRouteCounts]
-      .filter(([, count]) => count >= MIN_NEIGHBOR_SHARE * plannedCount)
+      .filter(
+        ([, count]) => count > Math.max(1, MIN_NEIGHBOR_SHARE * successCount),
+      )
       .map(([route]) => route),
   };
 }
