@@ -18,11 +18,18 @@ async function checkDailyLayouts() {
     shiftDateKey(FIRST_DATE, index),
   );
   const generateDaysOnHermes = await createHermesFunction<
-    string[],
+    number[],
     GeneratedDay[]
   >(require.resolve('./generateDays'), 'generateDays');
-  const hermesDays = await generateDaysOnHermes(dates);
-  const nodeDays = generateDays(dates);
+  // The two runs also differ in time zone and in the time of day.
+  process.env.TZ = 'Asia/Seoul';
+  const hermesDays = await generateDaysOnHermes(
+    dates.map(date => Date.parse(`${date}T23:59:59Z`)),
+  );
+  process.env.TZ = 'America/Los_Angeles';
+  const nodeDays = generateDays(
+    dates.map(date => Date.parse(`${date}T00:00:00Z`)),
+  );
 
   dates.forEach((date, index) => {
     const [nodePoints, hermesPoints] = [nodeDays, hermesDays].map(days =>
