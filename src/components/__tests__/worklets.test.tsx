@@ -77,6 +77,10 @@ jest.mock('react-native-worklets', () => ({
 }));
 jest.mock('react-native-gesture-handler', () => ({
   GestureDetector: ({children}) => children,
+  GestureStateManager: {
+    activate: Object.assign(() => {}, {isAvailableOnUiRuntime: true}),
+  },
+  State: {ACTIVE: 4},
   usePanGesture: jest.fn(),
 }));
 jest.mock('@react-navigation/native', () => ({useFocusEffect() {}}));

@@ -1,4 +1,8 @@
-import {usePanGesture} from 'react-native-gesture-handler';
+import {
+  GestureStateManager,
+  State,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {toTablePoint} from '@/domain/diagram/geometry';
 import {panZoom, zoomAboutPoint} from '@/domain/diagram/zoom';
@@ -44,12 +48,16 @@ export function useZoomGesture(
   };
 
   return usePanGesture({
-    minDistance: 1,
+    // A swipe over an unzoomed table is left to the scroll view around it.
+    manualActivation: true,
     onTouchesDown: ({allTouches}) => {
       'worklet';
       finishMode(true);
       if (allTouches.length === 1) {
-        mode.value = dragHandlers?.beginDrag(allTouches[0]) ? 'drag' : 'pan';
+        const modeWithoutDrag = zoom.value.factor > 1 ? 'pan' : 'idle';
+        mode.value = dragHandlers?.beginDrag(allTouches[0])
+          ? 'drag'
+          : modeWithoutDrag;
       } else if (allTouches.length === 2) {
         const {focus, span} = measurePinch(allTouches);
         pinchStart.value = {
@@ -59,8 +67,11 @@ export function useZoomGesture(
         mode.value = 'pinch';
       }
     },
-    onTouchesMove: ({allTouches}) => {
+    onTouchesMove: ({allTouches, handlerTag, state}) => {
       'worklet';
+      if (state !== State.ACTIVE && mode.value !== 'idle') {
+        GestureStateManager.activate(handlerTag);
+      }
       if (mode.value === 'drag') {
         dragHandlers?.updateDrag(allTouches[0]);
       } else if (mode.value === 'pinch' && allTouches.length === 2) {
@@ -76,7 +87,7 @@ export function useZoomGesture(
     },
     onUpdate: ({changeX, changeY}) => {
       'worklet';
-      if (mode.value === 'pan' && zoom.value.factor > 1) {
+      if (mode.value === 'pan') {
         zoom.value = panZoom(frame, zoom.value, {x: changeX, y: changeY});
       }
     },
