@@ -2,6 +2,7 @@ import {useTranslation} from '@/i18n/useTranslation';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 interface ConfirmSheetProps {
   title: string;
@@ -19,10 +20,16 @@ export function ConfirmSheet({
   onCancel,
 }: ConfirmSheetProps) {
   const t = useTranslation();
+  const guardStyle = useDoubleTapGuard();
   return (
     <Sheet title={title} onClose={onCancel}>
       <AppText color="textSecondary">{message}</AppText>
-      <Button variant="primary" label={confirmLabel} onPress={onConfirm} />
+      <Button
+        variant="primary"
+        label={confirmLabel}
+        onPress={onConfirm}
+        style={guardStyle}
+      />
       <Button label={t('common.cancel')} onPress={onCancel} />
     </Sheet>
   );

@@ -15,6 +15,7 @@ import {createThemedStyles} from '@/theme/theme';
 import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '@/theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 interface SheetProps {
   title: string;
@@ -29,6 +30,7 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
   const t = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const guardStyle = useDoubleTapGuard();
   const navigation = useNavigation();
   // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
   useEffect(() => {
@@ -57,7 +59,11 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
           tabIndex={-1}
           disabled={hasUnsavedInput}
           onPress={onClose}
-          style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
+          style={[
+            styles.backdrop,
+            guardStyle,
+            {minHeight: insets.top + SPACING.md},
+          ]}
         />
         <View
           onAccessibilityEscape={onClose}

@@ -16,7 +16,7 @@ const LINE_OVERLAP_COST = 3;
 /** How much farther from its anchor a marker may go to stay inside its preferred bounds. */
 const OUTSIDE_COST = 14;
 
-export function doBoxesOverlap(first: Box, second: Box): boolean {
+function doBoxesOverlap(first: Box, second: Box): boolean {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 + BOX_GAP &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2 + BOX_GAP

@@ -1,4 +1,4 @@
-import {FigureRow} from '@/components/FigureRow';
+import {FigureRow} from '@/components/ui/FigureRow';
 import type {HandicapEstimate} from '@/domain/handicap/estimateHandicap';
 import {getKoreanHallHandicap} from '@/domain/handicap/handicap';
 import type {Game} from '@/engine/table/types';

@@ -1,9 +1,6 @@
-import {AppText} from '@/components/ui/AppText';
-import {Button} from '@/components/ui/Button';
-import {Sheet} from '@/components/ui/Sheet';
+import {ConfirmSheet} from '@/components/ui/ConfirmSheet';
 import type {SavedLayout} from '@/data/layouts/layoutRecords';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
-import {useDoubleTapGuard} from '../shared/useDoubleTapGuard';
 import {getLayoutTitle} from './describeLayout';
 
 interface DeleteLayoutSheetProps {
@@ -21,20 +18,14 @@ export function DeleteLayoutSheet({
 }: DeleteLayoutSheetProps) {
   const t = useTranslation();
   const title = getLayoutTitle(savedLayout, useLanguage());
-  const guardStyle = useDoubleTapGuard();
   const message = attemptCount > 0 ? 'messageWithAttempts' : 'message';
   return (
-    <Sheet title={t('layouts.deletion.title')} onClose={onCancel}>
-      <AppText color="textSecondary">
-        {t(`layouts.deletion.${message}`, {title, count: attemptCount})}
-      </AppText>
-      <Button
-        variant="primary"
-        label={t('common.delete')}
-        onPress={onConfirm}
-        style={guardStyle}
-      />
-      <Button label={t('common.cancel')} onPress={onCancel} />
-    </Sheet>
+    <ConfirmSheet
+      title={t('layouts.deletion.title')}
+      message={t(`layouts.deletion.${message}`, {title, count: attemptCount})}
+      confirmLabel={t('common.delete')}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
   );
 }

@@ -4,7 +4,7 @@ import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
-import {useDoubleTapGuard} from '../shared/useDoubleTapGuard';
+import {useDoubleTapGuard} from '@/components/ui/useDoubleTapGuard';
 import {DeleteLayoutSheet} from './DeleteLayoutSheet';
 import {LayoutNameSheet} from './LayoutNameSheet';
 import {SavedLayoutRow} from './SavedLayoutRow';

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
+import {FigureRow} from '@/components/ui/FigureRow';
 import {Screen} from '@/components/ui/Screen';
 import {Section} from '@/components/ui/Section';
-import {StatTile} from '@/components/ui/StatTile';
 import {MIN_ATTEMPTS_FOR_WEAKEST} from '@/domain/practice/statistics';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useStyles} from './styles';
@@ -23,16 +23,12 @@ export function MyPracticeScreen() {
     <Screen title={t('settings.menu.myPractice')} scrollable>
       {/* The streak outlives the attempts of deleted layouts. */}
       {(hasAttempts || dayStreak > 0) && (
-        <View style={styles.tiles}>
-          <StatTile
-            label={t('practice.statistics.shotsToday')}
-            value={shotsToday}
-          />
-          <StatTile
-            label={t('practice.statistics.dayStreak')}
-            value={dayStreak}
-          />
-        </View>
+        <FigureRow
+          figures={[
+            {label: t('practice.statistics.shotsToday'), value: shotsToday},
+            {label: t('practice.statistics.dayStreak'), value: dayStreak},
+          ]}
+        />
       )}
       {hasAttempts ? (
         <Section title={t('practice.statistics.successByPathType')}>

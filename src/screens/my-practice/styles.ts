@@ -2,7 +2,6 @@ import {createThemedStyles} from '@/theme/theme';
 import {RADIUS, SPACING} from '@/theme/tokens';
 
 export const useStyles = createThemedStyles(({colors}) => ({
-  tiles: {flexDirection: 'row', gap: SPACING.xs},
   chart: {gap: SPACING.xs},
   bar: {gap: SPACING.xxs, paddingVertical: SPACING.xs},
   barLabels: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
-import {FigureRow} from '@/components/FigureRow';
+import {FigureRow} from '@/components/ui/FigureRow';
 import {StarRating} from '@/components/StarRating';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -12,7 +12,7 @@ import {STAR_RUNS} from '@/domain/practice/stars';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import type {RouteParams} from '../routes';
-import {useDoubleTapGuard} from '../shared/useDoubleTapGuard';
+import {useDoubleTapGuard} from '@/components/ui/useDoubleTapGuard';
 import {useStyles} from './styles';
 import {usePracticeViewModel} from './usePracticeViewModel';
 

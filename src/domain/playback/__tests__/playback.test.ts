@@ -3,7 +3,6 @@ import {BALL_RADIUS, getDistance} from '@/engine/table/dimensions';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {fitViewport, toScreenPoint} from '../../diagram/geometry';
 import {createBallRotation, getDotDirections} from '../ballRotation';
-import {doBoxesOverlap} from '../markerLayout';
 import {createMarkers} from '../markers';
 import {createShotPlayback} from '../shotPlayback';
 import {
@@ -24,6 +23,13 @@ const samples = createSamplePaths(5).map(sample => ({
   ...sample,
   playback: createShotPlayback(sample.layout, sample.path.shot),
 }));
+
+function doBoxesOverlap(first, second) {
+  return (
+    2 * Math.abs(first.x - second.x) < first.width + second.width &&
+    2 * Math.abs(first.y - second.y) < first.height + second.height
+  );
+}
 
 function createFreeShotSegments(
   tipOffsetX: number,
@@ -88,9 +94,8 @@ test.each([
         ...playback.simulation.finalBalls,
       ].map(ball => ({
         ...toScreenPoint(ball, viewport),
-        // doBoxesOverlap also requires a gap, which rounding can undercut for a ball on a cushion.
-        width: diameter - 1e-6,
-        height: diameter - 1e-6,
+        width: diameter,
+        height: diameter,
       }));
       const boxes = createMarkers(layout, playback, path, viewport).map(
         ({position, size}) => ({...toScreenPoint(position, viewport), ...size}),

@@ -1,7 +1,7 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {SPACING} from '@/theme/tokens';
-import {AppText} from './ui/AppText';
-import {Card} from './ui/Card';
+import {AppText} from './AppText';
+import {Card} from './Card';
 
 interface FigureRowProps {
   /** A figure with no value shows a dash. */
