@@ -61,6 +61,7 @@ const NATURAL_TOUR_SIDE = 1;
 /** Tips from the centre beyond which a miscue becomes a risk. */
 const COMFORTABLE_TIP_RADIUS = 1.6;
 const THIN_HIT_THICKNESS = 0.25;
+const THICK_HIT_THICKNESS = 0.55;
 const GRAZE_THICKNESS = 0.1;
 
 function getExcess(value: number, threshold: number): number {
@@ -73,6 +74,17 @@ function getTipDemand({tipX, tipY, cueObstruction}: StrokeFeatures): number {
     getExcess(Math.hypot(tipX, tipY), COMFORTABLE_TIP_RADIUS) +
     cueObstruction * getExcess(NATURAL_TIP_Y, tipY)
   );
+}
+
+/** A thick hit leaves the cue ball little speed, so only forced spin takes it to three cushions. */
+function getForcingDemand({
+  thickness,
+  cushionCount,
+  aimDistance,
+}: StrokeFeatures): number {
+  return aimDistance !== null && cushionCount >= 3
+    ? 3 * getExcess(thickness, THICK_HIT_THICKNESS)
+    : 0;
 }
 
 /** The handicap that a stroke asks for, on the scale of `game`. */
@@ -92,6 +104,7 @@ export function getDifficulty(game: Game, features: StrokeFeatures): number {
     aimDemand +
     drawDemand +
     getTipDemand(features) +
+    getForcingDemand(features) +
     speedDemand +
     cushionDemand;
   const difficulty = Math.round(
@@ -122,7 +135,7 @@ function getEffort(game: Game, features: StrokeFeatures): number {
     sideCost * Math.abs(Math.abs(tipX) - naturalSide) +
     0.02 * getExcess(tipY, NATURAL_TIP_Y) +
     0.1 * getExcess(NATURAL_TIP_Y, tipY) +
-    0.2 * getTipDemand(features) +
+    0.2 * (getTipDemand(features) + getForcingDemand(features)) +
     4 * getExcess(GRAZE_THICKNESS, thickness)
   );
 }

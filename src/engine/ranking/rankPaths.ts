@@ -22,6 +22,7 @@ const WEIGHT_PER_CUSHION: Record<Game, number> = {
 /** Players go to a cushion first only when no ball offers as much. */
 const CUSHION_FIRST_WEIGHT = 0.85;
 
+const FLUKE_WEIGHT = 0.25;
 const STROKE_VARIANT_WEIGHT = 0.05;
 const NEIGHBOR_WEIGHT = 0.2;
 const MAX_NEIGHBOR_THICKNESS_DIFFERENCE = 0.35;
@@ -29,14 +30,14 @@ const MAX_NEIGHBOR_THICKNESS_DIFFERENCE = 0.35;
 /** Only this many leading paths have their near-duplicates demoted, which bounds the comparisons. */
 const MAX_LEADER_COUNT = 10;
 
-/** A route's success as the ranking counts it: flukes by half, and a route that players choose more. */
+/** A route's success as the ranking counts it: flukes less, and a route that players choose more. */
 export function getRankingScore(
   game: Game,
   notation: ShotNotation,
   {plannedRate, successRate}: SuccessEstimate,
 ): number {
   return (
-    ((plannedRate + successRate) / 2) *
+    (plannedRate + FLUKE_WEIGHT * (successRate - plannedRate)) *
     getFamiliarity(notation) *
     (notation.side === 'none' ? CUSHION_FIRST_WEIGHT : 1) *
     WEIGHT_PER_CUSHION[game] ** notation.cushions.length

@@ -1,4 +1,4 @@
-import type {ShotPattern} from '../notation/types';
+import type {ShotNotation, ShotPattern} from '../notation/types';
 import type {Shot} from '../physics/types';
 import type {Game} from '../table/types';
 import {getEquivalentThreeCushionHandicap} from './handicapScale';

@@ -41,7 +41,7 @@ function getAimsAcrossBall(
 function getMinBankHitWidth({layout, positions}: SearchContext): number {
   const [first, second] = OBJECT_BALL_INDICES[layout.game];
   return Math.min(
-    1.2,
+    0.75,
     0.3 + getDistance(positions[first], positions[second]) / 500,
   );
 }
