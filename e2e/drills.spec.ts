@@ -1,0 +1,88 @@
+import type {Page} from '@playwright/test';
+import {analyzeTable, getPathRows, openApp, openPath} from './support/app';
+import {getButton, getVisibleElement, pressButtons} from './support/locators';
+import {createStoredRecords} from './support/storedState';
+import {createLayout, getCenter, getDrawnPosition} from './support/table';
+import {expect, test} from './support/test';
+
+const OWN_LAYOUT = createLayout([400, 300], [1500, 900], [2500, 1200]);
+
+function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', {name, exact: true});
+}
+
+/** From a problem, logs `results` in one session and returns to the problem. */
+async function practiceProblem(page: Page, results: string[]) {
+  await analyzeTable(page);
+  await expect(getPathRows(page).first()).toContainText('Outside angle');
+  await openPath(page);
+  await pressButtons(page, 'Practice this path', ...results);
+  await pressButtons(page, 'End', 'Back', 'Back');
+}
+
+test("acceptance check 5: three in a row earn two stars and five earn three, and the user's own table stays as it was", async ({
+  page,
+}) => {
+  await openApp(page, {layout: OWN_LAYOUT});
+  await pressButtons(page, 'Menu', 'Drills');
+  await pressButtons(page, 'Problem 1, Outside angle, 0 of 3 stars');
+  const stars = page.getByRole('img', {name: 'of 3 stars'});
+
+  await practiceProblem(page, Array(3).fill('Made'));
+  await expect(stars).toHaveAccessibleName('2 of 3 stars');
+  await practiceProblem(page, ['Missed', ...Array(5).fill('Made')]);
+  await expect(stars).toHaveAccessibleName('3 of 3 stars');
+  await pressButtons(page, 'Back');
+  await expect(getButton(page, /^Problem 1, .*3 of 3 stars/)).toBeVisible();
+
+  await page.reload();
+  for (const {id, x, y} of OWN_LAYOUT.balls) {
+    await expect
+      .poll(() => getDrawnPosition(page, id))
+      .toEqual({x: expect.closeTo(x, 0), y: expect.closeTo(y, 0)});
+  }
+  await pressButtons(page, 'Menu', 'Drills');
+  await expect(page.getByRole('tab', {selected: true})).toHaveAccessibleName(
+    'Beginner, 3 of 60 stars',
+  );
+});
+
+test("Drills opens on the game's highest started level, and a problem is locked and leads to its neighbours", async ({
+  page,
+}) => {
+  await openApp(page, {
+    settings: {game: '4ball'},
+    entries: createStoredRecords({
+      drillProgress: [
+        {id: '4ball-intermediate-2', bestRun: 1},
+        {id: '3cushion-advanced-1', bestRun: 5},
+      ],
+    }),
+  });
+  await pressButtons(page, 'Menu', 'Drills');
+  await expect(page.getByRole('tab', {selected: true})).toHaveAccessibleName(
+    'Intermediate, 1 of 60 stars',
+  );
+  for (const name of ['Intermediate', 'Beginner', 'Advanced']) {
+    await page.getByRole('tab', {name}).click();
+    await expect(
+      page.getByRole('tabpanel', {name}).getByRole('button'),
+    ).toHaveCount(20);
+  }
+
+  await pressButtons(page, /^Problem 20,/);
+  await expect(getButton(page, 'Next problem')).toBeDisabled();
+  await expect(page.getByRole('img', {name: / ball, /})).toHaveCount(4);
+  const cueBall = getVisibleElement(page, 'ball-cue');
+  const center = await getCenter(cueBall);
+  await page.mouse.move(center.x, center.y);
+  await page.mouse.down();
+  await page.mouse.move(center.x, center.y - 40, {steps: 5});
+  await page.mouse.up();
+  expect(await getCenter(cueBall)).toEqual(center);
+
+  await pressButtons(page, 'Back', /^Problem 1,/, 'Previous problem');
+  await expect(getHeading(page, 'Intermediate 20')).toBeVisible();
+  await pressButtons(page, 'Next problem', 'Next problem');
+  await expect(getHeading(page, 'Advanced 2')).toBeVisible();
+});
