@@ -30,7 +30,7 @@ const MAX_STEP_COUNT = 1000;
 /** Quarter diamonds, as `getLayoutDistance` measures them. */
 export const MIN_LAYOUT_DISTANCE = 8;
 const MIN_SAME_PATTERN_DISTANCE = 12;
-const MAX_BALL_SHIFT = 2;
+const MAX_BALL_SHIFT = 3;
 
 /** In units of success probability. */
 const COST_PER_RANK = 0.08;
@@ -119,6 +119,7 @@ function verifyProblem(slot: Slot, points: GridPoint[]): DrillProblem | null {
     : null;
 }
 
+/** Shifts one ball. */
 function drawNeighbor(
   points: GridPoint[],
   randomIndex: RandomIndex,
@@ -127,7 +128,9 @@ function drawNeighbor(
     const shift = randomIndex(2 * MAX_BALL_SHIFT + 1) - MAX_BALL_SHIFT;
     return Math.min(Math.max(gridIndex + shift, 1), gridSize - 1);
   }
-  return points.map(([long, short]) => [
+  const ballIndex = randomIndex(points.length);
+  const [long, short] = points[ballIndex];
+  return points.with(ballIndex, [
     shiftIndex(long, GRID_LENGTH),
     shiftIndex(short, GRID_WIDTH),
   ]);
@@ -139,7 +142,7 @@ function drawNeighbor(
  */
 export function createProblemSearch(game: Game) {
   const randomIndex = createSeededRandom(`drills ${game}`);
-  const samples: Sample[] = [];
+  const samples = new Map<string, Sample>();
 
   function addSample(points: GridPoint[]): Sample {
     const paths = findTopPaths(
@@ -147,7 +150,7 @@ export function createProblemSearch(game: Game) {
       'medium',
       DEFAULT_HANDICAPS[game],
     );
-    samples.push({points, paths});
+    samples.set(String(points), {points, paths});
     return {points, paths};
   }
 
@@ -155,10 +158,10 @@ export function createProblemSearch(game: Game) {
     slot: Slot,
     course: DrillProblem[],
   ): DrillProblem {
-    while (samples.length < INITIAL_SAMPLE_COUNT) {
+    while (samples.size < INITIAL_SAMPLE_COUNT) {
       addSample(drawGridPoints(randomIndex, GAME_BALL_IDS[game].length));
     }
-    const candidates = samples
+    const candidates = [...samples.values()]
       .flatMap(sample => createCandidate(slot, sample) ?? [])
       .filter(({points}) => isDistinct(slot, points, course));
 
@@ -175,6 +178,7 @@ export function createProblemSearch(game: Game) {
       best.cost += COST_PER_VISIT;
       const points = drawNeighbor(best.points, randomIndex);
       const neighbor =
+        !samples.has(String(points)) &&
         arePointsSeparated(points) &&
         isDistinct(slot, points, course) &&
         createCandidate(slot, addSample(points));

@@ -20,30 +20,31 @@ interface LevelPlan {
 const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
   '3cushion': {
     beginner: {
-      successRange: [0.43, 0.7],
-      lessons: [
-        ['outsideAngle', 4],
-        ['sideAngle', 4],
-        ['insideAngle', 4],
-        ['biasAngle', 4],
-        ['threeRailBank', 4],
-      ],
-    },
-    intermediate: {
-      successRange: [0.27, 0.42],
+      successRange: [0.4, 0.66],
       lessons: [
         ['outsideAngle', 4],
         ['sideAngle', 4],
         ['insideAngle', 2],
         ['biasAngle', 2],
-        ['outsideAngle', 2, 'twiceAround'],
-        ['sideAngle', 2, 'twiceAround'],
-        ['twoRailBank', 2],
+        ['threeRailBank', 4],
         ['ticky', 2],
+        ['sideAngle', 2, 'twiceAround'],
+      ],
+    },
+    intermediate: {
+      successRange: [0.26, 0.39],
+      lessons: [
+        ['outsideAngle', 4],
+        ['sideAngle', 4],
+        ['insideAngle', 4],
+        ['biasAngle', 2],
+        ['outsideAngle', 2, 'twiceAround'],
+        ['twoRailBank', 2],
+        ['oneRailBank', 2],
       ],
     },
     advanced: {
-      successRange: [0.15, 0.26],
+      successRange: [0.14, 0.25],
       lessons: [
         ['outsideAngle', 2],
         ['sideAngle', 2],

@@ -54,6 +54,14 @@ const LONG_SHORT_LONG_PATTERNS: DrillPattern[] = [
   'threeRailBank',
 ];
 
+/** Millimetres. The classic outside angle comes back down the table, and the short one is taught later. */
+const MIN_RETURN_DISTANCE = 1400;
+
+/** How far along the table the second ball lies from the second cushion of a ball-first path. */
+function getReturnDistance({contacts}: Path): number {
+  return Math.abs(contacts[contacts.length - 1].x - contacts[2].x);
+}
+
 /** More cushions than this would blur the pattern that the title names. */
 function getMaxCushionCount({
   game,
@@ -110,6 +118,12 @@ export function countRuleViolations(
   }
   if (slot.level === 'beginner' && slot.shotPattern !== 'drawShot') {
     conditions.push(path.tipY >= 0);
+  }
+  if (slot.level === 'beginner' && slot.shotPattern === 'outsideAngle') {
+    conditions.push(
+      path.tipX !== 0,
+      getReturnDistance(path) >= MIN_RETURN_DISTANCE,
+    );
   }
   return conditions.filter(isMet => !isMet).length;
 }
