@@ -10,6 +10,7 @@ import {useTranslation} from '@/i18n/useTranslation';
 import {MeasuredArea} from '../ui/MeasuredArea';
 import {useTableZoom} from '../zoom/useTableZoom';
 import {ZoomableTable, ZoomLayer} from '../zoom/ZoomableTable';
+import {CueStick} from './CueStick';
 import {LiveTrails} from './LiveTrails';
 import {MarkerLabel} from './MarkerLabel';
 import {MovingBalls} from './MovingBalls';
@@ -82,6 +83,7 @@ function SizedPlaybackTable({
         />
       ))}
       <ZoomLayer tableZoom={tableZoom}>
+        <CueStick scene={scene} />
         <PathGuides scene={scene} />
         {children}
         <LiveTrails scene={scene} />

@@ -17,6 +17,7 @@ export interface TableColors {
   clothEdge: string;
   grid: string;
   diamond: string;
+  cueStick: string;
   /** The disc behind a cushion number. */
   marker: string;
   balls: Record<BallColor, BallShades>;
@@ -29,6 +30,7 @@ export const TABLE_COLORS: TableColors = {
   clothEdge: '#1A62B0',
   grid: 'rgba(255, 255, 255, 0.14)',
   diamond: '#F1E6CF',
+  cueStick: '#D9B679',
   marker: '#0A2A50',
   balls: {
     white: {

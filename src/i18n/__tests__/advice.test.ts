@@ -42,7 +42,7 @@ test.each([
   [{thickness: 1, firstBallId: 'obj2'}, 'Hit yellow full'],
   [
     {aimPoint: {cushion: 'top', edgeNumber: 32.4}},
-    'Aim at 32.5 on the long cushion',
+    'Aim at 32.5 on the long cushion, to reach red first',
   ],
 ])('describes the hit %j', (hit, expected) => {
   expect(getInstruction(t, layout, {...notation, ...hit}).split(' · ')[0]).toBe(

@@ -53,7 +53,7 @@ export const advice = {
     veryThin: 'Hit %{ball} very thin, %{side} side',
     full: 'Hit %{ball} full',
     nearlyFull: 'Hit %{ball} nearly full, %{side} side',
-    cushionFirst: 'Aim at %{number} on the %{cushion}',
+    cushionFirst: 'Aim at %{number} on the %{cushion}, to reach %{ball} first',
   },
   tip: {
     /** Chooses the language's notation: `offsets` or `clock`. */

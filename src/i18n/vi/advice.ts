@@ -55,7 +55,7 @@ export const advice: typeof en.advice = {
     veryThin: 'Chạm thật mỏng bên %{side} %{ball}',
     full: 'Chạm chính giữa %{ball}',
     nearlyFull: 'Chạm gần giữa %{ball}, hơi lệch %{side}',
-    cushionFirst: 'Ngắm số %{number} trên %{cushion}',
+    cushionFirst: 'Ngắm số %{number} trên %{cushion}, để chạm %{ball} trước',
   },
   tip: {
     position: '%{clock}',
