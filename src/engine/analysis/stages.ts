@@ -1,5 +1,5 @@
 import type {Candidate} from '../search/candidates';
-import {SAFETY_SPEEDS} from '../search/safety';
+import {SAFETY_SPEED_GROUPS} from '../search/safety';
 import type {Sweep} from '../search/sweep';
 import {SWEEP_PASSES} from '../search/sweepPlan';
 import type {RouteStore} from './routeStore';
@@ -21,9 +21,9 @@ const OPTIMIZED_ROUTE_COUNT = 8;
 /** The paths that Results shows first, which all get the precise estimate. */
 const TOP_PATH_COUNT = 5;
 
-/** With fewer paths than this, the balls are swept again at a higher precision. */
+/** With fewer paths than this, every sweep is repeated at a higher precision. */
 const MIN_PATH_COUNT = 3;
-const RETRY_PRECISION = 3;
+const RETRY_PRECISION = 2;
 
 /** A safety is offered when no path succeeds this often. */
 const MIN_USEFUL_SUCCESS = 0.05;
@@ -84,6 +84,19 @@ function* planRefinement(store: RouteStore): Generator<Stage, undefined> {
   }
 }
 
+function* planSafety(store: RouteStore): Generator<Stage, undefined> {
+  for (const speeds of SAFETY_SPEED_GROUPS) {
+    const {paths, safetyPath} = store.getResult();
+    if (safetyPath || paths[0]?.successEst >= MIN_USEFUL_SUCCESS) {
+      return;
+    }
+    yield {
+      steps: speeds.map(speed => ({kind: 'safety', speed})),
+      endProgress: 0.99,
+    };
+  }
+}
+
 /** Yields the stages of an analysis, each planned from what `store` holds after the one before. */
 export function* planStages(
   {layout, seedShot}: AnalysisRequest,
@@ -112,11 +125,8 @@ export function* planStages(
   };
 
   if (store.getRankedPaths().length < MIN_PATH_COUNT) {
-    const ballFirstSweeps = passes
-      .flat()
-      .filter(sweep => sweep.maxLeadingCushionCount === 0);
     yield {
-      steps: createSweepSteps(ballFirstSweeps, RETRY_PRECISION),
+      steps: createSweepSteps(passes.flat(), RETRY_PRECISION),
       endProgress: 0.8,
     };
     yield {
@@ -127,11 +137,5 @@ export function* planStages(
 
   yield* planRefinement(store);
 
-  const [best] = store.getRankedPaths();
-  if (!best || best.path.successEst < MIN_USEFUL_SUCCESS) {
-    yield {
-      steps: SAFETY_SPEEDS.map(speed => ({kind: 'safety', speed})),
-      endProgress: 1,
-    };
-  }
+  yield* planSafety(store);
 }

@@ -37,7 +37,7 @@ const GAME_STYLES: Record<Game, GameStyle> = {
     difficultyPerDemand: 10,
     routineSpeed: 3,
     routineCushionCount: 4,
-    speedCost: 0.04,
+    speedCost: 0.03,
   },
   '4ball': {
     min: Math.min(...FOUR_BALL_HANDICAPS),

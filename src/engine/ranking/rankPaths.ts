@@ -15,7 +15,7 @@ export interface RatedPath {
 
 /** Of two near-equal routes the shorter leads. A 4-Ball player takes a cushion only for a real gain. */
 const WEIGHT_PER_CUSHION: Record<Game, number> = {
-  '3cushion': 0.94,
+  '3cushion': 0.97,
   '4ball': 0.8,
 };
 
@@ -46,7 +46,7 @@ export function getRankingScore(
 
 /** A mild preference for a route that the sweep found with many tips and speeds. */
 export function getRobustnessWeight(candidateCount: number): number {
-  return (1 + candidateCount) ** 0.15;
+  return (1 + candidateCount) ** 0.25;
 }
 
 function compareScores(first: RatedPath, second: RatedPath): number {

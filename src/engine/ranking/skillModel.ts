@@ -33,7 +33,7 @@ const MAX_SPEED_ERROR_RATIO = 0.2;
 const MAX_TIP_ERROR = 0.15;
 
 const ROUTINE = 1.35;
-const RARE = 0.7;
+const RARE = 0.6;
 
 /** The outside and side angles are half of all professional shots; each rare route is about 1%. */
 const PATTERN_FAMILIARITY: Partial<Record<ShotPattern, number>> = {

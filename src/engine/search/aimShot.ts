@@ -46,7 +46,7 @@ export function centerShot(
     2,
   );
   const shift = (start + end) / 2 - shot.directionDegrees;
-  const centeredAim = [1, 0.5]
+  const centeredAim = [1, 0.5, 0.2]
     .map(fraction => normalizeAim(shot.directionDegrees + fraction * shift))
     .find(aim => getCleanRoute(context, shot, aim) === route);
   return redirectShot(shot, centeredAim ?? shot.directionDegrees);

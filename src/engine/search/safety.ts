@@ -12,7 +12,11 @@ import {divideRange} from './aimWindows';
 import {findBankHits, getDirectHits} from './firstHits';
 import {redirectShot, type SearchContext} from './searchContext';
 
-export const SAFETY_SPEEDS = [1, 1.5, 2, 2.5];
+/** Soft speeds, and the harder ones for when no soft shot is legal. */
+export const SAFETY_SPEED_GROUPS = [
+  [1, 1.5, 2, 2.5],
+  [3, 4, 5],
+];
 
 const FINALIST_COUNT = 4;
 const SAMPLE_COUNT = 12;
@@ -62,7 +66,10 @@ export function findSafety(
   const compareSeparations = (first: Safety, second: Safety) =>
     second.separation - first.separation;
 
-  return [...getDirectHits(context), ...findBankHits(context, plainShot, 3)]
+  return [
+    ...getDirectHits(context),
+    ...findBankHits(context, plainShot, Math.ceil(speed) + 1),
+  ]
     .flatMap(hit => {
       const isDirect = hit.leadingCushionCount === 0;
       const aimDistance = isDirect

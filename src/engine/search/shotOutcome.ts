@@ -84,7 +84,7 @@ export function createShotEvaluator(
       }
       return (progress & decidedMask) !== 0;
     },
-    onRest: ball => ball.index === 0,
+    onRest: ball => ball.index === 0 && !(progress & SCORED),
     maxEventCount: MAX_EVENT_COUNT,
   };
 
