@@ -55,7 +55,7 @@ function scoreGeometry(
 ): number {
   return (
     roundness *
-    getRamp(solidity, 0.5, 0.8) *
+    getRamp(solidity, 0.4, 0.7) *
     getRamp(radius, 0.6, 0.85) *
     getRamp(radius, 1.8, 1.4) *
     getRamp(contrast, 10, 40) *

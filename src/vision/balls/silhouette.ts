@@ -18,7 +18,7 @@ const RAY_DISTANCES = createRange(17).map(index => index * RAY_STEP);
 const INTERIOR_INDEX = 3;
 const EXTERIOR_INDEX = 14;
 /** Share of the contrast at which the edge lies; below a half, so that the shaded underside counts as ball. */
-const EDGE_LEVEL = 0.3;
+const EDGE_LEVEL = 0.35;
 const MIN_EDGE_POINT_COUNT = 8;
 /** In ball radii. The small shift keeps a fit from moving to an overlapping ball. */
 const MAX_RADIUS = 1.8;

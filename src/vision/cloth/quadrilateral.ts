@@ -1,11 +1,14 @@
 import {getDistance} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
 import {getCombinations, sortByScore} from '../collections';
+import {getCentroid, interpolatePoints} from '../geometry/lines';
 import {
   clipSegment,
   createInteriorGrid,
   getNextCorner,
+  getSides,
   intersectSides,
+  isInsideSides,
   type Polygon,
 } from '../geometry/polygons';
 import {isInsideRaster} from '../image/raster';
@@ -18,6 +21,8 @@ const GAP_PENALTY = 0.5;
 const MIN_SIDE_SUPPORT = 0.25;
 const MIN_VISIBLE_SHARE = 0.5;
 const MIN_CLOTH_SHARE = 0.7;
+/** The table that a photo is aimed at covers the photo's centre when enlarged by this factor. */
+const AIM_TOLERANCE = 3;
 
 function scoreSide(
   region: Region,
@@ -52,6 +57,14 @@ function isFilledByRegion(corners: Polygon, region: Region): boolean {
   );
 }
 
+function isAimedAt(corners: Polygon, {width, height}: Region): boolean {
+  const center = {x: width / 2, y: height / 2};
+  return isInsideSides(
+    getSides(corners),
+    interpolatePoints(getCentroid(corners), center, 1 / AIM_TOLERANCE),
+  );
+}
+
 /**
  * The four boundary lines that enclose `region` best. Corners may be hidden or out of frame, and the
  * region may spill into a neighbouring table.
@@ -74,7 +87,8 @@ export function findQuadrilateral(region: Region): Polygon | undefined {
     );
     return score > 0 ? [{corners, score}] : [];
   });
-  return sortByScore(candidates).find(({corners}) =>
-    isFilledByRegion(corners, region),
+  return sortByScore(candidates).find(
+    ({corners}) =>
+      isAimedAt(corners, region) && isFilledByRegion(corners, region),
   )?.corners;
 }
