@@ -58,25 +58,37 @@ function scoreColorOrder([white, yellow, ...reds]: Color[]): number {
   );
 }
 
+/** Removes a cool cast, which shows on the white ball. A warm one cannot be told from that ball's own ivory. */
+function balanceColor({red, green, blue}: Color, white: Color): Color {
+  return {
+    red: red * Math.max(1, white.green / white.red),
+    green,
+    blue: blue * Math.min(1, white.green / white.blue),
+  };
+}
+
+/** `members` are in the order of `ballColors`. */
 function createBallSet(
   members: BallCandidate[],
-  colors: readonly BallColor[],
+  ballColors: readonly BallColor[],
 ): BallSet {
-  const sizeRatios = members.map(member => member.silhouette.radius);
+  const [white, ...others] = members.map(member => member.color);
+  const colors = [white, ...others.map(color => balanceColor(color, white))];
+  const radii = members.map(member => member.silhouette.radius);
   const product = members.reduce(
     (result, member, index) =>
-      result * member.score * scoreColor(member.color, colors[index]),
+      result * member.score * scoreColor(colors[index], ballColors[index]),
     1,
   );
   return {
     balls: members.map(({position}, index) => ({
-      color: colors[index],
+      color: ballColors[index],
       ...position,
     })),
     score:
       product ** (1 / members.length) *
-      scoreColorOrder(members.map(member => member.color)) *
-      getRamp(Math.max(...sizeRatios) / Math.min(...sizeRatios), 1.8, 1.3),
+      scoreColorOrder(members.map(({color}) => balanceColor(color, white))) *
+      getRamp(Math.max(...radii) / Math.min(...radii), 1.8, 1.3),
   };
 }
 

@@ -20,6 +20,8 @@ const DIRECTIONS = createDirections(16);
 /** In radii of the object. */
 const COLOR_DISTANCES = [0.25, 0.5, 0.7];
 const MIN_COLOR_SAMPLE_COUNT = 6;
+/** As a share of the cloth's brightness: chalk marks and worn spots stay within it. */
+const CLOTH_COLOR_TOLERANCE = 0.2;
 /** In radii of the object; a touching ball of the same color ends at 3. */
 const LIMB_DISTANCES = [1.3, 2, 2.7, 3.4];
 /** A rounder object is a ball even when a cue of its color points at it. */
@@ -48,6 +50,13 @@ function measureColor(
     .sort((first, second) => first.red - second.red);
   return getMedianColor(
     colors.slice(0.4 * colors.length, 0.85 * colors.length),
+  );
+}
+
+function isClothColored({color}: BallCandidate, cloth: Color): boolean {
+  return (
+    getColorDistance(color, cloth) <
+    CLOTH_COLOR_TOLERANCE * Math.hypot(cloth.red, cloth.green, cloth.blue)
   );
 }
 
@@ -91,5 +100,9 @@ export function findBallCandidates(
         objects.filter(other => other !== object),
       ),
     }))
-    .filter(candidate => !isEndOfLimb(photo, candidate, clothColor));
+    .filter(
+      candidate =>
+        !isClothColored(candidate, clothColor) &&
+        !isEndOfLimb(photo, candidate, clothColor),
+    );
 }

@@ -23,6 +23,9 @@ const MIN_EDGE_POINT_COUNT = 8;
 /** In ball radii. The small shift keeps a fit from moving to an overlapping ball. */
 const MAX_RADIUS = 1.8;
 const MAX_CENTER_SHIFT = 0.65;
+/** An edge point may be off the circle by this many radii plus this many pixels. */
+const SHAPE_TOLERANCE = 0.16;
+const PIXEL_TOLERANCE = 0.5;
 
 /** In the coordinates of a `BallFrame`. */
 export interface Silhouette extends Circle {
@@ -51,13 +54,13 @@ function findEdgeDistance(profile: number[], level: number): number | null {
 }
 
 /** A consensus fit, since a cushion or another ball may hide part of the circumference. */
-function fitEdgePoints(points: Point[], tolerance: number) {
+function fitEdgePoints(points: Point[], rayCount: number, tolerance: number) {
   const getRoundness = (circle: Circle) =>
     getSum(
       points.map(point =>
         getRamp(getRadialError(circle, point), tolerance, tolerance / 3),
       ),
-    ) / RAY_DIRECTIONS.length;
+    ) / rayCount;
   const circles = points.map((point, index) => {
     const spacing = Math.ceil(points.length / (index % 2 ? 3 : 6));
     return fitCircle([
@@ -111,10 +114,20 @@ export function fitSilhouette(
   const points = RAY_DIRECTIONS.flatMap(({x, y}, index) => {
     const distance = findEdgeDistance(profiles[index], edgeLevel);
     return distance === null ? [] : {x: distance * x, y: distance * y};
-  }).filter(point => !isHidden(frame.getPixel(point)));
-  if (points.length < MIN_EDGE_POINT_COUNT) {
+  });
+  const visiblePoints = points.filter(
+    point => !isHidden(frame.getPixel(point)),
+  );
+  if (visiblePoints.length < MIN_EDGE_POINT_COUNT) {
     return null;
   }
-  const circle = fitEdgePoints(points, 0.16 + 0.5 / frame.radius);
+  // A ray that a cushion cuts off counts only half against the ball.
+  const rayCount =
+    RAY_DIRECTIONS.length - (points.length - visiblePoints.length) / 2;
+  const circle = fitEdgePoints(
+    visiblePoints,
+    rayCount,
+    SHAPE_TOLERANCE + PIXEL_TOLERANCE / frame.radius,
+  );
   return circle && {...circle, solidity, contrast};
 }

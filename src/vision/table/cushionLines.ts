@@ -107,13 +107,20 @@ export function findCushionLine(
     };
   };
 
-  const noseLine =
-    faceWidth >= MIN_FACE_WIDTH
-      ? fitFeature(0, sampleProfile => findNoseOffset(sampleProfile, faceWidth))
-      : null;
-  return noseLine && noseLine.support >= MIN_NOSE_SUPPORT
-    ? noseLine
-    : fitFeature(CUSHION_WIDTH + CUSHION_RISE * parallax, sampleProfile =>
-        findClothEdgeOffset(sampleProfile, CUSHION_WIDTH),
-      );
+  const fitClothEdge = () =>
+    fitFeature(CUSHION_WIDTH + CUSHION_RISE * parallax, sampleProfile =>
+      findClothEdgeOffset(sampleProfile, CUSHION_WIDTH),
+    );
+  if (faceWidth < MIN_FACE_WIDTH) {
+    return fitClothEdge();
+  }
+  const noseLine = fitFeature(0, sampleProfile =>
+    findNoseOffset(sampleProfile, faceWidth),
+  );
+  if (noseLine.support >= MIN_NOSE_SUPPORT) {
+    return noseLine;
+  }
+  // Here a wide face can pass for the rail, so the edge counts for less.
+  const edgeLine = fitClothEdge();
+  return {...edgeLine, support: edgeLine.support / 2};
 }

@@ -1,7 +1,7 @@
 import {createClothDistance} from '../cloth/clothDistance';
 import {createRange, findMaximumIndex} from '../collections';
 import {getColorDistance, getMedianColor, type Color} from '../image/raster';
-import {findPeak, getMean, getMedian} from '../statistics';
+import {findPeak, getMean, getMedian, smoothValues} from '../statistics';
 
 /** The color at `offset` millimetres outward from the estimated cushion nose. */
 export type ProfileSampler = (offset: number) => Color;
@@ -81,8 +81,10 @@ export function findNoseOffset(
   const step = faceWidth / FACE_STEP_COUNT;
   const halfCount = Math.ceil(SEARCH_RADIUS / step) + 3 * FACE_STEP_COUNT;
   const getOffset = (index: number) => (index - halfCount) * step;
-  const lumas = createRange(2 * halfCount).map(index =>
-    getLuma(sampleProfile(getOffset(index))),
+  const lumas = smoothValues(
+    createRange(2 * halfCount).map(index =>
+      getLuma(sampleProfile(getOffset(index))),
+    ),
   );
   for (
     let index = 2 * FACE_STEP_COUNT;
