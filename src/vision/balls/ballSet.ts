@@ -6,6 +6,8 @@ import type {DetectedBall} from '../types';
 import type {BallCandidate} from './candidates';
 
 const MAX_CANDIDATE_COUNT = 7;
+/** Between neighbouring channels of the white ball; a bluer object is not white under cool light. */
+const MAX_CAST_RATIO = 1.3;
 const GAME_COLORS: Record<Game, readonly BallColor[]> = {
   '3cushion': ['white', 'yellow', 'red'],
   '4ball': ['white', 'yellow', 'red', 'red'],
@@ -53,6 +55,7 @@ function scoreColor(color: Color, ballColor: BallColor): number {
 function scoreColorOrder([white, yellow, ...reds]: Color[]): number {
   return Math.min(
     getRamp(getWarmth(yellow) - getWarmth(white), 0.05, 0.2),
+    getRamp(white.blue / Math.max(1, yellow.blue), 0.7, 1),
     ...reds.map(red => getRamp(getHue(yellow) - getHue(red), 8, 20)),
     ...reds.map(red => getRamp(white.green / red.green, 1.1, 1.5)),
   );
@@ -60,10 +63,12 @@ function scoreColorOrder([white, yellow, ...reds]: Color[]): number {
 
 /** Removes a cool cast, which shows on the white ball. A warm one cannot be told from that ball's own ivory. */
 function balanceColor({red, green, blue}: Color, white: Color): Color {
+  const getCastRatio = (cooler: number, warmer: number) =>
+    Math.min(MAX_CAST_RATIO, Math.max(1, cooler / warmer));
   return {
-    red: red * Math.max(1, white.green / white.red),
+    red: red * getCastRatio(white.green, white.red),
     green,
-    blue: blue * Math.min(1, white.green / white.blue),
+    blue: blue / getCastRatio(white.blue, white.green),
   };
 }
 

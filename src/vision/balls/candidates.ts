@@ -7,7 +7,7 @@ import {
   type Color,
   type Raster,
 } from '../image/raster';
-import type {TableView} from '../table/tableView';
+import {isBeyondNoses, type TableView} from '../table/tableView';
 import {createRedExcessSampler} from './redExcess';
 import {
   findRoundObjects,
@@ -60,15 +60,17 @@ function isClothColored({color}: BallCandidate, cloth: Color): boolean {
   );
 }
 
-/** Whether the candidate's color continues far in some direction, as a fist's does. */
+/** Whether the candidate's color continues far across the bed, as a fist's does. */
 function isEndOfLimb(
   photo: Raster,
+  view: TableView,
   candidate: BallCandidate,
   clothColor: Color,
 ): boolean {
   const tolerance = getColorDistance(candidate.color, clothColor) / 4;
   const hasSameColor = ({x, y}: Point) =>
-    getColorDistance(sampleColor(photo, x, y), candidate.color) < tolerance;
+    getColorDistance(sampleColor(photo, x, y), candidate.color) < tolerance &&
+    !isBeyondNoses(view, {x, y});
   return (
     candidate.silhouette.roundness < MAX_LIMB_ROUNDNESS &&
     DIRECTIONS.some(direction =>
@@ -103,6 +105,6 @@ export function findBallCandidates(
     .filter(
       candidate =>
         !isClothColored(candidate, clothColor) &&
-        !isEndOfLimb(photo, candidate, clothColor),
+        !isEndOfLimb(photo, view, candidate, clothColor),
     );
 }

@@ -4,17 +4,13 @@ import {sortByScore, suppressDuplicates} from '../collections';
 import {createDirections} from '../geometry/circles';
 import {unprojectPoint} from '../geometry/homography';
 import {getRamp} from '../statistics';
-import {
-  getCushionDistance,
-  isBehindCushion,
-  type TableView,
-} from '../table/tableView';
+import {getCushionDistance, type TableView} from '../table/tableView';
 import {createBallFrame, type BallFrame} from './ballFrame';
 import {findBlobs} from './blobs';
 import type {RedExcessSampler} from './redExcess';
 import {fitSilhouette, type Silhouette} from './silhouette';
 
-const MIN_BALL_SCORE = 0.45;
+const MIN_BALL_SCORE = 0.5;
 /** A silhouette at least this round overlaps no other ball. */
 const ISOLATED_ROUNDNESS = 0.85;
 /** In radii: where a partly hidden ball is looked for. */
@@ -79,9 +75,7 @@ export function findRoundObjects(
   ballRadius: number,
 ): RoundObject[] {
   const fitObject = (frame: BallFrame): RoundObject[] => {
-    const silhouette = fitSilhouette(sampleRedExcess, frame, pixel =>
-      isBehindCushion(view, pixel),
-    );
+    const silhouette = fitSilhouette(sampleRedExcess, frame, view);
     if (!silhouette) {
       return [];
     }

@@ -7,6 +7,11 @@ import {
   type Circle,
 } from '../geometry/circles';
 import {getMedian, getQuantile, getRamp, getSum} from '../statistics';
+import {
+  isBehindCushion,
+  isBeyondNoses,
+  type TableView,
+} from '../table/tableView';
 import type {BallFrame} from './ballFrame';
 import type {RedExcessSampler} from './redExcess';
 
@@ -89,7 +94,7 @@ function fitEdgePoints(points: Point[], rayCount: number, tolerance: number) {
 export function fitSilhouette(
   sampleRedExcess: RedExcessSampler,
   frame: BallFrame,
-  isHidden: (pixel: Point) => boolean,
+  view: TableView,
 ): Silhouette | null {
   const profiles = RAY_DIRECTIONS.map(direction =>
     RAY_DISTANCES.map(distance =>
@@ -111,19 +116,28 @@ export function fitSilhouette(
   );
   const solidity =
     interior.filter(value => value > edgeLevel).length / interior.length;
+  const distances = profiles.map(profile =>
+    findEdgeDistance(profile, edgeLevel),
+  );
   const points = RAY_DIRECTIONS.flatMap(({x, y}, index) => {
-    const distance = findEdgeDistance(profiles[index], edgeLevel);
+    const distance = distances[index];
     return distance === null ? [] : {x: distance * x, y: distance * y};
   });
   const visiblePoints = points.filter(
-    point => !isHidden(frame.getPixel(point)),
+    point => !isBehindCushion(view, frame.getPixel(point)),
   );
   if (visiblePoints.length < MIN_EDGE_POINT_COUNT) {
     return null;
   }
-  // A ray that a cushion cuts off counts only half against the ball.
+  // A ray that a near cushion cuts off, or that runs into a far rail, counts only half against the ball.
+  const railRayCount = RAY_DIRECTIONS.filter(
+    (direction, index) =>
+      distances[index] === null &&
+      isBeyondNoses(view, frame.getPixel(direction)),
+  ).length;
   const rayCount =
-    RAY_DIRECTIONS.length - (points.length - visiblePoints.length) / 2;
+    RAY_DIRECTIONS.length -
+    (points.length - visiblePoints.length + railRayCount) / 2;
   const circle = fitEdgePoints(
     visiblePoints,
     rayCount,

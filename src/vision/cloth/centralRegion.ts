@@ -37,7 +37,7 @@ function extractComponent(
   return queue.subarray(0, length);
 }
 
-/** The size of `component`, counting pixels near the image's centre far more. A sample of the pixels suffices. */
+/** Grows with the pixels near the image's centre, of which a sample suffices, and falls with the others. */
 function getCentralWeight(
   component: Int32Array,
   width: number,
@@ -49,7 +49,7 @@ function getCentralWeight(
     const y = component[index] / (width * height) - 0.5;
     weight += Math.exp(-(x * x + y * y) / (2 * CENTER_SPREAD ** 2));
   }
-  return weight;
+  return weight / Math.sqrt(component.length);
 }
 
 /** The connected part of `region` that the photo is aimed at, and so not a neighbouring table or a floor of the same color. */

@@ -108,6 +108,10 @@ export function getCushionDistance({table}: TableView, {x, y}: Point): number {
   return Math.min(x, y, table.length - x, table.width - y);
 }
 
+export function isBeyondNoses(view: TableView, pixel: Point): boolean {
+  return getCushionDistance(view, unprojectPoint(view.homography, pixel)) < 0;
+}
+
 /** Whether a cushion on the camera's side covers the bed at `pixel`. */
 export function isBehindCushion(
   {table, homography, cameraPosition}: TableView,
