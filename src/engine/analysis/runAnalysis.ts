@@ -53,9 +53,9 @@ export async function runAnalysis(
         startTask(index);
       }
     }
-    const {threadIndex, task, result} = await Promise.race(
-      runningTasks.values(),
-    );
+    const {threadIndex, task, result} = await Promise.race([
+      ...runningTasks.values(),
+    ]);
     runningTasks.delete(threadIndex);
     analysis.submitResult(task, result);
     onProgress(analysis.getProgress(), analysis.getResult);

@@ -15,7 +15,7 @@ export interface Stage {
 
 const BALL_FIRST_SWEEPS_PER_TASK = 6;
 const ROUTES_PER_TASK = 6;
-const CANDIDATES_PER_ROUTE = 12;
+const CANDIDATES_PER_ROUTE = 20;
 
 const OPTIMIZED_ROUTE_COUNT = 8;
 /** The paths that Results shows first, which all get the precise estimate. */
@@ -130,7 +130,10 @@ export function* planStages(
       endProgress: 0.8,
     };
     yield {
-      steps: createVerifySteps(store.getCandidatesByRoute(), Infinity),
+      steps: createVerifySteps(
+        store.getCandidatesByRoute(),
+        RETRY_PRECISION * CANDIDATES_PER_ROUTE,
+      ),
       endProgress: 0.85,
     };
   }

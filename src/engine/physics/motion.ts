@@ -62,7 +62,10 @@ export function strikeBall(ball: BallState, shot: Shot, radius: number): void {
   ball.spinZ = spinPerOffset * shot.tipOffsetX * speed;
 }
 
-/** Derives the accelerations and the end of the segment that starts from the ball's state. */
+/**
+ * Derives the accelerations and the end of the segment that starts from the ball's state. This is
+ * the engine's hottest function, and it is one piece so that its values stay in local variables.
+ */
 export function startSegment(
   ball: SimulatedBall,
   parameters: PhysicsParameters,

@@ -1,5 +1,6 @@
 import type {ShotNotation, ShotPattern} from '../notation/types';
 import type {Shot} from '../physics/types';
+import {getSubtendedAngle} from '../search/aimRange';
 import type {Game} from '../table/types';
 import {getEquivalentThreeCushionHandicap} from './handicapScale';
 
@@ -76,7 +77,7 @@ export function getExecutionErrors(
       ? CUSHION_FIRST_AIM_ERROR_DEGREES
       : Math.hypot(
           AIM_ERROR_DEGREES,
-          ((OVERLAP_ERROR / aimDistance) * 180) / Math.PI,
+          getSubtendedAngle(OVERLAP_ERROR, aimDistance),
         );
   const strokeFactor =
     1 +

@@ -4,7 +4,7 @@ import {
   SPEED_LEVELS,
   type TipAndSpeed,
 } from '../notation/grids';
-import {divideRange} from './aimWindows';
+import {divideRange} from './aimRange';
 import {
   createCandidate,
   findScoringWindows,

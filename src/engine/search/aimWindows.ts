@@ -1,15 +1,10 @@
 import type {Shot} from '../physics/types';
+import {subtractRange, type AimRange} from './aimRange';
 import type {RouteCode} from './routeCode';
 import {redirectShot, type SearchContext} from './searchContext';
 import {NO_PASS, traceCueBall, type Leg, type TracePlan} from './traceCueBall';
 
 const {abs, max, min} = Math;
-
-/** Directions in degrees, with `start` below `end`. */
-export interface AimRange {
-  start: number;
-  end: number;
-}
 
 /** The aims at which a trace reaches its target by one route. */
 export interface AimWindow extends AimRange {
@@ -60,15 +55,6 @@ function needsSubdivision(
     endLeg = endLeg && endLeg.next;
   }
   return false;
-}
-
-/** Shrinks `range` to the larger part that `obstacle` leaves of it. */
-function subtractRange(range: AimRange, obstacle: AimRange): void {
-  if (obstacle.start - range.start > range.end - obstacle.end) {
-    range.end = min(range.end, obstacle.start);
-  } else {
-    range.start = max(range.start, obstacle.end);
-  }
 }
 
 /** Appends the parts of windows between two traces, by linear interpolation of each leg's miss. */
@@ -189,16 +175,4 @@ export function mergeWindows(
     }
   }
   return windows;
-}
-
-/** `intervalCount` + 1 evenly spaced aims from `start` to `end`. */
-export function divideRange(
-  {start, end}: AimRange,
-  intervalCount: number,
-): number[] {
-  const aims = [];
-  for (let index = 0; index <= intervalCount; index++) {
-    aims.push(start + ((end - start) * index) / intervalCount);
-  }
-  return aims;
 }

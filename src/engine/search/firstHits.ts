@@ -1,7 +1,8 @@
 import type {Shot} from '../physics/types';
 import {getOffset} from '../table/geometry';
 import {BALL_IDS, type Game} from '../table/types';
-import {divideRange, mergeWindows, scanAims, type AimRange} from './aimWindows';
+import {divideRange, type AimRange} from './aimRange';
+import {mergeWindows, scanAims} from './aimWindows';
 import type {SearchContext} from './searchContext';
 import {NO_BALL} from './traceCueBall';
 

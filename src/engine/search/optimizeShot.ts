@@ -32,7 +32,10 @@ function getStrokeKey({tipX, tipY, speed}: TipAndSpeed): number {
 }
 
 function compareTrials(first: Trial, second: Trial): number {
-  return second.score - first.score;
+  return (
+    second.score - first.score ||
+    compareCandidates(first.candidate, second.candidate)
+  );
 }
 
 /**

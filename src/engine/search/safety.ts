@@ -7,8 +7,8 @@ import {isLegalShot} from '../rules/fouls';
 import {isScoringShot} from '../rules/scoring';
 import {getDistance, isCushionName} from '../table/dimensions';
 import {getBall} from '../table/geometry';
+import {divideRange} from './aimRange';
 import {normalizeAim} from './aimShot';
-import {divideRange} from './aimWindows';
 import {findBankHits, getDirectHits} from './firstHits';
 import {redirectShot, type SearchContext} from './searchContext';
 

@@ -1,6 +1,6 @@
 import {NEVER} from '../physics/contactTime';
 import type {Shot} from '../physics/types';
-import type {AimRange} from './aimWindows';
+import type {AimRange} from './aimRange';
 import {MAX_CUSHION_COUNT, NO_ROUTE, type RouteCode} from './routeCode';
 import {redirectShot, type SearchContext} from './searchContext';
 

@@ -11,6 +11,7 @@ import {
   getUnitVector,
 } from '../table/geometry';
 import type {TableLayout} from '../table/types';
+import {getSubtendedAngle} from './aimRange';
 import {hasSameFirstHit, NO_ROUTE} from './routeCode';
 import {findScoringRange, getCleanRoute} from './scoringRange';
 import {createSearchContext, redirectShot} from './searchContext';
@@ -69,7 +70,7 @@ function getInitialStep({balls}: TableLayout, path: Path): number {
   );
   return path.side === 'none'
     ? BANK_INITIAL_STEP_DEGREES
-    : ((INITIAL_STEP_DISTANCE / distance) * 180) / Math.PI;
+    : getSubtendedAngle(INITIAL_STEP_DISTANCE, distance);
 }
 
 /** The range of aims in which the path's tip and speed score; undefined for a safety. */

@@ -1,6 +1,7 @@
 import {createShot, getTipAndSpeed} from '../notation/grids';
 import type {Shot} from '../physics/types';
 import {getDistance} from '../table/dimensions';
+import {divideRange, getSubtendedAngle} from './aimRange';
 import {normalizeAim} from './aimShot';
 import {NO_ROUTE} from './routeCode';
 import {findScoringRange, getCleanRoute} from './scoringRange';
@@ -9,7 +10,19 @@ import {redirectShot, type SearchContext} from './searchContext';
 /** Millimetres. Rounding two balls to whole millimetres shifts them against each other by less. */
 const POSITION_TOLERANCE = 1.5;
 const MIN_SEARCH_RADIUS_DEGREES = 0.3;
-const STEP_COUNT = 20;
+const INTERVAL_COUNT = 40;
+
+function getSearchRadius({
+  positions: [cueBall, ...otherBalls],
+}: SearchContext): number {
+  const nearestDistance = Math.min(
+    ...otherBalls.map(ball => getDistance(cueBall, ball)),
+  );
+  return (
+    MIN_SEARCH_RADIUS_DEGREES +
+    getSubtendedAngle(POSITION_TOLERANCE, nearestDistance)
+  );
+}
 
 /**
  * The shot with the tip and speed of `seedShot` that scores at its aim or, since the balls may
@@ -23,29 +36,29 @@ export function recoverSeedShot(
     normalizeAim(seedShot.directionDegrees),
     getTipAndSpeed(seedShot),
   );
-  if (getCleanRoute(context, shot, shot.directionDegrees) !== NO_ROUTE) {
+  const seedAim = shot.directionDegrees;
+  const getRouteAt = (aim: number) => getCleanRoute(context, shot, aim);
+  if (getRouteAt(seedAim) !== NO_ROUTE) {
     return shot;
   }
-  const [cueBall, ...objectBalls] = context.positions;
-  const nearestDistance = Math.min(
-    ...objectBalls.map(ball => getDistance(cueBall, ball)),
-  );
-  const step =
-    (MIN_SEARCH_RADIUS_DEGREES +
-      ((POSITION_TOLERANCE / nearestDistance) * 180) / Math.PI) /
-    STEP_COUNT;
-  for (let index = 2; index < 2 * STEP_COUNT + 2; index++) {
-    const aim = normalizeAim(
-      shot.directionDegrees + (index % 2 ? -step : step) * (index >> 1),
-    );
-    const route = getCleanRoute(context, shot, aim);
-    if (route !== NO_ROUTE) {
-      const isOnRoute = (otherAim: number) =>
-        getCleanRoute(context, shot, otherAim) === route;
-      const {start, end} = findScoringRange(isOnRoute, aim, 2 * step, 2);
-      const center = normalizeAim((start + end) / 2);
-      return redirectShot(shot, isOnRoute(center) ? center : aim);
-    }
+
+  const radius = getSearchRadius(context);
+  const nearestAim = divideRange({start: -radius, end: radius}, INTERVAL_COUNT)
+    .sort(
+      (first, second) => Math.abs(first) - Math.abs(second) || first - second,
+    )
+    .map(offset => normalizeAim(seedAim + offset))
+    .find(aim => getRouteAt(aim) !== NO_ROUTE);
+  if (nearestAim === undefined) {
+    return null;
   }
-  return null;
+  const route = getRouteAt(nearestAim);
+  const {start, end} = findScoringRange(
+    aim => getRouteAt(aim) === route,
+    nearestAim,
+    radius / 10,
+    2,
+  );
+  const center = normalizeAim((start + end) / 2);
+  return redirectShot(shot, getRouteAt(center) === route ? center : nearestAim);
 }

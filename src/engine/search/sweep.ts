@@ -20,9 +20,17 @@ export interface Sweep extends TipAndSpeed {
   maxLeadingCushionCount: number;
 }
 
-/** Degrees. A narrower window is too hard to hit for any player. */
-const MIN_DIRECT_WINDOW = 0.05;
-const MIN_BANK_WINDOW = 0.12;
+interface Resolution {
+  /** Degrees. A narrower window is too hard to hit for any player. */
+  minWindow: number;
+  /** Intervals between the aims across a distant ball. A near one, being wider, gets more. */
+  intervalCount: number;
+}
+
+const DIRECT_RESOLUTION: Resolution = {minWindow: 0.05, intervalCount: 14};
+const BANK_RESOLUTION: Resolution = {minWindow: 0.12, intervalCount: 5};
+const DEGREES_PER_EXTRA_INTERVAL = 3;
+const MAX_INTERVAL_COUNT = 32;
 
 /** Aims across the ball in equal steps of cut angle, which crowds them at the sensitive thin edges. */
 function getAimsAcrossBall(
@@ -70,17 +78,17 @@ export function runSweep(
         getMinBankHitWidth(context) / precision,
       )
     : getDirectHits(context);
-  const minWindow =
-    (isCushionFirst ? MIN_BANK_WINDOW : MIN_DIRECT_WINDOW) / precision ** 2;
+  const resolution = isCushionFirst ? BANK_RESOLUTION : DIRECT_RESOLUTION;
+  const minWindow = resolution.minWindow / precision ** 2;
   const candidates: Candidate[] = [];
   for (const hit of hits) {
     const width = hit.end - hit.start;
 
     const intervalCount = Math.min(
-      Math.ceil(precision * Math.min(32, 12 + width / 3)),
-      Math.ceil(width / (2.5 * minWindow)) + 1,
+      MAX_INTERVAL_COUNT,
+      resolution.intervalCount + Math.round(width / DEGREES_PER_EXTRA_INTERVAL),
     );
-    const aims = getAimsAcrossBall(hit, intervalCount);
+    const aims = getAimsAcrossBall(hit, precision * intervalCount);
     const minStep = Math.max(1.2 * minWindow, width / (200 * precision));
     for (const window of findScoringWindows(
       context,

@@ -68,6 +68,59 @@ function getSignedDistance(
   return velocityX * y > velocityY * x ? distance : -distance;
 }
 
+/** Where the target is relative to the cue ball on the current leg. */
+type TargetState = 'behind' | 'ahead' | 'passed';
+
+/** Millimetres. A ball that comes to rest this near the target may have touched it. */
+const STOPPING_RANGE = 130;
+
+/** Updates the leg's miss over the ball's segment. The ball passes the target where it draws level with it along the segment's chord. */
+function measureMiss(
+  leg: Leg,
+  ball: SimulatedBall,
+  targetX: number,
+  targetY: number,
+  state: TargetState,
+): TargetState {
+  const {velocityX, velocityY, accelerationX, accelerationY} = ball;
+  const duration = ball.endTime - ball.startTime;
+  const offsetX = targetX - ball.x;
+  const offsetY = targetY - ball.y;
+  const chordX = (velocityX + 0.5 * accelerationX * duration) * duration;
+  const chordY = (velocityY + 0.5 * accelerationY * duration) * duration;
+  const projection = offsetX * chordX + offsetY * chordY;
+
+  if (projection > chordX * chordX + chordY * chordY) {
+    const gapX = offsetX - chordX;
+    const gapY = offsetY - chordY;
+    if (ball.endCushion !== NO_CUSHION) {
+      leg.missDistance = getSignedDistance(ball, duration, offsetX, offsetY);
+    } else if (gapX * gapX + gapY * gapY < STOPPING_RANGE * STOPPING_RANGE) {
+      // Just before the end, where a stopping ball still has a direction.
+      leg.missDistance = getSignedDistance(
+        ball,
+        0.99 * duration,
+        offsetX,
+        offsetY,
+      );
+    }
+    return 'ahead';
+  }
+  if (projection <= 0 && state === 'behind') {
+    return state;
+  }
+  const passingTime =
+    projection > 0
+      ? getClosingTime(
+          projection,
+          velocityX * chordX + velocityY * chordY,
+          accelerationX * chordX + accelerationY * chordY,
+        )
+      : 0;
+  leg.missDistance = getSignedDistance(ball, passingTime, offsetX, offsetY);
+  return 'passed';
+}
+
 /**
  * Follows the cue ball alone, which costs a fraction of a full simulation. It rebounds from the
  * plan's first ball and passes through every other. Returns the legs after that first ball, or
@@ -94,8 +147,7 @@ export function traceCueBall(
   let firstLeg: Leg | null = null;
   let leg: Leg | null = null;
   let isNewLeg = true;
-  let hasPassed = false;
-  let isTargetAhead = false;
+  let targetState: TargetState = 'behind';
   let route = NO_ROUTE;
   let cushionCount = 0;
   let cushionHash = 0;
@@ -122,14 +174,14 @@ export function traceCueBall(
           );
           reboundBalls(ball, firstBall, parameters);
           firstBall = null;
-          isTargetAhead = false;
+          targetState = 'behind';
           continue;
         }
         if (endCushion !== NO_CUSHION) {
           return null;
         }
       }
-    } else if (!hasPassed) {
+    } else if (targetState !== 'passed') {
       if (isNewLeg) {
         const next: Leg = {
           missDistance: NO_PASS,
@@ -146,53 +198,7 @@ export function traceCueBall(
         leg = next;
         isNewLeg = false;
       }
-      // The ball passes the target where it draws level with it along the segment's chord.
-      const duration = endTime - ball.startTime;
-      const {velocityX, velocityY, accelerationX, accelerationY} = ball;
-      const offsetX = targetX - ball.x;
-      const offsetY = targetY - ball.y;
-      const chordX = (velocityX + 0.5 * accelerationX * duration) * duration;
-      const chordY = (velocityY + 0.5 * accelerationY * duration) * duration;
-      const projection = offsetX * chordX + offsetY * chordY;
-      if (projection > chordX * chordX + chordY * chordY) {
-        isTargetAhead = true;
-        if (endCushion !== NO_CUSHION) {
-          leg!.missDistance = getSignedDistance(
-            ball,
-            duration,
-            offsetX,
-            offsetY,
-          );
-        } else {
-          // The ball may come to rest against the target before it draws level.
-          const gapX = offsetX - chordX;
-          const gapY = offsetY - chordY;
-          if (gapX * gapX + gapY * gapY < 4 * diameter * diameter) {
-            leg!.missDistance = getSignedDistance(
-              ball,
-              0.99 * duration,
-              offsetX,
-              offsetY,
-            );
-          }
-        }
-      } else if (projection > 0 || isTargetAhead) {
-        const passingTime =
-          projection > 0
-            ? getClosingTime(
-                projection,
-                velocityX * chordX + velocityY * chordY,
-                accelerationX * chordX + accelerationY * chordY,
-              )
-            : 0;
-        leg!.missDistance = getSignedDistance(
-          ball,
-          passingTime,
-          offsetX,
-          offsetY,
-        );
-        hasPassed = true;
-      }
+      targetState = measureMiss(leg!, ball, targetX, targetY, targetState);
     }
 
     if (endCushion === NO_CUSHION) {
@@ -210,7 +216,7 @@ export function traceCueBall(
     cushionCount++;
     cushionHash += 1 << (4 * endCushion);
     route = addRouteCushion(route, endCushion, cushionCount);
-    isNewLeg = isTargetAhead = true;
-    hasPassed = false;
+    isNewLeg = true;
+    targetState = 'ahead';
   }
 }

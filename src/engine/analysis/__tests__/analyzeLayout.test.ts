@@ -1,0 +1,210 @@
+import {createShot} from '../../notation/grids';
+import {getRoute} from '../../notation/route';
+import {simulateShot} from '../../physics/simulateShot';
+import {isLegalShot} from '../../rules/fouls';
+import {getRouteContacts, hasKiss, isScoringShot} from '../../rules/scoring';
+import {getStartingBalls} from '../../table/startingSpots';
+import {TABLE_SIZES} from '../../table/types';
+import {analyzeLayout} from '../analyzeLayout';
+import {createRequest, generateRequests, getTargets} from './analysisFixtures';
+
+function analyzeOpening(game, tableSize, handicap) {
+  const balls = getStartingBalls(game, tableSize);
+  return analyzeLayout({layout: {game, tableSize, balls}, handicap});
+}
+
+describe.each(generateRequests(5, 3))('generated layout %#', request => {
+  const {layout} = request;
+  let paths;
+  beforeAll(() => {
+    paths = analyzeLayout(request).paths;
+  });
+
+  test('every path scores on replay, legally and without a kiss', () => {
+    expect(paths.length).toBeGreaterThan(0);
+    for (const path of paths) {
+      const {contacts} = simulateShot(layout, path.shot);
+      expect(isScoringShot(layout.game, contacts)).toBe(true);
+      expect(isLegalShot(layout, path.shot, contacts)).toBe(true);
+      expect(hasKiss(layout.game, contacts)).toBe(false);
+      expect(path.contacts).toEqual(getRouteContacts(layout.game, contacts));
+    }
+  });
+
+  test('the advised tip and speed are those of the shot', () => {
+    for (const path of paths) {
+      expect(path.shot).toEqual(createShot(path.shot.directionDegrees, path));
+    }
+  });
+
+  test('ranks run from 1 and no estimate is 0 or 1', () => {
+    paths.forEach(({rank, successEst}, index) => {
+      expect(rank).toBe(index + 1);
+      expect(successEst).toBeGreaterThan(0);
+      expect(successEst).toBeLessThan(1);
+    });
+  });
+
+  test('no route is listed twice', () => {
+    const routes = paths.map(path => {
+      const {cushionsBefore, cushionsAfter} = getRoute(getTargets(path));
+      return [
+        cushionsBefore.length < 3 && [
+          cushionsBefore.length,
+          path.firstBallId,
+          path.side,
+        ],
+        [...cushionsBefore, ...cushionsAfter].slice(0, 3),
+        path.cushions.length >= 5,
+        layout.game === '4ball' && path.stroke,
+      ].join();
+    });
+    expect(new Set(routes).size).toBe(paths.length);
+  });
+});
+
+describe.each(TABLE_SIZES)('the opening on the %s table', tableSize => {
+  test.each([10, 20, 40])(
+    'leads with the textbook shot at handicap %d',
+    handicap => {
+      const [best] = analyzeOpening('3cushion', tableSize, handicap).paths;
+      expect(getTargets(best)).toEqual([
+        'obj1',
+        'top',
+        'right',
+        'bottom',
+        'obj2',
+      ]);
+      expect(best.side).toBe('left');
+      expect(Math.abs(best.thickness - 0.5)).toBeLessThan(0.15);
+      expect(best.tipX).toBeGreaterThan(0);
+      expect(best.tipY).toBeGreaterThan(0);
+    },
+  );
+
+  test('lists only direct hits on obj1 in 4-Ball', () => {
+    const {paths} = analyzeOpening('4ball', tableSize, 150);
+    expect(new Set(paths.map(path => getTargets(path)[0]))).toEqual(
+      new Set(['obj1']),
+    );
+  });
+});
+
+test('a natural 4-Ball carom leads, played softly and without side spin', () => {
+  const request = createRequest(
+    '4ball',
+    'small',
+    [600, 600],
+    [1100, 600],
+    [300, 150],
+    [1350, 800],
+  );
+  const [best] = analyzeLayout(request).paths;
+  expect(getTargets(best)).toEqual(['obj1', 'red2']);
+  expect(best).toMatchObject({tipX: 0, difficultyBand: 'suited'});
+  expect(best.speed).toBeLessThanOrEqual(2);
+});
+
+test('a stronger player gets another order and higher estimates', () => {
+  const {layout} = createRequest(
+    '3cushion',
+    'large',
+    [900, 400],
+    [2000, 900],
+    [500, 1100],
+  );
+  const [beginner, expert] = [10, 40].map(handicap =>
+    analyzeLayout({layout, handicap}).paths.slice(0, 5),
+  );
+  expect(expert.map(path => path.routeKey)).not.toEqual(
+    beginner.map(path => path.routeKey),
+  );
+  expect(expert[0].successEst).toBeGreaterThan(beginner[0].successEst + 0.15);
+});
+
+describe('a safety', () => {
+  test("touches one red and not the opponent's ball, which guards the other", () => {
+    const request = createRequest(
+      '4ball',
+      'small',
+      [110, 35],
+      [196, 51],
+      [145, 117],
+      [2234, 1092],
+    );
+    const {safetyPath} = analyzeLayout(request);
+    const {contacts} = simulateShot(request.layout, safetyPath.shot);
+    expect(safetyPath).toMatchObject({rank: 0, shotPattern: 'safety'});
+    expect(isLegalShot(request.layout, safetyPath.shot, contacts)).toBe(true);
+    expect(
+      ['obj1', 'red2'].filter(id => getTargets(safetyPath).includes(id)),
+    ).toHaveLength(1);
+  });
+
+  test('is not offered beside a likely path', () => {
+    expect(analyzeOpening('3cushion', 'medium', 20).safetyPath).toBeUndefined();
+  });
+
+  test('is absent, like any path, when every direction is a foul', () => {
+    const request = createRequest(
+      '3cushion',
+      'large',
+      [30.75, 30.75],
+      [74.5, 74.5],
+      [2000, 700],
+    );
+    expect(analyzeLayout(request)).toEqual({
+      paths: [],
+      simulationCount: expect.any(Number),
+    });
+  });
+});
+
+describe('a seed shot', () => {
+  const request = createRequest(
+    '3cushion',
+    'medium',
+    [700.4, 300.4],
+    [1020.6, 520.6],
+    [1900.4, 1000.5],
+  );
+
+  test("lists the sender's route and stroke after the balls are rounded", () => {
+    const {routeKey, tipX, tipY, speed, shot} = analyzeLayout(request).paths[3];
+    const balls = request.layout.balls.map(({id, x, y}) => ({
+      id,
+      x: Math.round(x),
+      y: Math.round(y),
+    }));
+    const result = analyzeLayout({
+      layout: {...request.layout, balls},
+      handicap: 8,
+      seedShot: shot,
+    });
+    expect(result.seedRouteKey).toBe(routeKey);
+    expect(result.paths.find(path => path.routeKey === routeKey)).toMatchObject(
+      {tipX, tipY, speed},
+    );
+  });
+
+  test('that does not score changes no path', () => {
+    const seedShot = createShot(180, {tipX: 0, tipY: 0, speed: 1});
+    const result = analyzeLayout({...request, seedShot});
+    expect(result.seedRouteKey).toBeUndefined();
+    expect(result.paths).toEqual(analyzeLayout(request).paths);
+  });
+});
+
+test('an invalid request is refused with its cause', () => {
+  const overlapping = createRequest(
+    '3cushion',
+    'large',
+    [500, 500],
+    [510, 500],
+    [900, 900],
+  );
+  expect(() => analyzeLayout(overlapping)).toThrow(/obj1/);
+  expect(() => analyzeOpening('3cushion', 'large', NaN)).toThrow(
+    'handicap is NaN',
+  );
+});
