@@ -40,11 +40,3 @@ export function findPeak(values: readonly number[]): {
   const shift = curvature < 0 ? (previous - next) / (2 * curvature) : 0;
   return {position: index + shift, height};
 }
-
-/** The moving average over each value and its two neighbours. */
-export function smoothValues(values: readonly number[]): number[] {
-  return values.map(
-    (value, index) =>
-      ((values[index - 1] ?? value) + value + (values[index + 1] ?? value)) / 3,
-  );
-}

@@ -85,8 +85,8 @@ export function findCushionLine(
     findOffset: (sampleProfile: ProfileSampler) => number | null,
   ): CushionLine => {
     const points = fractions.flatMap(fraction => {
-      const sampleProfile: ProfileSampler = offset => {
-        const {x, y} = getPixel(fraction, offset);
+      const sampleProfile: ProfileSampler = (offset, shift = 0) => {
+        const {x, y} = getPixel(fraction + shift, offset);
         return sampleColor(photo, x, y);
       };
       const offset = findOffset(sampleProfile);

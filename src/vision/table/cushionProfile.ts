@@ -1,10 +1,10 @@
 import {createClothDistance} from '../cloth/clothDistance';
 import {createRange, findMaximumIndex} from '../collections';
 import {getColorDistance, getMedianColor, type Color} from '../image/raster';
-import {findPeak, getMean, getMedian, smoothValues} from '../statistics';
+import {findPeak, getMean, getMedian} from '../statistics';
 
-/** The color at `offset` millimetres outward from the estimated cushion nose. */
-export type ProfileSampler = (offset: number) => Color;
+/** The color at `offset` millimetres outward from the estimated nose, and `shift` cushion lengths along it. */
+export type ProfileSampler = (offset: number, shift?: number) => Color;
 
 /** Millimetres by which the estimated nose may be off, as when the outline followed a shadow or the rail's far edge. */
 const SEARCH_RADIUS = 140;
@@ -16,6 +16,8 @@ const RAIL_STEP_COUNT = 13;
 const MIN_EDGE_CONTRAST = 0.12;
 
 const FACE_STEP_COUNT = 8;
+/** Noise is averaged out along the cushion; across it, the average would erase a far cushion's thin top. */
+const FACE_SHIFTS = [-0.01, 0, 0.01];
 /** As a share of the bed's brightness. */
 const MIN_FACE_CONTRAST = 0.12;
 /** Share of the fall in brightness that the cushion's top must regain; ripples inside the band regain less. */
@@ -81,9 +83,9 @@ export function findNoseOffset(
   const step = faceWidth / FACE_STEP_COUNT;
   const halfCount = Math.ceil(SEARCH_RADIUS / step) + 3 * FACE_STEP_COUNT;
   const getOffset = (index: number) => (index - halfCount) * step;
-  const lumas = smoothValues(
-    createRange(2 * halfCount).map(index =>
-      getLuma(sampleProfile(getOffset(index))),
+  const lumas = createRange(2 * halfCount).map(index =>
+    getMean(
+      FACE_SHIFTS.map(shift => getLuma(sampleProfile(getOffset(index), shift))),
     ),
   );
   for (
