@@ -108,9 +108,10 @@ export function* planStages(
   }
   for (const [index, sweeps] of passes.entries()) {
     // The best routes of the passes so far are listed while this one runs.
+    const hasFailedPreview = index > 1 && store.getRankedPaths().length === 0;
     const previewRoutes = store
       .getCandidatesByRoute()
-      .slice(0, ROUTES_PER_TASK);
+      .slice(0, hasFailedPreview ? undefined : ROUTES_PER_TASK);
     yield {
       steps: [
         ...createVerifySteps(previewRoutes),

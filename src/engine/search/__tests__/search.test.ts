@@ -5,8 +5,8 @@ import {
 import {createShot} from '../../notation/grids';
 import {simulateShot} from '../../physics/simulateShot';
 import {hasKiss, isScoringShot} from '../../rules/scoring';
-import {divideRange, normalizeAim} from '../aimRange';
-import {findCleanShot} from '../aimShot';
+import {divideRange} from '../aimRange';
+import {findCleanShot, normalizeAim} from '../aimShot';
 import {getDirectHits} from '../firstHits';
 import {NO_ROUTE} from '../routeCode';
 import {findScoringRange, getCleanRoute} from '../scoringRange';
