@@ -5,7 +5,7 @@ import type {AnalysisTask, AnalysisTaskResult} from './tasks';
 import type {AnalysisRequest, AnalysisResult} from './types';
 
 /** Schedules the tasks of one analysis and merges their results. It simulates nothing itself. */
-export interface Analysis {
+interface Analysis {
   /** Null when no task is ready until a running one is submitted. */
   takeTask(): AnalysisTask | null;
   submitResult(task: AnalysisTask, result: AnalysisTaskResult): void;

@@ -8,7 +8,7 @@ export interface AnalysisThreads {
   runTask(task: AnalysisTask, threadIndex: number): Promise<AnalysisTaskResult>;
 }
 
-export interface AnalysisCallbacks {
+interface AnalysisCallbacks {
   /** Called after each task. */
   onProgress: ProgressListener;
   /** Polled after each task. True ends the analysis with what it has found. */

@@ -13,6 +13,8 @@ export interface Stage {
   endProgress: number;
 }
 
+type StagePlan = Generator<Stage, undefined>;
+
 const BALL_FIRST_SWEEPS_PER_TASK = 6;
 const ROUTES_PER_TASK = 6;
 const CANDIDATES_PER_ROUTE = 20;
@@ -34,7 +36,7 @@ function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
   );
 }
 
-function createSweepSteps(allSweeps: Sweep[], precision: number): TaskStep[] {
+function createSweepSteps(allSweeps: Sweep[], precision = 1): TaskStep[] {
   return [
     ...allSweeps
       .filter(sweep => sweep.maxLeadingCushionCount > 0)
@@ -48,43 +50,79 @@ function createSweepSteps(allSweeps: Sweep[], precision: number): TaskStep[] {
 
 function createVerifySteps(
   allRoutes: Candidate[][],
-  maxCandidateCount = CANDIDATES_PER_ROUTE,
+  precision = 1,
 ): TaskStep[] {
+  const maxCandidateCount = precision * CANDIDATES_PER_ROUTE;
   return splitIntoChunks(
     allRoutes.map(candidates => candidates.slice(0, maxCandidateCount)),
     ROUTES_PER_TASK,
   ).map(routes => ({kind: 'verify', routes}));
 }
 
-/** Optimizes the leading routes, and repeats until each of the top paths has its precise estimate. */
-function* planRefinement(store: RouteStore): Generator<Stage, undefined> {
-  const stepCounts = new Map<string, number>();
-  for (let pathCount = OPTIMIZED_ROUTE_COUNT; ; pathCount = TOP_PATH_COUNT) {
-    const steps = store
-      .getRankedPaths()
-      .slice(0, pathCount)
-      .flatMap(({path: {routeKey, shot}}) => {
-        const stepCount = stepCounts.get(routeKey) ?? 0;
-        stepCounts.set(routeKey, stepCount + 1);
-        const routeSteps: TaskStep[] = [
-          {
-            kind: 'optimize',
-            candidates: store
-              .getCandidates(routeKey)
-              .slice(0, CANDIDATES_PER_ROUTE),
-          },
-          {kind: 'estimate', shot},
-        ];
-        return routeSteps[stepCount] ?? [];
-      });
-    if (steps.length === 0) {
-      return;
-    }
-    yield {steps, endProgress: pathCount === TOP_PATH_COUNT ? 0.98 : 0.9};
+/** Lists every route that the sweeps find. */
+function* planSearch(store: RouteStore, passes: Sweep[][]): StagePlan {
+  for (const [index, sweeps] of passes.entries()) {
+    // The best routes of the passes so far are listed while this one runs.
+    const hasFailedPreview = index > 1 && store.getRankedPaths().length === 0;
+    const previewRoutes = store
+      .getCandidatesByRoute()
+      .slice(0, hasFailedPreview ? undefined : ROUTES_PER_TASK);
+    yield {
+      steps: [...createVerifySteps(previewRoutes), ...createSweepSteps(sweeps)],
+      endProgress: 0.55 * ((index + 1) / passes.length) ** 2,
+    };
+  }
+  yield {
+    steps: createVerifySteps(store.getCandidatesByRoute()),
+    endProgress: 0.7,
+  };
+
+  if (store.getRankedPaths().length < MIN_PATH_COUNT) {
+    yield {
+      steps: createSweepSteps(passes.flat(), RETRY_PRECISION),
+      endProgress: 0.8,
+    };
+    yield {
+      steps: createVerifySteps(store.getCandidatesByRoute(), RETRY_PRECISION),
+      endProgress: 0.85,
+    };
   }
 }
 
-function* planSafety(store: RouteStore): Generator<Stage, undefined> {
+/** Optimizes the leading routes, and repeats until each of the top paths has its precise estimate. */
+function* planRefinement(store: RouteStore): StagePlan {
+  const optimizedKeys = new Set<string>();
+  const estimatedKeys = new Set<string>();
+
+  function takeNextStep({routeKey, shot}: Path): TaskStep {
+    if (optimizedKeys.has(routeKey)) {
+      estimatedKeys.add(routeKey);
+      return {kind: 'estimate', shot};
+    }
+    optimizedKeys.add(routeKey);
+    return {
+      kind: 'optimize',
+      candidates: store.getCandidates(routeKey).slice(0, CANDIDATES_PER_ROUTE),
+    };
+  }
+
+  function takeSteps(pathCount: number): TaskStep[] {
+    return store
+      .getRankedPaths()
+      .slice(0, pathCount)
+      .filter(({path}) => !estimatedKeys.has(path.routeKey))
+      .map(({path}) => takeNextStep(path));
+  }
+
+  yield {steps: takeSteps(OPTIMIZED_ROUTE_COUNT), endProgress: 0.9};
+  let steps;
+  do {
+    steps = takeSteps(TOP_PATH_COUNT);
+    yield {steps, endProgress: 0.98};
+  } while (steps.length > 0);
+}
+
+function* planSafety(store: RouteStore): StagePlan {
   for (const speeds of SAFETY_SPEED_GROUPS) {
     const {paths, safetyPath} = store.getResult();
     if (safetyPath || paths[0]?.successEst >= MIN_USEFUL_SUCCESS) {
@@ -101,45 +139,11 @@ function* planSafety(store: RouteStore): Generator<Stage, undefined> {
 export function* planStages(
   {layout, seedShot}: AnalysisRequest,
   store: RouteStore,
-): Generator<Stage, undefined> {
-  const passes = SWEEP_PASSES[layout.game];
+): StagePlan {
   if (seedShot) {
     yield {steps: [{kind: 'seed', shot: seedShot}], endProgress: 0.01};
   }
-  for (const [index, sweeps] of passes.entries()) {
-    // The best routes of the passes so far are listed while this one runs.
-    const hasFailedPreview = index > 1 && store.getRankedPaths().length === 0;
-    const previewRoutes = store
-      .getCandidatesByRoute()
-      .slice(0, hasFailedPreview ? undefined : ROUTES_PER_TASK);
-    yield {
-      steps: [
-        ...createVerifySteps(previewRoutes),
-        ...createSweepSteps(sweeps, 1),
-      ],
-      endProgress: 0.55 * ((index + 1) / passes.length) ** 2,
-    };
-  }
-  yield {
-    steps: createVerifySteps(store.getCandidatesByRoute()),
-    endProgress: 0.7,
-  };
-
-  if (store.getRankedPaths().length < MIN_PATH_COUNT) {
-    yield {
-      steps: createSweepSteps(passes.flat(), RETRY_PRECISION),
-      endProgress: 0.8,
-    };
-    yield {
-      steps: createVerifySteps(
-        store.getCandidatesByRoute(),
-        RETRY_PRECISION * CANDIDATES_PER_ROUTE,
-      ),
-      endProgress: 0.85,
-    };
-  }
-
+  yield* planSearch(store, SWEEP_PASSES[layout.game]);
   yield* planRefinement(store);
-
   yield* planSafety(store);
 }

@@ -38,7 +38,10 @@ export interface AnalysisResult {
   simulationCount: number;
 }
 
-/** `progress` runs from 0 to 1. `getResult` ranks the paths found so far, so call it only to show them. */
+/**
+ * `progress` runs from 0 to 1. `getResult` ranks the paths found so far, so call it only to show
+ * them.
+ */
 export type ProgressListener = (
   progress: number,
   getResult: () => AnalysisResult,

@@ -20,6 +20,7 @@ export interface EventLoopOptions {
   /** `first` has the lower index. */
   onBallContact(first: SimulatedBall, second: SimulatedBall): boolean;
   onRest(ball: SimulatedBall): boolean;
+  /** The loop stops after this many events, even if a ball still moves. */
   maxEventCount: number;
 }
 

@@ -57,7 +57,7 @@ const STRETCH_LIMIT = 1.6;
 /** Tips above the centre at which a relaxed stroke lands. */
 const NATURAL_TIP_Y = 0.75;
 /** Tips of side with which players send a ball around the table by habit. */
-const NATURAL_TOUR_SIDE = 1;
+const NATURAL_THREE_CUSHION_SIDE = 1;
 /** Tips from the centre beyond which a miscue becomes a risk. */
 const COMFORTABLE_TIP_RADIUS = 1.6;
 const THIN_HIT_THICKNESS = 0.25;
@@ -123,20 +123,30 @@ export function getDifficultyBand(
   return difficulty <= STRETCH_LIMIT * handicap ? 'stretch' : 'hard';
 }
 
-/** The cost of power, spin and a graze, so that they are advised only where they raise the success. */
+/**
+ * The cost of power, spin and a graze, so that they are advised only where they raise the success.
+ */
 function getEffort(game: Game, features: StrokeFeatures): number {
   const {tipX, tipY, speed, thickness, cushionCount} = features;
   const {speedCost, routineSpeed} = GAME_STYLES[game];
   // Side spin acts at a cushion, and without one it only spoils the aim.
   const sideCost = cushionCount > 0 ? 0.04 : 0.25;
-  const naturalSide = cushionCount >= 3 ? NATURAL_TOUR_SIDE : 0;
+  const naturalSide = cushionCount >= 3 ? NATURAL_THREE_CUSHION_SIDE : 0;
+  const speedEffort =
+    speedCost * (speed + getExcess(speed, routineSpeed) ** 2 / 2);
+  const sideEffort = sideCost * Math.abs(Math.abs(tipX) - naturalSide);
+  const followEffort = 0.02 * getExcess(tipY, NATURAL_TIP_Y);
+  const drawEffort = 0.1 * getExcess(NATURAL_TIP_Y, tipY);
+  const demandEffort =
+    0.2 * (getTipDemand(features) + getForcingDemand(features));
+  const grazeEffort = 4 * getExcess(GRAZE_THICKNESS, thickness);
   return (
-    speedCost * (speed + getExcess(speed, routineSpeed) ** 2 / 2) +
-    sideCost * Math.abs(Math.abs(tipX) - naturalSide) +
-    0.02 * getExcess(tipY, NATURAL_TIP_Y) +
-    0.1 * getExcess(NATURAL_TIP_Y, tipY) +
-    0.2 * (getTipDemand(features) + getForcingDemand(features)) +
-    4 * getExcess(GRAZE_THICKNESS, thickness)
+    speedEffort +
+    sideEffort +
+    followEffort +
+    drawEffort +
+    demandEffort +
+    grazeEffort
   );
 }
 

@@ -16,7 +16,7 @@ export interface ErrorSample {
 }
 
 /** Shots are chosen with one set and estimated with the other, so that the choice adds no bias. */
-export interface ErrorSampleSets {
+interface ErrorSampleSets {
   selection: ErrorSample[];
   estimation: ErrorSample[];
 }
@@ -35,7 +35,7 @@ const ROLLING_VARIATION = 0.08;
 
 const HALTON_BASES = [2, 3, 5, 7, 11, 13, 17, 19, 23];
 
-/** A Halton coordinate. Reversing the nonzero digits decorrelates the larger bases. */
+/** A Halton coordinate. Multiplying each digit by about 0.38 × base decorrelates the larger bases. */
 function getRadicalInverse(index: number, base: number): number {
   let value = 0;
   let weight = 1 / base;

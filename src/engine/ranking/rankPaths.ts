@@ -13,7 +13,10 @@ export interface RatedPath {
   score: number;
 }
 
-/** Of two near-equal routes the shorter leads. A 4-Ball player takes a cushion only for a real gain. */
+/**
+ * Of two near-equal routes the shorter leads. A 4-Ball player takes a cushion only for a real
+ * gain.
+ */
 const WEIGHT_PER_CUSHION: Record<Game, number> = {
   '3cushion': 0.97,
   '4ball': 0.8,

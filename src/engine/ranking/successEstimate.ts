@@ -75,7 +75,7 @@ export function estimateSuccess(
 }
 
 /** A success rate expected beforehand, and how many samples that expectation is worth. */
-export interface SuccessPrior {
+interface SuccessPrior {
   rate: number;
   sampleCount: number;
 }

@@ -5,11 +5,7 @@ import {
   type TipAndSpeed,
 } from '../notation/grids';
 import {divideRange} from './aimRange';
-import {
-  createCandidate,
-  findScoringWindows,
-  type Candidate,
-} from './candidates';
+import {createCandidate, findCaromWindows, type Candidate} from './candidates';
 import {getDirectHit} from './firstHits';
 import {MAX_CUSHION_COUNT} from './routeCode';
 import type {SearchContext} from './searchContext';
@@ -57,7 +53,7 @@ export function findAdjacentCandidates(
   stroke: TipAndSpeed,
 ): Candidate[] {
   const aims = getNearbyAims(context, origin);
-  return findScoringWindows(
+  return findCaromWindows(
     context,
     origin,
     createShot(0, stroke),

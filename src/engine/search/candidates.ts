@@ -99,7 +99,7 @@ export function createCandidate(
 }
 
 /** The scoring windows among `aims`, which lie in the range of `hit`. */
-export function findScoringWindows(
+export function findCaromWindows(
   context: SearchContext,
   hit: FirstHit,
   shot: Shot,

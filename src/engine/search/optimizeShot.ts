@@ -27,6 +27,7 @@ interface Trial {
   score: number;
 }
 
+/** Distinct for every point of the tip and speed grid. */
 function getStrokeKey({tipX, tipY, speed}: TipAndSpeed): number {
   return 400 * speed + 20 * tipX + tipY;
 }

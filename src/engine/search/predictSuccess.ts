@@ -4,7 +4,10 @@ import type {AimWindow} from './aimWindows';
 import {redirectShot} from './searchContext';
 import {NO_PASS, type Leg} from './traceCueBall';
 
-/** Millimetres. Paths that converge on the target's edge cross little of it, yet half of all errors move them onto it. */
+/**
+ * Millimetres. Paths that converge on the target's edge cross little of it, yet half of all errors
+ * move them onto it.
+ */
 const MIN_TARGET_WIDTH = 80;
 
 /** Beyond this many window widths of aim error, the other errors are not worth tracing. */

@@ -49,7 +49,10 @@ function findEdge(
   return edge;
 }
 
-/** The range around `aim`, which scores, found by steps outwards and then bisection. Both ends score. */
+/**
+ * The range around `aim`, which scores, found by steps outwards and then bisection. Both ends
+ * score.
+ */
 export function findScoringRange(
   isScoring: (aim: number) => boolean,
   aim: number,

@@ -21,11 +21,11 @@ import {
   type RouteCode,
 } from './routeCode';
 
-export interface ShotOutcome {
+interface ShotOutcome {
   /** The route by which the shot scored, or NO_ROUTE. */
   route: RouteCode;
   cushionCount: number;
-  /** Seconds; NEVER when it does not occur. */
+  /** Both in seconds; NEVER for what does not occur. */
   scoringTime: number;
   kissTime: number;
 }
@@ -40,7 +40,10 @@ export type ShotEvaluator = (
 /** Only a ball pressed into a cluster has more events before the shot is decided. */
 const MAX_EVENT_COUNT = 100;
 
-/** Simulates all balls, but only until the shot is decided. `positions` are in the order of BALL_IDS. */
+/**
+ * Simulates all balls, but only until the shot is decided. `positions` are in the order of
+ * BALL_IDS.
+ */
 export function createShotEvaluator(
   game: Game,
   positions: readonly Point[],

@@ -52,7 +52,10 @@ export interface Leg {
   next: Leg | null;
 }
 
-/** The distance from the ball, `duration` into its segment, to a point at an offset from the segment's start; negative on the ball's right. */
+/**
+ * The distance from the ball, `duration` into its segment, to a point at an offset from the
+ * segment's start; negative on the ball's right.
+ */
 function getSignedDistance(
   ball: SimulatedBall,
   duration: number,
@@ -74,7 +77,10 @@ type TargetState = 'behind' | 'ahead' | 'passed';
 /** Millimetres. A ball that comes to rest this near the target may have touched it. */
 const STOPPING_RANGE = 130;
 
-/** Updates the leg's miss over the ball's segment. The ball passes the target where it draws level with it along the segment's chord. */
+/**
+ * Updates the leg's miss over the ball's segment. The ball passes the target where it draws level
+ * with it along the segment's chord.
+ */
 function measureMiss(
   leg: Leg,
   ball: SimulatedBall,
