@@ -1,21 +1,14 @@
 import {mean} from 'simple-statistics';
 import {createSeededRandom} from '@/domain/daily/seededRandom';
 import {hasSamePattern, type DrillProblem} from '@/domain/drills/drillProblem';
-import {
-  arePointsSeparated,
-  drawGridPoints,
-  GRID_LENGTH,
-  GRID_WIDTH,
-  type GridPoint,
-  type RandomIndex,
-} from '@/domain/grid';
+import {arePointsSeparated, type GridPoint} from '@/domain/grid';
 import {DEFAULT_HANDICAPS} from '@/domain/handicap/handicap';
 import type {Path} from '@/engine/analysis/types';
-import {GAME_BALL_IDS} from '@/engine/table/dimensions';
 import {getUnitVector} from '@/engine/table/geometry';
 import type {Game} from '@/engine/table/types';
+import {drawInitialPoints, drawNeighborPoints} from './sampling';
+import {isDistinct, mirrorPoints} from './similarity';
 import type {Slot} from './syllabus';
-import {getLayoutDistance, mirrorPoints} from './symmetry';
 import {
   findTaughtPaths,
   findTopPaths,
@@ -24,13 +17,8 @@ import {
 } from './taughtPaths';
 import {countRuleViolations} from './textbookRules';
 
-const INITIAL_SAMPLE_COUNT = 600;
+const INITIAL_SAMPLE_COUNT = 1000;
 const MAX_STEP_COUNT = 1000;
-
-/** Quarter diamonds, as `getLayoutDistance` measures them. */
-export const MIN_LAYOUT_DISTANCE = 8;
-const MIN_SAME_PATTERN_DISTANCE = 12;
-const MAX_BALL_SHIFT = 3;
 
 /** In units of success probability. */
 const COST_PER_RANK = 0.08;
@@ -49,20 +37,6 @@ interface Candidate {
   path: Path;
   /** 0 while the sample meets the slot's demands and is untried. */
   cost: number;
-}
-
-function isDistinct(
-  slot: Slot,
-  points: GridPoint[],
-  course: DrillProblem[],
-): boolean {
-  return course.every(
-    problem =>
-      getLayoutDistance(problem.points, points) >=
-      (hasSamePattern(problem, slot)
-        ? MIN_SAME_PATTERN_DISTANCE
-        : MIN_LAYOUT_DISTANCE),
-  );
 }
 
 function getSuccessError(
@@ -119,23 +93,6 @@ function verifyProblem(slot: Slot, points: GridPoint[]): DrillProblem | null {
     : null;
 }
 
-/** Shifts one ball. */
-function drawNeighbor(
-  points: GridPoint[],
-  randomIndex: RandomIndex,
-): GridPoint[] {
-  function shiftIndex(gridIndex: number, gridSize: number) {
-    const shift = randomIndex(2 * MAX_BALL_SHIFT + 1) - MAX_BALL_SHIFT;
-    return Math.min(Math.max(gridIndex + shift, 1), gridSize - 1);
-  }
-  const ballIndex = randomIndex(points.length);
-  const [long, short] = points[ballIndex];
-  return points.with(ballIndex, [
-    shiftIndex(long, GRID_LENGTH),
-    shiftIndex(short, GRID_WIDTH),
-  ]);
-}
-
 /**
  * Returns a best-first search for a slot's layout. It starts from seeded random layouts, and
  * samples the neighbours of whichever comes closest to the slot. Later slots reuse every sample.
@@ -144,7 +101,11 @@ export function createProblemSearch(game: Game) {
   const randomIndex = createSeededRandom(`drills ${game}`);
   const samples = new Map<string, Sample>();
 
-  function addSample(points: GridPoint[]): Sample {
+  /** Null for points that are too close together or already sampled. */
+  function addSample(points: GridPoint[]): Sample | null {
+    if (!arePointsSeparated(points) || samples.has(String(points))) {
+      return null;
+    }
     const paths = findTopPaths(
       {game, points},
       'medium',
@@ -159,7 +120,7 @@ export function createProblemSearch(game: Game) {
     course: DrillProblem[],
   ): DrillProblem {
     while (samples.size < INITIAL_SAMPLE_COUNT) {
-      addSample(drawGridPoints(randomIndex, GAME_BALL_IDS[game].length));
+      addSample(drawInitialPoints(game, randomIndex));
     }
     const candidates = [...samples.values()]
       .flatMap(sample => createCandidate(slot, sample) ?? [])
@@ -176,12 +137,9 @@ export function createProblemSearch(game: Game) {
         return problem;
       }
       best.cost += COST_PER_VISIT;
-      const points = drawNeighbor(best.points, randomIndex);
-      const neighbor =
-        !samples.has(String(points)) &&
-        arePointsSeparated(points) &&
-        isDistinct(slot, points, course) &&
-        createCandidate(slot, addSample(points));
+      const points = drawNeighborPoints(best.points, randomIndex);
+      const sample = isDistinct(slot, points, course) && addSample(points);
+      const neighbor = sample && createCandidate(slot, sample);
       if (neighbor) {
         candidates.push(neighbor);
       }

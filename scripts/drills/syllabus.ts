@@ -6,134 +6,110 @@ import {
 } from '@/domain/drills/drillProblem';
 import type {Game} from '@/engine/table/types';
 
-type SuccessRange = [min: number, max: number];
+/**
+ * Four problems fill a row of the Drills grid, and two lessons of two share one. Success, at the
+ * game's default handicap, falls from `maxPercent` to `minPercent` in equal steps.
+ */
+type Lesson = [
+  shotPattern: DrillPattern,
+  problemCount: 2 | 4,
+  maxPercent: number,
+  minPercent: number,
+  variant?: 'twiceAround',
+];
 
-/** A count of 4 fills a row of the Drills grid, and two counts of 2 share one. */
-type Lesson = [pattern: DrillPattern, count: 2 | 4, variant?: 'twiceAround'];
-
-interface LevelPlan {
-  /** At the game's default handicap. */
-  successRange: SuccessRange;
-  lessons: Lesson[];
-}
-
-const SYLLABUS: Record<Game, Record<DrillLevel, LevelPlan>> = {
+const SYLLABUS: Record<Game, Record<DrillLevel, Lesson[]>> = {
   '3cushion': {
-    beginner: {
-      successRange: [0.4, 0.66],
-      lessons: [
-        ['outsideAngle', 4],
-        ['sideAngle', 4],
-        ['insideAngle', 2],
-        ['biasAngle', 2],
-        ['threeRailBank', 4],
-        ['ticky', 2],
-        ['sideAngle', 2, 'twiceAround'],
-      ],
-    },
-    intermediate: {
-      successRange: [0.26, 0.39],
-      lessons: [
-        ['outsideAngle', 4],
-        ['sideAngle', 4],
-        ['insideAngle', 4],
-        ['biasAngle', 2],
-        ['outsideAngle', 2, 'twiceAround'],
-        ['twoRailBank', 2],
-        ['oneRailBank', 2],
-      ],
-    },
-    advanced: {
-      successRange: [0.14, 0.25],
-      lessons: [
-        ['outsideAngle', 2],
-        ['sideAngle', 2],
-        ['insideAngle', 2],
-        ['biasAngle', 2],
-        ['threeRailBank', 2],
-        ['twoRailBank', 2],
-        ['oneRailBank', 2],
-        ['doubleCushion', 2],
-        ['doubleRail', 2],
-        ['crossTable', 2],
-      ],
-    },
+    beginner: [
+      ['outsideAngle', 4, 68, 46],
+      ['sideAngle', 4, 68, 46],
+      ['insideAngle', 2, 58, 42],
+      ['biasAngle', 2, 56, 40],
+      ['threeRailBank', 4, 58, 40],
+      ['ticky', 2, 56, 40],
+      ['sideAngle', 2, 54, 40, 'twiceAround'],
+    ],
+    intermediate: [
+      ['outsideAngle', 4, 39.5, 27],
+      ['sideAngle', 4, 39.5, 27],
+      ['insideAngle', 4, 39, 26],
+      ['biasAngle', 2, 38, 26],
+      ['outsideAngle', 2, 39, 26, 'twiceAround'],
+      ['twoRailBank', 2, 38, 26],
+      ['oneRailBank', 2, 38, 26],
+    ],
+    advanced: [
+      ['outsideAngle', 2, 25, 16],
+      ['sideAngle', 2, 25, 16],
+      ['insideAngle', 2, 25, 15],
+      ['biasAngle', 2, 25, 15],
+      ['threeRailBank', 2, 25, 14],
+      ['twoRailBank', 2, 25, 14],
+      ['oneRailBank', 2, 25, 14],
+      ['doubleCushion', 2, 25, 14],
+      ['doubleRail', 2, 25.5, 16],
+      ['crossTable', 2, 25.5, 14],
+    ],
   },
   '4ball': {
-    beginner: {
-      successRange: [0.48, 0.84],
-      lessons: [
-        ['direct', 4],
-        ['thinHit', 4],
-        ['followShot', 4],
-        ['drawShot', 4],
-        ['oneCushion', 4],
-      ],
-    },
-    intermediate: {
-      successRange: [0.29, 0.47],
-      lessons: [
-        ['direct', 2],
-        ['thinHit', 2],
-        ['followShot', 2],
-        ['drawShot', 2],
-        ['oneCushion', 4],
-        ['twoCushions', 4],
-        ['outsideAngle', 2],
-        ['sideAngle', 2],
-      ],
-    },
-    advanced: {
-      successRange: [0.15, 0.28],
-      lessons: [
-        ['followShot', 2],
-        ['drawShot', 2],
-        ['oneCushion', 2],
-        ['twoCushions', 2],
-        ['outsideAngle', 2],
-        ['sideAngle', 2],
-        ['insideAngle', 2],
-        ['biasAngle', 2],
-        ['oneRailBank', 2],
-        ['twoRailBank', 2],
-      ],
-    },
+    beginner: [
+      ['direct', 4, 88, 62],
+      ['thinHit', 4, 78, 50],
+      ['followShot', 4, 64, 42],
+      ['drawShot', 4, 66, 42],
+      ['oneCushion', 4, 64, 44],
+    ],
+    intermediate: [
+      ['direct', 2, 41, 31],
+      ['thinHit', 2, 41, 29],
+      ['followShot', 2, 41, 27],
+      ['drawShot', 2, 41, 27],
+      ['oneCushion', 4, 41, 27],
+      ['twoCushions', 4, 41, 27],
+      ['outsideAngle', 2, 39, 27],
+      ['sideAngle', 2, 39, 27],
+    ],
+    advanced: [
+      ['thinHit', 2, 26, 16],
+      ['drawShot', 2, 26, 16],
+      ['oneCushion', 2, 26, 16],
+      ['twoCushions', 2, 26, 16],
+      ['outsideAngle', 2, 26, 15],
+      ['sideAngle', 2, 26, 15],
+      ['insideAngle', 2, 26, 14],
+      ['biasAngle', 2, 26, 14],
+      ['oneRailBank', 2, 26, 14],
+      ['twoRailBank', 2, 26, 14],
+    ],
   },
 };
 
 /** A problem that has no layout yet. */
 export interface Slot extends Omit<DrillProblem, 'successEst' | 'points'> {
-  successRange: SuccessRange;
+  successRange: readonly [min: number, max: number];
 }
 
-/** A lesson descends through this share of its level's range, and starts below the one before. */
-const LESSON_SHARE = 0.6;
-
-function createLevelSlots(game: Game, level: DrillLevel): Slot[] {
-  const {successRange, lessons} = SYLLABUS[game][level];
-  const [min, max] = successRange;
-  const lessonSpan = LESSON_SHARE * (max - min);
-  const dropPerLesson = (max - min - lessonSpan) / (lessons.length - 1);
-  const slots: Slot[] = [];
-  lessons.forEach(([shotPattern, count, variant], lessonIndex) => {
-    const getSuccess = (step: number) =>
-      max - lessonIndex * dropPerLesson - (step * lessonSpan) / count;
-    for (let step = 0; step < count; step++) {
-      const index = slots.length + 1;
-      slots.push({
-        id: `${game}-${level}-${index}`,
-        game,
-        level,
-        index,
-        shotPattern,
-        isTwiceAround: variant === 'twiceAround',
-        successRange: [getSuccess(step + 1), getSuccess(step)],
-      });
-    }
-  });
-  return slots;
+function expandLesson([
+  shotPattern,
+  problemCount,
+  maxPercent,
+  minPercent,
+  variant,
+]: Lesson) {
+  const getSuccess = (step: number) =>
+    (maxPercent - ((maxPercent - minPercent) * step) / problemCount) / 100;
+  return Array.from({length: problemCount}, (_, step) => ({
+    shotPattern,
+    isTwiceAround: variant === 'twiceAround',
+    successRange: [getSuccess(step + 1), getSuccess(step)] as const,
+  }));
 }
 
 export function createSlots(game: Game): Slot[] {
-  return DRILL_LEVELS.flatMap(level => createLevelSlots(game, level));
+  return DRILL_LEVELS.flatMap(level =>
+    SYLLABUS[game][level].flatMap(expandLesson).map((demands, offset) => {
+      const index = offset + 1;
+      return {id: `${game}-${level}-${index}`, game, level, index, ...demands};
+    }),
+  );
 }

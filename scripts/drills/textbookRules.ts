@@ -63,17 +63,12 @@ function getReturnDistance({contacts}: Path): number {
 }
 
 /** More cushions than this would blur the pattern that the title names. */
-function getMaxCushionCount({
-  game,
-  level,
-  shotPattern,
-  isTwiceAround,
-}: Slot): number {
+function getMaxCushionCount({game, shotPattern, isTwiceAround}: Slot): number {
   if (isTwiceAround) {
     return 6;
   }
   if (shotPattern === 'followShot' || shotPattern === 'drawShot') {
-    return level === 'advanced' ? 1 : 0;
+    return 0;
   }
   return game === '4ball' && !ANGLE_PATTERNS.includes(shotPattern) ? 2 : 4;
 }
@@ -107,7 +102,8 @@ export function countRuleViolations(
   if (path.type !== 'bank') {
     conditions.push(
       getSquaredDistance(points[0], firstBall) <= limits.maxAimDistance ** 2,
-      path.thickness >= 1 / 8 && path.thickness <= 7 / 8,
+      path.thickness >= (slot.shotPattern === 'thinHit' ? 1 / 16 : 1 / 8),
+      path.thickness <= 15 / 16,
     );
   }
   if (LONG_SHORT_LONG_PATTERNS.includes(slot.shotPattern)) {
