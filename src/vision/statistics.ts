@@ -8,6 +8,14 @@ export function getMean(values: readonly number[]): number {
   return getSum(values) / values.length;
 }
 
+export function getProduct(values: readonly number[]): number {
+  return values.reduce((product, value) => product * value, 1);
+}
+
+export function getGeometricMean(values: readonly number[]): number {
+  return getProduct(values) ** (1 / values.length);
+}
+
 /** Nearest-rank quantile; `fraction` is from 0 to 1. */
 export function getQuantile(
   values: readonly number[],

@@ -11,6 +11,10 @@ import type {RedExcessSampler} from './redExcess';
 import {fitSilhouette, type Silhouette} from './silhouette';
 
 const MIN_BALL_SCORE = 0.5;
+/** For an object that neither another nor a cushion covers, and whose outline should therefore be whole. */
+const MIN_ISOLATED_BALL_SCORE = 0.58;
+/** In radii between centres. */
+const MAX_OVERLAP_DISTANCE = 2.2;
 /** A silhouette at least this round overlaps no other ball. */
 const ISOLATED_ROUNDNESS = 0.85;
 /** In radii: where a partly hidden ball is looked for. */
@@ -68,6 +72,24 @@ function selectDistinctObjects(objects: RoundObject[]): RoundObject[] {
   );
 }
 
+function isCredible(
+  object: RoundObject,
+  objects: RoundObject[],
+  view: TableView,
+): boolean {
+  return (
+    object.score >= MIN_ISOLATED_BALL_SCORE ||
+    NEIGHBOR_DIRECTIONS.some(direction =>
+      isBehindCushion(view, getObjectPixel(object, direction, 1)),
+    ) ||
+    objects.some(
+      other =>
+        other !== object &&
+        getRelativeDistance(other, object.frame.center) < MAX_OVERLAP_DISTANCE,
+    )
+  );
+}
+
 /** The objects on the table that have a ball's shape and size. */
 export function findRoundObjects(
   sampleRedExcess: RedExcessSampler,
@@ -117,5 +139,9 @@ export function findRoundObjects(
     .map(pixel =>
       createBallFrame(view, unprojectPoint(view.homography, pixel), ballRadius),
     );
-  return selectDistinctObjects([...objects, ...fitObjects(neighborFrames)]);
+  const allObjects = selectDistinctObjects([
+    ...objects,
+    ...fitObjects(neighborFrames),
+  ]);
+  return allObjects.filter(object => isCredible(object, allObjects, view));
 }

@@ -6,6 +6,7 @@ import {
   type Polygon,
 } from '../geometry/polygons';
 import type {Raster} from '../image/raster';
+import {getProduct} from '../statistics';
 import {CUSHION_WIDTH, findCushionLine} from './cushionLines';
 import {createTableView, scoreView, type TableView} from './tableView';
 
@@ -60,7 +61,7 @@ function refineView(
   const margins = lines.map(line => line.margin);
   return {
     ...createView(photo, table, corners, margins),
-    support: lines.reduce((product, line) => product * line.support, 1),
+    support: getProduct(lines.map(line => line.support)),
   };
 }
 
