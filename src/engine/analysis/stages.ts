@@ -4,7 +4,7 @@ import type {Sweep} from '../search/sweep';
 import {SWEEP_PASSES} from '../search/sweepPlan';
 import type {RouteStore} from './routeStore';
 import type {TaskStep} from './tasks';
-import type {AnalysisRequest} from './types';
+import type {AnalysisRequest, Path} from './types';
 
 /** Steps that may run in any order. The next stage is planned once all of them have finished. */
 export interface Stage {
