@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {PlayerLayout} from '@/domain/layout';
 import {formatDiamondNumber} from '@/domain/playback/markers';
@@ -21,7 +21,11 @@ interface AdviceCardProps {
 }
 
 /** How to play a path, in words, with its chances and its five-and-half numbers. */
-export function AdviceCard({layout, path, children}: AdviceCardProps) {
+export const AdviceCard = memo(function AdviceCard({
+  layout,
+  path,
+  children,
+}: AdviceCardProps) {
   const t = useTranslation();
   const {diamonds, kissProbability} = path;
   const isSafety = path.shotPattern === 'safety';
@@ -52,6 +56,6 @@ export function AdviceCard({layout, path, children}: AdviceCardProps) {
       {children}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({card: {gap: 0, paddingVertical: SPACING.xs}});

@@ -36,6 +36,9 @@ export function DiagramCanvas({
       width={size.width}
       height={size.height}
       viewBox={`0 0 ${size.width} ${size.height}`}
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
       style={style}>
       <ViewportContext value={viewport}>{children}</ViewportContext>
     </Svg>

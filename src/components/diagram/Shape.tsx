@@ -9,12 +9,6 @@ import {useViewport} from './DiagramCanvas';
 
 export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const DEFAULT_PAINT = {
-  fill: 'none',
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-} as const;
-
 interface ShapeProps<Input> extends Omit<PathProps, 'd'> {
   /** A worklet. Reanimated does not watch shared values in its closure: pass them as `input`. */
   getPathData: (viewport: Viewport, input: Input) => string;
@@ -30,9 +24,7 @@ function AnimatedShape<Input>({
   const animatedProps = useAnimatedProps(() => ({
     d: getPathData(readValue(viewport), readValue(input as Animatable<Input>)),
   }));
-  return (
-    <AnimatedPath {...DEFAULT_PAINT} {...paint} animatedProps={animatedProps} />
-  );
+  return <AnimatedPath {...paint} animatedProps={animatedProps} />;
 }
 
 /** One path of a diagram. It is animated only when the viewport or `input` can change. */
@@ -43,10 +35,6 @@ export function Shape<Input>(props: ShapeProps<Input>) {
     return <AnimatedShape {...props} />;
   }
   return (
-    <Path
-      {...DEFAULT_PAINT}
-      {...paint}
-      d={getPathData(readValue(viewport), input as Input)}
-    />
+    <Path {...paint} d={getPathData(readValue(viewport), input as Input)} />
   );
 }

@@ -16,6 +16,8 @@ import type {Path} from '@/engine/analysis/types';
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 
+const FIRST_FRAME_MILLISECONDS = 1000 / 60;
+
 function useScene(layout: PlayerLayout, path: Path) {
   /** Seconds since the strike. */
   const time = useSharedValue(0);
@@ -57,7 +59,9 @@ export function usePlayback(layout: PlayerLayout, path: Path) {
         }
         time.value = Math.min(
           time.value +
-            (currentRate.value * (timeSincePreviousFrame ?? 0)) / 1000,
+            (currentRate.value *
+              (timeSincePreviousFrame ?? FIRST_FRAME_MILLISECONDS)) /
+              1000,
           duration,
         );
         if (time.value === duration) {

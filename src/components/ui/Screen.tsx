@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '@/theme/theme';
@@ -21,6 +21,9 @@ export function Screen({
 }: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The frame answers the tap, and starts the transition, while the content is still rendering.
+  const isContentReady = useDeferredValue(true, false);
+  const content = isContentReady && children;
   const safeAreaPadding = {
     paddingTop: insets.top + SPACING.xs,
     paddingBottom: insets.bottom,
@@ -39,12 +42,14 @@ export function Screen({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
-            {children}
+            {content}
           </ScrollView>
         ) : (
-          <View style={[styles.content, styles.fixedContent]}>{children}</View>
+          <View style={[styles.content, styles.fixedContent]}>{content}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {isContentReady && footer ? (
+          <View style={styles.footer}>{footer}</View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
