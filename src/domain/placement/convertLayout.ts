@@ -6,7 +6,7 @@ import {
 } from '@/engine/table/dimensions';
 import {getStartingBalls, isOpeningLayout} from '@/engine/table/startingSpots';
 import type {Game, Point, TableLayout, TableSize} from '@/engine/table/types';
-import {separateBalls} from './freePoint';
+import {separateBalls} from './separateBalls';
 
 /** The diamond on the centre line that is farthest from every ball. */
 function findFreeSpot(balls: readonly Point[], tableSize: TableSize): Point {

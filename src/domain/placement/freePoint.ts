@@ -4,7 +4,7 @@ import {
   TABLE_DIMENSIONS,
   type TableDimensions,
 } from '@/engine/table/dimensions';
-import type {BallPosition, Point, TableLayout} from '@/engine/table/types';
+import type {Point, TableLayout} from '@/engine/table/types';
 
 const CONTACT_ANGLE_COUNT = 720;
 /** Millimetres of floating-point error allowed in a contact. */
@@ -60,18 +60,4 @@ export function findNearestFreePoint(
         ? candidate
         : nearest,
     );
-}
-
-/** Moves each ball that overlaps a cushion or an earlier ball into contact with it. */
-export function separateBalls<Layout extends TableLayout>(
-  layout: Layout,
-): Layout {
-  const balls: BallPosition[] = [];
-  for (const ball of layout.balls) {
-    balls.push({
-      id: ball.id,
-      ...findNearestFreePoint({...layout, balls}, ball),
-    });
-  }
-  return {...layout, balls};
 }

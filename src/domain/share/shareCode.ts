@@ -9,19 +9,21 @@ import {normalizeAim} from '@/engine/search/aimShot';
 import {GAME_BALL_IDS} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import type {PlayerLayout} from '../layout';
+import {getLargestOverlap, separateBalls} from '../placement/separateBalls';
 import {
   appendChecksum,
   decodeInteger,
   encodeInteger,
   removeChecksum,
 } from './base36';
-import {relaxOverlaps} from './relaxOverlaps';
 
 const VERSION = 1;
 
 /** Hexadecimal digits of the hash that names an uploaded picture. */
 export const CONTENT_HASH_LENGTH = 24;
 
+/** Millimetres. Rounding two centres to whole millimetres brings them at most √2 closer. */
+const MAX_ROUNDING_OVERLAP = 1.5;
 const MAX_CODE_LENGTH = 512;
 const COORDINATE_WIDTH = 3;
 export const DIRECTION_STEPS_PER_DEGREE = 1000;
@@ -172,8 +174,13 @@ export function decodeShareCode(code: string): DecodedShare {
   const [, layoutDigits, pathDigits, contentHash] = match;
   const path = pathDigits ? decodePath(pathDigits) : undefined;
   const roundedLayout = decodeLayout(layoutDigits);
-  const layout = relaxOverlaps(roundedLayout);
-  return path === null || layout === null
+  return path === null ||
+    getLargestOverlap(roundedLayout) > MAX_ROUNDING_OVERLAP
     ? {error: 'damaged'}
-    : {layout, path, contentHash, layoutHash: getLayoutHash(roundedLayout)};
+    : {
+        layout: separateBalls(roundedLayout),
+        path,
+        contentHash,
+        layoutHash: getLayoutHash(roundedLayout),
+      };
 }

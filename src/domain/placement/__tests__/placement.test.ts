@@ -1,7 +1,7 @@
 import {getDistance} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import {getStartingBalls} from '@/engine/table/startingSpots';
-import {GAMES, TABLE_SIZES} from '@/engine/table/types';
+import {BALL_IDS, GAMES, TABLE_SIZES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
 import {
   createRandom,
@@ -10,6 +10,7 @@ import {
 import {getBallColor, type PlayerLayout} from '../../layout';
 import {convertLayout} from '../convertLayout';
 import {dropBall} from '../dropBall';
+import {separateBalls} from '../separateBalls';
 import {swapCueBall} from '../swapCueBall';
 
 const layout: PlayerLayout = {
@@ -110,6 +111,22 @@ describe('convertLayout', () => {
     );
     expect(() => convertedLayouts.forEach(validateLayout)).not.toThrow();
   });
+});
+
+test('separateBalls resolves four balls piled in a corner', () => {
+  const random = createRandom(3);
+  const piledLayouts = Array.from({length: 400}, (_, index) => ({
+    game: '4ball',
+    tableSize: 'large',
+    balls: BALL_IDS.map(id => ({
+      id,
+      x: (index % 2) * 2760 + 40 * Math.floor(3 * random()),
+      y: (index % 4 < 2 ? 0 : 1340) + 40 * Math.floor(3 * random()),
+    })),
+  }));
+  expect(() =>
+    piledLayouts.map(separateBalls).forEach(validateLayout),
+  ).not.toThrow();
 });
 
 test('swapCueBall changes the cue ball and moves no colour', () => {

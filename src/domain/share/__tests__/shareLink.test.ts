@@ -5,7 +5,7 @@ import {GAMES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
 import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
 import {CUE_COLORS} from '../../layout';
-import {separateBalls} from '../../placement/freePoint';
+import {separateBalls} from '../../placement/separateBalls';
 import {appendChecksum} from '../base36';
 import {decodeShareCode, encodeShareCode, getLayoutHash} from '../shareCode';
 import {extractShareCode, getAppLink, getPageLink} from '../shareLink';
