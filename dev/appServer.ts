@@ -1,6 +1,6 @@
 import {createViteConfig, type BuildMode} from './viteConfig';
 
-interface AppServerOptions {
+export interface AppServerOptions {
   /** The next free port is taken when this one is in use. */
   port: number;
   /** Serves one bundle built in this mode, instead of the source with live reload. */
@@ -20,5 +20,5 @@ export async function startAppServer({port, bundle}: AppServerOptions) {
   const server = bundle
     ? await preview(config)
     : await (await createServer(config)).listen();
-  return {url: server.resolvedUrls!.local[0], close: () => server.close()};
+  return {url: server.resolvedUrls!.local[0], stopServer: () => server.close()};
 }

@@ -1,8 +1,7 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
-import {startAppServer} from './appServer';
 import {FAULTS} from './backend/fakeServer';
-import {reserveLocalBackend} from './backend/localBackend';
+import {startDevServers} from './devServers';
 
 const optionsSchema = z.object({
   port: z.coerce.number().int().min(0).max(65_535).default(5173),
@@ -26,14 +25,10 @@ function parseOptions() {
 }
 
 async function main() {
-  const {port, bundle, fault} = parseOptions();
-  // Port 0 asks for free ports, and leaves the backend's default one to phone builds.
-  const backend = await reserveLocalBackend(port === 0 ? 0 : undefined);
-  process.env.VITE_BACKEND_URL = backend.url;
-  const app = await startAppServer({port, bundle});
-  const description = await backend.startServing(app.url, fault);
-  console.log(`Caromline: ${app.url}`);
-  console.log(`Backend: ${backend.url} (${description})`);
+  const {appUrl, backendUrl, backendDescription} =
+    await startDevServers(parseOptions());
+  console.log(`Caromline: ${appUrl}`);
+  console.log(`Backend: ${backendUrl} (${backendDescription})`);
 }
 
 main().catch(error => {

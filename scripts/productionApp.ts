@@ -3,8 +3,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import {startAppServer} from '../dev/appServer';
-import {reserveLocalBackend} from '../dev/backend/localBackend';
+import {startDevServers} from '../dev/devServers';
 import {findChromiumPath} from './chromium';
 
 export type OpenPhonePage = (options?: BrowserContextOptions) => Promise<Page>;
@@ -13,15 +12,15 @@ export type OpenPhonePage = (options?: BrowserContextOptions) => Promise<Page>;
 export async function runWithProductionApp(
   drivePages: (openPhonePage: OpenPhonePage) => Promise<void>,
 ): Promise<void> {
-  const backend = await reserveLocalBackend(0);
-  process.env.VITE_BACKEND_URL = backend.url;
-  const app = await startAppServer({port: 0, bundle: 'production'});
-  await backend.startServing(app.url);
+  const {appUrl, stopServers} = await startDevServers({
+    port: 0,
+    bundle: 'production',
+  });
   const browser = await chromium.launch({executablePath: findChromiumPath()});
   try {
     await drivePages(options =>
       browser.newPage({
-        baseURL: app.url,
+        baseURL: appUrl,
         viewport: {width: 390, height: 844},
         locale: 'en-US',
         hasTouch: true,
@@ -29,6 +28,6 @@ export async function runWithProductionApp(
       }),
     );
   } finally {
-    await Promise.all([browser.close(), app.close()]);
+    await Promise.all([browser.close(), stopServers()]);
   }
 }

@@ -55,5 +55,9 @@ export async function reserveLocalBackend(port?: number) {
     return description;
   }
 
-  return {url: `http://127.0.0.1:${boundPort}`, startServing};
+  return {
+    url: `http://127.0.0.1:${boundPort}`,
+    startServing,
+    stopServer: () => server.close(),
+  };
 }
