@@ -4,7 +4,11 @@ import {sortByScore, suppressDuplicates} from '../collections';
 import {createDirections} from '../geometry/circles';
 import {unprojectPoint} from '../geometry/homography';
 import {getRamp} from '../statistics';
-import {getCushionDistance, type TableView} from '../table/tableView';
+import {
+  getCushionDistance,
+  isBehindCushion,
+  type TableView,
+} from '../table/tableView';
 import {createBallFrame, type BallFrame} from './ballFrame';
 import {findBlobs} from './blobs';
 import type {RedExcessSampler} from './redExcess';
