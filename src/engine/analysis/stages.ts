@@ -1,3 +1,4 @@
+import {getFamiliarity} from '../ranking/skillModel';
 import type {Candidate} from '../search/candidates';
 import {SAFETY_SPEED_GROUPS} from '../search/safety';
 import type {Sweep} from '../search/sweep';
@@ -94,7 +95,8 @@ function* planRefinement(store: RouteStore): StagePlan {
   const optimizedKeys = new Set<string>();
   const estimatedKeys = new Set<string>();
 
-  function takeNextStep({routeKey, shot}: Path): TaskStep {
+  function takeNextStep(path: Path): TaskStep {
+    const {routeKey, shot} = path;
     if (optimizedKeys.has(routeKey)) {
       estimatedKeys.add(routeKey);
       return {kind: 'estimate', shot};
@@ -102,6 +104,7 @@ function* planRefinement(store: RouteStore): StagePlan {
     optimizedKeys.add(routeKey);
     return {
       kind: 'optimize',
+      familiarity: getFamiliarity(path),
       candidates: store.getCandidates(routeKey).slice(0, CANDIDATES_PER_ROUTE),
     };
   }

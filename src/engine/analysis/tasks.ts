@@ -18,7 +18,7 @@ export type TaskStep =
   /** Lists each route with the first of its candidates that scores, and a rough estimate. */
   | {kind: 'verify'; routes: Candidate[][]}
   /** Lists one route with its best stroke. */
-  | {kind: 'optimize'; candidates: Candidate[]}
+  | {kind: 'optimize'; candidates: Candidate[]; familiarity: number}
   /** Gives a listed shot its precise estimate. */
   | {kind: 'estimate'; shot: Shot}
   /** Lists the route of a given shot, with that shot's stroke. */
@@ -88,7 +88,7 @@ function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
       };
     case 'optimize':
       return rateShot(
-        optimizeShot(context, handicap, task.candidates),
+        optimizeShot(context, handicap, task.candidates, task.familiarity),
         INTERMEDIATE_SAMPLE_COUNT,
       );
     case 'estimate':

@@ -22,7 +22,7 @@ export interface Candidate extends StrokeFeatures, FirstHit {
 }
 
 /** A predicted rate knows no kisses but has no sampling noise. It is worth this many samples. */
-export const PREDICTION_SAMPLE_COUNT = 10;
+export const PREDICTION_SAMPLE_COUNT = 6;
 
 function createTracePlan(
   {layout: {game}}: SearchContext,

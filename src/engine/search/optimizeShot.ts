@@ -15,7 +15,7 @@ import type {SearchContext} from './searchContext';
 const INITIAL_TRIAL_COUNT = 6;
 const CLIMB_STEP_COUNT = 2;
 const TRIALS_PER_STEP = 2;
-const FINALIST_COUNT = 3;
+const FINALIST_COUNT = 4;
 
 /** Every trial is screened with this many samples; the finalists get the rest of the set. */
 const SCREENING_SAMPLE_COUNT = 16;
@@ -47,8 +47,9 @@ export function optimizeShot(
   context: SearchContext,
   handicap: number,
   candidates: Candidate[],
+  familiarity: number,
 ): Shot | null {
-  const errorScale = getErrorScale(context.layout.game, handicap);
+  const errorScale = getErrorScale(context.layout.game, handicap) / familiarity;
   const {selection} = getErrorSampleSets(context.layout);
   const trials: Trial[] = [];
   const visitedStrokes = new Set(candidates.map(getStrokeKey));

@@ -64,7 +64,7 @@ describe.each(generateRequests(5, 3))('generated layout %#', request => {
 });
 
 describe.each(TABLE_SIZES)('the opening on the %s table', tableSize => {
-  test.each([10, 20, 40])(
+  test.each([10, 15, 20, 40])(
     'leads with the textbook shot at handicap %d',
     handicap => {
       const [best] = analyzeOpening('3cushion', tableSize, handicap).paths;
