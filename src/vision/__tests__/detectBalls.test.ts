@@ -78,6 +78,14 @@ test.each([
     {balls: createBalls([31, 900], [2809, 300], [1500, 1389])},
   ],
   [
+    'half hidden in the nearest corner',
+    {...cornerView, balls: createBalls([31, 31], [900, 31], [800, 700])},
+  ],
+  [
+    'when all three touch',
+    {balls: createBalls([1000, 700], [1054, 669], [1054, 731])},
+  ],
+  [
     'when one partly hides another',
     {balls: createBalls([1000, 700], [1065, 715], [2000, 300])},
   ],
