@@ -44,6 +44,7 @@ function describeHit(
   if (aimPoint) {
     const cushion = t(`advice.cushion.${getCushionKind(aimPoint.cushion)}`);
     return t('advice.hit.cushionFirst', {
+      ball,
       number: formatAimNumber(aimPoint.edgeNumber),
       cushion,
     });
