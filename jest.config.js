@@ -10,11 +10,13 @@ const transformedPackages = [
 
 const DEVICE_TEST_DIRECTORY = '<rootDir>/src/services/device/__tests__';
 
+// Global lookups are slow in Jest's VM context, and the engine calls Math in its inner loops.
+const sandboxInjectedGlobals = ['Math', 'Infinity'];
+
 const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['**/__tests__/**/*.test.ts'],
-  // Global lookups are slow in Jest's VM context, and the engine calls Math in its inner loops.
-  sandboxInjectedGlobals: ['Math', 'Infinity'],
+  sandboxInjectedGlobals,
 };
 
 // Runs once, and only when a selected test belongs to a project that names it.
@@ -38,6 +40,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['**/__tests__/**/*.test.tsx'],
       globalSetup,
+      sandboxInjectedGlobals,
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
       transform: {'\\.mjs$': 'babel-jest'},

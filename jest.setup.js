@@ -32,5 +32,8 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 
+// React's development build records a stack for every element, which is slow at Jest's 100 frames.
+Error.stackTraceLimit = 10;
+
 // Jest counts as a debug build, whose backend client would call the local backend.
 global.fetch = () => Promise.reject(new TypeError('Network request failed'));

@@ -86,7 +86,7 @@ jest.mock('react-native-gesture-handler', () => ({
 jest.mock('@react-navigation/native', () => ({useFocusEffect() {}}));
 
 const AREA = {width: 300, height: 520};
-const samples = createSamplePaths(2);
+const samples = createSamplePaths(4).filter(({path}) => path.rank <= 4);
 
 function renderInArea(element, isHighContrast = false) {
   render(
