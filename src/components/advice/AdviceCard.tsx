@@ -21,7 +21,7 @@ interface AdviceCardProps {
 }
 
 /** How to play a path, in words, with its chances and its five-and-half numbers. */
-export const AdviceCard = memo(function AdviceCard({
+export const AdviceCard = memo(function AdviceCardComponent({
   layout,
   path,
   children,

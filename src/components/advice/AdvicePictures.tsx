@@ -7,7 +7,7 @@ import {SpeedMeter} from './SpeedMeter';
 import {TipPicture} from './TipPicture';
 
 /** The hit, tip, speed and live spin. They share a row or a column that has a size. */
-export const AdvicePictures = memo(function AdvicePictures({
+export const AdvicePictures = memo(function AdvicePicturesComponent({
   scene,
   isCompact,
 }: PictureOptions & {scene: PlaybackScene}) {

@@ -3,7 +3,12 @@ import Animated, {
   useAnimatedStyle,
   type DerivedValue,
 } from 'react-native-reanimated';
-import type {Size} from '@/domain/diagram/geometry';
+import {
+  toScreenPoint,
+  type Size,
+  type Viewport,
+} from '@/domain/diagram/geometry';
+import type {Label} from '@/domain/diagram/positionLabels';
 import type {Point} from '@/engine/table/types';
 
 interface PositionedViewProps<Input> extends ViewProps {
@@ -34,6 +39,31 @@ export function PositionedView<Input>({
     <Animated.View
       {...viewProps}
       style={[styles.view, size, style, positionStyle]}
+    />
+  );
+}
+
+interface TableLabelProps extends ViewProps {
+  label: Label;
+  viewport: DerivedValue<Viewport>;
+}
+
+/** A view that stays at one point of the table. */
+export function TableLabel({
+  label: {position, size},
+  viewport,
+  ...viewProps
+}: TableLabelProps) {
+  const getCenter = (currentViewport: Viewport) => {
+    'worklet';
+    return toScreenPoint(position, currentViewport);
+  };
+  return (
+    <PositionedView
+      {...viewProps}
+      size={size}
+      input={viewport}
+      getCenter={getCenter}
     />
   );
 }

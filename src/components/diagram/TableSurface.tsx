@@ -11,7 +11,7 @@ import {useTheme} from '@/theme/theme';
 import {Shape} from './Shape';
 
 /** The cloth, cushions and rails. `isThumbnail` leaves out the grid and the diamonds. */
-export const TableSurface = memo(function TableSurface({
+export const TableSurface = memo(function TableSurfaceComponent({
   isThumbnail,
 }: {
   isThumbnail?: boolean;

@@ -21,7 +21,7 @@ interface TableThumbnailProps {
   children?: ReactNode;
 }
 
-export const TableThumbnail = memo(function TableThumbnail({
+export const TableThumbnail = memo(function TableThumbnailComponent({
   layout,
   width,
   orientation = 'sideways',

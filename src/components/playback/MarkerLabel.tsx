@@ -4,11 +4,11 @@ import Animated, {
   useAnimatedStyle,
   type DerivedValue,
 } from 'react-native-reanimated';
-import {toScreenPoint, type Viewport} from '@/domain/diagram/geometry';
+import type {Viewport} from '@/domain/diagram/geometry';
 import type {Marker} from '@/domain/playback/markers';
 import {createThemedStyles, useTheme} from '@/theme/theme';
 import {RADIUS} from '@/theme/tokens';
-import {PositionedView} from '../diagram/PositionedView';
+import {TableLabel} from '../diagram/PositionedView';
 import {AppText} from '../ui/AppText';
 
 interface MarkerLabelProps {
@@ -21,19 +21,13 @@ interface MarkerLabelProps {
 export function MarkerLabel({marker, viewport, time}: MarkerLabelProps) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const {kind, text, position, size, time: appearanceTime} = marker;
+  const {kind, text, size, time: appearanceTime} = marker;
   const isOnRail = kind === 'firstRail' || kind === 'arrival';
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity: time.value === 0 || time.value >= appearanceTime ? 1 : 0,
   }));
   return (
-    <PositionedView
-      size={size}
-      input={viewport}
-      getCenter={currentViewport => {
-        'worklet';
-        return toScreenPoint(position, currentViewport);
-      }}>
+    <TableLabel label={marker} viewport={viewport}>
       <Animated.View
         aria-hidden
         testID={`marker-${kind}`}
@@ -58,7 +52,7 @@ export function MarkerLabel({marker, viewport, time}: MarkerLabelProps) {
           </AppText>
         )}
       </Animated.View>
-    </PositionedView>
+    </TableLabel>
   );
 }
 

@@ -94,7 +94,7 @@ function SizedPlaybackTable({
 }
 
 /** A path on the zoomable table, turned to suit its space. A zoomed view follows the cue ball. */
-export const PlaybackTable = memo(function PlaybackTable({
+export const PlaybackTable = memo(function PlaybackTableComponent({
   style,
   ...props
 }: PlaybackTableProps) {

@@ -11,7 +11,7 @@ import type {PlaybackScene} from './usePlayback';
 const LABEL_SIZE = 14;
 
 /** A tick on the track for each contact; above it, the ball that was hit or the cushion's number. */
-export const ScrubberMarks = memo(function ScrubberMarks({
+export const ScrubberMarks = memo(function ScrubberMarksComponent({
   scene,
   trackWidth,
 }: {

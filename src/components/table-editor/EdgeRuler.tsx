@@ -30,7 +30,7 @@ const LABELS = [
 ];
 
 /** The edge numbers of the upright table. They stay at the edge of the area when a rail is out of view. */
-export const EdgeRuler = memo(function EdgeRuler({
+export const EdgeRuler = memo(function EdgeRulerComponent({
   tableZoom: {frame, viewport},
 }: {
   tableZoom: TableZoom;

@@ -50,7 +50,7 @@ export function StepPad({layout, ball, edge, onMove, onClose}: StepPadProps) {
   useAnnouncement(position);
 
   return (
-    <Card style={[styles.pad, {[edge]: 0}]}>
+    <Card style={[styles.pad, styles[edge]]}>
       <View style={styles.row}>
         <BallIcon color={getBallColor(ball.id, layout.cueColor)} />
         <AppText aria-live="polite" size="small" bold compact>
@@ -84,6 +84,8 @@ export function StepPad({layout, ball, edge, onMove, onClose}: StepPadProps) {
 
 const styles = StyleSheet.create({
   pad: {position: 'absolute', alignSelf: 'center', padding: SPACING.xs},
+  top: {top: 0},
+  bottom: {bottom: 0},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,6 +11,7 @@ import {useToast} from '../ui/Toast';
 import {useTableZoom} from '../zoom/useTableZoom';
 import {ZoomableTable, ZoomLayer} from '../zoom/ZoomableTable';
 import {BallTarget} from './BallTarget';
+import {CheckPositionTags} from './CheckPositionTags';
 import {DragLoupe} from './DragLoupe';
 import {EdgeRuler, RULER_PADDING} from './EdgeRuler';
 import {MovableBalls} from './MovableBalls';
@@ -106,6 +107,11 @@ function SizedTableEditor({
           onActivate={onBallMoved && (() => selectBall(ball.id))}
         />
       ))}
+      <CheckPositionTags
+        layout={layout}
+        ballIds={unconfirmedBallIds}
+        tableZoom={tableZoom}
+      />
       <ZoomLayer tableZoom={tableZoom}>
         <MovableBalls
           testIdPrefix="ball"

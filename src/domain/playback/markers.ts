@@ -4,21 +4,12 @@ import type {
   DiamondNumbers,
   ShotNotation,
 } from '@/engine/notation/types';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
-import type {Point, TableLayout} from '@/engine/table/types';
-import {
-  getOuterSize,
-  TABLE_BORDER,
-  toScreenPoint,
-  toTablePoint,
-  type Size,
-  type Viewport,
-} from '../diagram/geometry';
-import {findMarkerBox, type Box} from './markerLayout';
+import type {TableLayout} from '@/engine/table/types';
+import type {Viewport} from '../diagram/geometry';
+import {positionLabels, type Label} from '../diagram/positionLabels';
 import type {ShotPlayback} from './shotPlayback';
 import {getTrailPoints} from './trail';
 
-/** In screen units; a marker keeps its size at any zoom. */
 const MARKER_SIZES = {
   cushion: {width: 18, height: 18},
   point: {width: 20, height: 20},
@@ -27,16 +18,9 @@ const MARKER_SIZES = {
   arrival: {width: 28, height: 20},
 };
 
-/** Screen units by which a marker may reach past the rail. */
-const RAIL_OVERHANG = 8;
-
-/** A label on the table. */
-export interface Marker {
+export interface Marker extends Label {
   kind: keyof typeof MARKER_SIZES;
   text: string;
-  /** The centre, in table coordinates. */
-  position: Point;
-  size: Size;
   /** The shot time at which the marker appears. */
   time: number;
 }
@@ -117,60 +101,30 @@ function getMarkerRequests(
     : contactRequests;
 }
 
-/** The table on screen, rails included, grown by `margin` on each side. */
-function getTableBox(viewport: Viewport, margin: number): Box {
-  const {width, height} = getOuterSize(viewport.table, viewport.orientation);
-  return {
-    x: viewport.centerX,
-    y: viewport.centerY,
-    width: width * viewport.scale + 2 * margin,
-    height: height * viewport.scale + 2 * margin,
-  };
-}
-
-/**
- * The labels of a shot, placed for the unzoomed `viewport` so that none overlaps another, a resting
- * ball or the cue ball at a contact. Zooming in only moves them farther apart.
- */
+/** The labels of a shot. None covers a resting ball, or the cue ball at a contact. */
 export function createMarkers(
   layout: TableLayout,
   playback: ShotPlayback,
   notation: ShotNotation,
   viewport: Viewport,
 ): Marker[] {
-  const diameter = 2 * BALL_RADIUS[layout.game] * viewport.scale;
-  const obstacles: Box[] = [
-    ...layout.balls,
-    ...playback.simulation.finalBalls,
-    ...playback.contacts,
-  ].map(ball => ({
-    ...toScreenPoint(ball, viewport),
-    width: diameter,
-    height: diameter,
-  }));
   const railMarkers = createRailMarkers(layout, playback, notation, viewport);
-  obstacles.push(
-    ...railMarkers.map(({position, size}) => ({
-      ...toScreenPoint(position, viewport),
-      ...size,
+  const contactMarkers = positionLabels(
+    getMarkerRequests(playback, notation).map(request => ({
+      ...request,
+      size: MARKER_SIZES[request.kind],
     })),
+    {
+      game: layout.game,
+      ballCenters: [
+        ...layout.balls,
+        ...playback.simulation.finalBalls,
+        ...playback.contacts,
+      ],
+      fixedLabels: railMarkers,
+      line: getTrailPoints(playback.cueTrail, 0, playback.routeEndTime),
+    },
+    viewport,
   );
-  const bounds = getTableBox(viewport, RAIL_OVERHANG);
-  const preferredBounds = getTableBox(viewport, -TABLE_BORDER * viewport.scale);
-  const line = getTrailPoints(playback.cueTrail, 0, playback.routeEndTime).map(
-    point => toScreenPoint(point, viewport),
-  );
-
-  const contactMarkers = getMarkerRequests(playback, notation).map(request => {
-    const size = MARKER_SIZES[request.kind];
-    const box = findMarkerBox(toScreenPoint(request.position, viewport), size, {
-      bounds,
-      preferredBounds,
-      obstacles,
-      line,
-    });
-    obstacles.push(box);
-    return {...request, size, position: toTablePoint(box, viewport)};
-  });
   return [...contactMarkers, ...railMarkers];
 }

@@ -25,7 +25,10 @@ interface PathProps {
   path: Path;
 }
 
-const PathSummary = memo(function PathSummary({layout, path}: PathProps) {
+const PathSummary = memo(function PathSummaryComponent({
+  layout,
+  path,
+}: PathProps) {
   const t = useTranslation();
   const styles = useStyles();
   const {cueTrail, routeEndTime} = createShotPlayback(layout, path.shot);
@@ -101,7 +104,7 @@ interface PathRowProps extends PathProps {
   onPressChange: (isPressed: boolean) => void;
 }
 
-export const PathRow = memo(function PathRow({
+export const PathRow = memo(function PathRowComponent({
   layout,
   path,
   isSelected,

@@ -1,7 +1,7 @@
 import {getDistance} from '@/engine/table/dimensions';
 import {getDotProduct, getOffset, getUnitVector} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
-import type {Size} from '../diagram/geometry';
+import type {Size} from './geometry';
 
 /** A rectangle about its centre, in screen units. */
 export interface Box extends Point, Size {}
@@ -11,9 +11,9 @@ const DIRECTIONS = Array.from({length: 16}, (_, index) =>
   getUnitVector(index * 22.5),
 );
 const RING_SPACING = 4;
-/** How much farther from its anchor a marker may go per unit that it would cover a line. */
+/** How much farther from its anchor a box may go per unit that it would cover a line. */
 const LINE_OVERLAP_COST = 3;
-/** How much farther from its anchor a marker may go to stay inside its preferred bounds. */
+/** How much farther from its anchor a box may go to stay inside its preferred bounds. */
 const OUTSIDE_COST = 14;
 
 function doBoxesOverlap(first: Box, second: Box): boolean {
@@ -50,22 +50,22 @@ function getDistanceToLine(point: Point, line: readonly Point[]): number {
   return distance;
 }
 
-interface MarkerConstraints {
-  /** Markers stay inside this. */
+interface BoxConstraints {
+  /** The box stays inside this. */
   bounds: Box;
-  /** Markers leave this only when it is crowded. */
+  /** The box leaves this only when it is crowded. */
   preferredBounds: Box;
-  /** Markers never overlap these. */
+  /** The box never overlaps these. */
   obstacles: readonly Box[];
-  /** Markers avoid this line where there is room. */
+  /** The box avoids this line where there is room. */
   line: readonly Point[];
 }
 
 /** The free position nearest to `anchor`, searched in widening rings. */
-export function findMarkerBox(
+export function findFreeBox(
   anchor: Point,
   size: Size,
-  {bounds, preferredBounds, obstacles, line}: MarkerConstraints,
+  {bounds, preferredBounds, obstacles, line}: BoxConstraints,
 ): Box {
   let best = {
     box: {x: anchor.x, y: anchor.y, ...size},
