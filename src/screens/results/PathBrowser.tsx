@@ -27,7 +27,7 @@ export function PathBrowser({
 }: PathBrowserProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const {shownPaths, hiddenPathCount, playedPath, setPlayedPath} = viewModel;
+  const {shownPaths, nextPageSize, playedPath, setPlayedPath} = viewModel;
   const {safetyPath} = viewModel.analysis.result;
   const {scene, status, togglePlay, pauseAt, replay} = usePlayback(
     layout,
@@ -63,10 +63,10 @@ export function PathBrowser({
       <ScrollView contentContainerStyle={styles.list}>
         {header}
         {shownPaths.map(renderRow)}
-        {hiddenPathCount > 0 && (
+        {nextPageSize > 0 && (
           <Button
-            label={t('results.showMore', {count: hiddenPathCount})}
-            onPress={viewModel.showAllPaths}
+            label={t('results.showMore', {count: nextPageSize})}
+            onPress={viewModel.showNextPage}
           />
         )}
         {safetyPath && shownPaths.length > 0 && (

@@ -1,10 +1,11 @@
-import {useCallback, useState} from 'react';
+import {startTransition, useCallback, useState} from 'react';
 import {findTaughtPath} from '@/domain/drills/course';
 import type {Path} from '@/engine/analysis/types';
 import {useAppNavigation, type RouteParams} from '../routes';
 import {useAnalysis} from './useAnalysis';
 
 const INITIAL_ROW_COUNT = 5;
+const ROWS_PER_PAGE = 10;
 
 export type ResultsViewModel = ReturnType<typeof useResultsViewModel>;
 
@@ -16,7 +17,7 @@ export function useResultsViewModel({
   const navigation = useAppNavigation();
   const {state: latestAnalysis, cancelAnalysis} = useAnalysis(layout, seedShot);
   const [playedPath, setPlayedPath] = useState<Path>();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   // Rows do not change under a finger, so a press opens the path that its row showed.
   const [isRowPressed, setIsRowPressed] = useState(false);
@@ -31,8 +32,7 @@ export function useResultsViewModel({
     paths.find(({routeKey}) => routeKey === seedRouteKey) ??
     findTaughtPath(origin, paths);
   const shownPaths = paths.filter(
-    (path, index) =>
-      isExpanded || index < INITIAL_ROW_COUNT || path === featuredPath,
+    (path, index) => index < rowCount || path === featuredPath,
   );
 
   return {
@@ -40,8 +40,9 @@ export function useResultsViewModel({
     cancelAnalysis,
     featuredPath,
     shownPaths,
-    hiddenPathCount: paths.length - shownPaths.length,
-    showAllPaths: () => setIsExpanded(true),
+    nextPageSize: Math.min(paths.length - shownPaths.length, ROWS_PER_PAGE),
+    showNextPage: () =>
+      startTransition(() => setRowCount(rowCount + ROWS_PER_PAGE)),
     selectedPath: playedPath ?? featuredPath ?? paths.at(0) ?? safetyPath,
     playedPath,
     setPlayedPath,
