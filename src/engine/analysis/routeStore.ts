@@ -107,9 +107,10 @@ export function createRouteStore(): RouteStore {
     getCandidates,
     getRankedPaths,
     getResult: () => ({
-      paths: getRankedPaths().map(({path}, index) => ({
+      paths: getRankedPaths().map(({path, variantOf}, index, ranked) => ({
         ...path,
         rank: index + 1,
+        ...(variantOf && {variantOfRank: ranked.indexOf(variantOf) + 1}),
       })),
       ...(safeties.length > 0 && {safetyPath: safeties[0].path}),
       ...(seedRouteKey !== undefined && {seedRouteKey}),

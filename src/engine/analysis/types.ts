@@ -16,6 +16,8 @@ export type DifficultyBand = 'suited' | 'stretch' | 'hard';
 export interface Path extends ShotNotation {
   /** From 1; a safety has rank 0. */
   rank: number;
+  /** The rank of the better path that this one nearly repeats, and for which it is demoted. */
+  variantOfRank?: number;
   /** Identifies the route within an analysis. */
   routeKey: string;
   shot: Shot;

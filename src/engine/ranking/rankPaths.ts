@@ -11,6 +11,8 @@ export interface RatedPath {
   route: RouteCode;
   neighborRoutes: RouteCode[];
   score: number;
+  /** Set by `rankPaths`: the better entry of its result that this path repeats. */
+  variantOf?: RatedPath;
 }
 
 /**
@@ -79,12 +81,11 @@ export function rankPaths(ratedPaths: readonly RatedPath[]): RatedPath[] {
   return [...ratedPaths]
     .sort(compareScores)
     .map(rated => {
-      const weight = leaders.reduce(
-        (lowest, leader) => Math.min(lowest, getNoveltyWeight(leader, rated)),
-        1,
-      );
+      const weights = leaders.map(leader => getNoveltyWeight(leader, rated));
+      const weight = Math.min(...weights);
       if (weight < 1) {
-        return {...rated, score: rated.score * weight};
+        const variantOf = leaders[weights.indexOf(weight)];
+        return {...rated, score: rated.score * weight, variantOf};
       }
       if (leaders.length < MAX_LEADER_COUNT) {
         leaders.push(rated);

@@ -105,6 +105,26 @@ test('a natural 4-Ball carom leads, played softly and without side spin', () => 
   expect(best.speed).toBeLessThanOrEqual(2);
 });
 
+test('a draw on the route of the natural carom is marked as its variant', () => {
+  const request = createRequest(
+    '4ball',
+    'small',
+    [800, 600],
+    [1100, 600],
+    [300, 150],
+    [1300, 800],
+  );
+  const [best, ...others] = analyzeLayout(request).paths;
+  const draw = others.find(
+    path =>
+      path.stroke === 'draw' &&
+      path.cushions.length === 0 &&
+      path.firstBallId === 'obj1',
+  );
+  expect(best.variantOfRank).toBeUndefined();
+  expect(draw.variantOfRank).toBe(1);
+});
+
 test('a stronger player gets another order and higher estimates', () => {
   const {layout} = createRequest(
     '3cushion',
