@@ -48,7 +48,7 @@ test('acceptance check 2: a known bank shot gets a ranked list with types and cu
   const rows = getPathRows(page);
   await expect(rows).toHaveText(
     [1, 2, 3, 4, 5].map(
-      rank => new RegExp(`^${rank} .+\\d% · (Suits you|A stretch|Hard)$`),
+      rank => new RegExp(`^${rank} .+\\d% · (Suits you|A stretch|Hard)`),
     ),
   );
   await expect(rows.getByTestId('path-type')).toHaveText(Array(5).fill(/\w+/));

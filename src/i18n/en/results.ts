@@ -14,6 +14,7 @@ export const results = {
   noLegalShot: 'No legal safety was found either. Check where the balls are.',
   sharedRoute: 'The shared path is number %{rank} for you.',
   sharedRouteMisses: 'The shared path no longer scores.',
+  variant: 'Variant of path %{rank}',
   showMore: 'Show %{count} more',
   notice: 'Simulated estimates. Adjust for your table.',
 };

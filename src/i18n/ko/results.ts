@@ -16,6 +16,7 @@ export const results: typeof en.results = {
   noLegalShot: '파울 없이 칠 수 있는 수비도 없어요. 공 위치를 확인해 주세요.',
   sharedRoute: '공유받은 길은 내 수지에서 %{rank}위예요.',
   sharedRouteMisses: '공유받은 길은 더 이상 득점하지 않아요.',
+  variant: '%{rank}번 길의 변형',
   showMore: '%{count}개 더 보기',
   notice: '시뮬레이션 추정치예요. 당구대 상태에 맞게 보정하세요.',
 };

@@ -16,6 +16,7 @@ export const results: typeof en.results = {
   noLegalShot: 'Cũng không có cú phòng thủ hợp lệ. Hãy kiểm tra vị trí các bi.',
   sharedRoute: 'Đường bi được chia sẻ xếp thứ %{rank} với bạn.',
   sharedRouteMisses: 'Đường bi được chia sẻ không còn ăn điểm.',
+  variant: 'Biến thể của đường %{rank}',
   showMore: 'Xem thêm %{count} đường',
   notice: 'Ước tính từ mô phỏng. Hãy gia giảm theo bàn thật.',
 };
