@@ -34,6 +34,14 @@ function interceptThreads(page: Page) {
   });
 }
 
+async function startHangingAnalysis(page: Page) {
+  await interceptThreads(page);
+  await openApp(page);
+  await page.evaluate("threadMode = 'hangAfterFirstRow'");
+  await pressButtons(page, 'Analyse');
+  await expect(getPathRows(page).first()).toBeVisible();
+}
+
 test('acceptance check 2: a known bank shot gets a ranked list with types and cushions', async ({
   page,
 }) => {
@@ -110,11 +118,7 @@ test('the opening is explained, and one tap plays a row on the table', async ({
 test('Cancel keeps the rows found so far, and a failed thread offers Retry', async ({
   page,
 }) => {
-  await interceptThreads(page);
-  await openApp(page);
-  await page.evaluate("threadMode = 'hangAfterFirstRow'");
-  await pressButtons(page, 'Analyse');
-  await expect(getPathRows(page).first()).toBeVisible();
+  await startHangingAnalysis(page);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await pressButtons(page, 'Cancel');
   await expect(page.getByRole('alert')).toHaveText(/^Partial results/);
@@ -131,11 +135,7 @@ test('Cancel keeps the rows found so far, and a failed thread offers Retry', asy
 test('an analysis that was left never shows for the next layout', async ({
   page,
 }) => {
-  await interceptThreads(page);
-  await openApp(page);
-  await page.evaluate("threadMode = 'hangAfterFirstRow'");
-  await pressButtons(page, 'Analyse');
-  await expect(getPathRows(page).first()).toBeVisible();
+  await startHangingAnalysis(page);
   await pressButtons(page, 'Back', 'My ball: White ball');
   await page.evaluate("threadMode = 'normal'");
   await analyzeTable(page);

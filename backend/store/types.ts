@@ -6,7 +6,7 @@ export interface PreviewKey {
 }
 
 /** Limits on all stored previews together. */
-export interface PreviewCapacity {
+interface PreviewCapacity {
   maxBytes: number;
   maxCount: number;
 }

@@ -2,7 +2,7 @@ import type {AnalysisThreads} from '@/engine/analysis/runAnalysis';
 import type {DetectionRequest, DetectionResult} from '@/vision/types';
 import type {BackendClient} from './backend/backendClient';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
@@ -38,7 +38,7 @@ export interface ShareSheet {
   shareContent(content: {message: string; pngBase64?: string}): Promise<void>;
 }
 
-export type HapticKind = 'success' | 'warning';
+type HapticKind = 'success' | 'warning';
 
 export interface Haptics {
   triggerHaptic(kind: HapticKind): void;

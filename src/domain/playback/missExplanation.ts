@@ -13,7 +13,7 @@ import type {Trail} from './trail';
 /** Millimetres, roughly, for which a miss is drawn past the moment of the point. */
 const OVERSHOOT_DISTANCE = 350;
 
-export interface NearMiss extends AimVariant {
+interface NearMiss extends AimVariant {
   /** The cue ball's trail, which is drawn up to `endTime`. */
   trail: Trail;
   endTime: number;

@@ -13,28 +13,26 @@ export const PATH_TYPES = [
 export type PathType = (typeof PATH_TYPES)[number];
 
 /** A route's name among players. */
-export const SHOT_PATTERNS = [
-  'outsideAngle',
-  'sideAngle',
-  'insideAngle',
-  'biasAngle',
-  'threeRailBank',
-  'twoRailBank',
-  'oneRailBank',
-  'ticky',
-  'curveBack',
-  'crossTable',
-  'doubleRail',
-  'doubleCushion',
-  'direct',
-  'thinHit',
-  'drawShot',
-  'followShot',
-  'oneCushion',
-  'twoCushions',
-  'safety',
-] as const;
-export type ShotPattern = (typeof SHOT_PATTERNS)[number];
+export type ShotPattern =
+  | 'outsideAngle'
+  | 'sideAngle'
+  | 'insideAngle'
+  | 'biasAngle'
+  | 'threeRailBank'
+  | 'twoRailBank'
+  | 'oneRailBank'
+  | 'ticky'
+  | 'curveBack'
+  | 'crossTable'
+  | 'doubleRail'
+  | 'doubleCushion'
+  | 'direct'
+  | 'thinHit'
+  | 'drawShot'
+  | 'followShot'
+  | 'oneCushion'
+  | 'twoCushions'
+  | 'safety';
 
 export type Stroke = 'smooth' | 'punch' | 'draw' | 'follow';
 
