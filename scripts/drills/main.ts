@@ -1,5 +1,4 @@
 import {writeFile} from 'node:fs/promises';
-import {parseArgs} from 'node:util';
 import {format} from 'prettier';
 import {mean} from 'simple-statistics';
 import {DRILL_PROBLEMS} from '@/domain/drills/course';
@@ -12,13 +11,10 @@ import {isTaughtAtEveryHandicap} from './taughtPaths';
 
 const OUTPUT_PATH = require.resolve('@/domain/drills/problems.json');
 
-/** Keeps each of `previousProblems` that still teaches its pattern, and searches for the rest. */
-function generateCourse(
-  game: Game,
-  previousProblems: DrillProblem[],
-): DrillProblem[] {
+/** Keeps each committed problem that still teaches its pattern, and searches for the rest. */
+function generateCourse(game: Game): DrillProblem[] {
   const findProblem = createProblemSearch(game);
-  const course = previousProblems.filter(
+  const course = DRILL_PROBLEMS.filter(
     problem => problem.game === game && isTaughtAtEveryHandicap(problem),
   );
   console.log(`${game}: ${course.length} problems kept`);
@@ -47,10 +43,7 @@ function printSuccessByLevel(problems: DrillProblem[]) {
 }
 
 runCommand(async () => {
-  const {values} = parseArgs({options: {fresh: {type: 'boolean'}}});
-  const problems = GAMES.flatMap(game =>
-    generateCourse(game, values.fresh ? [] : DRILL_PROBLEMS),
-  );
+  const problems = GAMES.flatMap(generateCourse);
   await writeFile(
     OUTPUT_PATH,
     await format(JSON.stringify(problems), {filepath: OUTPUT_PATH}),

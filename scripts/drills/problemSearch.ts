@@ -13,7 +13,6 @@ import {
   findTaughtPaths,
   findTopPaths,
   isTaughtAtEveryHandicap,
-  MAX_TAUGHT_RANK,
 } from './taughtPaths';
 import {countRuleViolations} from './textbookRules';
 
@@ -46,6 +45,14 @@ function getSuccessError(
   return Math.max(0, min - success, success - max);
 }
 
+/**
+ * The lowest rank accepted at the default handicap; other handicaps may rank one lower. Rank 1
+ * leaves a margin for unchecked handicaps, but a follow shot is seldom the only good answer.
+ */
+function getMaxDefaultRank({shotPattern}: Slot): number {
+  return shotPattern === 'followShot' ? 2 : 1;
+}
+
 function createCandidate(
   slot: Slot,
   {points, paths}: Sample,
@@ -57,7 +64,7 @@ function createCandidate(
       path,
       cost:
         getSuccessError(slot, path.successEst) +
-        COST_PER_RANK * (path.rank - 1) +
+        COST_PER_RANK * Math.max(0, path.rank - getMaxDefaultRank(slot)) +
         COST_PER_VIOLATION * countRuleViolations(slot, points, path),
     }
   );
@@ -73,11 +80,11 @@ function orientCandidate(
   return mirrorPoints(points, mirrorLong, mirrorLong !== swapSides);
 }
 
-/** Demands a rank to spare, for the handicaps between the checked ones. */
 function verifyProblem(slot: Slot, points: GridPoint[]): DrillProblem | null {
   const {id, game, level, index, shotPattern, isTwiceAround} = slot;
   const draft = {id, game, level, index, shotPattern, isTwiceAround, points};
-  const paths = findTaughtPaths(draft, DEFAULT_HANDICAPS[game], 1);
+  const maxRank = getMaxDefaultRank(slot);
+  const paths = findTaughtPaths(draft, DEFAULT_HANDICAPS[game], maxRank);
   if (
     !paths ||
     paths.some(path => countRuleViolations(slot, points, path) > 0)
@@ -88,7 +95,7 @@ function verifyProblem(slot: Slot, points: GridPoint[]): DrillProblem | null {
     mean(paths.map(path => path.successEst)).toFixed(3),
   );
   return getSuccessError(slot, successEst) === 0 &&
-    isTaughtAtEveryHandicap(draft, MAX_TAUGHT_RANK - 1)
+    isTaughtAtEveryHandicap(draft, maxRank + 1)
     ? {...draft, successEst}
     : null;
 }

@@ -24,8 +24,12 @@ export function mirrorPoints(
 }
 
 /** The cue ball and the two balls that it must hit: the last is `obj2` in 3-Cushion and `red2` in 4-Ball. */
+export function getScoringIndices(points: GridPoint[]): number[] {
+  return [0, 1, points.length - 1];
+}
+
 function getScoringPoints(points: GridPoint[]): GridPoint[] {
-  return [points[0], points[1], points[points.length - 1]];
+  return getScoringIndices(points).map(index => points[index]);
 }
 
 /**

@@ -5,15 +5,21 @@ import type {Path} from '@/engine/analysis/types';
 import {TABLE_SIZES, type Game, type TableSize} from '@/engine/table/types';
 
 /** A problem's pattern must rank this high for every player who opens it. */
-export const MAX_TAUGHT_RANK = 3;
+const MAX_TAUGHT_RANK = 3;
 
 /** They span each game's scale. The extremes come first, since they fail most often. */
-export const CHECKED_HANDICAPS: Record<Game, number[]> = {
+const CHECKED_HANDICAPS: Record<Game, number[]> = {
   '3cushion': [5, 50, 10, 30, 20, 15],
   '4ball': [500, 50, 300, 200, 100],
 };
 
-export type ProblemDraft = Omit<DrillProblem, 'successEst'>;
+/** No stronger player is expected to open the beginner level. */
+const MAX_BEGINNER_HANDICAP: Record<Game, number> = {
+  '3cushion': 30,
+  '4ball': 300,
+};
+
+type ProblemDraft = Omit<DrillProblem, 'successEst'>;
 
 export function findTopPaths(
   {game, points}: Pick<DrillProblem, 'game' | 'points'>,
@@ -47,7 +53,11 @@ export function isTaughtAtEveryHandicap(
   problem: ProblemDraft,
   maxRank = MAX_TAUGHT_RANK,
 ): boolean {
-  return CHECKED_HANDICAPS[problem.game].every(handicap =>
-    findTaughtPaths(problem, handicap, maxRank),
-  );
+  const {game, level} = problem;
+  return CHECKED_HANDICAPS[game]
+    .filter(
+      handicap =>
+        level !== 'beginner' || handicap <= MAX_BEGINNER_HANDICAP[game],
+    )
+    .every(handicap => findTaughtPaths(problem, handicap, maxRank));
 }

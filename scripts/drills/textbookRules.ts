@@ -92,11 +92,13 @@ export function countRuleViolations(
   const cushions = path.contacts
     .map(({target}) => target)
     .filter(isCushionName);
+  // These routes cross or follow the first ball's path.
+  const isKissProne = slot.isTwiceAround || slot.shotPattern === 'followShot';
   const conditions = [
     Math.min(long, GRID_LENGTH - long, short, GRID_WIDTH - short) >=
       limits.minCushionDistance,
-    path.kissProbability <= limits.maxKissProbability,
-    path.speed <= limits.maxSpeed,
+    path.kissProbability <= limits.maxKissProbability + (isKissProne ? 0.1 : 0),
+    path.speed <= limits.maxSpeed + (slot.isTwiceAround ? 0.5 : 0),
     path.cushions.length <= getMaxCushionCount(slot),
   ];
   if (path.type !== 'bank') {
@@ -115,11 +117,15 @@ export function countRuleViolations(
   if (slot.level === 'beginner' && slot.shotPattern !== 'drawShot') {
     conditions.push(path.tipY >= 0);
   }
-  if (slot.level === 'beginner' && slot.shotPattern === 'outsideAngle') {
+  if (slot.shotPattern === 'outsideAngle') {
     conditions.push(
-      path.tipX !== 0,
-      getReturnDistance(path) >= MIN_RETURN_DISTANCE,
+      slot.level === 'advanced' || path.tipX !== 0,
+      slot.level !== 'beginner' ||
+        getReturnDistance(path) >= MIN_RETURN_DISTANCE,
     );
+  }
+  if (slot.shotPattern === 'twoRailBank') {
+    conditions.push(new Set(cushions).size === cushions.length);
   }
   return conditions.filter(isMet => !isMet).length;
 }

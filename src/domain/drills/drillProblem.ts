@@ -5,7 +5,11 @@ import type {GridPoint} from '../grid';
 export const DRILL_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type DrillLevel = (typeof DRILL_LEVELS)[number];
 
-export type DrillPattern = Exclude<ShotPattern, 'safety' | 'curveBack'>;
+/** The patterns left out lead the ranking too seldom to make a reliable problem. */
+export type DrillPattern = Exclude<
+  ShotPattern,
+  'safety' | 'curveBack' | 'crossTable' | 'doubleRail'
+>;
 
 export interface DrillProblem {
   /** Stars are stored under it, so it never changes. */

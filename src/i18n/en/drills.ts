@@ -31,10 +31,6 @@ export const drills = {
       'Slip in behind the first ball: cushion, ball, then the same cushion again.',
     doubleCushion:
       'Cross to the opposite cushion before turning the corner. Thickness sets the length.',
-    crossTable:
-      'Zigzag between two facing cushions. It takes pace and little side spin.',
-    doubleRail:
-      'Go into the corner and let the spin bring you back to the first cushion.',
     direct:
       'Red to red with no cushion. Learn the angle at which a rolling ball leaves.',
     thinHit: 'Just graze the first red, so that the cue ball keeps its line.',

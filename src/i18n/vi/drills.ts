@@ -24,8 +24,6 @@ export const drills: typeof en.drills = {
     ticky: 'Luồn vào sau bi 1: băng, bi, rồi lại chính băng đó.',
     doubleCushion:
       'Sang băng đối diện rồi mới vào góc. Độ dày quyết định đường bi dài hay ngắn.',
-    crossTable: 'Đi zíc zắc giữa hai băng đối diện. Cần đủ lực và ít ép phê.',
-    doubleRail: 'Đưa bi chủ vào góc, để ép phê kéo bi về lại băng đầu.',
     direct: 'Chạm hai bi đỏ không qua băng. Hãy nhớ góc tách của bi đang lăn.',
     thinHit: 'Chỉ sượt qua bi 1 để bi chủ giữ hướng đi.',
     followShot: 'Đánh trên tâm và chạm dày: bi chủ sẽ chạy tiếp theo bi 1.',
