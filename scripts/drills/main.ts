@@ -13,9 +13,15 @@ const OUTPUT_PATH = require.resolve('@/domain/drills/problems.json');
 
 /** Keeps each committed problem that still teaches its pattern, and searches for the rest. */
 function generateCourse(game: Game): DrillProblem[] {
-  const findProblem = createProblemSearch(game);
-  const course = DRILL_PROBLEMS.filter(
-    problem => problem.game === game && isTaughtAtEveryHandicap(problem),
+  const previousProblems = DRILL_PROBLEMS.filter(
+    problem => problem.game === game,
+  );
+  const findProblem = createProblemSearch(
+    game,
+    previousProblems.map(({points}) => points),
+  );
+  const course = previousProblems.filter(problem =>
+    isTaughtAtEveryHandicap(problem),
   );
   console.log(`${game}: ${course.length} problems kept`);
   return createSlots(game).map(slot => {

@@ -47,10 +47,10 @@ function getSuccessError(
 
 /**
  * The lowest rank accepted at the default handicap; other handicaps may rank one lower. Rank 1
- * leaves a margin for unchecked handicaps, but a follow shot is seldom the only good answer.
+ * leaves a margin for unchecked handicaps, but these two routes seldom lead by much.
  */
-function getMaxDefaultRank({shotPattern}: Slot): number {
-  return shotPattern === 'followShot' ? 2 : 1;
+function getMaxDefaultRank({shotPattern, isTwiceAround}: Slot): number {
+  return shotPattern === 'followShot' || isTwiceAround ? 2 : 1;
 }
 
 function createCandidate(
@@ -101,10 +101,14 @@ function verifyProblem(slot: Slot, points: GridPoint[]): DrillProblem | null {
 }
 
 /**
- * Returns a best-first search for a slot's layout. It starts from seeded random layouts, and
- * samples the neighbours of whichever comes closest to the slot. Later slots reuse every sample.
+ * Returns a best-first search for a slot's layout. It starts from `startingLayouts` and seeded
+ * random ones, and samples the neighbours of whichever comes closest to the slot. Later slots
+ * reuse every sample.
  */
-export function createProblemSearch(game: Game) {
+export function createProblemSearch(
+  game: Game,
+  startingLayouts: GridPoint[][],
+) {
   const randomIndex = createSeededRandom(`drills ${game}`);
   const samples = new Map<string, Sample>();
 
@@ -126,6 +130,7 @@ export function createProblemSearch(game: Game) {
     slot: Slot,
     course: DrillProblem[],
   ): DrillProblem {
+    startingLayouts.forEach(addSample);
     while (samples.size < INITIAL_SAMPLE_COUNT) {
       addSample(drawInitialPoints(game, randomIndex));
     }

@@ -2,6 +2,7 @@ import {hasSamePattern, type DrillProblem} from '@/domain/drills/drillProblem';
 import {createGridLayout} from '@/domain/grid';
 import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
 import type {Path} from '@/engine/analysis/types';
+import {FOUR_BALL_HANDICAPS} from '@/engine/ranking/handicapScale';
 import {TABLE_SIZES, type Game, type TableSize} from '@/engine/table/types';
 
 /** A problem's pattern must rank this high for every player who opens it. */
@@ -9,8 +10,8 @@ const MAX_TAUGHT_RANK = 3;
 
 /** They span each game's scale. The extremes come first, since they fail most often. */
 const CHECKED_HANDICAPS: Record<Game, number[]> = {
-  '3cushion': [5, 50, 10, 30, 20, 15],
-  '4ball': [500, 50, 300, 200, 100],
+  '3cushion': [5, 50, 8, 40, 10, 30, 12, 25, 20, 18, 15],
+  '4ball': FOUR_BALL_HANDICAPS.toReversed(),
 };
 
 /** No stronger player is expected to open the beginner level. */

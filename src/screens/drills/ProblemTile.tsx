@@ -19,7 +19,7 @@ interface ProblemTileProps {
   width: number;
 }
 
-export const ProblemTile = memo(function ProblemTile({
+export const ProblemTile = memo(function ProblemTileComponent({
   problem,
   stars,
   width,
