@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
+import {formatMonthDay, formatTime} from '@/i18n/formatDate';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
 import {LockedTable} from '../locked-table/LockedTable';
 import {ShareButton} from '../share/ShareButton';
@@ -12,21 +13,20 @@ import {useDailyViewModel} from './useDailyViewModel';
 export function DailyScreen() {
   const t = useTranslation();
   const language = useLanguage();
-  const {now, layout, streak, isPlayed, resetTime, isResetToday, openResults} =
-    useDailyViewModel();
-  const date = now.toLocaleDateString(language, {
-    month: 'short',
-    day: 'numeric',
-    timeZone: 'UTC',
-  });
-  const time = resetTime.toLocaleTimeString(language, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  const {
+    calendarDate,
+    layout,
+    streak,
+    isPlayed,
+    resetTime,
+    isResetToday,
+    openResults,
+  } = useDailyViewModel();
+  const time = formatTime(resetTime, language);
 
   return (
     <Screen
-      title={t('daily.title', {date})}
+      title={t('daily.title', {date: formatMonthDay(calendarDate, language)})}
       rightAction={<ShareButton variant="icon" layout={layout} />}
       footer={
         <Button

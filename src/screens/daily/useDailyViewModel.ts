@@ -1,4 +1,5 @@
 import {isSameDay} from 'date-fns/isSameDay';
+import {parseISO} from 'date-fns/parseISO';
 import {useMemo} from 'react';
 import {useAppSelector} from '@/data/hooks';
 import {
@@ -19,11 +20,11 @@ export function useDailyViewModel() {
   const date = getUtcDateKey(now);
   const points = useMemo(() => generateDailyPoints(date), [date]);
   const layout = useGridLayout(points, game);
-  // A date without a time is parsed as UTC midnight.
-  const resetTime = new Date(shiftDateKey(date, 1));
+  const resetTime = parseISO(`${shiftDateKey(date, 1)}T00:00Z`);
 
   return {
-    now,
+    /** The layout's UTC date as a local date, for display. */
+    calendarDate: parseISO(date),
     layout,
     streak: useAppSelector(state => selectDailyStreak(state, date)),
     isPlayed: useAppSelector(state => selectIsDailyPlayed(state, date)),
