@@ -19,7 +19,7 @@ import {RULER_PADDING} from '../table-editor/EdgeRuler';
 import {TableEditor} from '../table-editor/TableEditor';
 import {transferToUiRuntime} from './uiRuntime';
 
-const mockFrameCallbacks: unknown[] = [];
+let mockAdvanceAnimation: (elapsedMilliseconds: number) => void;
 
 // Every hook runs its worklet as a phone would. Derived values and props are evaluated when read.
 jest.mock('react-native-reanimated', () => {
@@ -36,7 +36,11 @@ jest.mock('react-native-reanimated', () => {
         return this.value;
       },
       set(value) {
-        this.value = value;
+        if (typeof value === 'function') {
+          value(this);
+        } else {
+          this.value = value;
+        }
       },
     }))[0];
   return {
@@ -63,10 +67,19 @@ jest.mock('react-native-reanimated', () => {
         ),
       );
     },
-    useFrameCallback(worklet) {
-      mockFrameCallbacks.push(uiRuntime.transferToUiRuntime(worklet));
-      return {setActive() {}};
-    },
+    Easing: {linear: progress => progress},
+    ReduceMotion: {},
+    cancelAnimation() {},
+    withTiming:
+      (target, {duration, easing}, onEnd) =>
+      sharedValue => {
+        const start = sharedValue.value;
+        mockAdvanceAnimation = elapsedMilliseconds => {
+          const progress = Math.min(elapsedMilliseconds / duration, 1);
+          sharedValue.value = start + (target - start) * easing(progress);
+          uiRuntime.transferToUiRuntime(onEnd)(progress === 1);
+        };
+      },
     useReducedMotion: () => false,
   };
 });
@@ -150,8 +163,7 @@ test('drawn balls are within 0.5 mm of the simulator at any time and speed', () 
       frameMilliseconds *= 2
     ) {
       elapsedMilliseconds += frameMilliseconds;
-      const frameInfo = {timeSincePreviousFrame: frameMilliseconds};
-      act(() => mockFrameCallbacks.at(-1)(frameInfo));
+      act(() => mockAdvanceAnimation(elapsedMilliseconds));
       const frame = drawFrame();
       for (const {ballId, segments} of motions) {
         const drawnPosition = toTablePoint(

@@ -2,9 +2,11 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {AppState} from 'react-native';
 import {
-  useFrameCallback,
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
   useSharedValue,
-  type FrameInfo,
+  withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {PlayerLayout} from '@/domain/layout';
@@ -16,7 +18,12 @@ import type {Path} from '@/engine/analysis/types';
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 
-const FIRST_FRAME_MILLISECONDS = 1000 / 60;
+interface ClockState {
+  status: 'paused' | 'playing' | 'finished';
+  rate: PlaybackRate;
+  /** The time has just been reset, which a read from this thread may not show yet. */
+  isRestarted?: boolean;
+}
 
 function useScene(layout: PlayerLayout, path: Path) {
   /** Seconds since the strike. */
@@ -43,55 +50,50 @@ export function usePlayback(layout: PlayerLayout, path: Path) {
   const scene = useScene(layout, path);
   const {time} = scene;
   const {duration} = scene.simulation;
-  const [status, setStatus] = useState<'paused' | 'playing' | 'finished'>(
-    'paused',
-  );
-  const [rate, setRate] = useState<PlaybackRate>(1);
-  /** Zero unless playing. Unlike `status`, it takes effect before the next frame. */
-  const currentRate = useSharedValue(0);
+  const [clock, setClock] = useState<ClockState>({status: 'paused', rate: 1});
 
-  const frameCallback = useFrameCallback(
-    useCallback(
-      ({timeSincePreviousFrame}: FrameInfo) => {
+  const setStatus = useCallback(
+    (status: ClockState['status'], isRestarted = false) =>
+      setClock(({rate}) => ({status, rate, isRestarted})),
+    [],
+  );
+
+  useEffect(() => {
+    if (clock.status !== 'playing') {
+      return undefined;
+    }
+    const remainingTime = duration - (clock.isRestarted ? 0 : time.get());
+    const timing = {
+      duration: (1000 * remainingTime) / clock.rate,
+      easing: Easing.linear,
+      // The user asked for this motion.
+      reduceMotion: ReduceMotion.Never,
+    };
+    time.set(
+      withTiming(duration, timing, isFinished => {
         'worklet';
-        if (currentRate.value === 0) {
-          return;
-        }
-        time.value = Math.min(
-          time.value +
-            (currentRate.value *
-              (timeSincePreviousFrame ?? FIRST_FRAME_MILLISECONDS)) /
-              1000,
-          duration,
-        );
-        if (time.value === duration) {
-          currentRate.value = 0;
+        if (isFinished) {
           scheduleOnRN(setStatus, 'finished');
         }
-      },
-      [currentRate, time, duration],
-    ),
-    false,
-  );
-  useEffect(
-    () => frameCallback.setActive(status === 'playing'),
-    [frameCallback, status],
-  );
+      }),
+    );
+    return () => cancelAnimation(time);
+  }, [clock, time, duration, setStatus]);
 
-  const pause = useCallback(() => {
-    currentRate.set(0);
-    setStatus(current => (current === 'playing' ? 'paused' : current));
-  }, [currentRate]);
-
-  const resume = useCallback(() => {
-    currentRate.set(rate);
-    setStatus('playing');
-  }, [currentRate, rate]);
+  const pause = useCallback(
+    () =>
+      setClock(current =>
+        current.status === 'playing'
+          ? {status: 'paused', rate: current.rate}
+          : current,
+      ),
+    [],
+  );
 
   const replay = useCallback(() => {
     time.set(0);
-    resume();
-  }, [time, resume]);
+    setStatus('playing', true);
+  }, [time, setStatus]);
 
   useFocusEffect(
     useCallback(() => {
@@ -106,31 +108,25 @@ export function usePlayback(layout: PlayerLayout, path: Path) {
     }, [pause]),
   );
 
-  const pauseAt = useCallback(
-    (newTime: number) => {
-      currentRate.set(0);
-      time.set(newTime);
-      setStatus(newTime < duration ? 'paused' : 'finished');
-    },
-    [currentRate, time, duration],
-  );
-
-  function changeRate(newRate: PlaybackRate) {
-    setRate(newRate);
-    if (status === 'playing') {
-      currentRate.set(newRate);
-    }
+  function pauseAt(newTime: number) {
+    time.set(newTime);
+    setStatus(newTime < duration ? 'paused' : 'finished');
   }
 
   return {
     scene,
-    status,
-    rate,
-    changeRate,
+    status: clock.status,
+    rate: clock.rate,
+    changeRate: (rate: PlaybackRate) =>
+      setClock(({status}) => ({status, rate})),
     pause,
     pauseAt,
     replay,
-    togglePlay: {playing: pause, paused: resume, finished: replay}[status],
+    togglePlay: {
+      playing: pause,
+      paused: () => setStatus('playing'),
+      finished: replay,
+    }[clock.status],
     stepToContact: (direction: -1 | 1) =>
       pauseAt(getAdjacentContactTime(scene, time.get(), direction)),
   };

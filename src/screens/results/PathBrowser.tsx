@@ -1,4 +1,4 @@
-import {useCallback, useEffect, type ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {usePlayback} from '@/components/playback/usePlayback';
@@ -29,20 +29,15 @@ export function PathBrowser({
   const styles = useStyles();
   const {shownPaths, nextPageSize, playedPath, setPlayedPath} = viewModel;
   const {safetyPath} = viewModel.analysis.result;
-  const {scene, status, togglePlay, pauseAt, replay} = usePlayback(
-    layout,
-    selectedPath,
-  );
+  const {scene, status, togglePlay, replay} = usePlayback(layout, selectedPath);
 
   const playPath = useCallback(
     (path: Path) => {
-      pauseAt(0);
       setPlayedPath(path);
+      replay();
     },
-    [pauseAt, setPlayedPath],
+    [replay, setPlayedPath],
   );
-  // The clock starts once the table shows the new path.
-  useEffect(() => playedPath && replay(), [playedPath, replay]);
 
   const renderRow = (path: Path) => (
     <PathRow

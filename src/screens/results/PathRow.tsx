@@ -14,7 +14,7 @@ interface PathRowProps extends PathSummaryProps {
   playbackStatus: Playback['status'];
   onOpen: (path: Path) => void;
   onPlay: (path: Path) => void;
-  onPressChange: (isPressed: boolean) => void;
+  onPressChange?: (isPressed: boolean) => void;
 }
 
 export const PathRow = memo(function PathRowComponent({
@@ -30,8 +30,8 @@ export const PathRow = memo(function PathRowComponent({
   const styles = useStyles();
   const cardStyles = useCardStyles();
   const pressProps = {
-    onPressIn: () => onPressChange(true),
-    onPressOut: () => onPressChange(false),
+    onPressIn: () => onPressChange?.(true),
+    onPressOut: () => onPressChange?.(false),
   };
   const route = describeRoute(t, layout, path);
   return (

@@ -46,7 +46,8 @@ export function useResultsViewModel({
     selectedPath: playedPath ?? featuredPath ?? paths.at(0) ?? safetyPath,
     playedPath,
     setPlayedPath,
-    setIsRowPressed,
+    setIsRowPressed:
+      analysis.status === 'running' ? setIsRowPressed : undefined,
     openPath: useCallback(
       (path: Path) => navigation.navigate('PathDetail', {layout, origin, path}),
       [navigation, layout, origin],
