@@ -30,7 +30,7 @@ export function LevelTabs({levels, selectedLevel, onSelect}: LevelTabsProps) {
             key={level}
             role="tab"
             aria-selected={isSelected}
-            aria-label={`${name}, ${t('practice.stars', {stars, maxStars})}`}
+            accessibilityHint={t('practice.stars', {stars, maxStars})}
             onPress={() => onSelect(level)}
             style={[styles.tab, isSelected && styles.selectedTab]}>
             <AppText
