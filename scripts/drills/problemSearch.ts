@@ -17,7 +17,10 @@ import {
 import {countRuleViolations} from './textbookRules';
 
 const INITIAL_SAMPLE_COUNT = 1000;
-const MAX_STEP_COUNT = 1000;
+
+/** `maxRank` holds at the default handicap, and the other handicaps may rank one lower. */
+const STRICT_PASS = {maxRank: 1, maxStepCount: 120};
+const LENIENT_PASS = {maxRank: 2, maxStepCount: 1000};
 
 /** In units of success probability. */
 const COST_PER_RANK = 0.08;
@@ -45,17 +48,10 @@ function getSuccessError(
   return Math.max(0, min - success, success - max);
 }
 
-/**
- * The lowest rank accepted at the default handicap; other handicaps may rank one lower. Rank 1
- * leaves a margin for unchecked handicaps, but these two routes seldom lead by much.
- */
-function getMaxDefaultRank({shotPattern, isTwiceAround}: Slot): number {
-  return shotPattern === 'followShot' || isTwiceAround ? 2 : 1;
-}
-
 function createCandidate(
   slot: Slot,
   {points, paths}: Sample,
+  maxRank: number,
 ): Candidate | undefined {
   const path = paths.find(topPath => hasSamePattern(topPath, slot));
   return (
@@ -64,7 +60,7 @@ function createCandidate(
       path,
       cost:
         getSuccessError(slot, path.successEst) +
-        COST_PER_RANK * Math.max(0, path.rank - getMaxDefaultRank(slot)) +
+        COST_PER_RANK * Math.max(0, path.rank - maxRank) +
         COST_PER_VIOLATION * countRuleViolations(slot, points, path),
     }
   );
@@ -80,10 +76,13 @@ function orientCandidate(
   return mirrorPoints(points, mirrorLong, mirrorLong !== swapSides);
 }
 
-function verifyProblem(slot: Slot, points: GridPoint[]): DrillProblem | null {
+function verifyProblem(
+  slot: Slot,
+  points: GridPoint[],
+  maxRank: number,
+): DrillProblem | null {
   const {id, game, level, index, shotPattern, isTwiceAround} = slot;
   const draft = {id, game, level, index, shotPattern, isTwiceAround, points};
-  const maxRank = getMaxDefaultRank(slot);
   const paths = findTaughtPaths(draft, DEFAULT_HANDICAPS[game], maxRank);
   if (
     !paths ||
@@ -126,6 +125,36 @@ export function createProblemSearch(
     return {points, paths};
   }
 
+  function runPass(
+    slot: Slot,
+    course: DrillProblem[],
+    {maxRank, maxStepCount}: typeof STRICT_PASS,
+  ): DrillProblem | null {
+    const candidates = [...samples.values()]
+      .flatMap(sample => createCandidate(slot, sample, maxRank) ?? [])
+      .filter(({points}) => isDistinct(slot, points, course));
+
+    for (let step = 0; step < maxStepCount && candidates.length > 0; step++) {
+      const [best] = candidates.sort(
+        (first, second) => first.cost - second.cost,
+      );
+      const problem =
+        best.cost === 0 &&
+        verifyProblem(slot, orientCandidate(best, slot.index), maxRank);
+      if (problem) {
+        return problem;
+      }
+      best.cost += COST_PER_VISIT;
+      const points = drawNeighborPoints(best.points, randomIndex);
+      const sample = isDistinct(slot, points, course) && addSample(points);
+      const neighbor = sample && createCandidate(slot, sample, maxRank);
+      if (neighbor) {
+        candidates.push(neighbor);
+      }
+    }
+    return null;
+  }
+
   return function findProblem(
     slot: Slot,
     course: DrillProblem[],
@@ -134,30 +163,13 @@ export function createProblemSearch(
     while (samples.size < INITIAL_SAMPLE_COUNT) {
       addSample(drawInitialPoints(game, randomIndex));
     }
-    const candidates = [...samples.values()]
-      .flatMap(sample => createCandidate(slot, sample) ?? [])
-      .filter(({points}) => isDistinct(slot, points, course));
-
-    for (let step = 0; step < MAX_STEP_COUNT && candidates.length > 0; step++) {
-      const [best] = candidates.sort(
-        (first, second) => first.cost - second.cost,
+    const problem =
+      runPass(slot, course, STRICT_PASS) ?? runPass(slot, course, LENIENT_PASS);
+    if (!problem) {
+      throw new Error(
+        `No ${slot.shotPattern} layout found for ${slot.id} with success in [${slot.successRange.join(', ')}]`,
       );
-      const problem =
-        best.cost === 0 &&
-        verifyProblem(slot, orientCandidate(best, slot.index));
-      if (problem) {
-        return problem;
-      }
-      best.cost += COST_PER_VISIT;
-      const points = drawNeighborPoints(best.points, randomIndex);
-      const sample = isDistinct(slot, points, course) && addSample(points);
-      const neighbor = sample && createCandidate(slot, sample);
-      if (neighbor) {
-        candidates.push(neighbor);
-      }
     }
-    throw new Error(
-      `No ${slot.shotPattern} layout found for ${slot.id} with success in [${slot.successRange.join(', ')}]`,
-    );
+    return problem;
   };
 }

@@ -8,7 +8,7 @@ import {TABLE_SIZES, type Game, type TableSize} from '@/engine/table/types';
 /** A problem's pattern must rank this high for every player who opens it. */
 const MAX_TAUGHT_RANK = 3;
 
-/** They span each game's scale. The extremes come first, since they fail most often. */
+/** They span each game's scale, starting where a problem fails most often. */
 const CHECKED_HANDICAPS: Record<Game, number[]> = {
   '3cushion': [5, 50, 8, 40, 10, 30, 12, 25, 20, 18, 15],
   '4ball': FOUR_BALL_HANDICAPS.toReversed(),
@@ -17,7 +17,7 @@ const CHECKED_HANDICAPS: Record<Game, number[]> = {
 /** No stronger player is expected to open the beginner level. */
 const MAX_BEGINNER_HANDICAP: Record<Game, number> = {
   '3cushion': 30,
-  '4ball': 300,
+  '4ball': 200,
 };
 
 type ProblemDraft = Omit<DrillProblem, 'successEst'>;

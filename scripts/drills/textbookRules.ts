@@ -68,7 +68,7 @@ function getMaxCushionCount({game, shotPattern, isTwiceAround}: Slot): number {
     return 6;
   }
   if (shotPattern === 'followShot' || shotPattern === 'drawShot') {
-    return 0;
+    return shotPattern === 'followShot' ? 1 : 0;
   }
   return game === '4ball' && !ANGLE_PATTERNS.includes(shotPattern) ? 2 : 4;
 }
