@@ -43,7 +43,7 @@ test("acceptance check 5: three in a row earn two stars and five earn three, and
   }
   await pressButtons(page, 'Menu', 'Drills');
   await expect(page.getByRole('tab', {selected: true})).toHaveAccessibleName(
-    'Beginner, 3 of 60 stars',
+    'Beginner 3/60',
   );
 });
 
@@ -61,7 +61,7 @@ test("Drills opens on the game's highest started level, and a problem is locked 
   });
   await pressButtons(page, 'Menu', 'Drills');
   await expect(page.getByRole('tab', {selected: true})).toHaveAccessibleName(
-    'Intermediate, 1 of 60 stars',
+    'Intermediate 1/60',
   );
   for (const name of ['Intermediate', 'Beginner', 'Advanced']) {
     await page.getByRole('tab', {name}).click();
