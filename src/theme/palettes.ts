@@ -84,5 +84,14 @@ export const HIGH_CONTRAST_PALETTE: Palette = {
     grid: 'rgba(255, 255, 255, 0.4)',
     diamond: '#FFFFFF',
     marker: '#000000',
+    balls: {
+      ...TABLE_COLORS.balls,
+      red: {
+        ...TABLE_COLORS.balls.red,
+        highlight: '#FF3B3B',
+        base: '#FF3B3B',
+        shadow: '#FF3B3B',
+      },
+    },
   },
 };

@@ -46,7 +46,6 @@ export function Ball({color, radius, position, testID}: BallProps) {
           return getTableCircleData(center, radius, viewport);
         }}
         fill={`url(#${gradientId})`}
-        stroke={isHighContrast ? colors.text : undefined}
       />
       {isHighContrast && (
         <Shape<Point>
@@ -60,7 +59,7 @@ export function Ball({color, radius, position, testID}: BallProps) {
             );
           }}
           stroke={colors.table.balls[color].mark}
-          strokeWidth={1.5}
+          strokeWidth={1}
         />
       )}
     </>

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xxs,
   },
-  figure: {flexGrow: 1, flexShrink: 1},
+  figure: {minWidth: '24%', flexGrow: 1, flexShrink: 1},
 });

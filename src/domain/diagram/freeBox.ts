@@ -57,15 +57,15 @@ interface BoxConstraints {
   preferredBounds: Box;
   /** The box never overlaps these. */
   obstacles: readonly Box[];
-  /** The box avoids this line where there is room. */
-  line: readonly Point[];
+  /** The box avoids these lines where there is room. */
+  lines: readonly Point[][];
 }
 
 /** The free position nearest to `anchor`, searched in widening rings. */
 export function findFreeBox(
   anchor: Point,
   size: Size,
-  {bounds, preferredBounds, obstacles, line}: BoxConstraints,
+  {bounds, preferredBounds, obstacles, lines}: BoxConstraints,
 ): Box {
   let best = {
     box: {x: anchor.x, y: anchor.y, ...size},
@@ -88,7 +88,9 @@ export function findFreeBox(
       ) {
         const lineOverlap = Math.max(
           0,
-          size.width / 2 + BOX_GAP - getDistanceToLine(box, line),
+          size.width / 2 +
+            BOX_GAP -
+            Math.min(...lines.map(line => getDistanceToLine(box, line))),
         );
         const cost =
           distance +

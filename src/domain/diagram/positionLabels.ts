@@ -24,8 +24,8 @@ interface LabelSurroundings {
   game: Game;
   ballCenters: readonly Point[];
   fixedLabels?: readonly Label[];
-  /** A line on the table that labels avoid where there is room. */
-  line?: readonly Point[];
+  /** Lines on the table that labels avoid where there is room. */
+  lines?: readonly Point[][];
 }
 
 /** The table on screen, rails included, grown by `margin` on each side. */
@@ -45,7 +45,7 @@ function getTableBox(viewport: Viewport, margin: number): Box {
  */
 export function positionLabels<Item extends Label>(
   labels: readonly Item[],
-  {game, ballCenters, fixedLabels = [], line = []}: LabelSurroundings,
+  {game, ballCenters, fixedLabels = [], lines = []}: LabelSurroundings,
   viewport: Viewport,
 ): Item[] {
   const getBox = ({position, size}: Label): Box => ({
@@ -61,7 +61,7 @@ export function positionLabels<Item extends Label>(
       ...ballCenters.map(position => ({position, size: ballSize})),
       ...fixedLabels,
     ].map(getBox),
-    line: line.map(point => toScreenPoint(point, viewport)),
+    lines: lines.map(line => line.map(point => toScreenPoint(point, viewport))),
   };
   return labels.map(label => {
     const box = findFreeBox(

@@ -122,7 +122,9 @@ export function createMarkers(
         ...playback.contacts,
       ],
       fixedLabels: railMarkers,
-      line: getTrailPoints(playback.cueTrail, 0, playback.routeEndTime),
+      lines: [playback.cueTrail, ...playback.objectTrails].map(trail =>
+        getTrailPoints(trail, 0, playback.routeEndTime),
+      ),
     },
     viewport,
   );

@@ -39,9 +39,7 @@ export const SavedLayoutRow = memo(
         <Touchable onPress={() => onOpen(savedLayout)} style={styles.summary}>
           <TableThumbnail layout={layout} width={THUMBNAIL_WIDTH} />
           <View style={styles.text}>
-            <AppText bold numberOfLines={2}>
-              {title}
-            </AppText>
+            <AppText bold>{title}</AppText>
             <AppText size="small" color="textSecondary">
               {t(`common.game.${layout.game}`)} ·{' '}
               {t(`common.tableSize.${layout.tableSize}`)}
