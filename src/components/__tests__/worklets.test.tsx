@@ -23,7 +23,8 @@ let mockAdvanceAnimation: (elapsedMilliseconds: number) => void;
 
 // Every hook runs its worklet as a phone would. Derived values and props are evaluated when read.
 jest.mock('react-native-reanimated', () => {
-  const {useState} = require('react');
+  const {useEffect, useState} = require('react');
+  const reactions = new Set();
   const {View} = require('react-native');
   const uiRuntime = require('./uiRuntime');
   const allowOnUiRuntime = source =>
@@ -59,25 +60,26 @@ jest.mock('react-native-reanimated', () => {
       }),
     useAnimatedProps: uiRuntime.transferToUiRuntime,
     useAnimatedStyle: worklet => uiRuntime.transferToUiRuntime(worklet)(),
-    useAnimatedReaction(prepare, react) {
-      require('react').useEffect(() =>
-        uiRuntime.transferToUiRuntime(react)(
-          uiRuntime.transferToUiRuntime(prepare)(),
-          null,
-        ),
-      );
+    useAnimatedReaction(...worklets) {
+      const [prepare, react] = uiRuntime.transferToUiRuntime(worklets);
+      useEffect(() => {
+        const runReaction = () => react(prepare(), null);
+        runReaction();
+        reactions.add(runReaction);
+        return () => reactions.delete(runReaction);
+      });
     },
     Easing: {linear: progress => progress},
     ReduceMotion: {},
     cancelAnimation() {},
     withTiming:
-      (target, {duration, easing}, onEnd) =>
+      (target, {duration, easing}) =>
       sharedValue => {
         const start = sharedValue.value;
         mockAdvanceAnimation = elapsedMilliseconds => {
           const progress = Math.min(elapsedMilliseconds / duration, 1);
           sharedValue.value = start + (target - start) * easing(progress);
-          uiRuntime.transferToUiRuntime(onEnd)(progress === 1);
+          reactions.forEach(runReaction => runReaction());
         };
       },
     useReducedMotion: () => false,

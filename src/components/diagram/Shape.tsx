@@ -2,7 +2,7 @@ import Animated, {
   isSharedValue,
   useAnimatedProps,
 } from 'react-native-reanimated';
-import {Path, type PathProps} from 'react-native-svg';
+import {G, Path, type PathProps} from 'react-native-svg';
 import type {Viewport} from '@/domain/diagram/geometry';
 import {readValue, type Animatable} from './animatable';
 import {useViewport} from './DiagramCanvas';
@@ -18,13 +18,19 @@ interface ShapeProps<Input> extends Omit<PathProps, 'd'> {
 function AnimatedShape<Input>({
   getPathData,
   input,
+  testID,
   ...paint
 }: ShapeProps<Input>) {
   const viewport = useViewport();
   const animatedProps = useAnimatedProps(() => ({
     d: getPathData(readValue(viewport), readValue(input as Animatable<Input>)),
   }));
-  return <AnimatedPath {...paint} animatedProps={animatedProps} />;
+  // The paint is inherited, because the browser renderer rewrites every attribute of an animated path.
+  return (
+    <G {...paint}>
+      <AnimatedPath testID={testID} animatedProps={animatedProps} />
+    </G>
+  );
 }
 
 /** One path of a diagram. It is animated only when the viewport or `input` can change. */

@@ -1,9 +1,8 @@
-import {memo, useMemo, type ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAnimatedReaction} from 'react-native-reanimated';
 import type {Orientation, Size} from '@/domain/diagram/geometry';
 import {followPoint} from '@/domain/diagram/zoom';
-import {createMarkers} from '@/domain/playback/markers';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {describeRoute} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
@@ -12,9 +11,9 @@ import {useTableZoom} from '../zoom/useTableZoom';
 import {ZoomableTable, ZoomLayer} from '../zoom/ZoomableTable';
 import {CueStick} from './CueStick';
 import {LiveTrails} from './LiveTrails';
-import {MarkerLabel} from './MarkerLabel';
 import {MovingBalls} from './MovingBalls';
 import {PathGuides} from './PathGuides';
+import {PathMarkers} from './PathMarkers';
 import type {PlaybackScene} from './usePlayback';
 
 /** Room for the numbers on the long rails. */
@@ -45,11 +44,7 @@ function SizedPlaybackTable({
     area,
     PLAYBACK_PADDING[orientation],
   );
-  const {frame, zoom, viewport} = tableZoom;
-  const markers = useMemo(
-    () => createMarkers(layout, scene, path, frame.fitted),
-    [layout, scene, path, frame],
-  );
+  const {frame, zoom} = tableZoom;
 
   const {segments} = scene.cueTrail;
   useAnimatedReaction(
@@ -74,14 +69,7 @@ function SizedPlaybackTable({
         style={styles.description}
       />
       {/* The markers come first, so that a passing ball is never hidden. */}
-      {markers.map((marker, index) => (
-        <MarkerLabel
-          key={index}
-          marker={marker}
-          viewport={viewport}
-          time={time}
-        />
-      ))}
+      <PathMarkers scene={scene} tableZoom={tableZoom} />
       <ZoomLayer tableZoom={tableZoom}>
         <CueStick scene={scene} />
         <PathGuides scene={scene} />

@@ -1,10 +1,11 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {startTransition, useCallback, useMemo, useState} from 'react';
 import {AppState} from 'react-native';
 import {
   cancelAnimation,
   Easing,
   ReduceMotion,
+  useAnimatedReaction,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -18,12 +19,8 @@ import type {Path} from '@/engine/analysis/types';
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 
-interface ClockState {
-  status: 'paused' | 'playing' | 'finished';
-  rate: PlaybackRate;
-  /** The time has just been reset, which a read from this thread may not show yet. */
-  isRestarted?: boolean;
-}
+/** Seconds. The clock is set running for longer than any shot, and stopped where the shot ends. */
+const CLOCK_SPAN = 600;
 
 function useScene(layout: PlayerLayout, path: Path) {
   /** Seconds since the strike. */
@@ -50,50 +47,47 @@ export function usePlayback(layout: PlayerLayout, path: Path) {
   const scene = useScene(layout, path);
   const {time} = scene;
   const {duration} = scene.simulation;
-  const [clock, setClock] = useState<ClockState>({status: 'paused', rate: 1});
+  const [status, setStatus] = useState<'paused' | 'playing' | 'finished'>(
+    'paused',
+  );
+  const [rate, setRate] = useState<PlaybackRate>(1);
 
-  const setStatus = useCallback(
-    (status: ClockState['status'], isRestarted = false) =>
-      setClock(({rate}) => ({status, rate, isRestarted})),
-    [],
+  const runClock = useCallback(
+    (startTime: number, clockRate: PlaybackRate) => {
+      cancelAnimation(time);
+      time.set(
+        withTiming(startTime + CLOCK_SPAN, {
+          duration: (1000 * CLOCK_SPAN) / clockRate,
+          easing: Easing.linear,
+          // The user asked for this motion.
+          reduceMotion: ReduceMotion.Never,
+        }),
+      );
+      // The first frame does not wait for the buttons to render.
+      startTransition(() => setStatus('playing'));
+    },
+    [time],
   );
 
-  useEffect(() => {
-    if (clock.status !== 'playing') {
-      return undefined;
-    }
-    const remainingTime = duration - (clock.isRestarted ? 0 : time.get());
-    const timing = {
-      duration: (1000 * remainingTime) / clock.rate,
-      easing: Easing.linear,
-      // The user asked for this motion.
-      reduceMotion: ReduceMotion.Never,
-    };
-    time.set(
-      withTiming(duration, timing, isFinished => {
-        'worklet';
-        if (isFinished) {
-          scheduleOnRN(setStatus, 'finished');
-        }
-      }),
-    );
-    return () => cancelAnimation(time);
-  }, [clock, time, duration, setStatus]);
-
-  const pause = useCallback(
-    () =>
-      setClock(current =>
-        current.status === 'playing'
-          ? {status: 'paused', rate: current.rate}
-          : current,
-      ),
-    [],
+  useAnimatedReaction(
+    () => time.value > duration,
+    isPastEnd => {
+      if (isPastEnd) {
+        time.value = duration;
+        scheduleOnRN(setStatus, 'finished');
+      }
+    },
   );
+
+  const pause = useCallback(() => {
+    cancelAnimation(time);
+    setStatus(current => (current === 'playing' ? 'paused' : current));
+  }, [time]);
 
   const replay = useCallback(() => {
     time.set(0);
-    setStatus('playing', true);
-  }, [time, setStatus]);
+    runClock(0, rate);
+  }, [time, runClock, rate]);
 
   useFocusEffect(
     useCallback(() => {
@@ -113,20 +107,24 @@ export function usePlayback(layout: PlayerLayout, path: Path) {
     setStatus(newTime < duration ? 'paused' : 'finished');
   }
 
+  function changeRate(newRate: PlaybackRate) {
+    setRate(newRate);
+    if (status === 'playing') {
+      runClock(time.get(), newRate);
+    }
+  }
+
+  const resume = () => runClock(time.get(), rate);
+
   return {
     scene,
-    status: clock.status,
-    rate: clock.rate,
-    changeRate: (rate: PlaybackRate) =>
-      setClock(({status}) => ({status, rate})),
+    status,
+    rate,
+    changeRate,
     pause,
     pauseAt,
     replay,
-    togglePlay: {
-      playing: pause,
-      paused: () => setStatus('playing'),
-      finished: replay,
-    }[clock.status],
+    togglePlay: {playing: pause, paused: resume, finished: replay}[status],
     stepToContact: (direction: -1 | 1) =>
       pauseAt(getAdjacentContactTime(scene, time.get(), direction)),
   };

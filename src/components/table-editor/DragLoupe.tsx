@@ -66,14 +66,14 @@ export function DragLoupe({
     const {x, y} = toScreenPoint(draggedBall.value, viewport.value);
     const top = y - FINGER_CLEARANCE - height - READOUT_HEIGHT;
     const sideLeft =
-      x > frame.area.width / 2
+      x > frame.fitted.area.width / 2
         ? x - FINGER_CLEARANCE - width
         : x + FINGER_CLEARANCE;
     const left = top < 0 ? sideLeft : x - width / 2;
     return {
       opacity: 1,
       transform: [
-        {translateX: clamp(left, 0, frame.area.width - width)},
+        {translateX: clamp(left, 0, frame.fitted.area.width - width)},
         {translateY: Math.max(top, 0)},
       ],
     };

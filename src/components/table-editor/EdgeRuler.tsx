@@ -38,7 +38,7 @@ export const EdgeRuler = memo(function EdgeRulerComponent({
   const styles = useStyles();
   const halfWidth = LABEL_SIZE.width / 2;
   const halfHeight = LABEL_SIZE.height / 2;
-  const maxX = frame.area.width - halfWidth;
+  const maxX = frame.fitted.area.width - halfWidth;
 
   return LABELS.map(({value, edgeNumbers, outwardX}) => {
     const nosePoint = getPointAtEdgeNumbers(edgeNumbers, frame.fitted.table);

@@ -41,7 +41,7 @@ export function MiniMap({
     return null;
   }
 
-  const {width, height} = frame.area;
+  const {width, height} = frame.fitted.area;
   const {orientation} = frame.fitted;
   const areaCorners = [
     {x: 0, y: 0},

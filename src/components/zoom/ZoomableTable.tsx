@@ -27,7 +27,7 @@ interface ZoomLayerProps {
 export function ZoomLayer({tableZoom, children}: ZoomLayerProps) {
   return (
     <DiagramCanvas
-      size={tableZoom.frame.area}
+      size={tableZoom.frame.fitted.area}
       viewport={tableZoom.viewport}
       style={styles.layer}>
       {children}
@@ -68,7 +68,7 @@ export function ZoomableTable({
   };
 
   return (
-    <View style={frame.area}>
+    <View style={frame.fitted.area}>
       <GestureDetector gesture={gesture}>
         <View
           testID="table"

@@ -34,7 +34,6 @@ export function useTableZoom(
 ): TableZoom {
   const frame = useMemo(
     () => ({
-      area,
       padding,
       fitted: fitViewport(tableSize, orientation, area, padding),
     }),

@@ -19,6 +19,7 @@ export interface Size {
 export interface Viewport {
   table: TableDimensions;
   orientation: Orientation;
+  area: Size;
   /** Screen units per millimetre. */
   scale: number;
   /** The screen position of the table's centre. */
@@ -51,6 +52,7 @@ export function fitViewport(
   return {
     table,
     orientation,
+    area,
     scale: Math.min(
       (area.width - 2 * padding) / outerSize.width,
       (area.height - 2 * padding) / outerSize.height,

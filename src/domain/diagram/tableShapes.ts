@@ -5,7 +5,6 @@ import {
   EMPTY_PATH_DATA,
   getCircleData,
   getLineData,
-  getTableCircleData,
   getTableLineData,
   roundCoordinate,
 } from './pathData';
@@ -80,9 +79,16 @@ export function getGridData(viewport: Viewport): string {
 
 export function getDiamondsData(viewport: Viewport): string {
   'worklet';
+  const {width, height} = viewport.area;
+  const radius = DIAMOND_RADIUS * viewport.scale;
+  // A zoomed view is redrawn on every frame, and shows few of the diamonds.
+  const isInView = ({x, y}: Point) =>
+    Math.min(x, y, width - x, height - y) > -radius;
   return getDiamondLines(viewport, DIAMOND_OFFSET)
     .flat()
-    .map(point => getTableCircleData(point, DIAMOND_RADIUS, viewport))
+    .map(point => toScreenPoint(point, viewport))
+    .filter(isInView)
+    .map(center => getCircleData(center, radius))
     .join('');
 }
 

@@ -1,19 +1,13 @@
 import type {Point} from '@/engine/table/types';
-import {
-  getOuterSize,
-  toScreenPoint,
-  type Size,
-  type Viewport,
-} from './geometry';
+import {getOuterSize, toScreenPoint, type Viewport} from './geometry';
 
 export const MAX_ZOOM = 6;
 
 /** The share of the area, about its centre, in which a followed ball moves without panning. */
 const FOLLOW_ZONE = 0.3;
 
-/** The area that shows a zoomable table, and the viewport at 1×. */
+/** A zoomable table at 1×. */
 export interface ZoomFrame {
-  area: Size;
   /** Screen units kept free around the table. */
   padding: number;
   fitted: Viewport;
@@ -35,7 +29,7 @@ function clampMagnitude(value: number, limit: number): number {
 
 /** Pans by a screen distance, no farther than the table's edges. */
 export function panZoom(
-  {area, padding, fitted}: ZoomFrame,
+  {padding, fitted}: ZoomFrame,
   zoom: Zoom,
   offset: Point,
 ): Zoom {
@@ -46,11 +40,11 @@ export function panZoom(
     factor: zoom.factor,
     panX: clampMagnitude(
       zoom.panX + offset.x,
-      (outerSize.width * scale - area.width) / 2 + padding,
+      (outerSize.width * scale - fitted.area.width) / 2 + padding,
     ),
     panY: clampMagnitude(
       zoom.panY + offset.y,
-      (outerSize.height * scale - area.height) / 2 + padding,
+      (outerSize.height * scale - fitted.area.height) / 2 + padding,
     ),
   };
 }
@@ -103,7 +97,7 @@ export function followPoint(
     clampMagnitude(position - extent / 2, (FOLLOW_ZONE * extent) / 2) -
     (position - extent / 2);
   return panZoom(frame, zoom, {
-    x: getCorrection(x, frame.area.width),
-    y: getCorrection(y, frame.area.height),
+    x: getCorrection(x, frame.fitted.area.width),
+    y: getCorrection(y, frame.fitted.area.height),
   });
 }

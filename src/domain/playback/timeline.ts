@@ -6,7 +6,7 @@ const STEP_TOLERANCE = 1e-6;
 /** The scrubber runs on the square root of time, since most contacts come early in a shot. */
 export function getTimelineFraction(time: number, duration: number): number {
   'worklet';
-  return Math.sqrt(Math.min(time / duration, 1));
+  return Math.sqrt(Math.min(Math.max(time / duration, 0), 1));
 }
 
 export function getTimeAtFraction(fraction: number, duration: number): number {

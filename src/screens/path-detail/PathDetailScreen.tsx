@@ -1,4 +1,5 @@
 import Split from 'lucide-react-native/icons/split';
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AdviceCard} from '@/components/advice/AdviceCard';
@@ -28,6 +29,7 @@ export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
   const {playback, missExplanation, toggleMisses, openPractice} =
     usePathDetailViewModel(params);
   const {scene} = playback;
+  const drawnExplanation = useDeferredValue(missExplanation);
   const isSafety = path.shotPattern === 'safety';
   const title = getPathTitle(t, path);
 
@@ -65,8 +67,8 @@ export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
       }>
       <View style={styles.diagrams}>
         <PlaybackTable scene={scene} style={styles.table}>
-          {missExplanation && (
-            <MissLines scene={scene} explanation={missExplanation} />
+          {drawnExplanation && (
+            <MissLines scene={scene} explanation={drawnExplanation} />
           )}
         </PlaybackTable>
         <MeasuredArea style={styles.pictureArea}>
@@ -81,8 +83,8 @@ export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
         </MeasuredArea>
       </View>
       <AdviceCard layout={layout} path={path}>
-        {missExplanation && (
-          <MissLegend scene={scene} explanation={missExplanation} />
+        {drawnExplanation && (
+          <MissLegend scene={scene} explanation={drawnExplanation} />
         )}
       </AdviceCard>
       {isShortScreen && actions}

@@ -1,4 +1,10 @@
-import {useCallback, type ReactNode} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import {ScrollView} from 'react-native';
 import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {usePlayback} from '@/components/playback/usePlayback';
@@ -29,15 +35,23 @@ export function PathBrowser({
   const styles = useStyles();
   const {shownPaths, nextPageSize, playedPath, setPlayedPath} = viewModel;
   const {safetyPath} = viewModel.analysis.result;
-  const {scene, status, togglePlay, replay} = usePlayback(layout, selectedPath);
+  // The table takes a played path at once, and the rest of the screen follows.
+  const [animatedPath, setAnimatedPath] = useState<Path>();
+  const {scene, status, togglePlay, replay} = usePlayback(
+    layout,
+    animatedPath ?? selectedPath,
+  );
 
   const playPath = useCallback(
     (path: Path) => {
-      setPlayedPath(path);
-      replay();
+      scene.time.set(0);
+      setAnimatedPath(path);
+      startTransition(() => setPlayedPath(path));
     },
-    [replay, setPlayedPath],
+    [scene.time, setPlayedPath],
   );
+  // The clock starts once the table has the new path, so that no frame of the old one plays.
+  useEffect(() => animatedPath && replay(), [animatedPath, replay]);
 
   const renderRow = (path: Path) => (
     <PathRow

@@ -10,11 +10,7 @@ import {
 } from '../zoom';
 
 const area = {width: 360, height: 640};
-const frame = {
-  area,
-  padding: 20,
-  fitted: fitViewport('large', 'upright', area, 20),
-};
+const frame = {padding: 20, fitted: fitViewport('large', 'upright', area, 20)};
 
 describe.each(['upright', 'sideways'] as const)('the %s table', orientation => {
   const viewport = fitViewport('medium', orientation, area);
