@@ -16,6 +16,7 @@ export function createDisplayCondition(selector: string): string {
   return `[...document.querySelectorAll(${JSON.stringify(selector)})].some(element => element.checkVisibility())`;
 }
 
+const CONTENT_SHOWN = `!${createDisplayCondition('[aria-busy=true]')}`;
 export const TABLE_SHOWN = createDisplayCondition('[data-testid=table]');
 const RESULTS_SHOWN = `${createDisplayCondition('[data-testid=path-row]')} && ${TABLE_SHOWN} && !document.querySelector('[role=progressbar]')`;
 
@@ -24,7 +25,7 @@ export function createScreenSequence(page: Page, t: Translate): ScreenStep[] {
   const createStep = (
     name: string,
     target: Locator | TranslationKey,
-    readyCondition = 'true',
+    readyCondition = CONTENT_SHOWN,
     isNewView = true,
   ) => ({
     name,
@@ -33,7 +34,7 @@ export function createScreenSequence(page: Page, t: Translate): ScreenStep[] {
     isNewView,
   });
   const createReturnStep = (name: string, key: TranslationKey) =>
-    createStep(name, key, 'true', false);
+    createStep(name, key, CONTENT_SHOWN, false);
   const back = createReturnStep('Back', 'common.back');
   const close = createReturnStep('Close a sheet', 'common.close');
 

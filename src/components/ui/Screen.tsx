@@ -35,7 +35,9 @@ export function Screen({
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}>
-      <View style={[styles.column, safeAreaPadding]}>
+      <View
+        aria-busy={!isContentReady}
+        style={[styles.column, safeAreaPadding]}>
         <Header {...headerProps} />
         {scrollable ? (
           <ScrollView

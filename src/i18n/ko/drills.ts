@@ -3,7 +3,7 @@ import type {en} from '../en';
 export const drills: typeof en.drills = {
   levels: '단계',
   level: {beginner: '초급', intermediate: '중급', advanced: '고급'},
-  problem: '%{index}번 문제',
+  problem: '문제 %{index}',
   previous: '이전 문제',
   next: '다음 문제',
   taughtPath: '이 문제에서 익힐 길은 %{rank}번이에요.',
