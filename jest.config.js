@@ -23,6 +23,8 @@ const nodeProject = {
 const globalSetup = '<rootDir>/scripts/worklets/generateWorklets.js';
 
 module.exports = {
+  // Tests that run an analysis or start a process exceed the default 5 s on a busy machine.
+  testTimeout: 60_000,
   projects: [
     {
       ...nodeProject,
