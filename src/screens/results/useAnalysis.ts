@@ -29,11 +29,12 @@ export function useAnalysis(layout: TableLayout, seedShot?: Shot) {
     const controller = new AbortController();
     abortController.current = controller;
     let isCurrent = true;
-    let publishProgress = () => {};
-    const interval = setInterval(
-      () => publishProgress(),
-      UPDATE_INTERVAL_MILLISECONDS,
-    );
+    /** Set while there is progress that has not been shown. */
+    let publishProgress: (() => void) | null = null;
+    const interval = setInterval(() => {
+      publishProgress?.();
+      publishProgress = null;
+    }, UPDATE_INTERVAL_MILLISECONDS);
 
     function finishAnalysis(finalState: AnalysisState) {
       clearInterval(interval);
