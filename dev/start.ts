@@ -1,5 +1,6 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
+import {runCommand} from '../scripts/runCommand';
 import {FAULTS} from './backend/fakeServer';
 import {startDevServers} from './devServers';
 
@@ -31,7 +32,4 @@ async function main() {
   console.log(`Backend: ${backendUrl} (${backendDescription})`);
 }
 
-main().catch(error => {
-  console.error(error.message);
-  process.exit(1);
-});
+runCommand(main);

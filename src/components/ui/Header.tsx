@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -7,6 +6,7 @@ import {createThemedStyles} from '@/theme/theme';
 import {HEADER_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING} from '@/theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useGoBack} from './useGoBack';
 
 export interface HeaderProps {
   title: string;
@@ -17,14 +17,9 @@ export interface HeaderProps {
 
 function BackButton() {
   const t = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
-    <IconButton
-      icon={ChevronLeft}
-      label={t('common.back')}
-      // The second press of a double tap arrives after the screen has lost focus.
-      onPress={() => navigation.isFocused() && navigation.goBack()}
-    />
+    <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
   );
 }
 

@@ -1,11 +1,7 @@
 import {z} from 'zod';
 import {CUE_COLORS, TABLE_SOURCES} from '@/domain/layout';
-import {
-  BALL_IDS,
-  GAMES,
-  TABLE_SIZES,
-  type TableLayout,
-} from '@/engine/table/types';
+import {tableLayoutSchema} from '@/domain/tableLayoutSchema';
+import type {TableLayout} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
 
 function isValidLayout(layout: TableLayout): boolean {
@@ -17,15 +13,8 @@ function isValidLayout(layout: TableLayout): boolean {
   }
 }
 
-export const playerLayoutSchema = z
-  .object({
-    game: z.enum(GAMES),
-    tableSize: z.enum(TABLE_SIZES),
-    cueColor: z.enum(CUE_COLORS),
-    balls: z.array(
-      z.object({id: z.enum(BALL_IDS), x: z.number(), y: z.number()}),
-    ),
-  })
+export const playerLayoutSchema = tableLayoutSchema
+  .extend({cueColor: z.enum(CUE_COLORS)})
   .refine(isValidLayout);
 
 export const savedLayoutSchema = z.object({

@@ -1,6 +1,7 @@
 import {getDistance} from '@/engine/table/dimensions';
 import {getDotProduct, getOffset, getUnitVector} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
+import {clampValue} from '../clampValue';
 import type {Size} from './geometry';
 
 /** A rectangle about its centre, in screen units. */
@@ -38,7 +39,7 @@ function getDistanceToLine(point: Point, line: readonly Point[]): number {
     const projection =
       getDotProduct(getOffset(start, point), chord) /
       (getDotProduct(chord, chord) || 1);
-    const fraction = Math.min(Math.max(projection, 0), 1);
+    const fraction = clampValue(projection, 0, 1);
     distance = Math.min(
       distance,
       getDistance(point, {

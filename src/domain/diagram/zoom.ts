@@ -1,4 +1,5 @@
 import type {Point} from '@/engine/table/types';
+import {clampValue} from '../clampValue';
 import {getOuterSize, toScreenPoint, type Viewport} from './geometry';
 
 export const MAX_ZOOM = 6;
@@ -24,7 +25,7 @@ export const NO_ZOOM: Zoom = {factor: 1, panX: 0, panY: 0};
 
 function clampMagnitude(value: number, limit: number): number {
   'worklet';
-  return limit > 0 ? Math.min(Math.max(value, -limit), limit) : 0;
+  return limit > 0 ? clampValue(value, -limit, limit) : 0;
 }
 
 /** Pans by a screen distance, no farther than the table's edges. */
@@ -71,7 +72,7 @@ export function zoomAboutPoint(
 ): Zoom {
   'worklet';
   const zoom = {
-    factor: Math.min(Math.max(factor, 1), MAX_ZOOM),
+    factor: clampValue(factor, 1, MAX_ZOOM),
     panX: 0,
     panY: 0,
   };

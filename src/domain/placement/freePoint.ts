@@ -5,6 +5,7 @@ import {
   type TableDimensions,
 } from '@/engine/table/dimensions';
 import type {Point, TableLayout} from '@/engine/table/types';
+import {clampValue} from '../clampValue';
 
 const CONTACT_ANGLE_COUNT = 720;
 /** Millimetres of floating-point error allowed in a contact. */
@@ -18,8 +19,8 @@ export function clampToTable(
 ): Point {
   'worklet';
   return {
-    x: Math.min(Math.max(point.x, inset), length - inset),
-    y: Math.min(Math.max(point.y, inset), width - inset),
+    x: clampValue(point.x, inset, length - inset),
+    y: clampValue(point.y, inset, width - inset),
   };
 }
 

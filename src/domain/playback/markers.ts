@@ -5,6 +5,7 @@ import type {
   ShotNotation,
 } from '@/engine/notation/types';
 import type {TableLayout} from '@/engine/table/types';
+import {clampValue} from '../clampValue';
 import type {Viewport} from '../diagram/geometry';
 import {positionLabels, type Label} from '../diagram/positionLabels';
 import type {ShotPlayback} from './shotPlayback';
@@ -59,7 +60,7 @@ function createRailMarkers(
       viewport.scale;
     const {x, y} = points[kind];
     const position = {
-      x: Math.min(Math.max(x, 0), length),
+      x: clampValue(x, 0, length),
       y: y < 0 ? -clearance : width + clearance,
     };
     return {

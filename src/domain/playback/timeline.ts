@@ -1,3 +1,4 @@
+import {clampValue} from '../clampValue';
 import type {ShotPlayback} from './shotPlayback';
 
 /** Seconds within which two contacts are one stop for the step buttons. */
@@ -6,12 +7,12 @@ const STEP_TOLERANCE = 1e-6;
 /** The scrubber runs on the square root of time, since most contacts come early in a shot. */
 export function getTimelineFraction(time: number, duration: number): number {
   'worklet';
-  return Math.sqrt(Math.min(Math.max(time / duration, 0), 1));
+  return Math.sqrt(clampValue(time / duration, 0, 1));
 }
 
 export function getTimeAtFraction(fraction: number, duration: number): number {
   'worklet';
-  return Math.min(Math.max(fraction, 0), 1) ** 2 * duration;
+  return clampValue(fraction, 0, 1) ** 2 * duration;
 }
 
 /** The time of the contact before or after `time`, or the start or end of the shot. */
@@ -38,7 +39,7 @@ export function spreadPositions(
   let previous = -gap;
   return positions.map((position, index) => {
     const limit = maxPosition - gap * (positions.length - 1 - index);
-    previous = Math.min(Math.max(position, previous + gap), limit);
+    previous = clampValue(position, previous + gap, limit);
     return previous;
   });
 }

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {useGoBack} from '@/components/ui/useGoBack';
 import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {selectTableLayout} from '@/data/table/selectTableLayout';
 import {photoBallsPlaced} from '@/data/table/tableSlice';
@@ -13,6 +14,7 @@ export type PhotoViewModel = ReturnType<typeof usePhotoViewModel>;
 
 export function usePhotoViewModel() {
   const navigation = useAppNavigation();
+  const returnToTable = useGoBack();
   const dispatch = useAppDispatch();
   const {ballDetector, photoPicker} = useServices();
   const layout = useAppSelector(selectTableLayout);
@@ -21,12 +23,6 @@ export function usePhotoViewModel() {
   const isPickerOpen = useRef(false);
   // Cancel cannot stop the detector's thread; a new id discards its result.
   const currentDetectionId = useRef(0);
-
-  function returnToTable() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   async function placeDetectedBalls(imageBase64: string) {
     const detectionId = ++currentDetectionId.current;
