@@ -4,9 +4,11 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const LAYERS = [
   ['app'],
   ['screens'],
+  ['features'],
   ['components', 'data'],
   ['services', 'theme', 'i18n'],
-  ['domain', 'vision'],
+  ['domain'],
+  ['vision'],
   ['engine'],
 ];
 const PURE_DIRECTORIES = ['domain', 'vision', 'engine'];
@@ -18,6 +20,14 @@ const DEV_IMPORT = {
 const DEVICE_IMPORT = {
   regex: '(^|/)device(/|$)',
   message: 'Only the phone entry may import services/device.',
+};
+const ENGINE_INTERNAL_IMPORT = {
+  regex: '(^|/)engine/(search|ranking|analysis)/',
+  message: "Import the engine's public module, src/engine/index.ts.",
+};
+const OTHER_SCREEN_IMPORT = {
+  regex: '^(@/screens/|\\.\\./)',
+  message: 'A part that several screens use belongs in features or components.',
 };
 const IMPURE_IMPORT = {
   regex: '^(react|@react|@reduxjs|node:)',
@@ -47,6 +57,8 @@ const layerRules = LAYERS.flatMap((layer, layerIndex) =>
       [
         DEV_IMPORT,
         DEVICE_IMPORT,
+        ENGINE_INTERNAL_IMPORT,
+        ...(directory === 'screens' ? [OTHER_SCREEN_IMPORT] : []),
         ...(layerIndex > 0
           ? [createDirectoryRestriction(upperDirectories, directory)]
           : []),
@@ -78,10 +90,19 @@ module.exports = [
   },
   ...layerRules,
   createImportRule(['index.js'], [DEV_IMPORT]),
+  createImportRule(['scripts/**', 'e2e/**'], [ENGINE_INTERNAL_IMPORT]),
+  createImportRule(
+    ['dev/**'],
+    [
+      ENGINE_INTERNAL_IMPORT,
+      {regex: '(^|/)scripts/', message: 'dev may not import scripts.'},
+    ],
+  ),
   createImportRule(
     ['backend/**'],
     [
       DEV_IMPORT,
+      ENGINE_INTERNAL_IMPORT,
       createDirectoryRestriction(
         ['app', 'screens', 'components', 'data', 'services', 'theme'],
         'backend',

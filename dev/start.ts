@@ -1,6 +1,6 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
-import {runCommand} from '../scripts/runCommand';
+import {runCommand} from './runCommand';
 import {FAULTS} from './backend/fakeServer';
 import {startDevServers} from './devServers';
 

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
+import {analyzeLayout} from '@/engine';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import {getDistance} from '@/engine/table/dimensions';

@@ -1,6 +1,6 @@
 import {appendChecksum} from '@/domain/share/base36';
 import {encodeShareCode} from '@/domain/share/shareCode';
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
+import {analyzeLayout} from '@/engine';
 import {createShot} from '@/engine/notation/grids';
 import {getInstructionParts} from '@/i18n/advice/describeStroke';
 import {createTranslator} from '@/i18n/translator';

@@ -1,4 +1,4 @@
 import {expose} from 'comlink';
-import {runAnalysisTask} from '@/engine/analysis/tasks';
+import {runAnalysisTask} from '@/engine';
 
 expose(runAnalysisTask);

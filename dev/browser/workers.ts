@@ -1,6 +1,5 @@
 import {wrap} from 'comlink';
-import type {AnalysisThreads} from '@/engine/analysis/runAnalysis';
-import type {AnalysisTask, AnalysisTaskResult} from '@/engine/analysis/tasks';
+import type {AnalysisThreads, AnalysisTask, AnalysisTaskResult} from '@/engine';
 import type {BallDetector} from '@/services/types';
 
 const MAX_THREAD_COUNT = 4;

@@ -7,7 +7,7 @@ import {
 } from '@/domain/daily/fixedShots';
 import {shiftDateKey} from '@/domain/practice/dateKeys';
 import {createHermesFunction} from '../hermes/hermesRuntime';
-import {runCommand} from '../runCommand';
+import {runCommand} from '../../dev/runCommand';
 import {generateDays, type GeneratedDay} from './generateDays';
 
 const FIRST_DATE = '2027-01-01';

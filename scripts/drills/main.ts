@@ -4,7 +4,7 @@ import {mean} from 'simple-statistics';
 import {DRILL_PROBLEMS} from '@/domain/drills/course';
 import {DRILL_LEVELS, type DrillProblem} from '@/domain/drills/drillProblem';
 import {GAMES, type Game} from '@/engine/table/types';
-import {runCommand} from '../runCommand';
+import {runCommand} from '../../dev/runCommand';
 import {createProblemSearch} from './problemSearch';
 import {createSlots} from './syllabus';
 import {isTaughtAtEveryHandicap} from './taughtPaths';

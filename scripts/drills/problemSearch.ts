@@ -3,7 +3,7 @@ import {createSeededRandom} from '@/domain/daily/seededRandom';
 import {hasSamePattern, type DrillProblem} from '@/domain/drills/drillProblem';
 import {arePointsSeparated, type GridPoint} from '@/domain/grid';
 import {DEFAULT_HANDICAPS} from '@/domain/handicap/handicap';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {getUnitVector} from '@/engine/table/geometry';
 import type {Game} from '@/engine/table/types';
 import {drawInitialPoints, drawNeighborPoints} from './sampling';

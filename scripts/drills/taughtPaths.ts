@@ -1,8 +1,7 @@
 import {hasSamePattern, type DrillProblem} from '@/domain/drills/drillProblem';
 import {createGridLayout} from '@/domain/grid';
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
-import type {Path} from '@/engine/analysis/types';
-import {FOUR_BALL_HANDICAPS} from '@/engine/ranking/handicapScale';
+import {analyzeLayout, type Path} from '@/engine';
+import {FOUR_BALL_HANDICAPS} from '@/engine/skill/handicapScale';
 import {TABLE_SIZES, type Game, type TableSize} from '@/engine/table/types';
 
 /** A problem's pattern must rank this high for every player who opens it. */

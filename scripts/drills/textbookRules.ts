@@ -5,7 +5,7 @@ import {
   GRID_WIDTH,
   type GridPoint,
 } from '@/domain/grid';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {isLongShortLong} from '@/engine/notation/routeName';
 import {isCushionName} from '@/engine/table/dimensions';
 import {CUSHION_NORMALS, getCrossProduct} from '@/engine/table/geometry';

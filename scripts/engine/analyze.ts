@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {AnalysisRequest} from '@/engine/analysis/types';
+import type {AnalysisRequest} from '@/engine';
 import {parseLayout} from './parseLayout';
 import {parseRequest} from './parseRequest';
 import type {RequestHandler} from './serveRequests';

@@ -1,5 +1,5 @@
 import {parseArgs} from 'node:util';
-import {runCommand} from '../runCommand';
+import {runCommand} from '../../dev/runCommand';
 import {serveRequests, type RequestHandler} from './serveRequests';
 
 const USAGE = `Usage: npm run --silent engine -- <command>

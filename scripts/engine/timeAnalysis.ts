@@ -1,5 +1,8 @@
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
-import type {AnalysisRequest, AnalysisResult} from '@/engine/analysis/types';
+import {
+  analyzeLayout,
+  type AnalysisRequest,
+  type AnalysisResult,
+} from '@/engine';
 
 export interface TimedAnalysis extends AnalysisResult {
   firstResultMilliseconds: number;

@@ -1,6 +1,5 @@
 import {z} from 'zod';
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
-import type {AnalysisResult, Path} from '@/engine/analysis/types';
+import {analyzeLayout, type AnalysisResult, type Path} from '@/engine';
 import type {Game, TableLayout} from '@/engine/table/types';
 import {generateLayouts} from '../benchmark/generateLayouts';
 import {readRecords} from './readRecords';

@@ -1,7 +1,7 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {parseRequest} from '../engine/parseRequest';
-import {runCommand} from '../runCommand';
+import {runCommand} from '../../dev/runCommand';
 import type {EvaluationOptions} from './evaluationInputs';
 import {evaluateHandicaps} from './handicaps';
 import {evaluatePhotos} from './photos';

@@ -1,4 +1,4 @@
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {getRoute} from '@/engine/notation/route';
 import type {BallId, CushionName} from '@/engine/table/types';
 

@@ -1,7 +1,6 @@
 import {mean} from 'simple-statistics';
-import {estimatePathSuccess} from '@/engine/analysis/createPath';
-import {createErrorSample} from '@/engine/ranking/errorSamples';
-import {createSearchContext} from '@/engine/search/searchContext';
+import {estimatePathSuccess, createSearchContext} from '@/engine';
+import {createErrorSample} from '@/engine/skill/errorSamples';
 import {GAMES, type TableLayout} from '@/engine/table/types';
 import {
   DEFAULT_HANDICAPS,

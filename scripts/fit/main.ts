@@ -4,7 +4,7 @@ import {
   type PhysicsParameters,
 } from '@/engine/physics/parameters';
 import {formatPositionErrors} from '../evaluate/positionError';
-import {runCommand} from '../runCommand';
+import {runCommand} from '../../dev/runCommand';
 import {CONSTANT_VARIABLES} from './constantVariables';
 import {fitConstants} from './fitConstants';
 import {fitShot} from './fitShot';

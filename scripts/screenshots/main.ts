@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import {analyzeTable, openApp, openPath} from '../../e2e/support/app';
 import {getVisibleElement, pressButtons} from '../../e2e/support/locators';
 import {runWithProductionApp} from '../productionApp';
-import {runCommand} from '../runCommand';
+import {runCommand} from '../../dev/runCommand';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../docs/images');
 const FRAME_MILLISECONDS = 50;

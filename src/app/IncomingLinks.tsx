@@ -6,7 +6,7 @@ import {selectSettings} from '@/data/settings/settingsSlice';
 import {decodeShareCode, type DecodedShare} from '@/domain/share/shareCode';
 import {extractShareCode} from '@/domain/share/shareLink';
 import {useTranslation} from '@/i18n/useTranslation';
-import {useAppNavigation} from '@/screens/routes';
+import {useAppNavigation} from '@/features/navigation/routes';
 import {useServices} from '@/services/ServicesContext';
 import type {Links} from '@/services/types';
 

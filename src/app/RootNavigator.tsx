@@ -19,7 +19,7 @@ import {ResultsScreen} from '@/screens/results/ResultsScreen';
 import {SettingsScreen} from '@/screens/settings/SettingsScreen';
 import {SharedLayoutScreen} from '@/screens/shared-layout/SharedLayoutScreen';
 import {TableScreen} from '@/screens/table/TableScreen';
-import type {RouteParams} from '@/screens/routes';
+import type {RouteParams} from '@/features/navigation/routes';
 import {IncomingLinks} from './IncomingLinks';
 
 const Stack = createNativeStackNavigator<RouteParams>();

@@ -2,12 +2,10 @@ import {
   runAnalysis,
   type AnalysisOutcome,
   type AnalysisThreads,
-} from '@/engine/analysis/runAnalysis';
-import type {
-  AnalysisRequest,
-  AnalysisResult,
-  ProgressListener,
-} from '@/engine/analysis/types';
+  type AnalysisRequest,
+  type AnalysisResult,
+  type ProgressListener,
+} from '@/engine';
 
 const TIME_LIMIT_MILLISECONDS = 10_000;
 

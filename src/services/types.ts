@@ -1,4 +1,4 @@
-import type {AnalysisThreads} from '@/engine/analysis/runAnalysis';
+import type {AnalysisThreads} from '@/engine';
 import type {DetectionRequest, DetectionResult} from '@/vision/types';
 import type {BackendClient} from './backend/backendClient';
 

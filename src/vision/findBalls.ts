@@ -1,4 +1,4 @@
-import {clampToTable} from '@/domain/placement/freePoint';
+import {clampToTable} from '@/engine/table/clampToTable';
 import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
 import type {Game, TableSize} from '@/engine/table/types';
 import {listBallSets, type BallSet} from './balls/ballSet';

@@ -2,7 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {PlayerLayout} from '@/domain/layout';
 import {formatDiamondNumber} from '@/domain/playback/markers';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {DIAMOND_NUMBER_NAMES} from '@/engine/notation/types';
 import {describeChances, formatEstimate} from '@/i18n/advice/describePath';
 import {getInstruction} from '@/i18n/advice/describeStroke';

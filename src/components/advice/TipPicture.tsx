@@ -1,6 +1,6 @@
 import {Circle, G, Path} from 'react-native-svg';
 import type {CueColor} from '@/domain/layout';
-import type {Path as ScoringPath} from '@/engine/analysis/types';
+import type {Path as ScoringPath} from '@/engine';
 import {describeTipDirection} from '@/i18n/advice/describeStroke';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';

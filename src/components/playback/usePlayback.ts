@@ -14,7 +14,7 @@ import type {PlayerLayout} from '@/domain/layout';
 import {createBallRotation} from '@/domain/playback/ballRotation';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import {getAdjacentContactTime} from '@/domain/playback/timeline';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];

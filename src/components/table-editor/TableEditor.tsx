@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {toScreenPoint, type Size} from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
 import {dropBall} from '@/domain/placement/dropBall';
-import {clampToTable} from '@/domain/placement/freePoint';
+import {clampToTable} from '@/engine/table/clampToTable';
 import type {BallId, Point} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';

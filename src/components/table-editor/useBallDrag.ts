@@ -3,7 +3,7 @@ import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {toScreenPoint, toTablePoint} from '@/domain/diagram/geometry';
 import {isOffTable} from '@/domain/placement/dropBall';
-import {clampToTable} from '@/domain/placement/freePoint';
+import {clampToTable} from '@/engine/table/clampToTable';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import type {
   BallId,

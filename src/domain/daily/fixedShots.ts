@@ -1,8 +1,6 @@
 import {createShot} from '@/engine/notation/grids';
 import type {Shot} from '@/engine/physics/types';
-import {NO_ROUTE} from '@/engine/search/routeCode';
-import {getCleanRoute} from '@/engine/search/scoringRange';
-import {createSearchContext} from '@/engine/search/searchContext';
+import {NO_ROUTE, getCleanRoute, createSearchContext} from '@/engine';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import {getBall, getOffset} from '@/engine/table/geometry';
 import type {BallId, Game, TableLayout} from '@/engine/table/types';

@@ -1,7 +1,7 @@
 import {getDistance} from '@/engine/table/dimensions';
 import {getDotProduct, getOffset, getUnitVector} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
-import {clampValue} from '../clampValue';
+import {clampValue} from '@/engine/table/clampValue';
 import type {Size} from './geometry';
 
 /** A rectangle about its centre, in screen units. */

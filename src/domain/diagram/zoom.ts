@@ -1,5 +1,5 @@
 import type {Point} from '@/engine/table/types';
-import {clampValue} from '../clampValue';
+import {clampValue} from '@/engine/table/clampValue';
 import {getOuterSize, toScreenPoint, type Viewport} from './geometry';
 
 export const MAX_ZOOM = 6;

@@ -1,4 +1,4 @@
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import type {Game} from '@/engine/table/types';
 import type {LayoutOrigin} from '../layout';
 import {

@@ -1,4 +1,4 @@
-import {HANDICAP_PER_AVERAGE} from '@/engine/ranking/handicapScale';
+import {HANDICAP_PER_AVERAGE} from '@/engine/skill/handicapScale';
 import type {Game} from '@/engine/table/types';
 import type {GameScore} from './gameScore';
 import {HANDICAP_STEPS} from './handicap';

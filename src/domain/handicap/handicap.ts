@@ -1,7 +1,7 @@
 import {
   FOUR_BALL_HANDICAPS,
   THREE_CUSHION_HANDICAP_RANGE,
-} from '@/engine/ranking/handicapScale';
+} from '@/engine/skill/handicapScale';
 import type {Game} from '@/engine/table/types';
 
 export const DEFAULT_HANDICAPS: Record<Game, number> = {

@@ -6,7 +6,8 @@ import {
 } from '@/engine/table/dimensions';
 import type {BallId, Point, TableLayout} from '@/engine/table/types';
 import {TABLE_BORDER} from '../diagram/geometry';
-import {clampToTable, findNearestFreePoint} from './freePoint';
+import {clampToTable} from '@/engine/table/clampToTable';
+import {findNearestFreePoint} from './freePoint';
 
 /** Millimetres. */
 export const SNAP_STEP = 0.5;

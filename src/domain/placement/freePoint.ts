@@ -1,28 +1,14 @@
+import {clampToTable} from '@/engine/table/clampToTable';
 import {
   BALL_RADIUS,
   getDistance,
   TABLE_DIMENSIONS,
-  type TableDimensions,
 } from '@/engine/table/dimensions';
 import type {Point, TableLayout} from '@/engine/table/types';
-import {clampValue} from '../clampValue';
 
 const CONTACT_ANGLE_COUNT = 720;
 /** Millimetres of floating-point error allowed in a contact. */
 const CONTACT_TOLERANCE = 1e-6;
-
-/** The point nearest to `point` that is at least `inset` millimetres inside the cushion noses. */
-export function clampToTable(
-  point: Point,
-  inset: number,
-  {length, width}: TableDimensions,
-): Point {
-  'worklet';
-  return {
-    x: clampValue(point.x, inset, length - inset),
-    y: clampValue(point.y, inset, width - inset),
-  };
-}
 
 /** The centre nearest to `point` at which one more ball fits among the balls of `layout`. */
 export function findNearestFreePoint(

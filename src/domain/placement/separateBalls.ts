@@ -4,7 +4,7 @@ import {
   TABLE_DIMENSIONS,
 } from '@/engine/table/dimensions';
 import type {Point, TableLayout} from '@/engine/table/types';
-import {clampToTable} from './freePoint';
+import {clampToTable} from '@/engine/table/clampToTable';
 
 /** Millimetres left between separated balls, so that the passes end. */
 const CLEARANCE = 0.001;

@@ -5,7 +5,7 @@ import type {
   ShotNotation,
 } from '@/engine/notation/types';
 import type {TableLayout} from '@/engine/table/types';
-import {clampValue} from '../clampValue';
+import {clampValue} from '@/engine/table/clampValue';
 import type {Viewport} from '../diagram/geometry';
 import {positionLabels, type Label} from '../diagram/positionLabels';
 import type {ShotPlayback} from './shotPlayback';

@@ -4,8 +4,8 @@ import {
   findScoringWindow,
   type AimVariant,
   type ScoringWindow,
-} from '@/engine/search/scoringWindow';
-import type {Path} from '@/engine/analysis/types';
+  type Path,
+} from '@/engine';
 import type {TableLayout} from '@/engine/table/types';
 import {createShotPlayback} from './shotPlayback';
 import type {Trail} from './trail';

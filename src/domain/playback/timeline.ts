@@ -1,4 +1,4 @@
-import {clampValue} from '../clampValue';
+import {clampValue} from '@/engine/table/clampValue';
 import type {ShotPlayback} from './shotPlayback';
 
 /** Seconds within which two contacts are one stop for the step buttons. */

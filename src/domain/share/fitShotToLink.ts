@@ -1,8 +1,7 @@
-import type {Path} from '@/engine/analysis/types';
+import {type Path, redirectShot} from '@/engine';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import type {Contact, Shot} from '@/engine/physics/types';
 import {getRouteContacts, hasKiss} from '@/engine/rules/scoring';
-import {redirectShot} from '@/engine/search/searchContext';
 import {getBall, getOffset} from '@/engine/table/geometry';
 import type {BallId, TableLayout} from '@/engine/table/types';
 import type {PlayerLayout} from '../layout';

@@ -1,8 +1,7 @@
 import {describeShot} from '@/engine/notation/describeShot';
 import type {ShotNotation} from '@/engine/notation/types';
 import type {Shot} from '@/engine/physics/types';
-import {createSearchContext} from '@/engine/search/searchContext';
-import {recoverSeedShot} from '@/engine/search/seedShot';
+import {createSearchContext, recoverSeedShot} from '@/engine';
 import type {TableLayout} from '@/engine/table/types';
 import {createShotPlayback, type ShotPlayback} from '../playback/shotPlayback';
 

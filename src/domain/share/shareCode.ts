@@ -5,7 +5,7 @@ import {
   SPEED_LEVELS,
 } from '@/engine/notation/grids';
 import type {Shot} from '@/engine/physics/types';
-import {normalizeAim} from '@/engine/search/aimShot';
+import {normalizeAim} from '@/engine';
 import {GAME_BALL_IDS} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import type {PlayerLayout} from '../layout';

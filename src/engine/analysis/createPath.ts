@@ -2,26 +2,26 @@ import {describeSafety, describeShot} from '../notation/describeShot';
 import type {ShotNotation} from '../notation/types';
 import {simulateShot} from '../physics/simulateShot';
 import type {Contact, Shot} from '../physics/types';
-import {getCueObstruction} from '../ranking/cueObstruction';
+import {getCueObstruction} from '../skill/cueObstruction';
 import {
   getDifficulty,
   getDifficultyBand,
   getStrokeWeight,
   type StrokeFeatures,
-} from '../ranking/difficulty';
-import type {ErrorSample} from '../ranking/errorSamples';
+} from '../skill/difficulty';
+import type {ErrorSample} from '../skill/errorSamples';
 import {getRankingScore, type RatedPath} from '../ranking/rankPaths';
 import {
   getErrorScale,
   getExecutionErrors,
   getFamiliarity,
-} from '../ranking/skillModel';
+} from '../skill/skillModel';
 import {
   applyPrior,
   estimateSuccess,
   WEAK_PRIOR,
   type SuccessEstimate,
-} from '../ranking/successEstimate';
+} from '../search/successEstimate';
 import {isLegalShot} from '../rules/fouls';
 import {getRouteContacts, hasKiss, isScoringShot} from '../rules/scoring';
 import {getRouteKey} from '../search/routeCode';

@@ -1,4 +1,4 @@
-import {getFamiliarity} from '../ranking/skillModel';
+import {getFamiliarity} from '../skill/skillModel';
 import type {Candidate} from '../search/candidates';
 import {SAFETY_SPEED_GROUPS} from '../search/safety';
 import type {Sweep} from '../search/sweep';

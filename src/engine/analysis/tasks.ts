@@ -1,5 +1,5 @@
 import type {Shot} from '../physics/types';
-import {getErrorSampleSets} from '../ranking/errorSamples';
+import {getErrorSampleSets} from '../skill/errorSamples';
 import type {RatedPath} from '../ranking/rankPaths';
 import {findCleanShot} from '../search/aimShot';
 import {PREDICTION_SAMPLE_COUNT, type Candidate} from '../search/candidates';

@@ -2,8 +2,8 @@ import type {Path} from '../analysis/types';
 import type {ShotNotation} from '../notation/types';
 import type {RouteCode} from '../search/routeCode';
 import type {Game} from '../table/types';
-import {getFamiliarity} from './skillModel';
-import type {SuccessEstimate} from './successEstimate';
+import {getFamiliarity} from '../skill/skillModel';
+import type {SuccessEstimate} from '../search/successEstimate';
 
 /** A verified path with what the ranking needs to know about it. */
 export interface RatedPath {

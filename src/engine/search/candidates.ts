@@ -1,9 +1,9 @@
 import {createShot, type TipAndSpeed} from '../notation/grids';
 import {getBallHit, getRollRatio, getStroke} from '../notation/stroke';
 import type {Shot} from '../physics/types';
-import {getCueObstruction} from '../ranking/cueObstruction';
-import {getStrokeWeight, type StrokeFeatures} from '../ranking/difficulty';
-import {getErrorScale, getExecutionErrors} from '../ranking/skillModel';
+import {getCueObstruction} from '../skill/cueObstruction';
+import {getStrokeWeight, type StrokeFeatures} from '../skill/difficulty';
+import {getErrorScale, getExecutionErrors} from '../skill/skillModel';
 import {getDistance} from '../table/dimensions';
 import {mergeWindows, scanAims, type AimWindow} from './aimWindows';
 import {OBJECT_BALL_INDICES, type FirstHit} from './firstHits';

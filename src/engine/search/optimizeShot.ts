@@ -1,8 +1,8 @@
 import type {TipAndSpeed} from '../notation/grids';
 import type {Shot} from '../physics/types';
-import {getErrorSampleSets} from '../ranking/errorSamples';
-import {getErrorScale, getExecutionErrors} from '../ranking/skillModel';
-import {estimateSuccess} from '../ranking/successEstimate';
+import {getErrorSampleSets} from '../skill/errorSamples';
+import {getErrorScale, getExecutionErrors} from '../skill/skillModel';
+import {estimateSuccess} from './successEstimate';
 import {findAdjacentCandidates, getAdjacentStrokes} from './adjacentCandidates';
 import {centerShot, findCleanShot} from './aimShot';
 import {

@@ -1,5 +1,5 @@
 import type {Shot} from '../physics/types';
-import type {ExecutionErrors} from '../ranking/skillModel';
+import type {ExecutionErrors} from '../skill/skillModel';
 import type {AimWindow} from './aimWindows';
 import {redirectShot} from './searchContext';
 import {NO_PASS, type Leg} from './traceCueBall';

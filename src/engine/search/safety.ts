@@ -1,8 +1,8 @@
 import {createShot} from '../notation/grids';
 import {simulateShot} from '../physics/simulateShot';
 import type {Shot, ShotSimulation} from '../physics/types';
-import {getErrorSampleSets, perturbShot} from '../ranking/errorSamples';
-import {getErrorScale, getExecutionErrors} from '../ranking/skillModel';
+import {getErrorSampleSets, perturbShot} from '../skill/errorSamples';
+import {getErrorScale, getExecutionErrors} from '../skill/skillModel';
 import {isLegalShot} from '../rules/fouls';
 import {isScoringShot} from '../rules/scoring';
 import {getDistance, isCushionName} from '../table/dimensions';

@@ -2,7 +2,7 @@ import type {Path} from '../analysis/types';
 import {getAimPoint} from '../notation/aimPoint';
 import type {AimPoint, HitSide} from '../notation/types';
 import type {Shot} from '../physics/types';
-import {EXTRA_CUSHION_COUNT} from '../ranking/successEstimate';
+import {EXTRA_CUSHION_COUNT} from './successEstimate';
 import {BALL_RADIUS, getDistance} from '../table/dimensions';
 import {
   getBall,

@@ -1,5 +1,5 @@
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import type {ShotNotation} from '@/engine/notation/types';
 import {getCushionKind, isCushionName} from '@/engine/table/dimensions';
 import type {Translate} from '../translator';

@@ -7,7 +7,7 @@ import {Screen} from '@/components/ui/Screen';
 import {Section} from '@/components/ui/Section';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';
-import {useOpenUrl} from '../shared/useOpenUrl';
+import {useOpenUrl} from '@/features/external-links/useOpenUrl';
 import {styles} from './styles';
 
 const FONT_LICENSE = {

@@ -9,9 +9,9 @@ import {
 import {selectSettings} from '@/data/settings/settingsSlice';
 import {generateDailyPoints} from '@/domain/daily/dailyPoints';
 import {getUtcDateKey, shiftDateKey} from '@/domain/practice/dateKeys';
-import {useGridLayout} from '../locked-table/useGridLayout';
-import {useAppNavigation} from '../routes';
-import {useNow} from '../shared/useNow';
+import {useGridLayout} from '@/features/locked-table/useGridLayout';
+import {useAppNavigation} from '@/features/navigation/routes';
+import {useNow} from '@/features/clock/useNow';
 
 export function useDailyViewModel() {
   const navigation = useAppNavigation();

@@ -8,9 +8,9 @@ import {IconButton} from '@/components/ui/IconButton';
 import {Screen} from '@/components/ui/Screen';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
-import {LockedTable} from '../locked-table/LockedTable';
-import type {ScreenProps} from '../routes';
-import {ShareButton} from '../share/ShareButton';
+import {LockedTable} from '@/features/locked-table/LockedTable';
+import type {ScreenProps} from '@/features/navigation/routes';
+import {ShareButton} from '@/features/share/ShareButton';
 import {styles} from './styles';
 import {useDrillProblemViewModel} from './useDrillProblemViewModel';
 

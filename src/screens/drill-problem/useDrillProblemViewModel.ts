@@ -1,8 +1,8 @@
 import {useAppSelector} from '@/data/hooks';
 import {selectDrillProgress} from '@/data/practice/practiceSelectors';
 import {findAdjacentProblem, getDrillProblem} from '@/domain/drills/course';
-import {useGridLayout} from '../locked-table/useGridLayout';
-import type {ScreenProps} from '../routes';
+import {useGridLayout} from '@/features/locked-table/useGridLayout';
+import type {ScreenProps} from '@/features/navigation/routes';
 
 export function useDrillProblemViewModel({
   navigation,

@@ -9,8 +9,8 @@ import {STAR_RUNS} from '@/domain/practice/stars';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {FONT_SIZE} from '@/theme/tokens';
-import {useGridLayout} from '../locked-table/useGridLayout';
-import {useAppNavigation} from '../routes';
+import {useGridLayout} from '@/features/locked-table/useGridLayout';
+import {useAppNavigation} from '@/features/navigation/routes';
 import {useStyles} from './styles';
 
 interface ProblemTileProps {

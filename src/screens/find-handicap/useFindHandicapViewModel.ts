@@ -10,7 +10,7 @@ import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {selectSettings} from '@/data/settings/settingsSlice';
 import {estimateHandicap} from '@/domain/handicap/estimateHandicap';
 import {useTranslation} from '@/i18n/useTranslation';
-import {useAppNavigation} from '../routes';
+import {useAppNavigation} from '@/features/navigation/routes';
 import {useScoreRows} from './useScoreRows';
 
 export function useFindHandicapViewModel() {

@@ -10,7 +10,7 @@ import {ListRow} from '@/components/ui/ListRow';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
-import type {ScreenProps} from '../routes';
+import type {ScreenProps} from '@/features/navigation/routes';
 
 const MENU_ITEMS = [
   {name: 'daily', route: 'Daily', Icon: CalendarDays},

@@ -8,14 +8,13 @@ import {ListRow} from '@/components/ui/ListRow';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
-import {useOpenUrl} from '../shared/useOpenUrl';
-import {PromotionIcon} from './PromotionIcon';
-import {useStyles} from './styles';
+import {useOpenUrl} from '@/features/external-links/useOpenUrl';
+import {PromotionIcon} from '@/components/PromotionIcon';
+import {styles} from './styles';
 import {useMoreGamesViewModel} from './useMoreGamesViewModel';
 
 function GameList() {
   const t = useTranslation();
-  const styles = useStyles();
   const {colors} = useTheme();
   const openUrl = useOpenUrl();
   const {games, status, canRetry, retryFetch} = useMoreGamesViewModel();

@@ -1,15 +1,3 @@
-import {createThemedStyles} from '@/theme/theme';
-import {RADIUS, SPACING} from '@/theme/tokens';
+import {StyleSheet} from 'react-native';
 
-export const useStyles = createThemedStyles(({colors}) => ({
-  icon: {
-    width: SPACING.xxl,
-    height: SPACING.xxl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.sm,
-    backgroundColor: colors.surfaceRaised,
-  },
-  spinner: {flex: 1},
-}));
+export const styles = StyleSheet.create({spinner: {flex: 1}});

@@ -6,7 +6,7 @@ import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useDoubleTapGuard} from '@/components/ui/useDoubleTapGuard';
 import {DeleteLayoutSheet} from './DeleteLayoutSheet';
-import {LayoutNameSheet} from './LayoutNameSheet';
+import {LayoutNameSheet} from '@/features/save-layout/LayoutNameSheet';
 import {SavedLayoutRow} from './SavedLayoutRow';
 import {styles} from './styles';
 import {useMyLayoutsViewModel} from './useMyLayoutsViewModel';

@@ -7,7 +7,7 @@ import {
 } from '@/data/layouts/layoutSelectors';
 import {deleteLayout, renameLayout} from '@/data/layouts/layoutThunks';
 import {layoutOpened} from '@/data/table/tableSlice';
-import {useAppNavigation} from '../routes';
+import {useAppNavigation} from '@/features/navigation/routes';
 
 export function useMyLayoutsViewModel() {
   const navigation = useAppNavigation();

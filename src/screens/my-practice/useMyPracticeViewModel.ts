@@ -4,8 +4,8 @@ import {
   selectStatistics,
 } from '@/data/practice/practiceSelectors';
 import {getLocalDateKey} from '@/domain/practice/dateKeys';
-import {useAppNavigation} from '../routes';
-import {useNow} from '../shared/useNow';
+import {useAppNavigation} from '@/features/navigation/routes';
+import {useNow} from '@/features/clock/useNow';
 
 export function useMyPracticeViewModel() {
   const navigation = useAppNavigation();

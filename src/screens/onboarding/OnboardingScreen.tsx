@@ -7,8 +7,11 @@ import {IconButton} from '@/components/ui/IconButton';
 import {ProgressBar} from '@/components/ui/ProgressBar';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
-import {HandicapField} from '../shared/HandicapField';
-import {GameField, TableSizeField} from '../shared/settingFields';
+import {HandicapField} from '@/features/settings-fields/HandicapField';
+import {
+  GameField,
+  TableSizeField,
+} from '@/features/settings-fields/settingFields';
 import {styles} from './styles';
 import {
   ONBOARDING_STEPS,

@@ -4,7 +4,7 @@ import {
   explainMisses,
   type MissExplanation,
 } from '@/domain/playback/missExplanation';
-import {useAppNavigation, type RouteParams} from '../routes';
+import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 
 export function usePathDetailViewModel(params: RouteParams['PathDetail']) {
   const {layout, path} = params;

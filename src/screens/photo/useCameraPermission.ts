@@ -2,7 +2,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from '@/services/ServicesContext';
 import type {CameraPermission} from '@/services/types';
-import {useOpenDeviceSettings} from '../shared/useOpenDeviceSettings';
+import {useOpenDeviceSettings} from '@/features/external-links/useOpenDeviceSettings';
 
 /** Asks for the camera on mount. `cameraPermission` is null until the first answer. */
 export function useCameraPermission() {

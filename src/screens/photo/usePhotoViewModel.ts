@@ -5,7 +5,7 @@ import {selectTableLayout} from '@/data/table/selectTableLayout';
 import {photoBallsPlaced} from '@/data/table/tableSlice';
 import {createPhotoLayout} from '@/domain/photoLayout';
 import {useServices} from '@/services/ServicesContext';
-import {useAppNavigation} from '../routes';
+import {useAppNavigation} from '@/features/navigation/routes';
 import {useCameraPermission} from './useCameraPermission';
 
 type PhotoStatus = 'ready' | 'detecting' | 'notFound' | 'unreadable';

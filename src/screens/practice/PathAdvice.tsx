@@ -7,7 +7,7 @@ import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {PlayButton} from '@/components/playback/PlayButton';
 import {usePlayback} from '@/components/playback/usePlayback';
 import type {PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {useStyles} from './styles';
 
 /** The path to practise, with its animation and how to hit it. */

@@ -5,7 +5,7 @@ import {Touchable} from '@/components/ui/Touchable';
 import {useGoBack} from '@/components/ui/useGoBack';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
-import type {ScreenProps} from '../routes';
+import type {ScreenProps} from '@/features/navigation/routes';
 import {PathAdvice} from './PathAdvice';
 import {SessionPanel} from './SessionPanel';
 import {useStyles} from './styles';

@@ -11,7 +11,7 @@ import {useAnnouncement} from '@/components/ui/useAnnouncement';
 import {STAR_RUNS} from '@/domain/practice/stars';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
-import type {RouteParams} from '../routes';
+import type {RouteParams} from '@/features/navigation/routes';
 import {useDoubleTapGuard} from '@/components/ui/useDoubleTapGuard';
 import {useStyles} from './styles';
 import {usePracticeViewModel} from './usePracticeViewModel';

@@ -12,7 +12,7 @@ import {
 } from '@/data/practice/practiceThunks';
 import {summarizeRuns} from '@/domain/practice/attempts';
 import {useServices} from '@/services/ServicesContext';
-import type {RouteParams} from '../routes';
+import type {RouteParams} from '@/features/navigation/routes';
 
 export function usePracticeViewModel({
   layout,

@@ -6,7 +6,7 @@ import {useAppSelector} from '@/data/hooks';
 import {selectSettings} from '@/data/settings/settingsSlice';
 import {isOpeningLayout} from '@/engine/table/startingSpots';
 import {useTranslation} from '@/i18n/useTranslation';
-import type {RouteParams} from '../routes';
+import type {RouteParams} from '@/features/navigation/routes';
 import {useStyles} from './styles';
 import type {ResultsViewModel} from './useResultsViewModel';
 

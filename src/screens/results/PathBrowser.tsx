@@ -11,7 +11,7 @@ import {usePlayback} from '@/components/playback/usePlayback';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import type {PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {useTranslation} from '@/i18n/useTranslation';
 import {PathRow} from './PathRow';
 import {useStyles} from './styles';

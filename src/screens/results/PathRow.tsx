@@ -3,7 +3,7 @@ import {PlayButton} from '@/components/playback/PlayButton';
 import type {Playback} from '@/components/playback/usePlayback';
 import {Card, useCardStyles} from '@/components/ui/Card';
 import {Touchable} from '@/components/ui/Touchable';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {describeRoute, getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {PathSummary, type PathSummaryProps} from './PathSummary';

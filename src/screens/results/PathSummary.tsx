@@ -5,7 +5,7 @@ import {TrailLine} from '@/components/playback/TrailLine';
 import {AppText} from '@/components/ui/AppText';
 import type {PlayerLayout} from '@/domain/layout';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {formatEstimate, getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useStyles} from './styles';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
-import type {RouteParams, ScreenProps} from '../routes';
-import {ShareButton} from '../share/ShareButton';
+import type {RouteParams, ScreenProps} from '@/features/navigation/routes';
+import {ShareButton} from '@/features/share/ShareButton';
 import {AnalysisStatus} from './AnalysisStatus';
 import {PathBrowser} from './PathBrowser';
 import {WaitingTable} from './WaitingTable';

@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
-import type {AnalysisResult} from '@/engine/analysis/types';
+import type {AnalysisResult} from '@/engine';
 import type {Shot} from '@/engine/physics/types';
 import type {TableLayout} from '@/engine/table/types';
-import {useAnalyzer} from '../shared/useAnalyzer';
+import {useAnalyzer} from '@/features/analysis/useAnalyzer';
 
 /** Limits how often rows are rendered, and reordered, while the analysis runs. */
 const UPDATE_INTERVAL_MILLISECONDS = 150;

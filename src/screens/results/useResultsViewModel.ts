@@ -1,7 +1,7 @@
 import {startTransition, useCallback, useState} from 'react';
 import {findTaughtPath} from '@/domain/drills/course';
-import type {Path} from '@/engine/analysis/types';
-import {useAppNavigation, type RouteParams} from '../routes';
+import type {Path} from '@/engine';
+import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 import {useAnalysis} from './useAnalysis';
 
 const INITIAL_ROW_COUNT = 5;

@@ -11,9 +11,12 @@ import {
   settingsChanged,
 } from '@/data/settings/settingsSlice';
 import {useTranslation} from '@/i18n/useTranslation';
-import {HandicapField} from '../shared/HandicapField';
-import {GameField, TableSizeField} from '../shared/settingFields';
-import {useOpenDeviceSettings} from '../shared/useOpenDeviceSettings';
+import {HandicapField} from '@/features/settings-fields/HandicapField';
+import {
+  GameField,
+  TableSizeField,
+} from '@/features/settings-fields/settingFields';
+import {useOpenDeviceSettings} from '@/features/external-links/useOpenDeviceSettings';
 
 export function SettingsScreen() {
   const t = useTranslation();

@@ -9,8 +9,8 @@ import {getLayoutHash} from '@/domain/share/shareCode';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {describeSetup} from '@/i18n/describeSetup';
 import {useTranslation} from '@/i18n/useTranslation';
-import {SaveLayoutSheet} from '../my-layouts/SaveLayoutSheet';
-import type {ScreenProps} from '../routes';
+import {SaveLayoutSheet} from '@/features/save-layout/SaveLayoutSheet';
+import type {ScreenProps} from '@/features/navigation/routes';
 import {styles} from './styles';
 import {useSharedLayoutViewModel} from './useSharedLayoutViewModel';
 

@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {useAppDispatch} from '@/data/hooks';
 import {layoutOpened} from '@/data/table/tableSlice';
 import {replaySharedShot} from '@/domain/share/replaySharedShot';
-import {useAppNavigation, type RouteParams} from '../routes';
+import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 
 export function useSharedLayoutViewModel({
   layout,

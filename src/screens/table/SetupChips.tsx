@@ -10,8 +10,11 @@ import {selectHandicap} from '@/data/settings/settingsSlice';
 import {cueBallSwapped} from '@/data/table/tableSlice';
 import type {PlayerLayout} from '@/domain/layout';
 import {useTranslation} from '@/i18n/useTranslation';
-import {HandicapField} from '../shared/HandicapField';
-import {GameField, TableSizeField} from '../shared/settingFields';
+import {HandicapField} from '@/features/settings-fields/HandicapField';
+import {
+  GameField,
+  TableSizeField,
+} from '@/features/settings-fields/settingFields';
 import {useStyles} from './styles';
 
 interface ChipProps extends TouchableProps {

@@ -10,7 +10,7 @@ import {
 import type {PlayerLayout} from '@/domain/layout';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import type {BallId} from '@/engine/table/types';
-import {useAppNavigation} from '../routes';
+import {useAppNavigation} from '@/features/navigation/routes';
 
 export function useTableViewModel() {
   const navigation = useAppNavigation();

@@ -1,5 +1,4 @@
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
-import {runAnalysisTask} from '@/engine/analysis/tasks';
+import {analyzeLayout, runAnalysisTask} from '@/engine';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {analyzeWithTimeLimit} from '../analyzeWithTimeLimit';
 

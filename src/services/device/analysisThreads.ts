@@ -1,4 +1,4 @@
-import type {AnalysisThreads} from '@/engine/analysis/runAnalysis';
+import type {AnalysisThreads} from '@/engine';
 import {runAnalysisTask} from '@/generated/runAnalysisTask';
 import {createWorkletThread} from './workletThread';
 

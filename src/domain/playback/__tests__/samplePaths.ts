@@ -1,4 +1,4 @@
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
+import {analyzeLayout} from '@/engine';
 import {GAMES} from '@/engine/table/types';
 import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
 import {DEFAULT_HANDICAPS} from '../../handicap/handicap';

@@ -1,4 +1,4 @@
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
+import {analyzeLayout} from '@/engine';
 import {fitShotToLink} from '../fitShotToLink';
 import {replaySharedShot} from '../replaySharedShot';
 import {decodeShareCode, encodeShareCode} from '../shareCode';

@@ -1,11 +1,15 @@
 import {mean, sampleCorrelation, standardDeviation} from 'simple-statistics';
 import {createShot} from '../../notation/grids';
 import {getPhysicsParameters} from '../../physics/parameters';
-import {getCueObstruction} from '../cueObstruction';
-import {getDifficulty, getDifficultyBand, getStrokeWeight} from '../difficulty';
-import {getErrorSampleSets} from '../errorSamples';
+import {getCueObstruction} from '../../skill/cueObstruction';
+import {
+  getDifficulty,
+  getDifficultyBand,
+  getStrokeWeight,
+} from '../../skill/difficulty';
+import {getErrorSampleSets} from '../../skill/errorSamples';
 import {rankPaths} from '../rankPaths';
-import {getErrorScale, getExecutionErrors} from '../skillModel';
+import {getErrorScale, getExecutionErrors} from '../../skill/skillModel';
 
 const NATURAL_STROKE = {
   tipX: 1,

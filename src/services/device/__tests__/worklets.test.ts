@@ -1,6 +1,5 @@
 import {createWorkletRuntime} from 'react-native-worklets';
-import {analyzeLayout} from '@/engine/analysis/analyzeLayout';
-import {runAnalysis} from '@/engine/analysis/runAnalysis';
+import {analyzeLayout, runAnalysis} from '@/engine';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {detectBalls as detectionWorklet} from '@/generated/detectBalls';
 import {runAnalysisTask as analysisWorklet} from '@/generated/runAnalysisTask';

@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {LayoutOrigin, PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import type {Shot} from '@/engine/physics/types';
 
 interface LayoutParams {

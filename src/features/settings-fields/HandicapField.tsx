@@ -19,10 +19,10 @@ import {
   isValidHandicap,
 } from '@/domain/handicap/handicap';
 import {parseWholeNumber} from '@/domain/parseWholeNumber';
-import {getAverageForHandicap} from '@/engine/ranking/handicapScale';
+import {getAverageForHandicap} from '@/engine/skill/handicapScale';
 import {useTranslation} from '@/i18n/useTranslation';
 import {SPACING} from '@/theme/tokens';
-import {useAppNavigation} from '../routes';
+import {useAppNavigation} from '../navigation/routes';
 
 interface HandicapFieldProps {
   /** Reports whether the typed text is a handicap. Only valid text is saved. */

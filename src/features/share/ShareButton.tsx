@@ -2,7 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import type {PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useShareViewModel} from './useShareViewModel';
 

@@ -1,9 +1,9 @@
 import {NEVER} from '../physics/contactTime';
 import type {Shot} from '../physics/types';
-import {hasSameFirstHit, NO_ROUTE, type RouteCode} from '../search/routeCode';
-import type {SearchContext} from '../search/searchContext';
-import {perturbShot, type ErrorSample} from './errorSamples';
-import type {ExecutionErrors} from './skillModel';
+import {hasSameFirstHit, NO_ROUTE, type RouteCode} from './routeCode';
+import type {SearchContext} from './searchContext';
+import {perturbShot, type ErrorSample} from '../skill/errorSamples';
+import type {ExecutionErrors} from '../skill/skillModel';
 
 /** Shares of a shot's perturbed attempts. */
 export interface SuccessEstimate {

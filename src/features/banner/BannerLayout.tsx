@@ -4,8 +4,8 @@ import {AppText} from '@/components/ui/AppText';
 import {Touchable} from '@/components/ui/Touchable';
 import type {Banner} from '@/domain/promotions';
 import {useTranslation} from '@/i18n/useTranslation';
-import {PromotionIcon} from '../more-games/PromotionIcon';
-import {useOpenUrl} from '../shared/useOpenUrl';
+import {PromotionIcon} from '@/components/PromotionIcon';
+import {useOpenUrl} from '../external-links/useOpenUrl';
 import {useStyles} from './styles';
 import {useBannerViewModel} from './useBannerViewModel';
 

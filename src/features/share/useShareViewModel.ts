@@ -3,7 +3,7 @@ import {useCallback, useRef, useState} from 'react';
 import {useToast} from '@/components/ui/Toast';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';
-import {useAnalyzer} from '../shared/useAnalyzer';
+import {useAnalyzer} from '../analysis/useAnalyzer';
 import {composeShare} from './composeShare';
 import type {PictureContent} from './SharePicture';
 import {usePictureExport} from './usePictureExport';

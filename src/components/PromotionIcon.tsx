@@ -1,8 +1,8 @@
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {useTheme} from '@/theme/theme';
-import {useStyles} from './styles';
+import {createThemedStyles, useTheme} from '@/theme/theme';
+import {RADIUS, SPACING} from '@/theme/tokens';
 
 /** The icon of a game or a banner. A symbol shows until it has loaded, and when there is none. */
 export function PromotionIcon({uri}: {uri: string | null}) {
@@ -22,3 +22,15 @@ export function PromotionIcon({uri}: {uri: string | null}) {
     </View>
   );
 }
+
+const useStyles = createThemedStyles(({colors}) => ({
+  icon: {
+    width: SPACING.xxl,
+    height: SPACING.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

@@ -9,7 +9,7 @@ import {fitViewport, type Viewport} from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
 import {createMarkers} from '@/domain/playback/markers';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
-import type {Path} from '@/engine/analysis/types';
+import type {Path} from '@/engine';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {getInstructionParts} from '@/i18n/advice/describeStroke';
 import {describeSetup} from '@/i18n/describeSetup';
