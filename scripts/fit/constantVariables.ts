@@ -1,5 +1,5 @@
 import type {MaterialConstants} from '@/engine/physics/parameters';
-import type {Variable} from './leastSquares';
+import type {Variable} from '@/engine/calibration/leastSquares';
 
 export interface ConstantVariable extends Variable {
   name: keyof MaterialConstants;

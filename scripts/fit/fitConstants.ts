@@ -1,14 +1,18 @@
-import {Matrix, solve} from 'ml-matrix';
 import {mean} from 'simple-statistics';
+import {
+  applyStep,
+  getNormalEquations,
+  type Solution,
+} from '@/engine/calibration/leastSquares';
+import {
+  addDamping,
+  eliminateVariables,
+  solveLinearSystem,
+  type LinearSystem,
+} from '@/engine/calibration/linearSystem';
 import type {PhysicsParameters} from '@/engine/physics/parameters';
 import type {ConstantVariable} from './constantVariables';
 import {createTimedShot, fitShot, refineShot, SHOT_VARIABLES} from './fitShot';
-import {
-  applyStep,
-  getDampedStep,
-  getNormalEquations,
-  type Solution,
-} from './leastSquares';
 import {getResiduals, type TrackedShot} from './trackedShots';
 
 interface Calibration {
@@ -17,14 +21,14 @@ interface Calibration {
   fits: Solution[];
 }
 
-/** Millimetres. The loss grows only logarithmically beyond this, so mistracked shots weigh little. */
-const LOSS_SCALE = 15;
+/** The loss grows logarithmically beyond this error, which limits the weight of mistracked shots. */
+const LOSS_SCALE_MM = 15;
 const DAMPING_VALUES = [0.01, 0.1, 1, 10, 100];
 const MINIMUM_LOSS_DECREASE = 1e-4;
 const RESTART_COUNT = 3;
 
 function getLoss({fits}: Calibration): number {
-  return mean(fits.map(({error}) => Math.log1p((error / LOSS_SCALE) ** 2)));
+  return mean(fits.map(({error}) => Math.log1p((error / LOSS_SCALE_MM) ** 2)));
 }
 
 function replaceConstants(
@@ -43,35 +47,26 @@ function getReducedEquations(
   fit: Solution,
   parameters: PhysicsParameters,
   variables: ConstantVariable[],
-): Matrix {
-  const shotCount = SHOT_VARIABLES.length;
-  const {hessian, gradient} = getNormalEquations(
+): LinearSystem {
+  const shotVariableCount = SHOT_VARIABLES.length;
+  const system = getNormalEquations(
     values =>
       getResiduals(
         trackedShot,
         createTimedShot(values),
-        replaceConstants(parameters, variables, values.slice(shotCount)),
+        replaceConstants(
+          parameters,
+          variables,
+          values.slice(shotVariableCount),
+        ),
       ),
     [...SHOT_VARIABLES, ...variables],
     [...fit.values, ...variables.map(({name}) => parameters[name])],
   );
-  const size = hessian.rows;
-  const system = hessian.addColumn(size, gradient);
-  const shotBlock = system
-    .subMatrix(0, shotCount - 1, 0, shotCount - 1)
-    .add(Matrix.eye(shotCount));
-  const shotResponse = solve(
-    shotBlock,
-    system.subMatrix(0, shotCount - 1, shotCount, size),
-  );
-  return system
-    .subMatrix(shotCount, size - 1, shotCount, size)
-    .sub(
-      system
-        .subMatrix(shotCount, size - 1, 0, shotCount - 1)
-        .mmul(shotResponse),
-    )
-    .div(LOSS_SCALE ** 2 + fit.error ** 2);
+  return eliminateVariables(
+    addDamping(system, 1, shotVariableCount),
+    shotVariableCount,
+  ).map(row => row.map(value => value / (LOSS_SCALE_MM ** 2 + fit.error ** 2)));
 }
 
 /** One Gauss-Newton step on the constants, or undefined when none lowers the loss. */
@@ -81,18 +76,18 @@ function improveCalibration(
   calibration: Calibration,
 ): Calibration | undefined {
   const {parameters, fits} = calibration;
-  const system = trackedShots
-    .map((shot, index) =>
-      getReducedEquations(shot, fits[index], parameters, variables),
-    )
-    .reduce((total, equations) => total.add(equations))
-    .div(trackedShots.length);
-  const gradient = system.getColumnVector(variables.length);
-  const hessian = system.removeColumn(variables.length);
+  const systems = trackedShots.map((shot, index) =>
+    getReducedEquations(shot, fits[index], parameters, variables),
+  );
+  const meanSystem = systems[0].map((row, rowIndex) =>
+    row.map((_, column) =>
+      mean(systems.map(system => system[rowIndex][column])),
+    ),
+  );
   const values = variables.map(({name}) => parameters[name]);
 
   for (const damping of DAMPING_VALUES) {
-    const step = getDampedStep(hessian, gradient, damping);
+    const step = solveLinearSystem(addDamping(meanSystem, damping));
     const stepped = replaceConstants(
       parameters,
       variables,

@@ -5,7 +5,7 @@ import {
   minimizeResiduals,
   type Solution,
   type Variable,
-} from './leastSquares';
+} from '@/engine/calibration/leastSquares';
 import {getResiduals, type TimedShot, type TrackedShot} from './trackedShots';
 
 const TIP_OFFSET = {
