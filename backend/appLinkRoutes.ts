@@ -1,7 +1,7 @@
 import {Router} from 'express';
 import type {Settings} from './config';
 
-/** The files that let Android and iOS open link pages in the app. Each is served once configured. */
+/** The association files that let Android and iOS open link pages in the app. Each is served once configured. */
 export function createAppLinkRoutes({
   ANDROID_PACKAGE_NAME,
   ANDROID_CERT_FINGERPRINTS,

@@ -1,8 +1,11 @@
 import {z} from 'zod';
 
-const MEBIBYTE = 1024 * 1024;
+const MEBIBYTE_BYTES = 1024 * 1024;
 
 const integerSchema = z.coerce.number().int();
+const storeUrlSchema = z
+  .url({protocol: /^https$/, error: 'Expected an https URL'})
+  .optional();
 
 function createListSchema(itemPattern: RegExp, expectation: string) {
   return z
@@ -26,7 +29,7 @@ const settingsSchema = z.object({
     .optional(),
   TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
   UPLOADS_PER_MINUTE: integerSchema.positive().default(20),
-  MAX_STORED_BYTES: integerSchema.positive().default(1024 * MEBIBYTE),
+  MAX_STORED_BYTES: integerSchema.positive().default(1024 * MEBIBYTE_BYTES),
   MAX_STORED_PREVIEWS: integerSchema.positive().default(20_000),
   ANDROID_PACKAGE_NAME: z
     .string()
@@ -40,6 +43,8 @@ const settingsSchema = z.object({
     /^[0-9A-Z]{10}\.[\w.-]+$/,
     'a team id and a bundle id, such as ABCDE12345.com.caromline.app',
   ),
+  ANDROID_STORE_URL: storeUrlSchema,
+  IOS_STORE_URL: storeUrlSchema,
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -47,8 +52,8 @@ const settingsSchema = z.object({
 
 const productionSchema = settingsSchema.extend({
   DATABASE_URL: z
-    .string('Required: the address of PostgreSQL')
-    .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address'),
+    .string('Required: the PostgreSQL connection URL')
+    .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -69,15 +74,15 @@ function parseEnvironment<Config>(
     ),
   );
   if (!result.success) {
-    const problems = result.error.issues.map(
+    const messages = result.error.issues.map(
       ({path, message}) => `${String(path[0])}: ${message}`,
     );
-    throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+    throw new Error(`Invalid configuration. ${messages.join('; ')}`);
   }
   return result.data;
 }
 
-/** Everything but the database's address. */
+/** Parses every variable except DATABASE_URL. */
 export function parseSettings(environment: Environment): Settings {
   return parseEnvironment(settingsSchema, environment);
 }

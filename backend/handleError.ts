@@ -17,7 +17,7 @@ function describeError(error: unknown): {status: number; message: string} {
     : error;
 }
 
-/** Answers with `{error}`. The details of a server fault go to the request log only. */
+/** Responds with `{error}`. The details of a server error are only logged. */
 export const handleError: ErrorRequestHandler = (
   error,
   _request,

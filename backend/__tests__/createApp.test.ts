@@ -32,7 +32,7 @@ test('serves each app-link association file once it is configured', async () => 
   await createTestAgent().get('/.well-known/assetlinks.json').expect(404);
 });
 
-test('keeps the details of an unexpected fault out of the response', async () => {
+test('omits the details of an unexpected error from the response', async () => {
   const store = {listGames: () => Promise.reject(new Error('password'))};
   const response = await createTestAgent({}, store).get('/more-games');
   expect([response.status, response.body]).toEqual([
@@ -49,6 +49,7 @@ test.each([
   ['MAX_STORED_BYTES', '-1'],
   ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
   ['IOS_APP_IDS', 'com.caromline.app'],
+  ['IOS_STORE_URL', 'http://example.com/ios'],
 ])('the configuration error for %s="%s" names the variable', (name, value) => {
   const parseConfig = () =>
     parseProductionConfig({

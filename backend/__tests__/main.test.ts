@@ -26,7 +26,7 @@ async function waitUntil(checkCondition) {
   }
 }
 
-/** A TCP proxy in front of the database, which can cut it off. */
+/** A TCP proxy in front of the database, which can simulate an outage. */
 async function startDatabaseProxy(databaseUrl) {
   const {host, port} = new Client(databaseUrl);
   const target = host.startsWith('/')
@@ -52,7 +52,7 @@ async function startDatabaseProxy(databaseUrl) {
   };
 }
 
-test('the production entry refuses to start without DATABASE_URL', async () => {
+test('the production entry exits with status 1 without DATABASE_URL', async () => {
   await expect(startBackendProcess({})).rejects.toThrow(
     /code 1: .*DATABASE_URL: Required/,
   );
@@ -77,7 +77,7 @@ describeWithPostgres('the production entry on PostgreSQL', () => {
     await schema.drop();
   });
 
-  test('an upload survives a kill, and a shutdown finishes the one in progress', async () => {
+  test('an upload persists after SIGKILL, and SIGTERM completes the one in progress', async () => {
     const upload = await uploadPng(await startBackend(schema.url), png).expect(
       200,
     );
@@ -102,7 +102,7 @@ describeWithPostgres('the production entry on PostgreSQL', () => {
     expect(await exitCode).toBe(0);
   });
 
-  test('answers 503 while the database is down, from the start or later, and recovers', async () => {
+  test('responds with 503 while the database is unavailable, at startup or later, and recovers', async () => {
     const proxy = await startDatabaseProxy(schema.url);
     const agent = await startBackend(proxy.url);
     async function getStatuses() {

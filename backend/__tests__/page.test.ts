@@ -15,7 +15,7 @@ function getOpenGraphTags({text}) {
   return Object.fromEntries([...matches].map(match => match.slice(1)));
 }
 
-test("shows the sender's path and advice, and names the uploaded picture", async () => {
+test("shows the sender's path and advice, and references the uploaded preview", async () => {
   const [path] = analyzeLayout({layout: LAYOUT, handicap: 20}).paths;
   const contentHash = 'c'.repeat(24);
   const code = encodeShareCode({layout: LAYOUT, path, contentHash});
@@ -49,7 +49,7 @@ test.each([
   ['fr, en;q=0.5, vi;q=0.8', 'vi', 'Mở trong Caromline'],
   ['de', 'en', 'Open in Caromline'],
   ['', 'en', 'Open in Caromline'],
-])('answers Accept-Language "%s" in %s', async (header, language, label) => {
+])('maps Accept-Language "%s" to %s', async (header, language, label) => {
   const page = await agent.get(PAGE_PATH).set('Accept-Language', header);
   expect(page.headers.vary).toContain('Accept-Language');
   expect(page.text).toContain(`<html lang="${language}">`);
@@ -68,7 +68,7 @@ test.each([
   [PAGE_PATH.slice(0, -1), 'incomplete or was changed'],
   ['/pages', 'incomplete or was changed'],
   [`/pages/${appendChecksum('2')}`, 'newer version'],
-])('explains why %s does not open', async (path, message) => {
+])('rejects %s with status 400 and the cause', async (path, message) => {
   const page = await agent.get(path).expect(400);
   expect(page.text).toContain(message);
 });
@@ -79,3 +79,21 @@ test('escapes the Host header when PUBLIC_URL is not set', async () => {
     `http://&quot;&gt;&lt;b&gt;${PAGE_PATH}`,
   );
 });
+
+test.each([PAGE_PATH, '/pages'])(
+  '%s links to each configured store',
+  async path => {
+    const ANDROID_STORE_URL = 'https://example.com/android?id=app&hl=en';
+    const IOS_STORE_URL = 'https://example.com/ios';
+    async function getStoreLinks(environment) {
+      const {text} = await createTestAgent(environment).get(path);
+      return text.match(/(?<=class="store" href=)[^<]*/g);
+    }
+    expect(await getStoreLinks({ANDROID_STORE_URL, IOS_STORE_URL})).toEqual([
+      '"https://example.com/android?id=app&amp;hl=en">Get the app: Google Play',
+      '"https://example.com/ios">Get the app: App Store',
+    ]);
+    expect(await getStoreLinks({IOS_STORE_URL})).toHaveLength(1);
+    expect(await getStoreLinks({})).toBeNull();
+  },
+);

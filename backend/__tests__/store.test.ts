@@ -4,6 +4,7 @@ import {createMemoryStore} from '../../dev/backend/memoryStore';
 import {createSamplePromotions} from '../../dev/backend/samples';
 import {createTemporarySchema} from '../../dev/backend/temporarySchema';
 import {createPostgresStore} from '../store/postgresStore';
+import {StoreUnavailableError} from '../store/types';
 import {describeWithPostgres, TEST_DATABASE_URL} from './support';
 
 const CAPACITY = {maxBytes: 300, maxCount: 5};
@@ -43,7 +44,7 @@ function defineStoreTests(createStore) {
     expect(await store.findBanner()).toBeNull();
   });
 
-  test('gives the games in order, and the banner', async () => {
+  test('returns the games in order, and the banner', async () => {
     const promotions = await createSamplePromotions();
     await store.close();
     store = await createStore(promotions);
@@ -61,14 +62,14 @@ function defineStoreTests(createStore) {
     ).toBeNull();
   });
 
-  test('evicts the oldest previews past the byte cap', async () => {
+  test('evicts the oldest previews above the byte limit', async () => {
     await savePreviewsInOrder('abc');
     expect(await filterStored('abc')).toBe('abc');
     await savePreview('d', 150);
     expect(await filterStored('abcd')).toBe('cd');
   });
 
-  test('evicts the oldest previews past the count cap', async () => {
+  test('evicts the oldest previews above the count limit', async () => {
     await savePreviewsInOrder('abcdefg', 1);
     expect(await filterStored('abcdefg')).toBe('cdefg');
   });
@@ -83,7 +84,7 @@ function defineStoreTests(createStore) {
     expect(await filterStored('ab')).toBe('b');
   });
 
-  test('holds the cap under concurrent uploads', async () => {
+  test('enforces the capacity under concurrent uploads', async () => {
     const contentHashes = 'abcdefghijklmnopqrst';
     await Promise.all([...contentHashes].map(hash => savePreview(hash)));
     expect(await filterStored(contentHashes)).toHaveLength(3);
@@ -102,7 +103,7 @@ describeWithPostgres('the PostgreSQL store', () => {
 
   beforeAll(async () => {
     schema = await createTemporarySchema(TEST_DATABASE_URL);
-    // The command, because Jest cannot load this library's ES module.
+    // Uses the CLI, because Jest cannot load this library's ES module.
     execSync(`npx node-pg-migrate up -m backend/migrations -s ${schema.name}`, {
       env: {...process.env, DATABASE_URL: schema.url},
     });
@@ -124,7 +125,31 @@ describeWithPostgres('the PostgreSQL store', () => {
     return createPostgresStore(schema.url, pino({level: 'silent'}));
   });
 
-  test('refuses a game whose address is not https', async () => {
+  test('cancels statements that time out waiting for a lock', async () => {
+    const store = createPostgresStore(schema.url, pino({level: 'silent'}));
+    const lockClient = await schema.pool.connect();
+    try {
+      await lockClient.query('BEGIN; LOCK TABLE previews');
+      await Promise.all(
+        Array.from({length: 10}, () =>
+          expect(
+            store.findPreview({layoutHash: 'a', contentHash: 'a'}),
+          ).rejects.toThrow(StoreUnavailableError),
+        ),
+      );
+      const waitingLocks = await lockClient.query(
+        "SELECT FROM pg_locks WHERE relation = 'previews'::regclass AND NOT granted",
+      );
+      expect(waitingLocks.rowCount).toBe(0);
+      await lockClient.query('ROLLBACK');
+      await store.checkHealth();
+    } finally {
+      lockClient.release(true);
+      await store.close();
+    }
+  });
+
+  test('rejects a game whose URL is not https', async () => {
     await expect(
       insertGame({name: 'Darts', url: 'http://example.com', icon: null}),
     ).rejects.toThrow('https_url');

@@ -9,11 +9,13 @@ import {describeSetup} from '@/i18n/describeSetup';
 import type {Language} from '@/i18n/languages';
 import {createTranslator, type Translate} from '@/i18n/translator';
 import {renderDiagram} from './renderDiagram';
+import {renderStoreLinks, type StoreUrls} from './renderStoreLinks';
 
 interface PageUrls {
   pageUrl: string;
   appUrl: string;
   previewUrl?: string;
+  storeUrls: StoreUrls;
 }
 
 interface OpenGraph {
@@ -67,7 +69,7 @@ function renderPositions(t: Translate, layout: PlayerLayout): string {
 export function renderLayoutPage(
   language: Language,
   {layout, path}: SharedContent,
-  {pageUrl, appUrl, previewUrl}: PageUrls,
+  {pageUrl, appUrl, previewUrl, storeUrls}: PageUrls,
 ): string {
   const t = createTranslator(language);
   const replay = path && replaySharedShot(layout, path.shot);
@@ -88,18 +90,23 @@ export function renderLayoutPage(
 <p class="card">${escapeHtml(description)}</p>
 <a href="${escapeHtml(appUrl)}">${escapeHtml(t('share.openInApp'))}</a>
 <small>${escapeHtml(t('share.appRequired'))}</small>
+${renderStoreLinks(t, storeUrls)}
 <dl class="card">${renderPositions(t, layout)}</dl>
 ${replay ? `<small>${escapeHtml(t('results.notice'))}</small>` : ''}`,
   );
 }
 
-export function renderErrorPage(language: Language, error: LinkError): string {
+export function renderErrorPage(
+  language: Language,
+  error: LinkError,
+  storeUrls: StoreUrls,
+): string {
   const t = createTranslator(language);
   const title = t('share.linkError.title');
   const description = t(`share.linkError.${error}`);
   return renderDocument(
     language,
     {title, description},
-    `<h1>${escapeHtml(title)}</h1><p class="card">${escapeHtml(description)}</p>`,
+    `<h1>${escapeHtml(title)}</h1><p class="card">${escapeHtml(description)}</p>${renderStoreLinks(t, storeUrls)}`,
   );
 }

@@ -6,14 +6,14 @@ const MAX_SIDE_PIXELS = 2048;
 
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 
-// No picture is processed twice, so libvips' cache would only hold memory.
+// No image is processed twice, so libvips' cache would only hold memory.
 sharp.cache(false);
 
 function rejectDamagedPng(): never {
   throw createHttpError(400, 'The PNG is damaged or incomplete.');
 }
 
-/** Re-encodes an upload, which keeps its pixels and nothing else. Throws an HTTP error to refuse it. */
+/** Re-encodes an upload, which discards everything except its pixels. Throws an HTTP error if it is invalid. */
 export async function normalizePng(upload: Buffer): Promise<Buffer> {
   // Checked first, so that an upload never reaches sharp's other decoders.
   if (!upload.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE)) {

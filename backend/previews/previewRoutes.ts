@@ -1,12 +1,12 @@
 import {createHash} from 'node:crypto';
-import express, {Router, type RequestHandler} from 'express';
-import {rateLimit} from 'express-rate-limit';
+import express, {Router} from 'express';
 import createHttpError from 'http-errors';
 import {CONTENT_HASH_LENGTH} from '@/domain/share/shareCode';
 import type {Settings} from '../config';
 import {getPublicUrl} from '../publicUrl';
 import type {PreviewKey, Store} from '../store/types';
 import {MAX_PNG_BYTES, normalizePng} from './normalizePng';
+import {createUploadLimiter} from './uploadLimiter';
 
 export function getPreviewPath({layoutHash, contentHash}: PreviewKey): string {
   return `/previews/${layoutHash}/${contentHash}.png`;
@@ -14,7 +14,10 @@ export function getPreviewPath({layoutHash, contentHash}: PreviewKey): string {
 
 function parseHash(name: keyof PreviewKey, value: unknown): string {
   if (typeof value !== 'string' || !/^[0-9a-f]{16,64}$/i.test(value)) {
-    throw createHttpError(400, `${name} must be 16 to 64 hexadecimal digits.`);
+    throw createHttpError(
+      400,
+      `${name} is ${JSON.stringify(value)}: expected 16 to 64 hexadecimal digits.`,
+    );
   }
   return value.toLowerCase();
 }
@@ -22,16 +25,6 @@ function parseHash(name: keyof PreviewKey, value: unknown): string {
 function getContentHash(png: Buffer): string {
   const digest = createHash('sha256').update(png).digest('hex');
   return digest.slice(0, CONTENT_HASH_LENGTH);
-}
-
-function createUploadLimiter(limit: number): RequestHandler {
-  return rateLimit({
-    windowMs: 60_000,
-    limit,
-    standardHeaders: true,
-    legacyHeaders: false,
-    message: {error: `Too many uploads: the limit is ${limit} a minute.`},
-  });
 }
 
 export function createPreviewRoutes(store: Store, settings: Settings): Router {
@@ -48,10 +41,13 @@ export function createPreviewRoutes(store: Store, settings: Settings): Router {
     async (request, response) => {
       const layoutHash = parseHash('layoutHash', request.params.layoutHash);
       if (request.is('image/png') === false) {
-        throw createHttpError(415, 'Content-Type must be image/png.');
+        throw createHttpError(
+          415,
+          `Content-Type is ${request.get('Content-Type') ?? 'missing'}: expected image/png.`,
+        );
       }
       if (!request.body?.length) {
-        throw createHttpError(400, 'The body is empty.');
+        throw createHttpError(400, 'The body is empty: expected a PNG.');
       }
       const png = await normalizePng(request.body);
       const key = {layoutHash, contentHash: getContentHash(png)};
@@ -64,13 +60,13 @@ export function createPreviewRoutes(store: Store, settings: Settings): Router {
 
   router.get(
     '/previews/:layoutHash/:contentHash.png',
-    async ({params}, response) => {
+    async ({params, path}, response) => {
       const png = await store.findPreview({
         layoutHash: parseHash('layoutHash', params.layoutHash),
         contentHash: parseHash('contentHash', params.contentHash),
       });
       if (!png) {
-        throw createHttpError(404, 'No preview is stored at this address.');
+        throw createHttpError(404, `No preview is stored at ${path}.`);
       }
       response.set('Cache-Control', 'public, max-age=86400, immutable');
       response.type('png').send(png);

@@ -5,6 +5,8 @@ import {StoreUnavailableError, type Store} from './types';
 
 /** A connection and a query together stay under the app's 8 s request timeout. */
 export const DATABASE_TIMEOUT_MILLISECONDS = 3000;
+/** Applies to an unresponsive server. It exceeds statement_timeout, because it leaves the statement running. */
+const RESPONSE_TIMEOUT_MILLISECONDS = DATABASE_TIMEOUT_MILLISECONDS + 1000;
 
 const UPSERT_PREVIEW = `
   INSERT INTO previews (layout_hash, content_hash, png) VALUES ($1, $2, $3)
@@ -21,7 +23,7 @@ const EVICT_PREVIEWS = `
     ) AS running_totals
     WHERE total_count > 1 AND (total_bytes > $1 OR total_count > $2))`;
 
-/** Connects on demand, so it outlives a database outage. The schema must be migrated separately. */
+/** Connects on demand, so it recovers from a database outage. The schema must be migrated separately. */
 export function createPostgresStore(
   databaseUrl: string,
   logger: Logger,
@@ -29,7 +31,10 @@ export function createPostgresStore(
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MILLISECONDS,
-    query_timeout: DATABASE_TIMEOUT_MILLISECONDS,
+    query_timeout: RESPONSE_TIMEOUT_MILLISECONDS,
+    // Not a startup parameter, which connection poolers such as PgBouncer reject.
+    onConnect: client =>
+      client.query(`SET statement_timeout = ${DATABASE_TIMEOUT_MILLISECONDS}`),
   });
   // Only the message: pg attaches the client, with its connection settings, to this error.
   pool.on('error', ({message}) =>

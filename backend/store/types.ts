@@ -13,7 +13,7 @@ interface PreviewCapacity {
 
 /** Every method rejects with a StoreUnavailableError while the storage cannot be used. */
 export interface Store {
-  /** Stores the picture as the newest, then evicts the oldest others that exceed `capacity`. */
+  /** Stores `png` as the newest preview, then evicts the oldest others that exceed `capacity`. */
   savePreview(
     key: PreviewKey,
     png: Buffer,

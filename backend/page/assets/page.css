@@ -63,6 +63,14 @@ a {
   text-decoration: none;
 }
 
+a.store {
+  padding: 11px;
+  border-color: rgb(255 255 255 / 8%);
+  background: #15161b;
+  box-shadow: none;
+  font-size: 16px;
+}
+
 a:active {
   opacity: 0.65;
 }

@@ -8,6 +8,7 @@ export const share = {
   openHint: 'Opening it replaces the balls on your table.',
   openInApp: 'Open in Caromline',
   appRequired: 'The button works on a phone that has Caromline.',
+  getApp: 'Get the app: %{store}',
   linkError: {
     title: "Couldn't open this link",
     damaged:

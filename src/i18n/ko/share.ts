@@ -10,6 +10,7 @@ export const share: typeof en.share = {
   openHint: '열면 지금 당구대의 공 배치가 바뀌어요.',
   openInApp: 'Caromline에서 열기',
   appRequired: 'Caromline이 설치된 휴대폰에서 열 수 있어요.',
+  getApp: '%{store}에서 앱 받기',
   linkError: {
     title: '링크를 열 수 없어요',
     damaged:

@@ -10,6 +10,7 @@ export const share: typeof en.share = {
   openHint: 'Khi mở, các bi trên bàn của bạn sẽ được thay thế.',
   openInApp: 'Mở trong Caromline',
   appRequired: 'Nút này dùng được trên điện thoại đã cài Caromline.',
+  getApp: 'Tải ứng dụng trên %{store}',
   linkError: {
     title: 'Không mở được liên kết này',
     damaged: 'Liên kết bị thiếu hoặc đã bị sửa. Hãy nhờ người gửi chia sẻ lại.',
