@@ -21,8 +21,7 @@ test('acceptance check 6: Made, Made, Missed, Made is a streak of 1 and a best r
   await test.step('a session whose only attempt is undone leaves nothing', async () => {
     await pressButtons(page, 'Missed', 'Undo');
     await expect(getButton(page, 'Undo')).toBeDisabled();
-    await pressButtons(page, 'End');
-    await getButton(page, 'Practice this path').dblclick();
+    await pressButtons(page, 'End', 'Practice this path');
     await expectFigures(page, 'Attempts: 0');
   });
 

@@ -21,3 +21,8 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 export function getVisibleElement(page: Page, testId: string) {
   return page.getByTestId(testId).filter({visible: true});
 }
+
+/** Needed before raw mouse or touch input at the last tap's position. Locator actions wait by themselves. */
+export function waitForTapGuard(page: Page) {
+  return page.getByTestId('tap-shield').first().waitFor({state: 'detached'});
+}

@@ -2,6 +2,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {TapShield} from '@/components/ui/TapShield';
 import {ToastProvider} from '@/components/ui/Toast';
 import {StoreProvider} from '@/data/StoreProvider';
 import {ServicesContext} from '@/services/ServicesContext';
@@ -31,6 +32,7 @@ export function App({services}: {services: AppServices}) {
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

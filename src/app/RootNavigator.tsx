@@ -1,5 +1,6 @@
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {armTapGuard} from '@/components/ui/tapGuard';
 import {useAppSelector} from '@/data/hooks';
 import {selectSettings} from '@/data/settings/settingsSlice';
 import {AboutScreen} from '@/screens/about/AboutScreen';
@@ -30,11 +31,15 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
+const SCREEN_LISTENERS = {focus: armTapGuard};
+
 export function RootNavigator() {
   const isOnboarded = useAppSelector(state => selectSettings(state).onboarded);
   return (
     <NavigationContainer theme={DarkTheme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenListeners={SCREEN_LISTENERS}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Table" component={TableScreen} />

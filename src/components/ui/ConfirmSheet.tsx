@@ -2,7 +2,6 @@ import {useTranslation} from '@/i18n/useTranslation';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
-import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 interface ConfirmSheetProps {
   title: string;
@@ -20,16 +19,10 @@ export function ConfirmSheet({
   onCancel,
 }: ConfirmSheetProps) {
   const t = useTranslation();
-  const guardStyle = useDoubleTapGuard();
   return (
     <Sheet title={title} onClose={onCancel}>
       <AppText color="textSecondary">{message}</AppText>
-      <Button
-        variant="primary"
-        label={confirmLabel}
-        onPress={onConfirm}
-        style={guardStyle}
-      />
+      <Button variant="primary" label={confirmLabel} onPress={onConfirm} />
       <Button label={t('common.cancel')} onPress={onCancel} />
     </Sheet>
   );

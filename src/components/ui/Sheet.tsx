@@ -15,7 +15,9 @@ import {createThemedStyles} from '@/theme/theme';
 import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '@/theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
-import {useDoubleTapGuard} from './useDoubleTapGuard';
+import {handleGuardedPress} from './tapGuard';
+import {TapShield} from './TapShield';
+import {useTapGuard} from './useTapGuard';
 
 interface SheetProps {
   title: string;
@@ -30,8 +32,8 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
   const t = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const guardStyle = useDoubleTapGuard();
   const navigation = useNavigation();
+  useTapGuard();
   // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
   useEffect(() => {
     if (Keyboard.isVisible()) {
@@ -58,12 +60,8 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
           accessible={false}
           tabIndex={-1}
           disabled={hasUnsavedInput}
-          onPress={onClose}
-          style={[
-            styles.backdrop,
-            guardStyle,
-            {minHeight: insets.top + SPACING.md},
-          ]}
+          onPress={event => handleGuardedPress(event, onClose)}
+          style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
         />
         <View
           onAccessibilityEscape={onClose}
@@ -81,6 +79,7 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

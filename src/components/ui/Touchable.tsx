@@ -6,21 +6,30 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {MIN_TOUCH_SIZE} from '@/theme/tokens';
+import {handleGuardedPress} from './tapGuard';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a thumb-sized target that shows its pressed and disabled states. */
+/** The base of every control: a 44 pt target with pressed and disabled states and the tap guard. */
 export function Touchable({
   style,
   disabled,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={onPress && (event => handleGuardedPress(event, onPress))}
+      // Without this handler VoiceOver synthesizes a touch, which the guard could ignore.
+      onAccessibilityTap={disabled ? undefined : () => onPress?.()}
       {...pressableProps}
       style={({pressed}) => [
         styles.target,

@@ -4,7 +4,6 @@ import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
-import {useDoubleTapGuard} from '@/components/ui/useDoubleTapGuard';
 import {DeleteLayoutSheet} from './DeleteLayoutSheet';
 import {LayoutNameSheet} from '@/features/save-layout/LayoutNameSheet';
 import {SavedLayoutRow} from './SavedLayoutRow';
@@ -15,7 +14,6 @@ export function MyLayoutsScreen() {
   const t = useTranslation();
   const viewModel = useMyLayoutsViewModel();
   const {layoutToRename, layoutToDelete} = viewModel;
-  const guardStyle = useDoubleTapGuard(viewModel.savedLayouts);
 
   return (
     <Screen title={t('settings.menu.myLayouts')}>
@@ -24,7 +22,7 @@ export function MyLayoutsScreen() {
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
-        contentContainerStyle={[styles.list, guardStyle]}
+        contentContainerStyle={styles.list}
         renderItem={({item}) => (
           <SavedLayoutRow
             savedLayout={item}

@@ -8,11 +8,11 @@ import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Touchable} from '@/components/ui/Touchable';
 import {useAnnouncement} from '@/components/ui/useAnnouncement';
+import {useTapGuard} from '@/components/ui/useTapGuard';
 import {STAR_RUNS} from '@/domain/practice/stars';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import type {RouteParams} from '@/features/navigation/routes';
-import {useDoubleTapGuard} from '@/components/ui/useDoubleTapGuard';
 import {useStyles} from './styles';
 import {usePracticeViewModel} from './usePracticeViewModel';
 
@@ -63,9 +63,9 @@ function OutcomeButton({
 export function SessionPanel(params: RouteParams['Practice']) {
   const t = useTranslation();
   const styles = useStyles();
-  const guardStyle = useDoubleTapGuard();
   const viewModel = usePracticeViewModel(params);
   const {currentRun, bestRun, attemptCount} = viewModel;
+  useTapGuard(attemptCount);
   useAnnouncement(
     attemptCount > 0
       ? t('practice.announcement', {attemptCount, currentRun})
@@ -93,7 +93,7 @@ export function SessionPanel(params: RouteParams['Practice']) {
           onPress={viewModel.undoOutcome}
         />
       </View>
-      <View style={[styles.row, guardStyle]}>
+      <View style={styles.row}>
         <OutcomeButton made onPress={viewModel.logOutcome} />
         <OutcomeButton made={false} onPress={viewModel.logOutcome} />
       </View>
