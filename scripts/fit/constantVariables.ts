@@ -5,11 +5,7 @@ export interface ConstantVariable extends Variable {
   name: keyof MaterialConstants;
 }
 
-/**
- * The constants to fit, within bounds at which no collision adds energy. The first seconds of a
- * shot say too little about slow rolling and weak side spin, so `rollingDeceleration` and
- * `sideSpinDeceleration` keep their values.
- */
+/** The constants to fit, within bounds at which no collision adds energy. */
 export const CONSTANT_VARIABLES: ConstantVariable[] = [
   {name: 'slidingFriction', minimum: 0.1, maximum: 0.4, scale: 0.02},
   {name: 'fastRollingDeceleration', minimum: 20, maximum: 200, scale: 5},
@@ -30,3 +26,36 @@ export const CONSTANT_VARIABLES: ConstantVariable[] = [
   {name: 'cushionRollLoss', minimum: 0, maximum: 1, scale: 0.1},
   {name: 'cushionSideSpinLoss', minimum: 0, maximum: 1, scale: 0.05},
 ];
+
+/**
+ * The first seconds of a shot constrain these weakly, so they are measured separately. Only
+ * cross-validation fits them, because their measured values can derive from held-out shots.
+ */
+export const MEASURED_VARIABLES: ConstantVariable[] = [
+  {name: 'rollingDeceleration', minimum: 20, maximum: 200, scale: 5},
+  {name: 'sideSpinDeceleration', minimum: 0.1, maximum: 30, scale: 1},
+];
+
+/** Round textbook values with a rigid cushion nose, independent of any tracked shot. */
+export const NEUTRAL_CONSTANTS: MaterialConstants = {
+  slidingFriction: 0.2,
+  rollingDeceleration: 100,
+  fastRollingDeceleration: 100,
+  fastRollingSpeed: 1000,
+  sideSpinDeceleration: 10,
+  sideSpinDrag: 0,
+  ballRestitution: 0.95,
+  ballFriction: 0.1,
+  ballFrictionHalfSpeed: 1000,
+  cushionRestitution: 0.85,
+  cushionRestitutionLoss: 0,
+  cushionFriction: 0.2,
+  cushionFrictionLoss: 0,
+  cushionCrossFrictionRatio: 1,
+  cushionGrip: 1,
+  cushionGripGain: 0,
+  cushionElevationSine: 0.2,
+  cushionLeverRatio: 1,
+  cushionRollLoss: 0,
+  cushionSideSpinLoss: 0,
+};

@@ -5,7 +5,11 @@ import {
 } from '@/engine/physics/parameters';
 import {formatPositionErrors} from '../evaluate/positionError';
 import {runCommand} from '../../dev/runCommand';
-import {CONSTANT_VARIABLES} from './constantVariables';
+import {
+  CONSTANT_VARIABLES,
+  MEASURED_VARIABLES,
+  NEUTRAL_CONSTANTS,
+} from './constantVariables';
 import {fitConstants} from './fitConstants';
 import {fitShot} from './fitShot';
 import {readTrackedShots, type TrackedShot} from './trackedShots';
@@ -21,11 +25,13 @@ function getPositionErrors(
   return trackedShots.map(shot => fitShot(shot, parameters).error);
 }
 
-/** Each shot's error under constants that were fitted without its fold. */
+/** Each shot's error under constants fitted without its fold, starting from NEUTRAL_CONSTANTS. */
 function crossValidate(
   trackedShots: TrackedShot[],
-  initialParameters: PhysicsParameters,
+  parameters: PhysicsParameters,
 ): number[] {
+  const initialParameters = {...parameters, ...NEUTRAL_CONSTANTS};
+  const variables = [...CONSTANT_VARIABLES, ...MEASURED_VARIABLES];
   return Array.from({length: FOLD_COUNT}, (_, fold) => {
     const heldOutShots = trackedShots.filter(
       (_shot, index) => index % FOLD_COUNT === fold,
@@ -35,7 +41,7 @@ function crossValidate(
     );
     return getPositionErrors(
       heldOutShots,
-      fitConstants(trainingShots, initialParameters, CONSTANT_VARIABLES),
+      fitConstants(trainingShots, initialParameters, variables),
     );
   }).flat();
 }
@@ -75,21 +81,25 @@ runCommand(async () => {
     options.match,
   );
   const {game, tableSize} = shots[0].layout;
-  const current = getPhysicsParameters(game, tableSize);
+  const currentParameters = getPhysicsParameters(game, tableSize);
   console.log(
-    `Current constants: ${formatPositionErrors(getPositionErrors(shots, current))}`,
+    `Current constants: ${formatPositionErrors(getPositionErrors(shots, currentParameters))}`,
   );
 
-  const fitted = fitConstants(shots, current, CONSTANT_VARIABLES);
+  const fittedParameters = fitConstants(
+    shots,
+    currentParameters,
+    CONSTANT_VARIABLES,
+  );
   console.log(
-    `Fitted constants: ${formatPositionErrors(getPositionErrors(shots, fitted))}`,
+    `Fitted constants: ${formatPositionErrors(getPositionErrors(shots, fittedParameters))}`,
   );
   for (const {name} of CONSTANT_VARIABLES) {
-    console.log(`  ${name}: ${Number(fitted[name].toPrecision(3))},`);
+    console.log(`  ${name}: ${Number(fittedParameters[name].toPrecision(3))},`);
   }
   if (options['cross-validate']) {
     console.log(
-      `Held-out shots: ${formatPositionErrors(crossValidate(shots, current))}`,
+      `Held-out shots: ${formatPositionErrors(crossValidate(shots, currentParameters))}`,
     );
   }
 });
