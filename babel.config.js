@@ -12,7 +12,7 @@ const workletsOptions = {
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', {cwd: 'packagejson', alias: {'@': './src'}}],
+    ['module-resolver', {cwd: __dirname, alias: {'@': './src'}}],
     [
       'transform-inline-environment-variables',
       {include: ['CAROMLINE_BACKEND_HOST']},
