@@ -17,7 +17,7 @@ const STORED_LAYOUT = {
   source: 'manual',
   createdAt: '2027-01-01T00:00:00.000Z',
 };
-// The invalid record must hide its neighbour in none of these tests.
+// The valid record must load despite the invalid one.
 const ENTRIES = createStoredRecords({
   layouts: [{id: 'invalid'}, STORED_LAYOUT],
 });
@@ -52,9 +52,9 @@ function expectLayoutNames(page: Page, names: string[]) {
 
 for (const [fault, text, message] of [
   ['corrupt JSON', '{"version":1,"rec', "Couldn't read some saved data"],
-  ['a newer format version', '{"version":2}', 'saved by a newer Caromline'],
+  ['a newer format version', '{"version":3}', 'saved by a newer Caromline'],
 ]) {
-  test(`${fault} is left untouched, and later changes are merged once the key reads`, async ({
+  test(`${fault} is not overwritten, and later changes are merged once the key is readable`, async ({
     page,
   }) => {
     await Promise.all([
@@ -74,7 +74,7 @@ for (const [fault, text, message] of [
   });
 }
 
-test('a rejected read gives defaults, and is merged without a restart once it succeeds', async ({
+test('a rejected read falls back to defaults, and is merged without a restart once it succeeds', async ({
   page,
 }) => {
   await page.clock.install();
@@ -94,7 +94,7 @@ test('a rejected read gives defaults, and is merged without a restart once it su
   expect(await readLayoutsKey(page)).toContain('{"id":"invalid"}');
 });
 
-test('a failed write shows a message, keeps the value and is tried again', async ({
+test('a failed write shows a message, keeps the value and is retried', async ({
   page,
 }) => {
   await page.clock.install();

@@ -9,7 +9,7 @@ export function createStoredRecords(
   return Object.fromEntries(
     Object.entries(recordsByType).map(([name, records]) => [
       getPrimaryKey(name),
-      serializeDocument(records.map(record => JSON.stringify(record))),
+      serializeDocument(records),
     ]),
   );
 }

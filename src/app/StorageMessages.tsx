@@ -3,22 +3,22 @@ import {useToast} from '@/components/ui/Toast';
 import {useAppSelector} from '@/data/hooks';
 import {
   selectStorageStatus,
-  type StorageProblem,
+  type StorageError,
 } from '@/data/storage/storageStatusSlice';
 import {useTranslation} from '@/i18n/useTranslation';
 
-/** Shows each storage problem as a toast. */
+/** Shows each storage error as a toast. */
 export function StorageMessages() {
   const t = useTranslation();
   const showToast = useToast();
   const {lastReport} = useAppSelector(selectStorageStatus);
-  const showProblem = useEffectEvent((problem: StorageProblem) =>
-    showToast(t(`storage.${problem}`)),
+  const showError = useEffectEvent((error: StorageError) =>
+    showToast(t(`storage.${error}`)),
   );
 
   useEffect(() => {
     if (lastReport) {
-      showProblem(lastReport.problem);
+      showError(lastReport.error);
     }
   }, [lastReport]);
 

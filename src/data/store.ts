@@ -1,10 +1,12 @@
 import {
   combineSlices,
   configureStore,
+  type Middleware,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {Clock} from '@/services/types';
+import {drillLevelsSlice} from './drills/drillLevelsSlice';
 import {handicapGamesSlice} from './handicap/handicapGamesSlice';
 import {layoutsSlice, pendingDeletionsSlice} from './layouts/layoutsSlice';
 import {moreGamesSlice} from './more-games/moreGamesSlice';
@@ -16,23 +18,31 @@ import {
 import {attemptsSlice, sessionsSlice} from './practice/sessionSlices';
 import {undoHistorySlice} from './practice/undoHistorySlice';
 import {settingsSlice} from './settings/settingsSlice';
-import {storageRead, storageStatusSlice} from './storage/storageStatusSlice';
+import {
+  storageRead,
+  storageStatusSlice,
+  unparsableKeysSlice,
+} from './storage/storageStatusSlice';
 import {tableSlice} from './table/tableSlice';
+import {tableProfilesSlice} from './table-profiles/tableProfilesSlice';
 
 const reduceSlices = combineSlices(
   settingsSlice,
   tableSlice,
+  tableProfilesSlice,
   layoutsSlice,
   pendingDeletionsSlice,
   sessionsSlice,
   attemptsSlice,
   drillProgressSlice,
+  drillLevelsSlice,
   dailyRecordsSlice,
   practiceDaysSlice,
   handicapGamesSlice,
   moreGamesSlice,
   undoHistorySlice,
   storageStatusSlice,
+  unparsableKeysSlice,
 );
 
 export type RootState = ReturnType<typeof reduceSlices>;
@@ -41,23 +51,23 @@ function reduceRoot(
   state: RootState | undefined,
   action: UnknownAction,
 ): RootState {
-  const nextState = reduceSlices(state, action);
-  return storageRead.match(action)
-    ? {...nextState, ...action.payload.slices}
-    : nextState;
+  return reduceSlices(
+    storageRead.match(action) ? {...state, ...action.payload.slices} : state,
+    action,
+  );
 }
 
-/** A store in memory only; `openStore` connects one to storage. */
-export function createStore(clock: Clock) {
+/** Creates an in-memory store. `openStore` passes the middleware that persists it. */
+export function createStore(clock: Clock, ...middleware: Middleware[]) {
   return configureStore({
     reducer: reduceRoot,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: clock},
-        // These development checks would traverse years of practice at every action.
+        // These development checks would traverse the whole practice history at every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(middleware),
   });
 }
 

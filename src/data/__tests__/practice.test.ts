@@ -20,13 +20,15 @@ const getStoredState = ({getState}) => ({...getState(), undoHistory: null});
 const getStars = () => selectDrillProgress(store.getState()).problem?.stars;
 const getLayouts = () => Object.values(store.getState().layouts);
 
-test('a killed session keeps every attempt with its time', async () => {
+test('a killed session keeps its route name and every attempt with its time', async () => {
   logOutcomes(store, '11');
   device.now = '2027-01-08T12:00:45Z';
   logOutcomes(store, '01');
 
   const {sessions, attempts} = (await device.launchApp()).getState();
   expect(sessions.session).toMatchObject({
+    pathType: 'around',
+    shotPattern: 'insideAngle',
     startedAt: '2027-01-08T12:00:00.000Z',
     bestRun: 2,
   });
@@ -36,7 +38,7 @@ test('a killed session keeps every attempt with its time', async () => {
 });
 
 test.each([{source: 'manual'}, DRILL, DAILY])(
-  'undoing every attempt on a $source layout leaves nothing behind',
+  'undoing every attempt on a $source layout restores the initial state',
   async origin => {
     const initialState = getStoredState(store);
     logOutcomes(store, '1110', {origin});
@@ -48,7 +50,7 @@ test.each([{source: 'manual'}, DRILL, DAILY])(
   },
 );
 
-test('stars come at runs of 1, 3 and 5 within one session and do not fall', () => {
+test('stars are awarded at runs of 1, 3 and 5 within one session and never decrease', () => {
   const stars = [
     ['first', '0'],
     ['first', '11'],
@@ -65,7 +67,7 @@ test('stars come at runs of 1, 3 and 5 within one session and do not fall', () =
   expect(getLayouts()).toEqual([]);
 });
 
-test('Undo takes back only what its attempt earned', () => {
+test('Undo reverts only the effects of its attempt', () => {
   logOutcomes(store, '111', {sessionId: 'earlier', origin: DRILL});
   logOutcomes(store, '11111', {origin: DRILL});
   const stars = Array.from({length: 5}, () => {
@@ -80,6 +82,24 @@ test('Undo keeps a layout that the user has saved since the attempt', () => {
   logOutcomes(store, '1');
   store.dispatch(saveLayout({layout: createLayout(), source: 'shared'}));
   store.dispatch(undoAttempt('session'));
+  expect(getLayouts()).toHaveLength(1);
+});
+
+test('Undo reverts the star and the practice date after an unrelated layout is saved', () => {
+  logOutcomes(store, '1', {origin: DRILL});
+  store.dispatch(saveLayout({layout: createLayout(1), source: 'shared'}));
+  store.dispatch(undoAttempt('session'));
+  expect(getStars()).toBeUndefined();
+  expect(store.getState().practiceDays).toEqual({});
+  expect(getLayouts()).toHaveLength(1);
+});
+
+test('Undo keeps the layout and the practice date that a second open session depends on', () => {
+  logOutcomes(store, '1');
+  logOutcomes(store, '0', {sessionId: 'second'});
+  store.dispatch(undoAttempt('session'));
+  expect(Object.keys(store.getState().sessions)).toEqual(['second']);
+  expect(Object.keys(store.getState().practiceDays)).toHaveLength(1);
   expect(getLayouts()).toHaveLength(1);
 });
 

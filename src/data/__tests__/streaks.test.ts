@@ -1,10 +1,10 @@
 import {runInThisContext} from 'node:vm';
 import {getLocalDateKey, getUtcDateKey} from '@/domain/practice/dateKeys';
 import {
+  selectAttemptCountOnDate,
   selectDailyStreak,
   selectDayStreak,
   selectIsDailyPlayed,
-  selectStatistics,
 } from '../practice/practiceSelectors';
 import {undoAttempt} from '../practice/practiceThunks';
 import {createDevice, logOutcomes} from './testDevice';
@@ -39,9 +39,8 @@ const getDayStreak = time =>
   selectDayStreak(store.getState(), getLocalDateKey(new Date(time)));
 const getDailyStreak = time =>
   selectDailyStreak(store.getState(), getUtcDateKey(new Date(time)));
-const getShotsToday = time =>
-  selectStatistics(store.getState(), getLocalDateKey(new Date(time)))
-    .shotsToday;
+const getTodayAttemptCount = time =>
+  selectAttemptCountOnDate(store.getState(), getLocalDateKey(new Date(time)));
 
 test('a session that crosses local midnight counts both days, until Undo', () => {
   logAttemptsAt([
@@ -50,14 +49,14 @@ test('a session that crosses local midnight counts both days, until Undo', () =>
     '2027-01-09T00:00:00+09:00',
   ]);
   expect(getDayStreak(device.now)).toBe(2);
-  expect(getShotsToday(device.now)).toBe(1);
+  expect(getTodayAttemptCount(device.now)).toBe(1);
 
   store.dispatch(undoAttempt('session'));
   expect(getDayStreak(device.now)).toBe(1);
-  expect(getShotsToday(device.now)).toBe(0);
+  expect(getTodayAttemptCount(device.now)).toBe(0);
 });
 
-test('a streak lives through the next day and restarts after a gap', () => {
+test('a streak continues through the next day and restarts after a gap', () => {
   logAttemptsAt(['2026-12-31T10:00+09:00', '2027-01-01T10:00+09:00']);
   expect(getDayStreak('2027-01-02T23:59:59+09:00')).toBe(2);
   expect(getDayStreak('2027-01-03T00:00:00+09:00')).toBe(0);
@@ -112,12 +111,12 @@ test.each([
 test.each([
   [2027, 2],
   [2028, 1],
-])('28 February and 1 March %i make a streak of %i', (year, expectedStreak) => {
+])('28 February and 1 March %i form a streak of %i', (year, expectedStreak) => {
   logAttemptsAt([`${year}-02-28T12:00+09:00`, `${year}-03-01T12:00+09:00`]);
   expect(getDayStreak(device.now)).toBe(expectedStreak);
 });
 
-test('travel keeps the dates on which attempts were logged', () => {
+test('a time zone change keeps the dates on which attempts were logged', () => {
   // In Los Angeles these two would fall on one date.
   logAttemptsAt(['2027-01-08T20:00+09:00', '2027-01-09T01:00+09:00']);
   setTimeZone('America/Los_Angeles');
@@ -135,21 +134,33 @@ test('a clock set back neither shortens a streak nor counts a day twice', async 
 
   logAttemptsAt(['2001-01-01T12:00+09:00']);
   store = await device.launchApp();
-  expect(getShotsToday(device.now)).toBe(1);
+  expect(getTodayAttemptCount(device.now)).toBe(1);
   expect(getDayStreak('2027-01-09T12:00+09:00')).toBe(3);
 });
 
-test("a daily session that runs past UTC midnight counts for its layout's date", () => {
-  logAttemptsAt(['2027-01-07T23:00Z'], {
-    sessionId: 'first',
-    origin: {source: 'daily', date: '2027-01-07'},
-  });
-  logAttemptsAt(['2027-01-09T00:01Z'], {
-    origin: {source: 'daily', date: '2027-01-08'},
+describe('the daily layout of January 8', () => {
+  const setup = {origin: {source: 'daily', date: '2027-01-08'}};
+  beforeEach(() =>
+    logAttemptsAt(['2027-01-07T23:00Z'], {
+      sessionId: 'first',
+      origin: {source: 'daily', date: '2027-01-07'},
+    }),
+  );
+
+  test('counts for its own date only in a session that crosses UTC midnight', () => {
+    logAttemptsAt(['2027-01-08T23:59Z', '2027-01-09T00:01Z'], setup);
+    expect(selectIsDailyPlayed(store.getState(), '2027-01-09')).toBe(false);
+    store.dispatch(undoAttempt('session'));
+
+    expect(selectIsDailyPlayed(store.getState(), '2027-01-08')).toBe(true);
+    expect(getDailyStreak('2027-01-09T23:59Z')).toBe(2);
+    expect(getDailyStreak('2027-01-10T00:00Z')).toBe(0);
   });
 
-  expect(selectIsDailyPlayed(store.getState(), '2027-01-08')).toBe(true);
-  expect(selectIsDailyPlayed(store.getState(), '2027-01-09')).toBe(false);
-  expect(getDailyStreak('2027-01-09T23:59Z')).toBe(2);
-  expect(getDailyStreak('2027-01-10T00:00Z')).toBe(0);
+  test('counts for the day streak only if its first attempt is on a later UTC date', () => {
+    logAttemptsAt(['2027-01-09T00:00Z'], setup);
+    expect(Object.keys(store.getState().dailyRecords)).toEqual(['2027-01-07']);
+    expect(getDailyStreak(device.now)).toBe(0);
+    expect(getDayStreak(device.now)).toBe(2);
+  });
 });

@@ -4,13 +4,14 @@ import {
   selectSavedLayouts,
 } from '../layouts/layoutSelectors';
 import {
+  selectAttemptCountOnDate,
   selectDailyStreak,
   selectDayStreak,
   selectDrillProgress,
-  selectStatistics,
+  selectSuccessCategories,
 } from '../practice/practiceSelectors';
-import {createDevice, getProblem} from './testDevice';
-// What release 1.0 stores. Every later release must open it, so the file is never edited.
+import {createDevice, getStorageError, serializeSample} from './testDevice';
+// Storage format 1. Every later release must open it, so the file is never edited.
 import sample from './version1Sample.json';
 
 jest.useFakeTimers();
@@ -20,23 +21,16 @@ const TODAY = '2027-01-08';
 const getSampleRecords = name => sample[`caromline.${name}`].records;
 
 test.each([1, 2])(
-  'the version 1 sample is whole at launch %i',
+  'every record of the format 1 sample loads at launch %i',
   async launchCount => {
-    const device = createDevice(
-      Object.fromEntries(
-        Object.entries(sample).map(([key, value]) => [
-          key,
-          JSON.stringify(value),
-        ]),
-      ),
-    );
+    const device = createDevice(serializeSample(sample));
     let store;
     for (let launchIndex = 0; launchIndex < launchCount; launchIndex++) {
       store = await device.launchApp();
     }
     const state = store.getState();
 
-    expect(getProblem(store)).toBeUndefined();
+    expect(getStorageError(store)).toBeUndefined();
     expect(state.settings).toMatchObject({
       game: '4ball',
       tableSize: 'medium',
@@ -65,9 +59,12 @@ test.each([1, 2])(
     expect(Object.values(state.attempts)).toMatchObject(
       getSampleRecords('attempts').slice(0, -1),
     );
-    expect(selectStatistics(state, TODAY)).toMatchObject({
-      shotsToday: 17,
-      weakestPathType: 'bank',
+    expect(selectAttemptCountOnDate(state, TODAY)).toBe(17);
+    expect(selectSuccessCategories(state, '3cushion')[0]).toEqual({
+      pathType: 'bank',
+      attemptCount: 5,
+      madeCount: 2,
+      subtotals: [],
     });
     expect(selectDayStreak(state, TODAY)).toBe(3);
     expect(selectDailyStreak(state, TODAY)).toBe(2);

@@ -23,6 +23,8 @@ export const savedLayoutSchema = z.object({
   source: z.enum(TABLE_SOURCES),
   createdAt: z.iso.datetime(),
   name: z.string().optional(),
+  /** The link code that holds the route saved with the layout. */
+  shareCode: z.string().optional(),
 });
 export type SavedLayout = z.infer<typeof savedLayoutSchema>;
 

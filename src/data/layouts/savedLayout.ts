@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import type {PlayerLayout, TableSource} from '@/domain/layout';
 import type {SavedLayout} from './layoutRecords';
 
-/** Micrometres keep a record short and stay within the overlap that `validateLayout` tolerates. */
+/** Rounds to 0.001 mm, which shortens the record and is within the overlap that `validateLayout` tolerates. */
 export function roundLayout({
   game,
   tableSize,

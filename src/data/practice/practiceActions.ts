@@ -1,14 +1,14 @@
 import {createAction} from '@reduxjs/toolkit';
 import type {AttemptGroup} from '@/domain/practice/attempts';
 import type {SavedLayout} from '../layouts/layoutRecords';
-import type {DrillRecord, PracticeSession} from './practiceRecords';
+import type {PracticeSession} from './practiceRecords';
 
-/** What an attempt added outside its session, which Undo takes back. */
+/** The changes that an attempt makes outside its session, which Undo reverts. */
 export interface AttemptEffects {
   savedLayout?: SavedLayout;
   practiceDate?: string;
   dailyDate?: string;
-  drill?: {record: DrillRecord; previousRecord?: DrillRecord};
+  drill?: {problemId: string; bestRun: number; previousBestRun: number};
 }
 
 /** `session` and `groups` are the values after the change. */

@@ -8,6 +8,9 @@ export const sessionSchema = z.object({
   layoutId: z.string(),
   game: z.enum(GAMES),
   pathType: z.enum(PATH_TYPES),
+  /** The route name; absent from format 1. A string, so that the format is independent of the engine's list. */
+  shotPattern: z.string().optional(),
+  isTwiceAround: z.boolean().optional(),
   startedAt: z.iso.datetime(),
   endedAt: z.iso.datetime().optional(),
   bestRun: z.int().min(0),

@@ -6,39 +6,38 @@ import {
   summarizeRuns,
 } from '@/domain/practice/attempts';
 import {getLocalDateKey} from '@/domain/practice/dateKeys';
-import type {PathType} from '@/engine/notation/types';
+import type {Path} from '@/engine';
 import type {SavedLayout} from '../layouts/layoutRecords';
 import {selectIdenticalLayout} from '../layouts/layoutSelectors';
 import {createSavedLayout} from '../layouts/savedLayout';
 import type {AppThunk, RootState} from '../store';
-import {
-  attemptLogged,
-  attemptUndone,
-  type AttemptEffects,
-} from './practiceActions';
+import {getProgressEffects, getRevertibleEffects} from './attemptEffects';
+import {attemptLogged, attemptUndone} from './practiceActions';
 import type {PracticeSession} from './practiceRecords';
 import {selectAttemptGroups} from './practiceSelectors';
 import {sessionEnded} from './sessionSlices';
 
-/** What a session practises. Nothing of it is stored before its first attempt. */
+/** The parameters of a session, which is stored at its first attempt. */
 export interface SessionSetup {
   sessionId: string;
   layout: PlayerLayout;
   origin: LayoutOrigin;
-  pathType: PathType;
+  path: Pick<Path, 'type' | 'shotPattern' | 'isTwiceAround'>;
 }
 
 /** `savedLayout` is set when the session needs a layout that is not saved yet. */
 function createSession(
   state: RootState,
-  {sessionId, layout, origin, pathType}: SessionSetup,
+  {sessionId, layout, origin, path}: SessionSetup,
   now: Date,
 ): {session: PracticeSession; savedLayout?: SavedLayout} {
   const buildSession = (layoutId: string) => ({
     id: sessionId,
     layoutId,
     game: layout.game,
-    pathType,
+    pathType: path.type,
+    shotPattern: path.shotPattern,
+    isTwiceAround: path.isTwiceAround,
     startedAt: now.toISOString(),
     bestRun: 0,
   });
@@ -56,29 +55,7 @@ function createSession(
   return {session: buildSession(savedLayout.id), savedLayout};
 }
 
-function getProgressEffects(
-  state: RootState,
-  origin: LayoutOrigin,
-  localDate: string,
-  bestRun: number,
-): AttemptEffects {
-  const effects: AttemptEffects = {};
-  if (!state.practiceDays[localDate]) {
-    effects.practiceDate = localDate;
-  }
-  if (origin.source === 'daily' && !state.dailyRecords[origin.date]) {
-    effects.dailyDate = origin.date;
-  }
-  if (origin.source === 'drill') {
-    const previousRecord = state.drillProgress[origin.problemId];
-    if (bestRun > (previousRecord?.bestRun ?? 0)) {
-      effects.drill = {record: {id: origin.problemId, bestRun}, previousRecord};
-    }
-  }
-  return effects;
-}
-
-/** Keeps an unchanged session's identity, which spares a write of the sessions key. */
+/** Keeps an unchanged session's identity, which avoids a write of the sessions key. */
 function setBestRun(
   session: PracticeSession,
   bestRun: number,
@@ -107,28 +84,27 @@ export function logAttempt(setup: SessionSetup, made: boolean): AppThunk {
         groups,
         effects: {
           savedLayout,
-          ...getProgressEffects(state, setup.origin, date, bestRun),
+          ...getProgressEffects(state, setup.origin, now, bestRun),
         },
       }),
     );
   };
 }
 
-/** Takes back the session's last attempt, if any, with whatever it earned. */
+/** Reverts the session's last attempt, if any, and its effects. */
 export function undoAttempt(sessionId: string): AppThunk {
   return (dispatch, getState) => {
-    const {sessions, attempts, undoHistory} = getState();
-    if (!sessions[sessionId]) {
+    const state = getState();
+    const session = state.sessions[sessionId];
+    if (!session) {
       return;
     }
-    const groups = removeLastAttempt(attempts[sessionId].groups);
-    const [effects = {}] =
-      undoHistory.sessionId === sessionId ? undoHistory.effects.slice(-1) : [];
+    const groups = removeLastAttempt(selectAttemptGroups(state, sessionId));
     dispatch(
       attemptUndone({
-        session: setBestRun(sessions[sessionId], summarizeRuns(groups).bestRun),
+        session: setBestRun(session, summarizeRuns(groups).bestRun),
         groups,
-        effects,
+        effects: getRevertibleEffects(state, session),
       }),
     );
   };

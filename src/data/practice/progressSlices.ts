@@ -28,7 +28,7 @@ function createDatesSlice<Name extends string>(
   });
 }
 
-/** The local dates with an attempt. They outlive the attempts of a deleted layout. */
+/** The local dates with an attempt. Deleting a layout does not remove them. */
 export const practiceDaysSlice = createDatesSlice(
   'practiceDays',
   'practiceDate',
@@ -46,15 +46,21 @@ export const drillProgressSlice = createSlice({
       .addCase(attemptLogged, (state, {payload}) => {
         const {drill} = payload.effects;
         if (drill) {
-          state[drill.record.id] = drill.record;
+          state[drill.problemId] = {
+            id: drill.problemId,
+            bestRun: drill.bestRun,
+          };
         }
       })
       .addCase(attemptUndone, (state, {payload}) => {
         const {drill} = payload.effects;
-        if (drill?.previousRecord) {
-          state[drill.record.id] = drill.previousRecord;
+        if (drill?.previousBestRun) {
+          state[drill.problemId] = {
+            id: drill.problemId,
+            bestRun: drill.previousBestRun,
+          };
         } else if (drill) {
-          delete state[drill.record.id];
+          delete state[drill.problemId];
         }
       }),
 });

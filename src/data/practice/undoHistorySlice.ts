@@ -1,46 +1,63 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {layoutSaved} from '../layouts/layoutsSlice';
+import type {StoredRecords} from '../storage/recordTypes';
 import {storageRead} from '../storage/storageStatusSlice';
 import {
   attemptLogged,
   attemptUndone,
   type AttemptEffects,
 } from './practiceActions';
+import {sessionEnded} from './sessionSlices';
 
-interface UndoHistory {
-  sessionId: string | null;
-  /** Of that session's latest attempts, in order. */
-  effects: AttemptEffects[];
+/** Removes from `effects` the progress that `records` show to have existed before the attempt. */
+function excludeStoredProgress(
+  effects: AttemptEffects,
+  {practiceDays, dailyRecords, drillProgress}: Partial<StoredRecords>,
+) {
+  if (practiceDays?.some(({id}) => id === effects.practiceDate)) {
+    delete effects.practiceDate;
+  }
+  if (dailyRecords?.some(({id}) => id === effects.dailyDate)) {
+    delete effects.dailyDate;
+  }
+  const {drill} = effects;
+  const storedDrill = drillProgress?.find(({id}) => id === drill?.problemId);
+  if (drill && storedDrill) {
+    drill.previousBestRun = Math.max(
+      drill.previousBestRun,
+      storedDrill.bestRun,
+    );
+  }
 }
 
-const initialState: UndoHistory = {sessionId: null, effects: []};
-
-/**
- * Not stored. It is cleared when another session, a save or a late read may have added the same
- * layout, date or run, so that Undo never removes what something else has earned too.
- */
+/** The effects of each open session's attempts, in order, by session id. Not stored. */
 export const undoHistorySlice = createSlice({
   name: 'undoHistory',
-  initialState,
+  initialState: {} as Record<string, AttemptEffects[]>,
   reducers: {},
   extraReducers: builder =>
     builder
       .addCase(attemptLogged, (state, {payload: {session, effects}}) => {
-        if (state.sessionId !== session.id) {
-          state.sessionId = session.id;
-          state.effects = [];
-        }
-        state.effects.push(effects);
+        state[session.id] ??= [];
+        state[session.id].push(effects);
       })
       .addCase(attemptUndone, (state, {payload: {session}}) => {
-        if (state.sessionId === session.id) {
-          state.effects.pop();
+        state[session.id]?.pop();
+      })
+      .addCase(sessionEnded, (state, {payload}) => {
+        delete state[payload.id];
+      })
+      // Undo keeps a layout that the user has also saved explicitly.
+      .addCase(layoutSaved, (state, {payload}) => {
+        for (const effects of Object.values(state).flat()) {
+          if (effects.savedLayout?.id === payload.id) {
+            delete effects.savedLayout;
+          }
         }
       })
-      .addCase(layoutSaved, () => initialState)
-      .addCase(storageRead, (state, {payload: {slices}}) =>
-        slices.drillProgress || slices.dailyRecords || slices.practiceDays
-          ? initialState
-          : state,
-      ),
+      .addCase(storageRead, (state, {payload}) => {
+        for (const effects of Object.values(state).flat()) {
+          excludeStoredProgress(effects, payload.records);
+        }
+      }),
 });

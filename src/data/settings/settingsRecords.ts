@@ -3,7 +3,9 @@ import {HANDICAP_STEPS} from '@/domain/handicap/handicap';
 import {GAMES, TABLE_SIZES} from '@/engine/table/types';
 import type {RecordType} from '../storage/recordType';
 import {
+  handicapChanged,
   HIGH_CONTRAST_MODES,
+  settingsChanged,
   settingsSlice,
   type Settings,
 } from './settingsSlice';
@@ -40,13 +42,16 @@ function flattenSettings({handicaps, ...settings}: Settings): SettingValues {
   };
 }
 
+function createSettingRecords(values: Partial<SettingValues>): SettingRecord[] {
+  return Object.entries(values).map(
+    ([id, value]) => ({id, value}) as SettingRecord,
+  );
+}
+
 /** One record per setting, so that each is validated and merged by itself. */
 export const settingsRecordType: RecordType<Settings, SettingRecord> = {
   schema: settingSchema,
-  toRecords: settings =>
-    Object.entries(flattenSettings(settings)).map(
-      ([id, value]) => ({id, value}) as SettingRecord,
-    ),
+  toRecords: settings => createSettingRecords(flattenSettings(settings)),
   toState(records) {
     const {threeCushionHandicap, fourBallHandicap, ...settings} = {
       ...flattenSettings(settingsSlice.getInitialState()),
@@ -56,5 +61,16 @@ export const settingsRecordType: RecordType<Settings, SettingRecord> = {
       ...settings,
       handicaps: {'3cushion': threeCushionHandicap, '4ball': fourBallHandicap},
     };
+  },
+  getAssignedRecords(action) {
+    if (handicapChanged.match(action)) {
+      const {game, handicap} = action.payload;
+      const id =
+        game === '3cushion' ? 'threeCushionHandicap' : 'fourBallHandicap';
+      return createSettingRecords({[id]: handicap});
+    }
+    return settingsChanged.match(action)
+      ? createSettingRecords(action.payload)
+      : [];
   },
 };

@@ -1,29 +1,42 @@
 import {z} from 'zod';
+import {stripKeySuffix} from './keys';
 import type {StoredRecord} from './recordType';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const newerEnvelopeSchema = z.object({version: z.number().gt(FORMAT_VERSION)});
 const envelopeSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  records: z.array(z.unknown()),
+  // Format 2 adds only optional fields, so a format 1 record needs no conversion.
+  version: z.literal([1, FORMAT_VERSION]),
+  records: z.custom<unknown[]>(Array.isArray),
 });
 
 /** The value of one storage key. */
 export interface StoredDocument {
   records: StoredRecord[];
-  /** The JSON of each record that fails its schema, which is written back as it is. */
-  invalidRecords: string[];
+  /** Records that fail their schema. They are written back unchanged. */
+  invalidRecords: unknown[];
+  /** The length of the serialized value. */
+  characterCount: number;
 }
 
-export type DocumentFault = 'corrupt' | 'newerVersion';
+export type DocumentError = 'corrupt' | 'newerVersion';
 
-export const EMPTY_DOCUMENT: StoredDocument = {records: [], invalidRecords: []};
+export function serializeDocument(records: unknown[]): string {
+  return JSON.stringify({version: FORMAT_VERSION, records});
+}
+
+export const EMPTY_DOCUMENT_TEXT = serializeDocument([]);
+
+/** Whether `key` is a continuation key without records, which is removed after its write. */
+export function isRemovableEntry(key: string, text?: string): boolean {
+  return text === EMPTY_DOCUMENT_TEXT && key !== stripKeySuffix(key);
+}
 
 export function parseDocument(
   text: string,
   recordSchema: z.ZodType<StoredRecord>,
-): StoredDocument | DocumentFault {
+): StoredDocument | DocumentError {
   let value: unknown;
   try {
     value = JSON.parse(text);
@@ -36,20 +49,16 @@ export function parseDocument(
       ? 'newerVersion'
       : 'corrupt';
   }
-  const document: StoredDocument = {records: [], invalidRecords: []};
+  const records: StoredRecord[] = [];
+  const invalidRecords: unknown[] = [];
   for (const record of envelope.data.records) {
     const result = recordSchema.safeParse(record);
     if (result.success) {
       // Immer would otherwise traverse every loaded record at the slice's first change.
-      document.records.push(Object.freeze(result.data));
+      records.push(Object.freeze(result.data));
     } else {
-      document.invalidRecords.push(JSON.stringify(record));
+      invalidRecords.push(record);
     }
   }
-  return document;
-}
-
-/** Takes each record as JSON, so that an unchanged record is serialized only once. */
-export function serializeDocument(serializedRecords: string[]): string {
-  return `{"version":${FORMAT_VERSION},"records":[${serializedRecords.join(',')}]}`;
+  return {records, invalidRecords, characterCount: text.length};
 }

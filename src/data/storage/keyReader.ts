@@ -1,5 +1,14 @@
 import type {KeyValueStorage} from '@/services/types';
-import {isRecoveryKey} from './keys';
+import {stripKeySuffix} from './keys';
+
+export interface ReadResult {
+  /** The values that no earlier call returned. Null is a key that does not exist. */
+  values: Map<string, string | null>;
+  /** The keys whose read was rejected or timed out. */
+  failedKeys: string[];
+  /** False until `getAllKeys` succeeds, before which any record type may have unknown keys. */
+  areKeysListed: boolean;
+}
 
 function rejectAfterTimeout<Value>(
   promise: Promise<Value>,
@@ -14,44 +23,52 @@ function rejectAfterTimeout<Value>(
   });
 }
 
-/**
- * Returns a function that reads `primaryKeys` and every recovery key. Each call delivers the
- * values that earlier calls failed to read; null is a key that does not exist.
- * `ownRecoveryKeys` are written by this launch, so their records are in memory already.
- */
+/** Reads `primaryKeys` and their continuation keys, each until its first success. */
 export function createKeyReader(
   storage: KeyValueStorage,
   primaryKeys: string[],
-  ownRecoveryKeys: string[],
 ) {
-  const deliveredKeys = new Set(ownRecoveryKeys);
+  const loadedKeys = new Set<string>();
+  let continuationKeys: string[] | undefined;
 
-  return async function readRemainingKeys(timeoutMilliseconds: number) {
-    const values = new Map<string, string | null>();
-    let isComplete = true;
-    const markIncomplete = () => {
-      isComplete = false;
-    };
+  async function listContinuationKeys(timeoutMilliseconds: number) {
+    continuationKeys ??= (
+      await rejectAfterTimeout(storage.getAllKeys(), timeoutMilliseconds)
+    ).filter(
+      key =>
+        !primaryKeys.includes(key) && primaryKeys.includes(stripKeySuffix(key)),
+    );
+    return continuationKeys;
+  }
 
-    async function readKey(key: string) {
-      if (!deliveredKeys.has(key)) {
-        values.set(
-          key,
-          await rejectAfterTimeout(storage.getItem(key), timeoutMilliseconds),
-        );
-        deliveredKeys.add(key);
+  return {
+    /** Excludes `keys` from later reads, because this process wrote them. */
+    markKeysLoaded: (keys: string[]) =>
+      keys.forEach(key => loadedKeys.add(key)),
+
+    async readRemainingKeys(timeoutMilliseconds: number): Promise<ReadResult> {
+      const values: ReadResult['values'] = new Map();
+      const failedKeys: string[] = [];
+
+      async function readKey(key: string) {
+        try {
+          values.set(
+            key,
+            await rejectAfterTimeout(storage.getItem(key), timeoutMilliseconds),
+          );
+          loadedKeys.add(key);
+        } catch {
+          failedKeys.push(key);
+        }
       }
-    }
-    const readKeys = (keys: string[]) =>
-      Promise.all(keys.map(key => readKey(key).catch(markIncomplete)));
+      const readKeys = (keys: string[]) =>
+        Promise.all(keys.filter(key => !loadedKeys.has(key)).map(readKey));
 
-    await Promise.all([
-      readKeys(primaryKeys),
-      rejectAfterTimeout(storage.getAllKeys(), timeoutMilliseconds).then(
-        keys => readKeys(keys.filter(isRecoveryKey)),
-        markIncomplete,
-      ),
-    ]);
-    return {values, isComplete};
+      await Promise.all([
+        readKeys(primaryKeys),
+        listContinuationKeys(timeoutMilliseconds).then(readKeys, () => {}),
+      ]);
+      return {values, failedKeys, areKeysListed: Boolean(continuationKeys)};
+    },
   };
 }

@@ -1,23 +1,31 @@
 import uuid from 'react-native-uuid';
 
-const RECOVERY_INFIX = '.recovery.';
+/** Sorts after the suffix of a split key, which is numeric, and after format 1's `.recovery.`. */
+const SEGMENT_INFIX = '.segment.';
+const SEQUENCE_DIGIT_COUNT = 15;
+const SPLIT_INDEX_DIGIT_COUNT = 4;
 
 export function getPrimaryKey(recordTypeName: string): string {
   return `caromline.${recordTypeName}`;
 }
 
+/** Returns the primary key of the record type that `key` belongs to. */
+export function stripKeySuffix(key: string): string {
+  return key.split('.', 2).join('.');
+}
+
 /**
- * Unique, because an earlier recovery key may be as unreadable as `primaryKey` and must not be
- * overwritten. A record type's keys sort from the primary key to the latest recovery key.
+ * Returns a key that sorts after `previousKey`, even if `now` is earlier than its creation. The UUID
+ * prevents a collision with a key that could not be listed.
  */
-export function createRecoveryKey(primaryKey: string, now: Date): string {
-  return `${primaryKey}${RECOVERY_INFIX}${now.toISOString()}.${uuid.v4()}`;
+export function createContinuationKey(previousKey: string, now: Date): string {
+  const [, suffix] = previousKey.split(SEGMENT_INFIX);
+  const previousSequence = Number.parseInt(suffix, 10) || 0;
+  const sequence = String(Math.max(now.getTime(), previousSequence + 1));
+  return `${stripKeySuffix(previousKey)}${SEGMENT_INFIX}${sequence.padStart(SEQUENCE_DIGIT_COUNT, '0')}.${uuid.v4()}`;
 }
 
-export function isRecoveryKey(key: string): boolean {
-  return key.includes(RECOVERY_INFIX);
-}
-
-export function stripRecoverySuffix(key: string): string {
-  return key.split(RECOVERY_INFIX)[0];
+/** Returns a key that sorts between `key` and its successor, in the order of `splitIndex`. */
+export function createSplitKey(key: string, splitIndex: number): string {
+  return `${key}.${String(splitIndex).padStart(SPLIT_INDEX_DIGIT_COUNT, '0')}.${uuid.v4()}`;
 }

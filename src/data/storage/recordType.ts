@@ -1,3 +1,4 @@
+import type {Action} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 export interface StoredRecord {
@@ -6,14 +7,16 @@ export interface StoredRecord {
 
 export type RecordsById<Item> = Record<string, Item>;
 
-/** How one slice of the state maps to the records of its storage key. */
+/** How one slice of the state maps to the records of its storage keys. */
 export interface RecordType<State, Item extends StoredRecord> {
   schema: z.ZodType<Item>;
   toRecords(state: State): Item[];
-  /** Gives the defaults for whatever `records` lacks. */
+  /** Uses defaults for the values that `records` lacks. */
   toState(records: Item[]): State;
-  /** Combines two records with the same id. Without it the later one wins. */
+  /** Combines two records with the same id. The default returns `later`. */
   mergeRecords?(earlier: Item, later: Item): Item;
+  /** The records that `action` sets explicitly. They override unread ones even if the state is unchanged. */
+  getAssignedRecords?(action: Action): Item[];
 }
 
 /** The record type of a slice that holds its records by id. */

@@ -1,98 +1,105 @@
-import {
-  EMPTY_DOCUMENT,
-  serializeDocument,
-  type StoredDocument,
-} from './document';
-import {createDocumentEncoder} from './documentEncoder';
-import {isRecoveryKey} from './keys';
+import type {Action} from '@reduxjs/toolkit';
+import type {Clock} from '@/services/types';
+import type {StoredDocument} from './document';
 import type {RecordType, StoredRecord} from './recordType';
+import {createSegmentList} from './segmentList';
 
-/**
- * Maps one slice to its storage keys. The slice is written under `recoveryKey` until its primary
- * key has been read, so a value that could not be read is never overwritten.
- */
+function isEqualRecord(first: StoredRecord, second?: StoredRecord): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Returns both lists without their common prefix and suffix. Most actions change one record. */
+function trimCommonRecords(first: StoredRecord[], second: StoredRecord[]) {
+  let startIndex = 0;
+  let firstEndIndex = first.length;
+  let secondEndIndex = second.length;
+  while (
+    startIndex < firstEndIndex &&
+    first[startIndex] === second[startIndex]
+  ) {
+    startIndex++;
+  }
+  while (
+    startIndex < firstEndIndex &&
+    startIndex < secondEndIndex &&
+    first[firstEndIndex - 1] === second[secondEndIndex - 1]
+  ) {
+    firstEndIndex--;
+    secondEndIndex--;
+  }
+  return [
+    first.slice(startIndex, firstEndIndex),
+    second.slice(startIndex, secondEndIndex),
+  ];
+}
+
+/** Converts between the successive states of one slice and the values of its keys. */
 export function createSliceStorage<State>(
   recordType: RecordType<State, StoredRecord>,
-  recoveryKey: string,
+  clock: Clock,
 ) {
+  const segmentList = createSegmentList(clock, recordType.mergeRecords);
   const defaultRecords = recordType.toRecords(recordType.toState([]));
-  let targetKey = recoveryKey;
-  let encodeDocument = createDocumentEncoder(EMPTY_DOCUMENT);
   let encodedState: State | undefined;
-  let hasWritten = false;
-  /** What each merged recovery key is to hold once its valid records are under `targetKey`. */
-  let clearingEntries: Record<string, string> = {};
+  let encodedRecords: StoredRecord[] = [];
+  /** The greatest key that is unread or unparsable; empty if there is none. */
+  let lastUnreadKey = '';
 
-  /** Leaves out defaults, which only stand in for unread values and must not replace them. */
-  function getUserRecords(state: State): StoredRecord[] {
-    return recordType
-      .toRecords(state)
-      .filter(
-        record =>
-          !defaultRecords.some(
-            defaultRecord =>
-              JSON.stringify(defaultRecord) === JSON.stringify(record),
-          ),
-      );
+  /** Whether `record` is a default that substitutes for an unread value, and must not override it. */
+  function isPlaceholder(record: StoredRecord): boolean {
+    return (
+      lastUnreadKey !== '' &&
+      !segmentList.getRecord(record.id) &&
+      defaultRecords.some(defaultRecord => isEqualRecord(defaultRecord, record))
+    );
   }
 
-  function registerDocument(key: string, document: StoredDocument) {
-    if (isRecoveryKey(key)) {
-      clearingEntries[key] = serializeDocument(document.invalidRecords);
-      return;
+  function storeChangedRecords(records: StoredRecord[]) {
+    const [previousRecords, nextRecords] = trimCommonRecords(
+      encodedRecords,
+      records,
+    );
+    encodedRecords = records;
+    const nextIds = new Set(nextRecords.map(({id}) => id));
+    for (const {id} of previousRecords) {
+      if (!nextIds.has(id)) {
+        segmentList.deleteRecord(id);
+      }
     }
-    if (hasWritten) {
-      clearingEntries[recoveryKey] = serializeDocument([]);
+    for (const record of nextRecords) {
+      if (
+        !isEqualRecord(record, segmentList.getRecord(record.id)) &&
+        !isPlaceholder(record)
+      ) {
+        segmentList.setRecord(record, lastUnreadKey);
+      }
     }
-    targetKey = key;
-    encodeDocument = createDocumentEncoder(document);
   }
 
   return {
-    /** Returns the records of newly read `documents`, by key, with those of `state` on top. */
-    mergeDocuments(
-      documents: Record<string, StoredDocument>,
-      state: State,
-    ): State {
-      const mergedRecords = new Map<string, StoredRecord>();
-      function addRecord(record: StoredRecord) {
-        const earlier = mergedRecords.get(record.id);
-        mergedRecords.set(
-          record.id,
-          (earlier && recordType.mergeRecords?.(earlier, record)) ?? record,
-        );
-      }
-      for (const key of Object.keys(documents).sort()) {
-        registerDocument(key, documents[key]);
-        documents[key].records.forEach(addRecord);
-      }
-      getUserRecords(state).forEach(addRecord);
-      encodedState = undefined;
-      return recordType.toState([...mergedRecords.values()]);
+    setUnreadKeys(keys: string[]) {
+      lastUnreadKey = [...keys].sort().at(-1) ?? '';
     },
 
-    /** Returns the entries that bring storage up to `state`. They must be written atomically. */
-    encodeChanges(state: State) {
-      const entries: Record<string, string> = {};
-      if (state === encodedState) {
-        return {entries, isFull: false};
+    /** Returns the state with newly read `documents`, by key, merged into the encoded records. */
+    mergeDocuments(documents: Map<string, StoredDocument>): State {
+      encodedState = undefined;
+      encodedRecords = segmentList.addDocuments(documents);
+      return recordType.toState(encodedRecords);
+    },
+
+    /** Returns the entries that update storage to `state`, the result of `action`. */
+    encodeChanges(state: State, action: Action): Record<string, string> {
+      if (state !== encodedState) {
+        encodedState = state;
+        storeChangedRecords(recordType.toRecords(state));
       }
-      encodedState = state;
-      const {text, isFull} = encodeDocument(
-        targetKey === recoveryKey
-          ? getUserRecords(state)
-          : recordType.toRecords(state),
-      );
-      if (text !== null) {
-        entries[targetKey] = text;
-        hasWritten = true;
+      if (lastUnreadKey) {
+        recordType
+          .getAssignedRecords?.(action)
+          .forEach(record => segmentList.setRecord(record, lastUnreadKey));
       }
-      // A record that did not fit may exist only under a recovery key.
-      if (!isFull) {
-        Object.assign(entries, clearingEntries);
-        clearingEntries = {};
-      }
-      return {entries, isFull};
+      return segmentList.flushEntries();
     },
   };
 }

@@ -1,81 +1,100 @@
+import type {Action} from '@reduxjs/toolkit';
+import type {Clock} from '@/services/types';
 import {
-  EMPTY_DOCUMENT,
+  EMPTY_DOCUMENT_TEXT,
   parseDocument,
-  type DocumentFault,
+  type DocumentError,
   type StoredDocument,
 } from './document';
-import {createRecoveryKey, getPrimaryKey, stripRecoverySuffix} from './keys';
+import type {ReadResult} from './keyReader';
+import {createContinuationKey, getPrimaryKey, stripKeySuffix} from './keys';
 import type {RecordType, StoredRecord} from './recordType';
-import {RECORD_TYPES, type StoredState} from './recordTypes';
+import {
+  RECORD_TYPES,
+  type StoredRecords,
+  type StoredState,
+} from './recordTypes';
 import {createSliceStorage} from './sliceStorage';
 
-export interface KeyFault {
-  kind: DocumentFault;
-  /** Whether another key of its record type could be read: an earlier launch met the same fault. */
-  hasFallback: boolean;
-}
-
 /** Converts between the stored slices and the values of their keys. It does no I/O. */
-export function createStateStorage(launchTime: Date) {
+export function createStateStorage(clock: Clock) {
   const names = Object.keys(RECORD_TYPES) as (keyof StoredState)[];
   const storedSlices = names.map(name => {
     const recordType: RecordType<unknown, StoredRecord> = RECORD_TYPES[name];
-    const primaryKey = getPrimaryKey(name);
-    const recoveryKey = createRecoveryKey(primaryKey, launchTime);
     return {
       name,
       schema: recordType.schema,
-      primaryKey,
-      recoveryKey,
-      ...createSliceStorage(recordType, recoveryKey),
+      primaryKey: getPrimaryKey(name),
+      ...createSliceStorage(recordType, clock),
     };
   });
+  const primaryKeys = storedSlices.map(slice => slice.primaryKey);
+  /** Upper bounds of the keys that earlier launches created, for use while keys cannot be listed. */
+  const upperBoundKeys = primaryKeys.map(key =>
+    createContinuationKey(key, clock.getNow()),
+  );
+  const unparsableKeys: string[] = [];
 
   return {
-    primaryKeys: storedSlices.map(slice => slice.primaryKey),
-    recoveryKeys: storedSlices.map(slice => slice.recoveryKey),
+    primaryKeys,
 
-    /** Returns the slices of `state` that newly read `values` change. */
-    mergeValues(values: Map<string, string | null>, state: StoredState) {
+    /** Returns the records of newly read values, the slices that they change and the unparsable keys. */
+    mergeValues({values, failedKeys, areKeysListed}: ReadResult) {
       const slices: Partial<StoredState> = {};
-      const faults: KeyFault[] = [];
-      for (const {name, schema, primaryKey, mergeDocuments} of storedSlices) {
-        const documents: Record<string, StoredDocument> = {};
-        const faultKinds: DocumentFault[] = [];
-        for (const [key, text] of values) {
-          if (stripRecoverySuffix(key) === primaryKey) {
-            const result =
-              text === null ? EMPTY_DOCUMENT : parseDocument(text, schema);
-            if (typeof result === 'string') {
-              faultKinds.push(result);
-            } else {
-              documents[key] = result;
-            }
+      const records: Partial<StoredRecords> = {};
+      const keysByError: Record<DocumentError, string[]> = {
+        corrupt: [],
+        newerVersion: [],
+      };
+
+      storedSlices.forEach(slice => {
+        const isSliceKey = (key: string) =>
+          stripKeySuffix(key) === slice.primaryKey;
+        const documents = new Map<string, StoredDocument>();
+        for (const key of [...values.keys()].filter(isSliceKey)) {
+          const result = parseDocument(
+            values.get(key) ?? EMPTY_DOCUMENT_TEXT,
+            slice.schema,
+          );
+          if (typeof result === 'string') {
+            keysByError[result].push(key);
+            unparsableKeys.push(key);
+          } else {
+            documents.set(key, result);
           }
         }
-        const hasDocuments = Object.keys(documents).length > 0;
-        if (hasDocuments) {
+        slice.setUnreadKeys(
+          failedKeys
+            .concat(unparsableKeys, areKeysListed ? [] : upperBoundKeys)
+            .filter(isSliceKey),
+        );
+        if (documents.size > 0) {
           Object.assign(slices, {
-            [name]: mergeDocuments(documents, state[name]),
+            [slice.name]: slice.mergeDocuments(documents),
+          });
+          Object.assign(records, {
+            [slice.name]: [...documents.values()].flatMap(
+              document => document.records,
+            ),
           });
         }
-        faults.push(
-          ...faultKinds.map(kind => ({kind, hasFallback: hasDocuments})),
-        );
-      }
-      return {slices, faults};
+      });
+      return {
+        slices,
+        records,
+        keysByError,
+        unparsableKeys: [...unparsableKeys],
+      };
     },
 
-    /** Returns the entries that bring storage up to `state`. They must be written atomically. */
-    encodeChanges(state: StoredState) {
-      const entries: Record<string, string> = {};
-      let isFull = false;
-      for (const {name, encodeChanges} of storedSlices) {
-        const changes = encodeChanges(state[name]);
-        Object.assign(entries, changes.entries);
-        isFull ||= changes.isFull;
-      }
-      return {entries, isFull};
+    /** Returns the entries that update storage to `state`, the result of `action`, for one atomic write. */
+    encodeChanges(state: StoredState, action: Action): Record<string, string> {
+      return Object.assign(
+        {},
+        ...storedSlices.map(slice =>
+          slice.encodeChanges(state[slice.name], action),
+        ),
+      );
     },
   };
 }

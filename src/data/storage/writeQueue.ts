@@ -1,13 +1,12 @@
 import type {KeyValueStorage} from '@/services/types';
-import {serializeDocument} from './document';
-import {isRecoveryKey} from './keys';
+import {isRemovableEntry} from './document';
 
 const RETRY_DELAY_MILLISECONDS = 3000;
 const WRITE_TIMEOUT_MILLISECONDS = 10_000;
 
 /**
  * Returns a function that writes entries atomically. One write runs at a time, so that an older
- * value cannot land on a newer one. The entries of a failed write join the next write.
+ * value cannot overwrite a newer one. The entries of a failed write join the next write.
  * `onFailure` is called when new entries fail, and not again for their timed retries.
  */
 export function createWriteQueue(
@@ -21,11 +20,11 @@ export function createWriteQueue(
 
   async function writeEntries(entries: Record<string, string>) {
     await storage.setMany(entries);
-    const emptyKeys = Object.keys(entries).filter(
-      key => isRecoveryKey(key) && entries[key] === serializeDocument([]),
+    const emptyKeys = Object.keys(entries).filter(key =>
+      isRemovableEntry(key, entries[key]),
     );
     if (emptyKeys.length > 0) {
-      // An empty recovery key that stays is harmless, and the next launch removes it.
+      // A failed removal leaves an empty document, which is valid.
       await storage.removeMany(emptyKeys).catch(() => {});
     }
   }
@@ -37,7 +36,7 @@ export function createWriteQueue(
     hasNewEntries = false;
     isWriting = true;
     clearTimeout(retryTimeout);
-    // A stalled write is reported but not abandoned, since it may still land.
+    // A stalled write is reported but not abandoned, since it may still complete.
     const writeTimeout = setTimeout(onFailure, WRITE_TIMEOUT_MILLISECONDS);
     try {
       await writeEntries(entries);

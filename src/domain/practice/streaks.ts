@@ -1,9 +1,13 @@
-import {shiftDateKey} from './dateKeys';
+import {getUtcDateKey, shiftDateKey} from './dateKeys';
+
+/** Whether an attempt at `now` on the daily layout of `layoutDate` counts for the daily streak. */
+export function isDailyLayoutCurrent(layoutDate: string, now: Date): boolean {
+  return layoutDate === getUtcDateKey(now);
+}
 
 /**
- * The length of the run of consecutive counted dates that is alive on `today`: the one that holds
- * today, or else yesterday. Dates after `today` belong to it too, since westward travel or a clock
- * set back puts days that were really played in the future.
+ * The number of consecutive counted dates in the range that contains `today` or an adjacent date.
+ * Dates after `today` are included, since a time zone or clock change can move `today` backwards.
  */
 export function countStreak(
   isCounted: (dateKey: string) => boolean,

@@ -4,5 +4,4 @@ export const storage = {
   newerVersion:
     'Some data was saved by a newer Caromline. Update the app to see it.',
   writeFailed: "Couldn't save to this device. Trying again…",
-  full: "No room to save more. Delete layouts you don't need in My layouts.",
 };

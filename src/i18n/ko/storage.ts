@@ -6,5 +6,4 @@ export const storage: typeof en.storage = {
   newerVersion:
     '더 새로운 버전에서 저장한 데이터가 있어요. 앱을 업데이트하면 볼 수 있어요.',
   writeFailed: '기기에 저장하지 못했어요. 다시 시도하고 있어요…',
-  full: '더 저장할 공간이 없어요. 내 배치에서 필요 없는 배치를 삭제하세요.',
 };

@@ -6,5 +6,4 @@ export const storage: typeof en.storage = {
   newerVersion:
     'Có dữ liệu được lưu bằng phiên bản mới hơn. Hãy cập nhật ứng dụng để xem.',
   writeFailed: 'Không lưu được vào máy. Đang thử lại…',
-  full: 'Đã hết chỗ lưu. Hãy xóa bớt trong Thế bi của tôi.',
 };

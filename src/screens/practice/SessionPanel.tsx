@@ -3,37 +3,16 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
 import {FigureRow} from '@/components/ui/FigureRow';
-import {StarRating} from '@/components/StarRating';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Touchable} from '@/components/ui/Touchable';
 import {useAnnouncement} from '@/components/ui/useAnnouncement';
 import {useTapGuard} from '@/components/ui/useTapGuard';
-import {STAR_RUNS} from '@/domain/practice/stars';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import type {RouteParams} from '@/features/navigation/routes';
 import {useStyles} from './styles';
 import {usePracticeViewModel} from './usePracticeViewModel';
-
-function DrillGoal({stars}: {stars: number}) {
-  const t = useTranslation();
-  const styles = useStyles();
-  const run: number | undefined = STAR_RUNS[stars];
-  const goal = stars === 0 ? 'firstStar' : 'nextStar';
-  return (
-    <View style={styles.drillGoal}>
-      <StarRating stars={stars} size={20} />
-      <AppText
-        size="small"
-        color="textSecondary"
-        compact
-        style={styles.shrinkable}>
-        {run ? t(`practice.${goal}`, {run}) : t('practice.allStars')}
-      </AppText>
-    </View>
-  );
-}
 
 function OutcomeButton({
   made,
@@ -59,7 +38,7 @@ function OutcomeButton({
   );
 }
 
-/** The session's figures and buttons. It holds the session, so an attempt re-renders nothing else. */
+/** The session's figures and buttons. It owns the session state, so an attempt does not re-render the screen. */
 export function SessionPanel(params: RouteParams['Practice']) {
   const t = useTranslation();
   const styles = useStyles();
@@ -73,9 +52,6 @@ export function SessionPanel(params: RouteParams['Practice']) {
   );
   return (
     <>
-      {viewModel.drillStars !== null && (
-        <DrillGoal stars={viewModel.drillStars} />
-      )}
       <View style={styles.row}>
         <FigureRow
           figures={[

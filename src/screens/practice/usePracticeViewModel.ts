@@ -1,10 +1,7 @@
 import {useEffect, useState} from 'react';
 import uuid from 'react-native-uuid';
 import {useAppDispatch, useAppSelector} from '@/data/hooks';
-import {
-  selectAttemptGroups,
-  selectDrillProgress,
-} from '@/data/practice/practiceSelectors';
+import {selectAttemptGroups} from '@/data/practice/practiceSelectors';
 import {
   endSession,
   logAttempt,
@@ -23,23 +20,15 @@ export function usePracticeViewModel({
   const {haptics} = useServices();
   const [sessionId] = useState(() => uuid.v4());
   const groups = useAppSelector(state => selectAttemptGroups(state, sessionId));
-  const drillStars = useAppSelector(state =>
-    origin.source === 'drill'
-      ? (selectDrillProgress(state)[origin.problemId]?.stars ?? 0)
-      : null,
-  );
 
   // On unmount, so that End, Back and the back gesture all end the session.
   useEffect(() => () => dispatch(endSession(sessionId)), [dispatch, sessionId]);
 
   return {
     ...summarizeRuns(groups),
-    drillStars,
     logOutcome(made: boolean) {
       haptics.triggerHaptic(made ? 'success' : 'warning');
-      dispatch(
-        logAttempt({sessionId, layout, origin, pathType: path.type}, made),
-      );
+      dispatch(logAttempt({sessionId, layout, origin, path}, made));
     },
     undoOutcome: () => dispatch(undoAttempt(sessionId)),
   };
