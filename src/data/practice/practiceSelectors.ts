@@ -1,9 +1,16 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {AttemptGroup} from '@/domain/practice/attempts';
 import {countStars} from '@/domain/practice/stars';
-import {computeStatistics} from '@/domain/practice/statistics';
+import {
+  computeSuccessCategories,
+  countAttemptsOnDate,
+  type RouteName,
+} from '@/domain/practice/statistics';
 import {countStreak} from '@/domain/practice/streaks';
+import type {Game} from '@/engine/table/types';
+import {en} from '@/i18n/en';
 import type {RootState} from '../store';
+import type {PracticeSession} from './practiceRecords';
 
 interface DrillProgress {
   stars: number;
@@ -12,7 +19,7 @@ interface DrillProgress {
 
 const NO_GROUPS: AttemptGroup[] = [];
 
-const selectToday = (_: RootState, today: string) => today;
+const selectDate = (_: RootState, date: string) => date;
 
 export function selectAttemptGroups(
   state: RootState,
@@ -42,7 +49,7 @@ export function selectIsDailyPlayed(
 
 function createStreakSelector(sliceName: 'dailyRecords' | 'practiceDays') {
   return createSelector(
-    [(state: RootState) => state[sliceName], selectToday],
+    [(state: RootState) => state[sliceName], selectDate],
     (records, today) => countStreak(date => date in records, today),
   );
 }
@@ -53,21 +60,39 @@ export const selectDailyStreak = createStreakSelector('dailyRecords');
 /** Takes today's local date. */
 export const selectDayStreak = createStreakSelector('practiceDays');
 
+/** Undefined if the session has no route name, or one that this release has no text for. */
+function getRouteName({
+  shotPattern,
+  isTwiceAround = false,
+}: PracticeSession): RouteName | undefined {
+  return shotPattern && shotPattern in en.advice.pattern
+    ? ({shotPattern, isTwiceAround} as RouteName)
+    : undefined;
+}
+
 /** Every session whose attempts have been read. */
 export const selectPlayedSessions = createSelector(
   [(state: RootState) => state.sessions, (state: RootState) => state.attempts],
   (sessions, attempts) =>
     Object.values(sessions)
       .filter(({id}) => id in attempts)
-      .map(({id, layoutId, pathType}) => ({
-        layoutId,
-        pathType,
-        groups: attempts[id].groups,
+      .map(session => ({
+        layoutId: session.layoutId,
+        game: session.game,
+        pathType: session.pathType,
+        route: getRouteName(session),
+        groups: attempts[session.id].groups,
       })),
 );
 
-/** Takes today's local date. */
-export const selectStatistics = createSelector(
-  [selectPlayedSessions, selectToday],
-  computeStatistics,
+export const selectSuccessCategories = createSelector(
+  [selectPlayedSessions, (_: RootState, game: Game) => game],
+  (sessions, game) =>
+    computeSuccessCategories(sessions.filter(session => session.game === game)),
+);
+
+/** Takes a local date, and counts both games. */
+export const selectAttemptCountOnDate = createSelector(
+  [selectPlayedSessions, selectDate],
+  countAttemptsOnDate,
 );

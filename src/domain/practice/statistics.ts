@@ -1,60 +1,121 @@
-import {PATH_TYPES, type PathType} from '@/engine/notation/types';
+import type {Path} from '@/engine';
+import type {PathType} from '@/engine/notation/types';
 import {countMade, type AttemptGroup} from './attempts';
 
-/** Fewer attempts than this say too little to call a path type the weakest. */
-export const MIN_ATTEMPTS_FOR_WEAKEST = 5;
+export type RouteName = Pick<Path, 'shotPattern' | 'isTwiceAround'>;
 
-export interface PathTypeStatistics {
+interface SessionOutcomes {
   pathType: PathType;
+  /** Absent from a session of storage format 1. */
+  route?: RouteName;
+  groups: readonly AttemptGroup[];
+}
+
+/** The attempts of a path type or, with `route`, of one route of that type. */
+export interface AttemptTotal {
+  pathType: PathType;
+  route?: RouteName;
   attemptCount: number;
   madeCount: number;
-  /** 0 to 1. */
-  successRate: number;
 }
 
-interface PracticeStatistics {
-  shotsToday: number;
-  /** The practised types, from the lowest success rate to the highest. */
-  pathTypes: PathTypeStatistics[];
-  weakestPathType?: PathType;
+/** One bar of the chart. A subtotal without `route` holds the sessions that have no route name. */
+export interface SuccessCategory extends AttemptTotal {
+  subtotals: AttemptTotal[];
 }
 
-/** `today` is the local date. */
-export function computeStatistics(
-  sessions: readonly {pathType: PathType; groups: readonly AttemptGroup[]}[],
-  today: string,
-): PracticeStatistics {
-  const totals = PATH_TYPES.map(pathType => ({
-    pathType,
-    attemptCount: 0,
-    madeCount: 0,
-  }));
-  let shotsToday = 0;
-  for (const {pathType, groups} of sessions) {
-    const total = totals[PATH_TYPES.indexOf(pathType)];
-    for (const {date, outcomes} of groups) {
+export function getTotalKey({
+  pathType,
+  route,
+}: Pick<AttemptTotal, 'pathType' | 'route'>): string {
+  return route
+    ? `${pathType}/${route.shotPattern}/${route.isTwiceAround}`
+    : pathType;
+}
+
+export function getSuccessRate({
+  madeCount,
+  attemptCount,
+}: AttemptTotal): number {
+  return madeCount / attemptCount;
+}
+
+/** An integer that is 0 only without a made attempt, and 100 only without a miss. */
+export function getSuccessPercentage(total: AttemptTotal): number {
+  const percentage = 100 * getSuccessRate(total);
+  return percentage > 99
+    ? Math.floor(percentage)
+    : Math.round(percentage) || Math.ceil(percentage);
+}
+
+/** Orders by ascending success rate, then by descending sample size. */
+export function compareBySuccess(
+  first: AttemptTotal,
+  second: AttemptTotal,
+): number {
+  return (
+    getSuccessRate(first) - getSuccessRate(second) ||
+    second.attemptCount - first.attemptCount
+  );
+}
+
+function sumByRoute(sessions: readonly SessionOutcomes[]): AttemptTotal[] {
+  const totals: Record<string, AttemptTotal> = {};
+  for (const session of sessions) {
+    const {pathType, route, groups} = session;
+    const total = (totals[getTotalKey(session)] ??= {
+      pathType,
+      route,
+      attemptCount: 0,
+      madeCount: 0,
+    });
+    for (const {outcomes} of groups) {
       total.attemptCount += outcomes.length;
       total.madeCount += countMade(outcomes);
-      if (date === today) {
-        shotsToday += outcomes.length;
-      }
     }
   }
+  return Object.values(totals);
+}
 
-  const pathTypes = totals
-    .filter(total => total.attemptCount > 0)
-    .map(total => ({
-      ...total,
-      successRate: total.madeCount / total.attemptCount,
-    }))
-    // Of two equal rates, the one from more attempts is the surer weakness.
-    .sort(
-      (first, second) =>
-        first.successRate - second.successRate ||
-        second.attemptCount - first.attemptCount,
-    );
-  const weakest = pathTypes.find(
-    ({attemptCount}) => attemptCount >= MIN_ATTEMPTS_FOR_WEAKEST,
-  );
-  return {shotsToday, pathTypes, weakestPathType: weakest?.pathType};
+/** One category per path type and per route of the type `other`. Both levels are sorted by `compareBySuccess`. */
+export function computeSuccessCategories(
+  sessions: readonly SessionOutcomes[],
+): SuccessCategory[] {
+  const categories: Record<string, SuccessCategory> = {};
+  for (const total of sumByRoute(sessions).sort(compareBySuccess)) {
+    const {pathType} = total;
+    if (pathType === 'other') {
+      categories[getTotalKey(total)] = {...total, subtotals: []};
+      continue;
+    }
+    const category = (categories[pathType] ??= {
+      pathType,
+      attemptCount: 0,
+      madeCount: 0,
+      subtotals: [],
+    });
+    category.attemptCount += total.attemptCount;
+    category.madeCount += total.madeCount;
+    category.subtotals.push(total);
+  }
+  return Object.values(categories)
+    .map(category =>
+      category.subtotals.some(({route}) => route)
+        ? category
+        : {...category, subtotals: []},
+    )
+    .sort(compareBySuccess);
+}
+
+export function countAttemptsOnDate(
+  sessions: readonly Pick<SessionOutcomes, 'groups'>[],
+  localDate: string,
+): number {
+  let attemptCount = 0;
+  for (const {groups} of sessions) {
+    for (const {date, outcomes} of groups) {
+      attemptCount += date === localDate ? outcomes.length : 0;
+    }
+  }
+  return attemptCount;
 }

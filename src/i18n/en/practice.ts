@@ -12,6 +12,9 @@ export const practice = {
   firstStar: 'Make it once for a star',
   nextStar: '%{run} in a row for the next star',
   allStars: 'All stars earned',
+  nextDrill: 'Next drill',
+  untaughtPath:
+    'This drill teaches another path: %{name}. Yours earns stars too.',
   statistics: {
     shotsToday: 'Shots today',
     dayStreak: 'Day streak',
@@ -19,7 +22,9 @@ export const practice = {
     madeOfAttempts: '%{madeCount} of %{attemptCount} made',
     weakest: 'Weakest',
     weakestNote:
-      'Your weakest type is chosen among those with %{minAttempts} or more attempts.',
+      'The weakest needs %{minAttempts} attempts, a miss, and another type or route to compare with.',
+    unnamedRoutes: 'Earlier practice',
+    openDrills: 'Drills: %{name}',
   },
   empty: {
     title: 'No practice yet',

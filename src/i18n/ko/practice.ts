@@ -14,14 +14,18 @@ export const practice: typeof en.practice = {
   firstStar: '한 번 성공하면 첫 별을 받아요',
   nextStar: '%{run}번 연속 성공하면 다음 별을 받아요',
   allStars: '별을 모두 모았어요',
+  nextDrill: '다음 문제',
+  untaughtPath: '이 문제에서 익힐 길(%{name})과 달라요. 이 길로도 별은 받아요.',
   statistics: {
     shotsToday: '오늘 친 횟수',
     dayStreak: '연속 연습 일수',
     successByPathType: '유형별 성공률',
     madeOfAttempts: '%{attemptCount}회 중 %{madeCount}회 성공',
-    weakest: '가장 약한 유형',
+    weakest: '가장 약함',
     weakestNote:
-      '가장 약한 유형은 %{minAttempts}회 이상 시도한 유형 중에서 골라요.',
+      '%{minAttempts}회 이상 시도하고 실패가 있는 유형이나 길을 다른 것과 비교해 가장 약한 것을 골라요.',
+    unnamedRoutes: '이전 연습 기록',
+    openDrills: '%{name} 연습 문제',
   },
   empty: {
     title: '아직 연습 기록이 없어요',

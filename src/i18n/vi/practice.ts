@@ -14,6 +14,9 @@ export const practice: typeof en.practice = {
   firstStar: 'Trúng một lần để có sao đầu tiên',
   nextStar: 'Trúng %{run} lần liên tiếp để thêm sao',
   allStars: 'Đã đạt đủ sao',
+  nextDrill: 'Bài tiếp',
+  untaughtPath:
+    'Bài này luyện đường bi khác: %{name}. Đường bi của bạn vẫn được tính sao.',
   statistics: {
     shotsToday: 'Lần đánh hôm nay',
     dayStreak: 'Ngày tập liên tiếp',
@@ -21,7 +24,9 @@ export const practice: typeof en.practice = {
     madeOfAttempts: 'Trúng %{madeCount} trên %{attemptCount}',
     weakest: 'Yếu nhất',
     weakestNote:
-      'Loại yếu nhất được chọn trong các loại đã đánh từ %{minAttempts} lần trở lên.',
+      'Điểm yếu nhất cần ít nhất %{minAttempts} lần đánh, có lần trượt, và có loại hoặc đường bi khác để so sánh.',
+    unnamedRoutes: 'Các buổi tập trước',
+    openDrills: 'Bài tập: %{name}',
   },
   empty: {
     title: 'Chưa có buổi tập nào',

@@ -6,45 +6,63 @@ import {EmptyState} from '@/components/ui/EmptyState';
 import {FigureRow} from '@/components/ui/FigureRow';
 import {Screen} from '@/components/ui/Screen';
 import {Section} from '@/components/ui/Section';
-import {MIN_ATTEMPTS_FOR_WEAKEST} from '@/domain/practice/statistics';
+import {SegmentedControl} from '@/components/ui/SegmentedControl';
+import {getTotalKey} from '@/domain/practice/statistics';
+import {MIN_ATTEMPTS_FOR_WEAKEST} from '@/domain/practice/weakest';
+import {GAMES} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
+import {CategoryCard} from './CategoryCard';
 import {useStyles} from './styles';
-import {SuccessBar} from './SuccessBar';
 import {useMyPracticeViewModel} from './useMyPracticeViewModel';
 
-export function MyPracticeScreen() {
+/** A child of Screen, so that the statistics are computed after the first frame. */
+function PracticeStatistics() {
   const t = useTranslation();
   const styles = useStyles();
-  const {shotsToday, dayStreak, pathTypes, weakestPathType, openDaily} =
-    useMyPracticeViewModel();
-  const hasAttempts = pathTypes.length > 0;
+  const viewModel = useMyPracticeViewModel();
+  const {hasAttempts, todayAttemptCount, dayStreak, categories} = viewModel;
 
   return (
-    <Screen title={t('settings.menu.myPractice')} scrollable>
-      {/* The streak outlives the attempts of deleted layouts. */}
+    <>
+      {/* Deleting a layout removes its attempts but not the streak. */}
       {(hasAttempts || dayStreak > 0) && (
         <FigureRow
           figures={[
-            {label: t('practice.statistics.shotsToday'), value: shotsToday},
+            {
+              label: t('practice.statistics.shotsToday'),
+              value: todayAttemptCount,
+            },
             {label: t('practice.statistics.dayStreak'), value: dayStreak},
           ]}
         />
       )}
       {hasAttempts ? (
         <Section title={t('practice.statistics.successByPathType')}>
+          <SegmentedControl
+            label={t('settings.game')}
+            options={GAMES.map(value => ({
+              value,
+              label: t(`common.game.${value}`),
+            }))}
+            value={viewModel.game}
+            onChange={viewModel.selectGame}
+          />
           <View role="list" style={styles.chart}>
-            {pathTypes.map(statistics => (
-              <SuccessBar
-                key={statistics.pathType}
-                statistics={statistics}
-                isWeakest={statistics.pathType === weakestPathType}
+            {categories.map(category => (
+              <CategoryCard
+                key={getTotalKey(category)}
+                category={category}
+                weakest={viewModel.weakest}
+                onOpenDrills={viewModel.openDrills}
               />
             ))}
           </View>
           <AppText size="small" color="textSecondary">
-            {t('practice.statistics.weakestNote', {
-              minAttempts: MIN_ATTEMPTS_FOR_WEAKEST,
-            })}
+            {categories.length > 0
+              ? t('practice.statistics.weakestNote', {
+                  minAttempts: MIN_ATTEMPTS_FOR_WEAKEST,
+                })
+              : t('practice.empty.message')}
           </AppText>
         </Section>
       ) : (
@@ -55,10 +73,19 @@ export function MyPracticeScreen() {
           <Button
             variant="primary"
             label={t('practice.empty.action')}
-            onPress={openDaily}
+            onPress={viewModel.openDaily}
           />
         </EmptyState>
       )}
+    </>
+  );
+}
+
+export function MyPracticeScreen() {
+  const t = useTranslation();
+  return (
+    <Screen title={t('settings.menu.myPractice')} scrollable>
+      <PracticeStatistics />
     </Screen>
   );
 }

@@ -1,53 +1,91 @@
+import Target from 'lucide-react-native/icons/target';
 import {View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
-import {Card, useCardStyles} from '@/components/ui/Card';
-import type {PathTypeStatistics} from '@/domain/practice/statistics';
+import {Button} from '@/components/ui/Button';
+import {
+  getSuccessPercentage,
+  type AttemptTotal,
+} from '@/domain/practice/statistics';
+import {getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useStyles} from './styles';
 
 interface SuccessBarProps {
-  statistics: PathTypeStatistics;
+  total: AttemptTotal;
+  isSubtotal: boolean;
   isWeakest: boolean;
+  /** Used only if `isWeakest`. */
+  onOpenDrills?: () => void;
 }
 
-export function SuccessBar({statistics, isWeakest}: SuccessBarProps) {
+export function SuccessBar({
+  total,
+  isSubtotal,
+  isWeakest,
+  onOpenDrills,
+}: SuccessBarProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const cardStyles = useCardStyles();
-  const {pathType, madeCount, attemptCount, successRate} = statistics;
-  const percentage = `${Math.round(100 * successRate)}%` as const;
+  const {pathType, route, madeCount, attemptCount} = total;
+  const title = route
+    ? getPathTitle(t, route)
+    : t(
+        isSubtotal
+          ? 'practice.statistics.unnamedRoutes'
+          : `advice.type.${pathType}`,
+      );
+  const percentage = `${getSuccessPercentage(total)}%` as const;
   return (
-    <Card
-      accessible
-      role="listitem"
-      style={[styles.bar, isWeakest && cardStyles.selected]}>
-      <View style={styles.barLabels}>
-        <AppText bold style={styles.fill}>
-          {t(`advice.type.${pathType}`)}
-        </AppText>
-        <AppText size="heading" bold>
-          {percentage}
-        </AppText>
-      </View>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.successShare,
-            isWeakest && styles.weakestShare,
-            {width: percentage},
-          ]}
-        />
-      </View>
-      <View style={styles.barLabels}>
-        <AppText size="small" color="textSecondary" style={styles.fill}>
-          {t('practice.statistics.madeOfAttempts', {madeCount, attemptCount})}
-        </AppText>
-        {isWeakest && (
-          <AppText size="small" color="accentText" bold>
-            {t('practice.statistics.weakest')}
+    <View style={styles.bar}>
+      <View accessible style={styles.measurement}>
+        <View style={styles.labels}>
+          <View style={styles.description}>
+            <AppText
+              size={isSubtotal ? 'small' : 'body'}
+              bold={!isSubtotal || isWeakest}
+              style={styles.shrinkable}>
+              {title}
+            </AppText>
+            <AppText
+              size="small"
+              color="textSecondary"
+              style={styles.shrinkable}>
+              {t('practice.statistics.madeOfAttempts', {
+                madeCount,
+                attemptCount,
+              })}
+            </AppText>
+            {isWeakest && (
+              <AppText size="small" color="accentText" bold>
+                {t('practice.statistics.weakest')}
+              </AppText>
+            )}
+          </View>
+          <AppText
+            size={isSubtotal ? 'small' : 'heading'}
+            color={isWeakest ? 'accentText' : 'text'}
+            bold>
+            {percentage}
           </AppText>
-        )}
+        </View>
+        <View style={[styles.track, isSubtotal && styles.subtotalTrack]}>
+          <View
+            style={[
+              styles.barFill,
+              isWeakest && styles.weakestBarFill,
+              {width: percentage},
+            ]}
+          />
+        </View>
       </View>
-    </Card>
+      {isWeakest && onOpenDrills && (
+        <Button
+          variant="emphasis"
+          icon={Target}
+          label={t('practice.statistics.openDrills', {name: title})}
+          onPress={onOpenDrills}
+        />
+      )}
+    </View>
   );
 }

@@ -1,20 +1,59 @@
+import {useState} from 'react';
 import {useAppSelector} from '@/data/hooks';
 import {
+  selectAttemptCountOnDate,
   selectDayStreak,
-  selectStatistics,
+  selectDrillProgress,
+  selectPlayedSessions,
+  selectSuccessCategories,
 } from '@/data/practice/practiceSelectors';
+import {selectSettings} from '@/data/settings/settingsSlice';
+import {DRILL_PROBLEMS} from '@/domain/drills/course';
 import {getLocalDateKey} from '@/domain/practice/dateKeys';
-import {useAppNavigation} from '@/features/navigation/routes';
+import {STAR_RUNS} from '@/domain/practice/stars';
+import {findTeachingProblems, findWeakest} from '@/domain/practice/weakest';
 import {useNow} from '@/features/clock/useNow';
+import {useAppNavigation} from '@/features/navigation/routes';
 
 export function useMyPracticeViewModel() {
   const navigation = useAppNavigation();
   const today = getLocalDateKey(useNow());
-  const statistics = useAppSelector(state => selectStatistics(state, today));
-  const dayStreak = useAppSelector(state => selectDayStreak(state, today));
+  const settings = useAppSelector(selectSettings);
+  const sessions = useAppSelector(selectPlayedSessions);
+  const drillProgress = useAppSelector(selectDrillProgress);
+  const [game, selectGame] = useState(
+    () =>
+      (
+        sessions.find(session => session.game === settings.game) ??
+        sessions.at(0) ??
+        settings
+      ).game,
+  );
+  const categories = useAppSelector(state =>
+    selectSuccessCategories(state, game),
+  );
+
+  const weakest = findWeakest(categories);
+  const gameProblems = DRILL_PROBLEMS.filter(problem => problem.game === game);
+  const problems = weakest ? findTeachingProblems(weakest, gameProblems) : [];
+  const nextProblem =
+    problems.find(({id}) => drillProgress[id]?.stars !== STAR_RUNS.length) ??
+    problems.at(0);
+
   return {
-    ...statistics,
-    dayStreak,
+    hasAttempts: sessions.length > 0,
+    todayAttemptCount: useAppSelector(state =>
+      selectAttemptCountOnDate(state, today),
+    ),
+    dayStreak: useAppSelector(state => selectDayStreak(state, today)),
+    game,
+    selectGame,
+    categories,
+    weakest,
+    /** Opens the first problem of `weakest` that lacks a star. Undefined if it has no drills. */
+    openDrills:
+      nextProblem &&
+      (() => navigation.navigate('DrillProblem', {problemId: nextProblem.id})),
     openDaily: () => navigation.navigate('Daily'),
   };
 }
