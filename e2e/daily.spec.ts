@@ -57,7 +57,7 @@ test('acceptance check 7: two devices on the same UTC date show identical coordi
   }
 });
 
-test("one attempt after UTC midnight counts for the layout's own date, and Daily moves on", async ({
+test('a first attempt after UTC midnight does not count for the expired layout, and a notice opens the new one', async ({
   page,
 }) => {
   // Both times are just before a full minute, when the screen reads the clock again.
@@ -73,16 +73,17 @@ test("one attempt after UTC midnight counts for the layout's own date, and Daily
   await pressButtons(page, 'Practice this path');
 
   await page.clock.setFixedTime('2027-01-08T00:00:59.500Z');
-  await pressButtons(page, 'Missed', 'End', 'Back', 'Back');
+  await expect(getVisibleText(page, /^A new daily layout/)).toBeVisible();
+  await pressButtons(page, 'Missed', 'Open');
   await expect(getBallPositions(page)).toHaveText(
     JANUARY_8_POSITIONS.slice(0, 3),
   );
-  await expect(getStreak(page)).toHaveAccessibleName('Daily streak: 2');
+  await expect(getStreak(page)).toHaveAccessibleName('Daily streak: 0');
   await expect(getVisibleText(page, /^Log one shot/)).toBeVisible();
 
   await analyzeTable(page);
   await openPath(page);
   await pressButtons(page, 'Practice this path', 'Made', 'End', 'Back', 'Back');
-  await expect(getStreak(page)).toHaveAccessibleName('Daily streak: 3');
+  await expect(getStreak(page)).toHaveAccessibleName('Daily streak: 1');
   await expect(getVisibleText(page, /^Played/)).toBeVisible();
 });

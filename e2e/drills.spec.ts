@@ -1,6 +1,12 @@
 import type {Page} from '@playwright/test';
 import {analyzeTable, getPathRows, openApp, openPath} from './support/app';
-import {getButton, getVisibleElement, pressButtons} from './support/locators';
+import {
+  getButton,
+  getVisibleElement,
+  getVisibleText,
+  pressButtons,
+} from './support/locators';
+import {expectFigures} from './support/practice';
 import {createStoredRecords} from './support/storedState';
 import {createLayout, getCenter, getDrawnPosition} from './support/table';
 import {expect, test} from './support/test';
@@ -20,7 +26,7 @@ async function practiceProblem(page: Page, results: string[]) {
   await pressButtons(page, 'End', 'Back', 'Back');
 }
 
-test("acceptance check 5: three in a row earn two stars and five earn three, and the user's own table stays as it was", async ({
+test("acceptance check 5: three in a row earn two stars and five earn three, and the user's own table is unchanged", async ({
   page,
 }) => {
   await openApp(page, {layout: OWN_LAYOUT});
@@ -47,7 +53,7 @@ test("acceptance check 5: three in a row earn two stars and five earn three, and
   );
 });
 
-test("Drills opens on the game's highest started level, and a problem is locked and leads to its neighbours", async ({
+test('Drills opens on the highest started level, then on the level last used, and a problem is locked and links to the adjacent ones', async ({
   page,
 }) => {
   await openApp(page, {
@@ -85,4 +91,40 @@ test("Drills opens on the game's highest started level, and a problem is locked 
   await expect(getHeading(page, 'Intermediate 20')).toBeVisible();
   await pressButtons(page, 'Next problem', 'Next problem');
   await expect(getHeading(page, 'Advanced 2')).toBeVisible();
+
+  await page.reload();
+  await pressButtons(page, 'Menu', 'Drills');
+  await expect(page.getByRole('tab', {selected: true})).toHaveAccessibleName(
+    'Advanced 0/60',
+  );
+});
+
+test("a drill's Practice reports an untaught path, rewinds after playback, and opens the next drill in one tap", async ({
+  page,
+}) => {
+  await openApp(page);
+  await pressButtons(page, 'Menu', 'Drills', /^Problem 1,/);
+  await analyzeTable(page);
+  await getPathRows(page)
+    .filter({hasNotText: 'Outside angle'})
+    .getByRole('button')
+    .first()
+    .click();
+  await pressButtons(page, 'Practice this path', 'Made');
+  const notice = getVisibleText(page, /^This drill teaches another path/);
+  await expect(notice).toContainText('Outside angle');
+
+  const getCueBallCenter = () => getCenter(getVisibleElement(page, 'ball-cue'));
+  const startCenter = await getCueBallCenter();
+  await pressButtons(page, 'Play');
+  await expect.poll(getCueBallCenter).not.toEqual(startCenter);
+  await expect.poll(getCueBallCenter, {timeout: 30_000}).toEqual(startCenter);
+
+  await pressButtons(page, 'Next drill');
+  await expectFigures(page, 'Attempts: 0');
+  await expect(notice).toHaveCount(0);
+  await pressButtons(page, 'End');
+  await expect(getHeading(page, 'Beginner 2')).toBeVisible();
+  await pressButtons(page, 'Back');
+  await expect(getButton(page, /^Problem 1, .*1 of 3 stars/)).toBeVisible();
 });

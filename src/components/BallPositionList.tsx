@@ -7,21 +7,39 @@ import {BallIcon} from './diagram/BallIcon';
 import {AppText} from './ui/AppText';
 import {Card} from './ui/Card';
 
+interface BallPositionListProps {
+  layout: PlayerLayout;
+  /** Uses two columns, and gives the ball names to screen readers only. */
+  isCompact?: boolean;
+}
+
 /** Each ball's edge numbers, for setting up a real table. */
-export function BallPositionList({layout}: {layout: PlayerLayout}) {
+export function BallPositionList({layout, isCompact}: BallPositionListProps) {
   const t = useTranslation();
   return (
-    <Card role="list" aria-label={t('practice.ballPositions')}>
+    <Card
+      role="list"
+      aria-label={t('practice.ballPositions')}
+      style={isCompact && styles.grid}>
       {layout.balls.map(ball => {
         const color = getBallColor(ball.id, layout.cueColor);
+        const name = t(`common.ball.${color}`);
+        const position = describePosition(t, ball, layout.tableSize);
         return (
-          <View key={ball.id} accessible role="listitem" style={styles.row}>
+          <View
+            key={ball.id}
+            accessible
+            role="listitem"
+            aria-label={`${name}, ${position}`}
+            style={[styles.row, isCompact && styles.cell]}>
             <BallIcon color={color} />
-            <AppText size="small" color="textSecondary" style={styles.name}>
-              {t(`common.ball.${color}`)}
-            </AppText>
+            {!isCompact && (
+              <AppText size="small" color="textSecondary" style={styles.name}>
+                {name}
+              </AppText>
+            )}
             <AppText size="small" bold>
-              {describePosition(t, ball, layout.tableSize)}
+              {position}
             </AppText>
           </View>
         );
@@ -38,4 +56,13 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
   },
   name: {flexGrow: 1},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 0,
+    rowGap: SPACING.xxs,
+    paddingVertical: SPACING.xs,
+    paddingRight: 0,
+  },
+  cell: {minWidth: '50%', columnGap: SPACING.xxs, paddingRight: SPACING.xxs},
 });

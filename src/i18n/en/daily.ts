@@ -5,4 +5,6 @@ export const daily = {
   notPlayed: 'Log one shot to count this day',
   resetToday: 'New layout today at %{time}',
   resetTomorrow: 'New layout tomorrow at %{time}',
+  newLayout: 'A new daily layout is waiting',
+  expired: 'This one no longer counts for your daily streak.',
 };

@@ -7,4 +7,6 @@ export const daily: typeof en.daily = {
   notPlayed: 'Ghi một lần đánh để tính ngày này',
   resetToday: 'Thế bi mới lúc %{time} hôm nay',
   resetTomorrow: 'Thế bi mới lúc %{time} ngày mai',
+  newLayout: 'Đã có thế bi mới cho hôm nay',
+  expired: 'Thế bi này không còn được tính vào chuỗi ngày.',
 };

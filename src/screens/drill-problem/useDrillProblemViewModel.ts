@@ -1,4 +1,6 @@
-import {useAppSelector} from '@/data/hooks';
+import {useEffect} from 'react';
+import {drillLevelSelected} from '@/data/drills/drillLevelsSlice';
+import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {selectDrillProgress} from '@/data/practice/practiceSelectors';
 import {findAdjacentProblem, getDrillProblem} from '@/domain/drills/course';
 import {useGridLayout} from '@/features/locked-table/useGridLayout';
@@ -8,10 +10,16 @@ export function useDrillProblemViewModel({
   navigation,
   route,
 }: ScreenProps<'DrillProblem'>) {
+  const dispatch = useAppDispatch();
   const {problemId} = route.params;
   const problem = getDrillProblem(problemId);
   const layout = useGridLayout(problem.points, problem.game);
   const progress = useAppSelector(selectDrillProgress)[problemId];
+
+  const {game, level} = problem;
+  useEffect(() => {
+    dispatch(drillLevelSelected({game, level}));
+  }, [dispatch, game, level]);
 
   /** Undefined at either end of the course. */
   function createStepHandler(offset: -1 | 1) {

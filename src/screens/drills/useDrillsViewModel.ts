@@ -1,5 +1,8 @@
-import {useState} from 'react';
-import {useAppSelector} from '@/data/hooks';
+import {
+  drillLevelSelected,
+  selectLastDrillLevel,
+} from '@/data/drills/drillLevelsSlice';
+import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {selectDrillProgress} from '@/data/practice/practiceSelectors';
 import {selectSettings} from '@/data/settings/settingsSlice';
 import {getLevelProblems} from '@/domain/drills/course';
@@ -13,7 +16,9 @@ export interface LevelProgress {
 }
 
 export function useDrillsViewModel() {
+  const dispatch = useAppDispatch();
   const {game} = useAppSelector(selectSettings);
+  const lastLevel = useAppSelector(state => selectLastDrillLevel(state, game));
   const progress = useAppSelector(selectDrillProgress);
   const getStars = (problemId: string) => progress[problemId]?.stars ?? 0;
 
@@ -26,15 +31,14 @@ export function useDrillsViewModel() {
     };
   });
   const highestStartedLevel = levels.filter(({stars}) => stars > 0).at(-1);
-  const [selectedLevel, selectLevel] = useState(
-    highestStartedLevel?.level ?? 'beginner',
-  );
+  const selectedLevel = lastLevel ?? highestStartedLevel?.level ?? 'beginner';
 
   return {
     game,
     levels,
     selectedLevel,
-    selectLevel,
+    selectLevel: (level: DrillLevel) =>
+      dispatch(drillLevelSelected({game, level})),
     problems: getLevelProblems(game, selectedLevel),
     getStars,
   };

@@ -3,20 +3,24 @@ import {AdviceCard} from '@/components/advice/AdviceCard';
 import {HitPicture} from '@/components/advice/HitPicture';
 import {SpeedMeter} from '@/components/advice/SpeedMeter';
 import {TipPicture} from '@/components/advice/TipPicture';
+import {BallPositionList} from '@/components/BallPositionList';
 import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {PlayButton} from '@/components/playback/PlayButton';
-import {usePlayback} from '@/components/playback/usePlayback';
 import type {PlayerLayout} from '@/domain/layout';
 import type {Path} from '@/engine';
 import {useStyles} from './styles';
+import {useRewindingPlayback} from './useRewindingPlayback';
 
-/** The path to practise, with its animation and how to hit it. */
+/** The path to practise, with its animation, ball positions and instruction. */
 export function PathAdvice({layout, path}: {layout: PlayerLayout; path: Path}) {
   const styles = useStyles();
-  const {scene, status, togglePlay} = usePlayback(layout, path);
+  const {scene, status, togglePlay} = useRewindingPlayback(layout, path);
   return (
     <>
-      <PlaybackTable scene={scene} style={styles.table} />
+      <View style={styles.tableContainer}>
+        <PlaybackTable scene={scene} style={styles.table} />
+      </View>
+      <BallPositionList layout={layout} isCompact />
       <View style={styles.instruction}>
         <View style={styles.fill}>
           <AdviceCard layout={layout} path={path} />

@@ -3,12 +3,9 @@ import {RADIUS, SPACING} from '@/theme/tokens';
 
 export const useStyles = createThemedStyles(({colors, lineWidth}) => ({
   endButton: {justifyContent: 'center', paddingHorizontal: SPACING.sm},
-  // The table's own padding reaches into the screen's margins.
-  table: {
-    aspectRatio: 1.74,
-    marginHorizontal: -SPACING.xs,
-    marginVertical: -SPACING.xs,
-  },
+  // Offsets the table's padding. Yoga widens a node that has both aspectRatio and a negative margin.
+  tableContainer: {margin: -SPACING.xs},
+  table: {aspectRatio: 1.74},
   instruction: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -21,16 +18,16 @@ export const useStyles = createThemedStyles(({colors, lineWidth}) => ({
     flexDirection: 'row',
     gap: SPACING.xs,
   },
-  drillGoal: {
+  drillProgress: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
+    paddingLeft: SPACING.xxs,
   },
   row: {flexDirection: 'row', gap: SPACING.xs},
   outcome: {
     flex: 1,
-    minHeight: 80,
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -42,5 +39,4 @@ export const useStyles = createThemedStyles(({colors, lineWidth}) => ({
   made: {backgroundColor: colors.successSurface},
   missed: {backgroundColor: colors.accent},
   fill: {flex: 1},
-  shrinkable: {flexShrink: 1},
 }));

@@ -1,0 +1,49 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import {View} from 'react-native';
+import {StarRating} from '@/components/StarRating';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import {useAppSelector} from '@/data/hooks';
+import {selectDrillProgress} from '@/data/practice/practiceSelectors';
+import {findAdjacentProblem, getDrillProblem} from '@/domain/drills/course';
+import type {DrillProblem} from '@/domain/drills/drillProblem';
+import {STAR_RUNS} from '@/domain/practice/stars';
+import {useTranslation} from '@/i18n/useTranslation';
+import {useStyles} from './styles';
+import {useOpenDrillPractice} from './useOpenDrillPractice';
+
+function NextDrillButton({problem}: {problem: DrillProblem}) {
+  const t = useTranslation();
+  const {isAnalyzing, openPractice} = useOpenDrillPractice(problem);
+  return (
+    <Button
+      icon={ArrowRight}
+      label={t('practice.nextDrill')}
+      busy={isAnalyzing}
+      onPress={openPractice}
+    />
+  );
+}
+
+/** A drill's stars, the run needed for the next star, and the button to the next drill. */
+export function DrillProgressRow({problemId}: {problemId: string}) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const starCount = useAppSelector(
+    state => selectDrillProgress(state)[problemId]?.stars ?? 0,
+  );
+  const nextProblem = findAdjacentProblem(getDrillProblem(problemId), 1);
+  const run: number | undefined = STAR_RUNS[starCount];
+  const goal = starCount === 0 ? 'firstStar' : 'nextStar';
+  return (
+    <View style={styles.drillProgress}>
+      <View style={styles.fill}>
+        <StarRating stars={starCount} size={20} />
+        <AppText size="small" color="textSecondary" compact>
+          {run ? t(`practice.${goal}`, {run}) : t('practice.allStars')}
+        </AppText>
+      </View>
+      {nextProblem && <NextDrillButton problem={nextProblem} />}
+    </View>
+  );
+}

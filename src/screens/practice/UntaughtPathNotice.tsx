@@ -1,0 +1,20 @@
+import {AppText} from '@/components/ui/AppText';
+import {findTaughtPath, getDrillProblem} from '@/domain/drills/course';
+import type {RouteParams} from '@/features/navigation/routes';
+import {getPathTitle} from '@/i18n/advice/describePath';
+import {useTranslation} from '@/i18n/useTranslation';
+
+/** Names the route that the drill teaches if `path` has another. Renders nothing otherwise. */
+export function UntaughtPathNotice({origin, path}: RouteParams['Practice']) {
+  const t = useTranslation();
+  if (origin.source !== 'drill' || findTaughtPath(origin, [path])) {
+    return null;
+  }
+  return (
+    <AppText size="small" color="warning" centered>
+      {t('practice.untaughtPath', {
+        name: getPathTitle(t, getDrillProblem(origin.problemId)),
+      })}
+    </AppText>
+  );
+}
