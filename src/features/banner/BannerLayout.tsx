@@ -2,19 +2,29 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Touchable} from '@/components/ui/Touchable';
+import {useTapGuard} from '@/components/ui/useTapGuard';
 import type {Banner} from '@/domain/promotions';
 import {useTranslation} from '@/i18n/useTranslation';
 import {PromotionIcon} from '@/components/PromotionIcon';
 import {useOpenUrl} from '../external-links/useOpenUrl';
 import {useStyles} from './styles';
 import {useBannerViewModel} from './useBannerViewModel';
+import {useHasElapsed} from './useHasElapsed';
+
+/** The banner can appear where buttons were, so it ignores a tap that was aimed at one of them. */
+const ACTIVATION_DELAY_MILLISECONDS = 1000;
 
 function BannerLink({text, url, icon}: Banner) {
   const t = useTranslation();
   const styles = useStyles();
   const openUrl = useOpenUrl();
+  useTapGuard();
+  const isActive = useHasElapsed(ACTIVATION_DELAY_MILLISECONDS);
   return (
-    <Touchable role="link" onPress={() => openUrl(url)} style={styles.banner}>
+    <Touchable
+      role="link"
+      onPress={() => isActive && openUrl(url)}
+      style={styles.banner}>
       {icon !== null && <PromotionIcon uri={icon} />}
       <AppText size="small" compact numberOfLines={2} style={styles.text}>
         {text}
@@ -26,7 +36,7 @@ function BannerLink({text, url, icon}: Banner) {
   );
 }
 
-/** Puts the advertisement banner below a screen's content. */
+/** Renders the advertisement banner below a screen's content. */
 export function BannerLayout({children}: {children: ReactNode}) {
   const styles = useStyles();
   const {banner, isCollapsed, touchHandlers} = useBannerViewModel();
@@ -34,7 +44,7 @@ export function BannerLayout({children}: {children: ReactNode}) {
     <View style={styles.column} {...touchHandlers}>
       <View style={styles.content}>{children}</View>
       {!isCollapsed && (
-        <View testID="banner" style={styles.slot}>
+        <View testID={banner ? 'banner' : undefined} style={styles.slot}>
           {banner && <BannerLink {...banner} />}
         </View>
       )}

@@ -1,22 +1,26 @@
-import {useEffect, useState} from 'react';
-import type {Banner} from '@/domain/promotions';
-import {useServices} from '@/services/ServicesContext';
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {useFetchedBanner} from './useFetchedBanner';
+import {useHasElapsed} from './useHasElapsed';
 import {useTouchIdle} from './useTouchIdle';
 
-/** The slot is reserved from the start, so the only change of layout is its collapse. */
+const STARTUP_INTERVAL_MILLISECONDS = 1000;
+
+/**
+ * A blank slot is reserved from the start, so a banner normally appears without moving the content.
+ * The slot is resized while another screen covers it. While it is visible and idle, it also
+ * collapses in the start-up interval, and expands for a banner.
+ */
 export function useBannerViewModel() {
-  const {backend} = useServices();
+  const isFocused = useIsFocused();
+  const banner = useFetchedBanner(isFocused);
   const {isIdle, touchHandlers} = useTouchIdle();
-  // Undefined while loading, null when there is none.
-  const [banner, setBanner] = useState<Banner | null>();
-  const [isCollapsed, setIsCollapsed] = useState(!backend);
+  const isStartup = !useHasElapsed(STARTUP_INTERVAL_MILLISECONDS);
+  const [isCollapsed, setIsCollapsed] = useState(false);
 
-  useEffect(() => {
-    backend?.fetchBanner().then(setBanner, () => setBanner(null));
-  }, [backend]);
-
-  if (banner === null && isIdle && !isCollapsed) {
-    setIsCollapsed(true);
+  const canResize = !isFocused || (isIdle && (isStartup || isCollapsed));
+  if (canResize && isCollapsed !== (banner === null)) {
+    setIsCollapsed(!isCollapsed);
   }
   return {banner, isCollapsed, touchHandlers};
 }

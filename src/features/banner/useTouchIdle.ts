@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
 import type {PointerEvent, ViewProps} from 'react-native';
 
-/** Longer than the interval within a double tap. */
-const IDLE_DELAY_MILLISECONDS = 500;
+/** Longer than a finger takes from one control to the next. */
+const IDLE_DELAY_MILLISECONDS = 3000;
 
 /**
- * Reports whether no finger is on the view that takes `touchHandlers`, or was a moment ago.
+ * `isIdle` is false during a touch on the view with `touchHandlers` and for the idle delay after it.
  * A native gesture cancels React Native's touch while the finger stays down, so a cancelled touch
  * counts as down until a later touch ends.
  */
