@@ -5,6 +5,7 @@ import {getButton, getVisibleElement, pressButtons} from './support/locators';
 import {
   createLayout,
   getBox,
+  getCenter,
   getClothBox,
   getDrawnPosition,
   getScreenPoint,
@@ -18,19 +19,19 @@ const [cueBall, redBall, yellowBall] = layout.balls;
 function expectCueBallAt(
   page: Page,
   position: {x: number; y: number},
-  tolerance = 0.5,
+  toleranceMm = 0.5,
 ) {
   return expect
     .poll(async () =>
       getDistance(await getDrawnPosition(page, 'cue'), position),
     )
-    .toBeLessThan(tolerance);
+    .toBeLessThan(toleranceMm);
 }
 
 test.use({hasTouch: true});
 test.beforeEach(({page}) => openApp(page, {layout}));
 
-test('a dragged ball shows beside the finger, and survives a restart', async ({
+test('a dragged ball is shown in the loupe, and its position persists across a restart', async ({
   page,
 }) => {
   const touchscreen = await createTouchscreen(page);
@@ -38,7 +39,7 @@ test('a dragged ball shows beside the finger, and survives a restart', async ({
   const [start, end] = await Promise.all(
     [cueBall, destination].map(point => getScreenPoint(page, point)),
   );
-  // The finger lands at the edge of the 44 pt target, not on the ball.
+  // The touch starts at the edge of the 44 pt target, not on the ball.
   await touchscreen.pressFingers([{x: start.x + 21, y: start.y}]);
   await touchscreen.moveFingers([{x: end.x + 21, y: end.y}]);
   const loupe = page.getByTestId('drag-loupe');
@@ -54,7 +55,7 @@ test('a dragged ball shows beside the finger, and survives a restart', async ({
   await expectCueBallAt(page, destination);
 });
 
-test('a ball rests on a cushion or another ball, and snaps back from an invalid drop', async ({
+test('a drop resolves to a cushion or ball contact, and an invalid drop is reverted', async ({
   page,
 }) => {
   const touchscreen = await createTouchscreen(page);
@@ -88,7 +89,7 @@ test('a ball rests on a cushion or another ball, and snaps back from an invalid 
   expect(hapticCount).toBe(2);
 });
 
-test('two fingers zoom about themselves up to 6×, one pans, and the mini-map zooms out', async ({
+test('a pinch zooms about its focus up to 6×, a drag pans, and the mini-map zooms out', async ({
   page,
 }) => {
   const touchscreen = await createTouchscreen(page);
@@ -97,7 +98,7 @@ test('two fingers zoom about themselves up to 6×, one pans, and the mini-map zo
   const miniMap = getButton(page, 'Mini-map. Zoom out');
   await expect(miniMap).toBeHidden();
 
-  // The fingers land on the red ball, which must not move.
+  // The pinch starts on the red ball, which must not move.
   const tablePoint = {x: 1350, y: 640};
   const focus = await getScreenPoint(page, tablePoint);
   await touchscreen.pinchAbout(focus, 60, 240);
@@ -131,15 +132,68 @@ test('two fingers zoom about themselves up to 6×, one pans, and the mini-map zo
   ).toBeLessThan(3);
 });
 
-test('a ball moves by steps without touching the table', async ({page}) => {
-  await getButton(page, /^White ball/).press('Enter');
-  await pressButtons(page, 'Move up', 'Move up', 'Move left');
-  await expect(
-    getButton(page, 'White ball, My ball, long 58 · short 29'),
-  ).toBeVisible();
-  await page.getByRole('radio', {name: '0.5 mm'}).click();
-  await pressButtons(page, 'Move right', 'Done');
-  await expectCueBallAt(page, {x: 781, y: 390}, 0.2);
+test.describe('at 320 × 568', () => {
+  test.use({viewport: {width: 320, height: 568}});
+
+  test('the step pad stays outside the table, and moves the last selected or dragged ball', async ({
+    page,
+  }) => {
+    await getButton(page, /^White ball/).press('Enter');
+    await pressButtons(page, 'Move up', 'Move up', 'Move left');
+    await expect(page.getByRole('status')).toHaveText('58.0 · 29.0');
+    await pressButtons(page, 'Step size: 1 point', 'Move right');
+    await expectCueBallAt(page, {x: 781, y: 390}, 0.2);
+    expect((await getClothBox(page)).width).toBeGreaterThan(150);
+    expect((await getBox(getButton(page, 'Move left'))).left).toBeGreaterThan(
+      (await getBox(getVisibleElement(page, 'table'))).right,
+    );
+
+    const touchscreen = await createTouchscreen(page);
+    await touchscreen.dragFingers(
+      [await getScreenPoint(page, redBall)],
+      [await getScreenPoint(page, {x: 1775, y: 710})],
+    );
+    await expect(page.getByRole('status')).toHaveText('30.0 · 20.0');
+    await pressButtons(page, 'Step size: 0.5 mm', 'Move right', 'Done');
+    await expect(getButton(page, 'Red ball, long 30 · short 30')).toBeVisible();
+  });
+});
+
+test('a zoomed view follows a dropped ball and a mini-map drag, and Place balls resets it', async ({
+  page,
+}) => {
+  const touchscreen = await createTouchscreen(page);
+  const table = getVisibleElement(page, 'table');
+  const miniMap = getButton(page, 'Mini-map. Zoom out');
+  const start = await getScreenPoint(page, cueBall);
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.wheel(0, -2000);
+  await miniMap.waitFor();
+
+  const {top} = await getBox(table);
+  await touchscreen.dragFingers([start], [{x: start.x, y: top - 50}]);
+  await expect(getButton(page, /^White ball.*long 4\d/)).toBeAttached();
+  await expect
+    .poll(async () => (await getBox(page.getByTestId('ball-cue'))).top - top)
+    .toBeCloseTo(26, 0);
+
+  const miniMapCenter = await getCenter(miniMap);
+  await page.mouse.move(miniMapCenter.x, miniMapCenter.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(miniMapCenter.x, miniMapCenter.y, {steps: 5});
+  await page.mouse.up();
+  await expect
+    .poll(async () =>
+      getDistance(await getScreenPoint(page, redBall), await getCenter(table)),
+    )
+    .toBeLessThan(1);
+
+  await pressButtons(page, 'Place balls');
+  expect((await getClothBox(page)).width).toBeGreaterThan(1500);
+  await pressButtons(page.getByRole('dialog'), 'Place balls');
+  await expect
+    .poll(async () => (await getClothBox(page)).width)
+    .toBeLessThan(300);
 });
 
 test('the cue ball, game and size switch from the table, and Place balls resets it', async ({

@@ -15,7 +15,7 @@ export function createLayout(...positions: [number, number][]): TableLayout {
   };
 }
 
-/** Unlike Playwright's bounding box, this leaves out an SVG shape's stroke. */
+/** Unlike Playwright's bounding box, this excludes an SVG shape's stroke. */
 export function getBox(locator: Locator): Promise<DOMRect> {
   return locator.evaluate(element => element.getBoundingClientRect().toJSON());
 }
@@ -29,7 +29,7 @@ export function getClothBox(page: Page) {
   return getBox(getVisibleElement(page, 'table').getByTestId('cloth'));
 }
 
-/** Where a point of the upright Large table is on screen. */
+/** The screen position of a point of the upright Large table. */
 export async function getScreenPoint(
   page: Page,
   {x, y}: Point,
@@ -41,7 +41,7 @@ export async function getScreenPoint(
   };
 }
 
-/** Where a ball is drawn on the upright Large table, in millimetres. */
+/** The drawn position of a ball on the upright Large table, in millimetres. */
 export async function getDrawnPosition(
   page: Page,
   ballId: BallId,

@@ -3,16 +3,18 @@ import type {BallColor, BallId, TableLayout} from '@/engine/table/types';
 export const CUE_COLORS = ['white', 'yellow'] as const;
 export type CueColor = (typeof CUE_COLORS)[number];
 
-/** A layout as the player sees it. */
+export type TableSetup = Pick<TableLayout, 'game' | 'tableSize'>;
+
+/** A layout with the colour of its cue ball. */
 export interface PlayerLayout extends TableLayout {
   cueColor: CueColor;
 }
 
 export const TABLE_SOURCES = ['manual', 'photo', 'shared'] as const;
-/** How the balls of the user's own table were placed. */
+/** How the balls on the Table screen were placed. */
 export type TableSource = (typeof TABLE_SOURCES)[number];
 
-/** Where an analysed layout comes from; practice on it is credited there. */
+/** The origin of an analysed layout, to which its practice attempts are attributed. */
 export type LayoutOrigin =
   | {source: TableSource}
   | {source: 'drill'; problemId: string}

@@ -3,7 +3,7 @@ import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
 import type {Point, TableSize} from '@/engine/table/types';
 import type {Translate} from './translator';
 
-/** A ball's edge numbers in words, to one decimal. */
+/** A ball's edge numbers as localized text, to one decimal. */
 export function describePosition(
   t: Translate,
   point: Point,

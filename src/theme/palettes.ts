@@ -5,7 +5,7 @@ export interface Palette {
   surface: string;
   surfaceAlt: string;
   surfaceRaised: string;
-  /** Behind a sheet, and behind labels that float over the table. */
+  /** Behind a sheet, and behind labels drawn over the table. */
   scrim: string;
   accent: string;
   accentSoft: string;
@@ -26,7 +26,7 @@ export interface Palette {
   success: string;
   successSurface: string;
   warning: string;
-  /** The paths of the two near misses. */
+  /** The trajectories of the too-thin and too-thick misses. */
   misses: [string, string];
   table: TableColors;
 }

@@ -1,5 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {usePanGesture} from 'react-native-gesture-handler';
+import {RULER_PADDING_POINTS} from '@/domain/diagram/edgeRuler';
 import {
   fitViewport,
   toScreenPoint,
@@ -15,8 +17,8 @@ import {LiveSpin} from '../advice/LiveSpin';
 import {PlaybackControls} from '../playback/PlaybackControls';
 import {PLAYBACK_PADDING, PlaybackTable} from '../playback/PlaybackTable';
 import {PLAYBACK_RATES, usePlayback} from '../playback/usePlayback';
-import {RULER_PADDING} from '../table-editor/EdgeRuler';
 import {TableEditor} from '../table-editor/TableEditor';
+import {ZoomSprite} from '../zoom/ZoomSprite';
 import {transferToUiRuntime} from './uiRuntime';
 
 let mockAdvanceAnimation: (elapsedMilliseconds: number) => void;
@@ -104,13 +106,14 @@ const AREA = {width: 300, height: 520};
 const samples = createSamplePaths(4).filter(({path}) => path.rank <= 4);
 
 function renderInArea(element, isHighContrast = false) {
-  render(
+  const wrapper = ({children}) => (
     <ServicesContext value={{haptics: {}}}>
       <ThemeContext value={createTheme(isHighContrast, 'en')}>
-        {element}
+        {children}
       </ThemeContext>
-    </ServicesContext>,
+    </ServicesContext>
   );
+  render(element, {wrapper});
   for (const area of screen.UNSAFE_root.findAll(
     node => node.type === 'View' && node.props.onLayout,
   )) {
@@ -118,7 +121,7 @@ function renderInArea(element, isHighContrast = false) {
   }
 }
 
-/** Runs every animated-props worklet, and gives the results by test id. */
+/** Runs every animated-props worklet, and returns the results by test id. */
 function drawFrame() {
   const entries = screen.UNSAFE_root.findAllByType('AnimatedComponent').map(
     ({props}) => [props.testID, props.animatedProps()],
@@ -218,24 +221,33 @@ test('dragging and pinching run on the UI runtime', () => {
     layout.tableSize,
     'upright',
     AREA,
-    RULER_PADDING,
+    RULER_PADDING_POINTS,
   );
   const handleBallMoved = jest.fn();
-  renderInArea(
+  const createEditor = () => (
     <TableEditor
       layout={layout}
       unconfirmedBallIds={['cue']}
       onBallMoved={handleBallMoved}
-    />,
+    />
   );
+  renderInArea(createEditor());
+  // The mock evaluates animated styles at render time.
+  function getBallCenter() {
+    screen.rerender(createEditor());
+    const {width, transform} = StyleSheet.flatten(
+      screen.UNSAFE_getByType(ZoomSprite).findByType('View').props.style,
+    );
+    const {x, y} = getCircleCenter(drawFrame()['ball-cue']);
+    expect([x, y]).toEqual([width / 2, width / 2]);
+    return {x: x + transform[0].translateX, y: y + transform[1].translateY};
+  }
   const pan = transferToUiRuntime(usePanGesture.mock.lastCall[0]);
   const target = toScreenPoint({x: 1500, y: 400}, viewport);
 
   pan.onTouchesDown({allTouches: [toScreenPoint(layout.balls[0], viewport)]});
   pan.onTouchesMove({allTouches: [target]});
-  expect(
-    getDistance(getCircleCenter(drawFrame()['ball-cue']), target),
-  ).toBeLessThan(0.01);
+  expect(getDistance(getBallCenter(), target)).toBeLessThan(0.01);
   pan.onDeactivate({canceled: false});
   expect(handleBallMoved).toHaveBeenCalledWith(
     {...layout, balls: [{id: 'cue', x: 1500, y: 400}]},
@@ -249,8 +261,5 @@ test('dragging and pinching run on the UI runtime', () => {
     }));
   pan.onTouchesDown({allTouches: getTouches(40)});
   pan.onTouchesMove({allTouches: getTouches(120)});
-  expect(getCircleCenter(drawFrame()['ball-cue']).x).toBeCloseTo(
-    target.x + 20,
-    1,
-  );
+  expect(getBallCenter().x).toBeCloseTo(target.x + 20, 1);
 });

@@ -10,12 +10,13 @@ import {
 } from '@/domain/diagram/geometry';
 import type {Label} from '@/domain/diagram/positionLabels';
 import type {Point} from '@/engine/table/types';
+import {readValue, type Animatable} from './animatable';
 
 interface PositionedViewProps<Input> extends ViewProps {
   size: Size;
-  input: DerivedValue<Input>;
-  /** A worklet that gives the view's centre in its parent. */
-  getCenter: (input: Input) => Point;
+  input: Animatable<Input>;
+  /** A worklet that returns the view's centre in its parent, or null to hide the view. */
+  getCenter: (input: Input) => Point | null;
 }
 
 /** A view of fixed size, such as a label, that moves over a diagram on the UI thread. */
@@ -27,11 +28,15 @@ export function PositionedView<Input>({
   ...viewProps
 }: PositionedViewProps<Input>) {
   const positionStyle = useAnimatedStyle(() => {
-    const {x, y} = getCenter(input.value);
+    const center = getCenter(readValue(input));
+    if (!center) {
+      return {opacity: 0};
+    }
     return {
+      opacity: 1,
       transform: [
-        {translateX: x - size.width / 2},
-        {translateY: y - size.height / 2},
+        {translateX: center.x - size.width / 2},
+        {translateY: center.y - size.height / 2},
       ],
     };
   });
@@ -48,7 +53,7 @@ interface TableLabelProps extends ViewProps {
   viewport: DerivedValue<Viewport>;
 }
 
-/** A view that stays at one point of the table. */
+/** A view anchored to one point of the table. */
 export function TableLabel({
   label: {position, size},
   viewport,
@@ -59,7 +64,7 @@ export function TableLabel({
     return toScreenPoint(position, currentViewport);
   };
   return (
-    <PositionedView
+    <PositionedView<Viewport>
       {...viewProps}
       size={size}
       input={viewport}

@@ -10,7 +10,7 @@ import {useViewport} from './DiagramCanvas';
 export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface ShapeProps<Input> extends Omit<PathProps, 'd'> {
-  /** A worklet. Reanimated does not watch shared values in its closure: pass them as `input`. */
+  /** A worklet. Reanimated does not subscribe to shared values in its closure: pass them as `input`. */
   getPathData: (viewport: Viewport, input: Input) => string;
   input?: Animatable<Input>;
 }

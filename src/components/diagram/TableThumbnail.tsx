@@ -10,7 +10,7 @@ import {LayoutBalls} from './Ball';
 import {DiagramCanvas} from './DiagramCanvas';
 import {TableSurface} from './TableSurface';
 
-const BALL_ENLARGEMENT = 2.2;
+const BALL_RADIUS_SCALE = 2.2;
 
 interface TableThumbnailProps {
   layout: PlayerLayout;
@@ -38,7 +38,7 @@ export const TableThumbnail = memo(function TableThumbnailComponent({
       viewport={fitViewport(layout.tableSize, orientation, size)}>
       <TableSurface isThumbnail />
       {children}
-      <LayoutBalls layout={layout} radiusScale={BALL_ENLARGEMENT} />
+      <LayoutBalls layout={layout} radiusScale={BALL_RADIUS_SCALE} />
     </DiagramCanvas>
   );
 });

@@ -7,7 +7,7 @@ import {MIN_TOUCH_SIZE} from '@/theme/tokens';
 import {TableLabel} from '../diagram/PositionedView';
 import type {TableZoom} from '../zoom/useTableZoom';
 
-const TARGET_SIZE = {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
+const TARGET_SIZE_POINTS = {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
 
 interface BallTargetProps {
   layout: PlayerLayout;
@@ -37,7 +37,9 @@ export function BallTarget({
     .join(', ');
 
   return (
-    <TableLabel label={{position: ball, size: TARGET_SIZE}} viewport={viewport}>
+    <TableLabel
+      label={{position: ball, size: TARGET_SIZE_POINTS}}
+      viewport={viewport}>
       <Pressable
         role={onActivate ? 'button' : 'img'}
         aria-label={label}

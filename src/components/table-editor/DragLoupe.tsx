@@ -5,26 +5,25 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
-import {toScreenPoint} from '@/domain/diagram/geometry';
+import {formatEdgeNumbers} from '@/domain/diagram/edgeRuler';
+import {centerViewport, toScreenPoint} from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
-import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
 import {createThemedStyles} from '@/theme/theme';
 import {FONT_SIZE, RADIUS} from '@/theme/tokens';
 import {DiagramCanvas} from '../diagram/DiagramCanvas';
 import {TableSurface} from '../diagram/TableSurface';
 import type {TableZoom} from '../zoom/useTableZoom';
-import {MovableBalls} from './MovableBalls';
+import {LoupeBall} from './MovableBalls';
 import type {BallDrag} from './useBallDrag';
 
 // A TextInput is the only component whose text the UI thread can set.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
-const CANVAS_SIZE = {width: 104, height: 76};
-const READOUT_HEIGHT = 26;
-/** Points per millimetre. */
-const LOUPE_SCALE = 0.5;
-/** Points from the ball's centre to the loupe, which clear a fingertip. */
-const FINGER_CLEARANCE = 48;
+const CANVAS_SIZE_POINTS = {width: 104, height: 76};
+const READOUT_HEIGHT_POINTS = 26;
+const LOUPE_SCALE_POINTS_PER_MM = 0.5;
+/** From the ball's centre to the loupe. It exceeds the radius of a fingertip. */
+const FINGER_CLEARANCE_POINTS = 48;
 
 interface DragLoupeProps {
   layout: PlayerLayout;
@@ -40,51 +39,50 @@ export function DragLoupe({
 }: DragLoupeProps) {
   const styles = useStyles();
 
-  const loupeViewport = useDerivedValue(() => {
-    const originViewport = {
-      ...frame.fitted,
-      scale: LOUPE_SCALE,
-      centerX: 0,
-      centerY: 0,
-    };
-    const {x, y} = toScreenPoint(
+  const loupeViewport = useDerivedValue(() =>
+    centerViewport(
+      {
+        ...frame.fitted,
+        area: CANVAS_SIZE_POINTS,
+        scale: LOUPE_SCALE_POINTS_PER_MM,
+      },
       draggedBall.value ?? {x: 0, y: 0},
-      originViewport,
-    );
-    return {
-      ...originViewport,
-      centerX: CANVAS_SIZE.width / 2 - x,
-      centerY: CANVAS_SIZE.height / 2 - y,
-    };
-  });
+    ),
+  );
 
   const positionStyle = useAnimatedStyle(() => {
     if (!draggedBall.value) {
       return {opacity: 0};
     }
-    const {width, height} = CANVAS_SIZE;
-    const {x, y} = toScreenPoint(draggedBall.value, viewport.value);
-    const top = y - FINGER_CLEARANCE - height - READOUT_HEIGHT;
-    const sideLeft =
-      x > frame.fitted.area.width / 2
-        ? x - FINGER_CLEARANCE - width
-        : x + FINGER_CLEARANCE;
-    const left = top < 0 ? sideLeft : x - width / 2;
+    const {area} = frame.fitted;
+    const {width, height} = CANVAS_SIZE_POINTS;
+    const center = toScreenPoint(draggedBall.value, viewport.value);
+    const x = clamp(center.x, 0, area.width);
+    const top =
+      Math.min(center.y, area.height) -
+      FINGER_CLEARANCE_POINTS -
+      height -
+      READOUT_HEIGHT_POINTS;
+    // On the right of the finger, the loupe can extend over a side panel.
+    const besideFingerLeft =
+      x > Math.max(area.width / 2, FINGER_CLEARANCE_POINTS + width)
+        ? x - FINGER_CLEARANCE_POINTS - width
+        : x + FINGER_CLEARANCE_POINTS;
+    const aboveFingerLeft = clamp(x - width / 2, 0, area.width - width);
     return {
       opacity: 1,
       transform: [
-        {translateX: clamp(left, 0, frame.fitted.area.width - width)},
+        {translateX: top < 0 ? besideFingerLeft : aboveFingerLeft},
         {translateY: Math.max(top, 0)},
       ],
     };
   });
 
   const readoutProps = useAnimatedProps(() => {
-    const {long, short} = getEdgeNumbers(
+    const text = formatEdgeNumbers(
       draggedBall.value ?? {x: 0, y: 0},
       frame.fitted.table,
     );
-    const text = `${long.toFixed(1)} · ${short.toFixed(1)}`;
     return {text, defaultValue: text};
   });
 
@@ -94,9 +92,16 @@ export function DragLoupe({
       testID="drag-loupe"
       style={[styles.loupe, positionStyle]}>
       <View style={styles.clip}>
-        <DiagramCanvas size={CANVAS_SIZE} viewport={loupeViewport}>
+        <DiagramCanvas size={CANVAS_SIZE_POINTS} viewport={loupeViewport}>
           <TableSurface />
-          <MovableBalls testIdPrefix="loupe" layout={layout} balls={balls} />
+          {layout.balls.map(ball => (
+            <LoupeBall
+              key={ball.id}
+              layout={layout}
+              ball={ball}
+              balls={balls}
+            />
+          ))}
         </DiagramCanvas>
         <AnimatedTextInput
           readOnly
@@ -120,8 +125,8 @@ const useStyles = createThemedStyles(({colors, fonts}) => ({
     backgroundColor: colors.background,
   },
   readout: {
-    width: CANVAS_SIZE.width,
-    height: READOUT_HEIGHT,
+    width: CANVAS_SIZE_POINTS.width,
+    height: READOUT_HEIGHT_POINTS,
     padding: 0,
     color: colors.text,
     fontFamily: fonts.bold,

@@ -3,36 +3,40 @@ import {toScreenPoint} from '@/domain/diagram/geometry';
 import {getCircleData} from '@/domain/diagram/pathData';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
-import type {BallId, BallPosition, Point} from '@/engine/table/types';
+import type {BallPosition, Point} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
+import type {Animatable} from '../diagram/animatable';
 import {Ball} from '../diagram/Ball';
 import {Shape} from '../diagram/Shape';
+import type {TableZoom} from '../zoom/useTableZoom';
+import {SPRITE_ORIGIN, ZoomSprite} from '../zoom/ZoomSprite';
 import type {BallDrag} from './useBallDrag';
 
-/** Points between a ball and the ring around it. */
-const RING_GAP = 4;
+/** Between a ball and the ring around it. */
+const RING_GAP_POINTS = 4;
 
-interface MovableBallsProps {
+interface MovableBallProps extends Pick<BallDrag, 'balls'> {
   layout: PlayerLayout;
-  balls: BallDrag['balls'];
-  highlightedBallIds?: readonly BallId[];
-  testIdPrefix: string;
+  ball: BallPosition;
+  isHighlighted?: boolean;
 }
 
-function MovableBall({
-  layout,
-  balls,
-  highlightedBallIds,
-  testIdPrefix,
-  ball,
-}: MovableBallsProps & {ball: BallPosition}) {
-  const {colors, lineWidth} = useTheme();
-  const radius = BALL_RADIUS[layout.game];
-  const isHighlighted = highlightedBallIds?.includes(ball.id);
-  const position = useDerivedValue<Point>(
+function useDraggedPosition({ball, balls}: MovableBallProps) {
+  return useDerivedValue<Point>(
     () => balls.value.find(({id}) => id === ball.id) ?? ball,
   );
+}
 
+/** A ball with a thick ring when it is highlighted, and otherwise a thin one if it is the cue ball. */
+function RingedBall({
+  layout,
+  ball,
+  isHighlighted,
+  position,
+  testID,
+}: MovableBallProps & {position: Animatable<Point>; testID?: string}) {
+  const {colors, lineWidth} = useTheme();
+  const radius = BALL_RADIUS[layout.game];
   return (
     <>
       {(isHighlighted || ball.id === 'cue') && (
@@ -42,7 +46,7 @@ function MovableBall({
             'worklet';
             return getCircleData(
               toScreenPoint(center, viewport),
-              radius * viewport.scale + RING_GAP,
+              radius * viewport.scale + RING_GAP_POINTS,
             );
           }}
           stroke={isHighlighted ? colors.warning : colors.text}
@@ -51,7 +55,7 @@ function MovableBall({
         />
       )}
       <Ball
-        testID={`${testIdPrefix}-${ball.id}`}
+        testID={testID}
         color={getBallColor(ball.id, layout.cueColor)}
         radius={radius}
         position={position}
@@ -60,9 +64,27 @@ function MovableBall({
   );
 }
 
-/** The balls at their dragged positions. A thin ring marks the cue ball. */
-export function MovableBalls(props: MovableBallsProps) {
-  return props.layout.balls.map(ball => (
-    <MovableBall key={ball.id} {...props} ball={ball} />
-  ));
+/** A ball of the zoomable table, on a canvas of its own. */
+export function TableBall({
+  tableZoom,
+  ...props
+}: MovableBallProps & {tableZoom: TableZoom}) {
+  return (
+    <ZoomSprite
+      tableZoom={tableZoom}
+      position={useDraggedPosition(props)}
+      radiusMm={BALL_RADIUS[props.layout.game]}
+      paddingPoints={2 * RING_GAP_POINTS}>
+      <RingedBall
+        {...props}
+        testID={`ball-${props.ball.id}`}
+        position={SPRITE_ORIGIN}
+      />
+    </ZoomSprite>
+  );
+}
+
+/** A ball on the loupe's canvas. */
+export function LoupeBall(props: MovableBallProps) {
+  return <RingedBall {...props} position={useDraggedPosition(props)} />;
 }

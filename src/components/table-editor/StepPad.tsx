@@ -3,93 +3,103 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {SNAP_STEP} from '@/domain/placement/dropBall';
+import {SNAP_STEP_MM} from '@/domain/placement/dropBall';
+import type {BallStep} from '@/domain/placement/stepBall';
 import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
-import type {BallPosition, Point} from '@/engine/table/types';
-import {describePosition} from '@/i18n/describePosition';
+import type {TableSize} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
-import {SPACING} from '@/theme/tokens';
-import {BallIcon} from '../diagram/BallIcon';
-import {AppText} from '../ui/AppText';
-import {Card} from '../ui/Card';
+import {useTheme} from '@/theme/theme';
+import {FONT_SIZE, SPACING} from '@/theme/tokens';
+import {useIsShortScreen} from '@/theme/useIsShortScreen';
+import {Chip} from '../Chip';
 import {IconButton} from '../ui/IconButton';
-import {SegmentedControl} from '../ui/SegmentedControl';
-import {useAnnouncement} from '../ui/useAnnouncement';
+import {useTapGuard} from '../ui/useTapGuard';
 
 /** Screen directions on the upright table, in table coordinates. */
-const DIRECTIONS = [
-  {name: 'left', icon: ArrowLeft, x: 0, y: 1},
-  {name: 'up', icon: ArrowUp, x: 1, y: 0},
-  {name: 'down', icon: ArrowDown, x: -1, y: 0},
-  {name: 'right', icon: ArrowRight, x: 0, y: -1},
-] as const;
+const DIRECTIONS = {
+  left: {icon: ArrowLeft, axis: 'y', sign: 1},
+  up: {icon: ArrowUp, axis: 'x', sign: 1},
+  down: {icon: ArrowDown, axis: 'x', sign: -1},
+  right: {icon: ArrowRight, axis: 'y', sign: -1},
+} as const;
 
-const STEP_NAMES = ['fine', 'point', 'diamond'] as const;
+const NEXT_STEP_SIZE = {
+  point: 'fine',
+  fine: 'diamond',
+  diamond: 'point',
+} as const;
 
 interface StepPadProps {
-  layout: PlayerLayout;
-  ball: BallPosition;
-  edge: 'top' | 'bottom';
-  onMove: (point: Point) => void;
+  tableSize: TableSize;
+  onStep: (step: BallStep) => void;
   onClose: () => void;
 }
 
-/** Moves one ball by exact steps, without dragging. */
-export function StepPad({layout, ball, edge, onMove, onClose}: StepPadProps) {
+/** The controls of a `PanelLayout` that move one ball by exact steps. */
+export function StepPad({tableSize, onStep, onClose}: StepPadProps) {
   const t = useTranslation();
-  const [stepName, setStepName] =
-    useState<(typeof STEP_NAMES)[number]>('point');
-  const {length} = TABLE_DIMENSIONS[layout.tableSize];
-  const step = {fine: SNAP_STEP, point: length / 80, diamond: length / 8}[
-    stepName
+  const {colors} = useTheme();
+  const isColumn = useIsShortScreen();
+  useTapGuard();
+  const [stepSize, setStepSize] =
+    useState<keyof typeof NEXT_STEP_SIZE>('point');
+  const {length} = TABLE_DIMENSIONS[tableSize];
+  const stepMm = {fine: SNAP_STEP_MM, point: length / 80, diamond: length / 8}[
+    stepSize
   ];
-  const position = describePosition(t, ball, layout.tableSize);
-  useAnnouncement(position);
+  const stepLabel = t(`table.step.${stepSize}`);
+
+  function renderArrow(direction: keyof typeof DIRECTIONS) {
+    const {icon, axis, sign} = DIRECTIONS[direction];
+    return (
+      <IconButton
+        variant="raised"
+        icon={icon}
+        label={t(`table.move.${direction}`)}
+        onPress={() => onStep({axis, distanceMm: sign * stepMm})}
+      />
+    );
+  }
 
   return (
-    <Card style={[styles.pad, styles[edge]]}>
-      <View style={styles.row}>
-        <BallIcon color={getBallColor(ball.id, layout.cueColor)} />
-        <AppText aria-live="polite" size="small" bold compact>
-          {position}
-        </AppText>
-      </View>
-      <View style={styles.row}>
-        {DIRECTIONS.map(({name, icon, x, y}) => (
-          <IconButton
-            key={name}
-            variant="raised"
-            icon={icon}
-            label={t(`table.move.${name}`)}
-            onPress={() => onMove({x: ball.x + x * step, y: ball.y + y * step})}
+    <>
+      {isColumn ? (
+        <View style={styles.arrowCross}>
+          {renderArrow('up')}
+          <View style={styles.arrowRow}>
+            {renderArrow('left')}
+            {renderArrow('right')}
+          </View>
+          {renderArrow('down')}
+        </View>
+      ) : (
+        <View style={styles.arrowRow}>
+          {renderArrow('left')}
+          {renderArrow('up')}
+          {renderArrow('down')}
+          {renderArrow('right')}
+        </View>
+      )}
+      <Chip
+        label={stepLabel}
+        icon={
+          <ChevronsUpDown
+            size={FONT_SIZE.caption}
+            color={colors.textSecondary}
           />
-        ))}
-        <IconButton icon={Check} label={t('common.done')} onPress={onClose} />
-      </View>
-      <SegmentedControl
-        label={t('table.stepSize')}
-        options={STEP_NAMES.map(value => ({
-          value,
-          label: t(`table.step.${value}`),
-        }))}
-        value={stepName}
-        onChange={setStepName}
+        }
+        aria-label={`${t('table.stepSize')}: ${stepLabel}`}
+        onPress={() => setStepSize(NEXT_STEP_SIZE[stepSize])}
       />
-    </Card>
+      <IconButton icon={Check} label={t('common.done')} onPress={onClose} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: {position: 'absolute', alignSelf: 'center', padding: SPACING.xs},
-  top: {top: 0},
-  bottom: {bottom: 0},
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-  },
+  arrowCross: {alignItems: 'center'},
+  arrowRow: {flexDirection: 'row', gap: SPACING.xxs},
 });

@@ -1,102 +1,88 @@
-import {useState} from 'react';
-import {toScreenPoint, type Size} from '@/domain/diagram/geometry';
-import type {PlayerLayout} from '@/domain/layout';
-import {dropBall} from '@/domain/placement/dropBall';
-import {clampToTable} from '@/engine/table/clampToTable';
-import type {BallId, Point} from '@/engine/table/types';
-import {useTranslation} from '@/i18n/useTranslation';
-import {useServices} from '@/services/ServicesContext';
-import {MeasuredArea} from '../ui/MeasuredArea';
-import {useToast} from '../ui/Toast';
-import {useTableZoom} from '../zoom/useTableZoom';
-import {ZoomableTable, ZoomLayer} from '../zoom/ZoomableTable';
+import {useEffect, type ReactNode} from 'react';
+import {RULER_PADDING_POINTS} from '@/domain/diagram/edgeRuler';
+import type {Size} from '@/domain/diagram/geometry';
+import {NO_ZOOM, panIntoView} from '@/domain/diagram/zoom';
+import {BALL_RADIUS} from '@/engine/table/dimensions';
+import type {BallId, Game, Point} from '@/engine/table/types';
+import {EdgeRuler} from '../diagram/EdgeRuler';
+import {animateZoom, useTableZoom, type TableZoom} from '../zoom/useTableZoom';
+import {ZoomableTable} from '../zoom/ZoomableTable';
+import {BallTags} from './BallTags';
 import {BallTarget} from './BallTarget';
-import {CheckPositionTags} from './CheckPositionTags';
 import {DragLoupe} from './DragLoupe';
-import {EdgeRuler, RULER_PADDING} from './EdgeRuler';
-import {MovableBalls} from './MovableBalls';
+import {TableBall} from './MovableBalls';
+import {PanelLayout} from './PanelLayout';
 import {StepPad} from './StepPad';
 import {useBallDrag} from './useBallDrag';
+import {
+  useBallEditing,
+  type BallEditing,
+  type BallEditingOptions,
+} from './useBallEditing';
 
-interface TableEditorProps {
-  layout: PlayerLayout;
-  /** Balls that carry the "check position" tag. */
+/** The minimum distance from a moved ball to the edge of a zoomed view. It exceeds the ruler's width. */
+const BALL_MARGIN_POINTS = 26;
+
+interface TableEditorProps extends BallEditingOptions {
+  /** Balls that have the "check position" tag. */
   unconfirmedBallIds?: readonly BallId[];
-  /** Without it the balls are locked. */
-  onBallMoved?: (layout: PlayerLayout, ballId: BallId) => void;
+  /** Shown next to the table, except while the step pad replaces it. */
+  panel?: ReactNode;
+}
+
+function panToBall({frame, zoom, scale}: TableZoom, center: Point, game: Game) {
+  const currentZoom = zoom.get();
+  if (currentZoom.factor > 1) {
+    const marginPoints = BALL_RADIUS[game] * scale.get() + BALL_MARGIN_POINTS;
+    animateZoom(zoom, panIntoView(frame, currentZoom, center, marginPoints));
+  }
 }
 
 function SizedTableEditor({
   layout,
+  resetKey,
   unconfirmedBallIds = [],
   onBallMoved,
+  editing: {selectedBall, selectBall, handleDrop},
   area,
-}: TableEditorProps & {area: Size}) {
-  const t = useTranslation();
-  const showToast = useToast();
-  const {haptics} = useServices();
+}: TableEditorProps & {editing: BallEditing; area: Size}) {
+  const {game, tableSize} = layout;
   const tableZoom = useTableZoom(
-    layout.tableSize,
+    tableSize,
     'upright',
     area,
-    RULER_PADDING,
+    RULER_PADDING_POINTS,
   );
-  const [selection, setSelection] = useState<{
-    ballId: BallId;
-    padEdge: 'top' | 'bottom';
-  } | null>(null);
-  const selectedBall = layout.balls.find(({id}) => id === selection?.ballId);
-
-  function moveBall(ballId: BallId, point: Point): boolean {
-    const outcome = dropBall(layout, ballId, point);
-    if ('rejection' in outcome) {
-      haptics.triggerHaptic('warning');
-      showToast(t(`table.rejection.${outcome.rejection}`));
-      return false;
-    }
-    onBallMoved?.(outcome.layout, ballId);
-    return true;
-  }
-
-  function selectBall(ballId: BallId | null) {
-    const ball = layout.balls.find(({id}) => id === ballId);
-    const isInUpperHalf =
-      ball && toScreenPoint(ball, tableZoom.viewport.get()).y < area.height / 2;
-    setSelection(ballId && {ballId, padEdge: isInUpperHalf ? 'bottom' : 'top'});
-  }
-
+  const {zoom} = tableZoom;
   const drag = useBallDrag(layout, tableZoom, {
-    onDrop: moveBall,
+    onDrop(ballId, point) {
+      const isAccepted = handleDrop(ballId, point);
+      if (isAccepted) {
+        panToBall(tableZoom, point, game);
+      }
+      return isAccepted;
+    },
     onTap: selectBall,
   });
 
-  const editingControls = (
-    <>
-      {selection && selectedBall && (
-        <StepPad
-          layout={layout}
-          ball={selectedBall}
-          edge={selection.padEdge}
-          onMove={point =>
-            moveBall(
-              selectedBall.id,
-              clampToTable(point, 0, tableZoom.frame.fitted.table),
-            )
-          }
-          onClose={() => setSelection(null)}
-        />
-      )}
-      <DragLoupe layout={layout} tableZoom={tableZoom} drag={drag} />
-    </>
-  );
+  useEffect(() => {
+    if (selectedBall) {
+      panToBall(tableZoom, selectedBall, game);
+    }
+  }, [tableZoom, selectedBall, game]);
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, resetKey, game]);
 
   return (
     <ZoomableTable
       layout={layout}
       tableZoom={tableZoom}
-      dragHandlers={onBallMoved && drag.handlers}
-      overlay={onBallMoved && editingControls}>
-      <EdgeRuler tableZoom={tableZoom} />
+      touchHandlers={onBallMoved && drag.handlers}
+      overlay={
+        onBallMoved && (
+          <DragLoupe layout={layout} tableZoom={tableZoom} drag={drag} />
+        )
+      }>
+      <EdgeRuler viewport={tableZoom.viewport} />
       {layout.balls.map(ball => (
         <BallTarget
           key={ball.id}
@@ -107,30 +93,45 @@ function SizedTableEditor({
           onActivate={onBallMoved && (() => selectBall(ball.id))}
         />
       ))}
-      <CheckPositionTags
+      <BallTags
         layout={layout}
-        ballIds={unconfirmedBallIds}
+        balls={drag.balls}
+        selectedBall={selectedBall}
+        unconfirmedBallIds={unconfirmedBallIds}
         tableZoom={tableZoom}
       />
-      <ZoomLayer tableZoom={tableZoom}>
-        <MovableBalls
-          testIdPrefix="ball"
+      {layout.balls.map(ball => (
+        <TableBall
+          key={ball.id}
           layout={layout}
+          ball={ball}
           balls={drag.balls}
-          highlightedBallIds={
-            selectedBall ? [selectedBall.id] : unconfirmedBallIds
+          tableZoom={tableZoom}
+          isHighlighted={
+            selectedBall
+              ? ball === selectedBall
+              : unconfirmedBallIds.includes(ball.id)
           }
         />
-      </ZoomLayer>
+      ))}
     </ZoomableTable>
   );
 }
 
-/** The upright table with its edge numbers, filling the free space. */
-export function TableEditor(props: TableEditorProps) {
+/** The upright table with its edge numbers and its panel, filling the free space. */
+export function TableEditor({panel, ...props}: TableEditorProps) {
+  const editing = useBallEditing(props);
+  const {selectedBall} = editing;
+  const stepPad = selectedBall && (
+    <StepPad
+      tableSize={props.layout.tableSize}
+      onStep={step => editing.handleStep(selectedBall.id, step)}
+      onClose={() => editing.selectBall(null)}
+    />
+  );
   return (
-    <MeasuredArea>
-      {area => <SizedTableEditor {...props} area={area} />}
-    </MeasuredArea>
+    <PanelLayout panel={stepPad ?? panel}>
+      {area => <SizedTableEditor {...props} editing={editing} area={area} />}
+    </PanelLayout>
   );
 }

@@ -13,23 +13,20 @@ import type {
 } from '@/engine/table/types';
 import {MIN_TOUCH_SIZE} from '@/theme/tokens';
 import type {TableZoom} from '../zoom/useTableZoom';
-import type {DragHandlers} from '../zoom/useZoomGesture';
-
-/** A touch that moves less than this many points is a tap. */
-const TAP_TOLERANCE = 3;
+import type {TouchHandlers} from '../zoom/useZoomGesture';
 
 export interface BallDrag {
-  /** Where each ball is drawn. */
+  /** The drawn position of each ball. */
   balls: SharedValue<BallPosition[]>;
   /** The ball under the finger, once the finger has moved. */
   draggedBall: SharedValue<BallPosition | null>;
-  handlers: DragHandlers;
+  handlers: TouchHandlers;
 }
 
 interface BallDragCallbacks {
   /** Returns whether the layout changes; otherwise the ball snaps back. */
   onDrop: (ballId: BallId, point: Point) => boolean;
-  /** Null for a touch away from every ball. */
+  /** `ballId` is null for a tap outside every ball's touch target. */
   onTap: (ballId: BallId | null) => void;
 }
 
@@ -40,9 +37,7 @@ export function useBallDrag(
 ): BallDrag {
   const balls = useSharedValue(layout.balls);
   const draggedBall = useSharedValue<BallPosition | null>(null);
-  const dragStart = useSharedValue<{ball: BallPosition; touch: Point} | null>(
-    null,
-  );
+  const touchedBall = useSharedValue<BallPosition | null>(null);
   const radius = BALL_RADIUS[layout.game];
 
   useEffect(() => balls.set(layout.balls), [balls, layout.balls]);
@@ -53,44 +48,41 @@ export function useBallDrag(
     }
   };
 
-  const beginDrag = (touch: Point) => {
+  const findBallAt = (touch: Point) => {
     'worklet';
-    let nearestDistance = Infinity;
-    dragStart.value = null;
+    let nearestBall: BallPosition | null = null;
+    // At least the radius of the circle that contains the square touch target.
+    let maxDistance = Math.max(
+      MIN_TOUCH_SIZE / Math.SQRT2,
+      radius * viewport.value.scale,
+    );
     for (const ball of balls.value) {
       const center = toScreenPoint(ball, viewport.value);
       const distance = Math.hypot(center.x - touch.x, center.y - touch.y);
-      // The circle that contains the square touch target.
-      const reach = Math.max(
-        MIN_TOUCH_SIZE / Math.SQRT2,
-        radius * viewport.value.scale,
-      );
-      if (distance <= reach && distance < nearestDistance) {
-        nearestDistance = distance;
-        dragStart.value = {ball, touch: {x: touch.x, y: touch.y}};
+      if (distance <= maxDistance) {
+        maxDistance = distance;
+        nearestBall = ball;
       }
     }
-    if (!dragStart.value) {
-      scheduleOnRN(onTap, null);
-    }
-    return dragStart.value !== null;
+    return nearestBall;
   };
 
-  const updateDrag = (touch: Point) => {
+  const beginDrag = (touch: Point) => {
     'worklet';
-    if (!dragStart.value) {
-      return;
-    }
-    const {ball, touch: startTouch} = dragStart.value;
-    const offsetX = touch.x - startTouch.x;
-    const offsetY = touch.y - startTouch.y;
-    if (!draggedBall.value && Math.hypot(offsetX, offsetY) < TAP_TOLERANCE) {
+    touchedBall.value = findBallAt(touch);
+    return touchedBall.value !== null;
+  };
+
+  const updateDrag = (offset: Point) => {
+    'worklet';
+    const ball = touchedBall.value;
+    if (!ball) {
       return;
     }
     const {table} = viewport.value;
     const center = toScreenPoint(ball, viewport.value);
     const point = toTablePoint(
-      {x: center.x + offsetX, y: center.y + offsetY},
+      {x: center.x + offset.x, y: center.y + offset.y},
       viewport.value,
     );
     const movedBall = {
@@ -109,11 +101,18 @@ export function useBallDrag(
     'worklet';
     if (draggedBall.value) {
       scheduleOnRN(finishDrag, draggedBall.value, isCanceled);
-    } else if (dragStart.value && !isCanceled) {
-      scheduleOnRN(onTap, dragStart.value.ball.id);
     }
     draggedBall.value = null;
   };
 
-  return {balls, draggedBall, handlers: {beginDrag, updateDrag, endDrag}};
+  const handleTap = (touch: Point) => {
+    'worklet';
+    scheduleOnRN(onTap, findBallAt(touch)?.id ?? null);
+  };
+
+  return {
+    balls,
+    draggedBall,
+    handlers: {beginDrag, updateDrag, endDrag, handleTap},
+  };
 }

@@ -6,13 +6,13 @@ import {getZoomedViewport, zoomAboutPoint} from '@/domain/diagram/zoom';
 import type {PlayerLayout} from '@/domain/layout';
 import {RADIUS} from '@/theme/tokens';
 import {DiagramCanvas} from '../diagram/DiagramCanvas';
-import {TableSurface} from '../diagram/TableSurface';
 import {MiniMap} from './MiniMap';
 import type {TableZoom} from './useTableZoom';
-import {useZoomGesture, type DragHandlers} from './useZoomGesture';
+import {useZoomGesture, type TouchHandlers} from './useZoomGesture';
+import {ZoomSurface} from './ZoomSurface';
 
-/** Wheel travel, in pixels, that multiplies the zoom by e. */
-const WHEEL_ZOOM_DISTANCE = 400;
+/** The wheel travel that multiplies the zoom by e. */
+const WHEEL_ZOOM_DISTANCE_PX = 400;
 
 interface WheelEvent {
   nativeEvent: {deltaY: number; offsetX: number; offsetY: number};
@@ -23,7 +23,10 @@ interface ZoomLayerProps {
   children: ReactNode;
 }
 
-/** A canvas over the whole table. Shapes that change together share one, since a canvas is redrawn whole. */
+/**
+ * A canvas over the whole area. Android rasterizes all of it when any shape changes, so use one
+ * for all shapes that span the table, and a `ZoomSprite` for a small moving shape.
+ */
 export function ZoomLayer({tableZoom, children}: ZoomLayerProps) {
   return (
     <DiagramCanvas
@@ -37,8 +40,8 @@ export function ZoomLayer({tableZoom, children}: ZoomLayerProps) {
 
 interface ZoomableTableProps extends ZoomLayerProps {
   layout: PlayerLayout;
-  dragHandlers?: DragHandlers;
-  /** Controls above the table, which take their own touches. */
+  touchHandlers?: TouchHandlers;
+  /** Controls above the table, which receive their own touches. */
   overlay?: ReactNode;
 }
 
@@ -46,12 +49,12 @@ interface ZoomableTableProps extends ZoomLayerProps {
 export function ZoomableTable({
   layout,
   tableZoom,
-  dragHandlers,
+  touchHandlers,
   overlay,
   children,
 }: ZoomableTableProps) {
   const {frame, zoom} = tableZoom;
-  const gesture = useZoomGesture(tableZoom, dragHandlers);
+  const gesture = useZoomGesture(tableZoom, touchHandlers);
 
   // Only a browser sends wheel events.
   const wheelProps = {
@@ -62,7 +65,7 @@ export function ZoomableTable({
         getZoomedViewport(frame, zoom.get()),
       );
       const factor =
-        zoom.get().factor * Math.exp(-deltaY / WHEEL_ZOOM_DISTANCE);
+        zoom.get().factor * Math.exp(-deltaY / WHEEL_ZOOM_DISTANCE_PX);
       zoom.set(zoomAboutPoint(frame, factor, tablePoint, screenPoint));
     },
   };
@@ -75,9 +78,7 @@ export function ZoomableTable({
           collapsable={false}
           style={styles.surface}
           {...wheelProps}>
-          <ZoomLayer tableZoom={tableZoom}>
-            <TableSurface />
-          </ZoomLayer>
+          <ZoomSurface tableZoom={tableZoom} />
           {children}
         </View>
       </GestureDetector>

@@ -2,12 +2,14 @@ import {useMemo} from 'react';
 import {
   useDerivedValue,
   useSharedValue,
+  withTiming,
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import {
   fitViewport,
   type Orientation,
+  type Padding,
   type Size,
   type Viewport,
 } from '@/domain/diagram/geometry';
@@ -19,18 +21,26 @@ import {
 } from '@/domain/diagram/zoom';
 import type {TableSize} from '@/engine/table/types';
 
+const ZOOM_ANIMATION_MILLISECONDS = 200;
+
 export interface TableZoom {
   frame: ZoomFrame;
   zoom: SharedValue<Zoom>;
   viewport: DerivedValue<Viewport>;
+  /** The viewport's scale. Unlike `viewport`, it does not notify its subscribers during a pan. */
+  scale: DerivedValue<number>;
 }
 
-/** The zoom state of a table that fits `area`, less `padding` on each side, at 1×. */
+export function animateZoom(zoom: SharedValue<Zoom>, target: Zoom): void {
+  zoom.set(withTiming(target, {duration: ZOOM_ANIMATION_MILLISECONDS}));
+}
+
+/** The zoom state of a table that fits `area`, less `padding`, at 1×. */
 export function useTableZoom(
   tableSize: TableSize,
   orientation: Orientation,
   area: Size,
-  padding: number,
+  padding: Padding,
 ): TableZoom {
   const frame = useMemo(
     () => ({
@@ -41,5 +51,9 @@ export function useTableZoom(
   );
   const zoom = useSharedValue(NO_ZOOM);
   const viewport = useDerivedValue(() => getZoomedViewport(frame, zoom.value));
-  return useMemo(() => ({frame, zoom, viewport}), [frame, zoom, viewport]);
+  const scale = useDerivedValue(() => viewport.value.scale);
+  return useMemo(
+    () => ({frame, zoom, viewport, scale}),
+    [frame, zoom, viewport, scale],
+  );
 }

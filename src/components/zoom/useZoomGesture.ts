@@ -9,12 +9,17 @@ import {panZoom, zoomAboutPoint} from '@/domain/diagram/zoom';
 import type {Point} from '@/engine/table/types';
 import type {TableZoom} from './useTableZoom';
 
-/** Worklets that can take a one-finger gesture over from panning. Points are screen points. */
-export interface DragHandlers {
-  /** Returns whether the touch starts a drag. */
+/** A touch that moves a shorter distance is a tap. */
+const TAP_TOLERANCE_POINTS = 3;
+
+/** Worklets that handle one-finger gestures. Points are in screen coordinates. */
+export interface TouchHandlers {
+  /** Returns whether the touch drags an object instead of panning. */
   beginDrag: (point: Point) => boolean;
-  updateDrag: (point: Point) => void;
+  /** `offset` is measured from the point of `beginDrag`. */
+  updateDrag: (offset: Point) => void;
   endDrag: (isCanceled: boolean) => void;
+  handleTap: (point: Point) => void;
 }
 
 function measurePinch([first, second]: readonly Point[]) {
@@ -27,22 +32,24 @@ function measurePinch([first, second]: readonly Point[]) {
 
 /**
  * Two fingers zoom and pan; one pans or drags. It all runs on the UI thread. The pinch is read from
- * the touches, because a pinch recognizer's slop lets the table slip under the fingers.
+ * the touches, because a pinch recognizer's slop would offset the table from the fingers.
  */
 export function useZoomGesture(
   {frame, zoom, viewport}: TableZoom,
-  dragHandlers?: DragHandlers,
+  touchHandlers?: TouchHandlers,
 ) {
   const pinchStart = useSharedValue({
     factorPerSpan: 1,
     tablePoint: {x: 0, y: 0},
   });
   const mode = useSharedValue<'idle' | 'pan' | 'drag' | 'pinch'>('idle');
+  const touchStart = useSharedValue({x: 0, y: 0});
+  const isTap = useSharedValue(false);
 
   const finishMode = (isCanceled: boolean) => {
     'worklet';
     if (mode.value === 'drag') {
-      dragHandlers?.endDrag(isCanceled);
+      touchHandlers?.endDrag(isCanceled);
     }
     mode.value = 'idle';
   };
@@ -53,9 +60,11 @@ export function useZoomGesture(
     onTouchesDown: ({allTouches}) => {
       'worklet';
       finishMode(true);
+      isTap.value = allTouches.length === 1;
       if (allTouches.length === 1) {
+        touchStart.value = {x: allTouches[0].x, y: allTouches[0].y};
         const modeWithoutDrag = zoom.value.factor > 1 ? 'pan' : 'idle';
-        mode.value = dragHandlers?.beginDrag(allTouches[0])
+        mode.value = touchHandlers?.beginDrag(allTouches[0])
           ? 'drag'
           : modeWithoutDrag;
       } else if (allTouches.length === 2) {
@@ -69,11 +78,22 @@ export function useZoomGesture(
     },
     onTouchesMove: ({allTouches, handlerTag, state}) => {
       'worklet';
+      const offset = {
+        x: allTouches[0].x - touchStart.value.x,
+        y: allTouches[0].y - touchStart.value.y,
+      };
+      if (
+        isTap.value &&
+        Math.hypot(offset.x, offset.y) < TAP_TOLERANCE_POINTS
+      ) {
+        return;
+      }
+      isTap.value = false;
       if (state !== State.ACTIVE && mode.value !== 'idle') {
         GestureStateManager.activate(handlerTag);
       }
       if (mode.value === 'drag') {
-        dragHandlers?.updateDrag(allTouches[0]);
+        touchHandlers?.updateDrag(offset);
       } else if (mode.value === 'pinch' && allTouches.length === 2) {
         const {focus, span} = measurePinch(allTouches);
         const {factorPerSpan, tablePoint} = pinchStart.value;
@@ -95,10 +115,14 @@ export function useZoomGesture(
       'worklet';
       finishMode(canceled);
     },
-    // Reached without onDeactivate by a touch that never moved.
+    // A tap never activates the gesture, so it reaches only this callback.
     onFinalize: () => {
       'worklet';
       finishMode(false);
+      if (isTap.value) {
+        isTap.value = false;
+        touchHandlers?.handleTap(touchStart.value);
+      }
     },
   });
 }

@@ -2,34 +2,18 @@ import {getDistance} from '@/engine/table/dimensions';
 import {getDotProduct, getOffset, getUnitVector} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
 import {clampValue} from '@/engine/table/clampValue';
+import {doBoxesOverlap, isBoxInside, type Box} from './box';
 import type {Size} from './geometry';
 
-/** A rectangle about its centre, in screen units. */
-export interface Box extends Point, Size {}
-
-const BOX_GAP = 2;
+const BOX_GAP_POINTS = 2;
 const DIRECTIONS = Array.from({length: 16}, (_, index) =>
   getUnitVector(index * 22.5),
 );
-const RING_SPACING = 4;
-/** How much farther from its anchor a box may go per unit that it would cover a line. */
-const LINE_OVERLAP_COST = 3;
-/** How much farther from its anchor a box may go to stay inside its preferred bounds. */
-const OUTSIDE_COST = 14;
-
-function doBoxesOverlap(first: Box, second: Box): boolean {
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + BOX_GAP &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + BOX_GAP
-  );
-}
-
-function isBoxInside(box: Box, bounds: Box): boolean {
-  return (
-    Math.abs(box.x - bounds.x) <= (bounds.width - box.width) / 2 &&
-    Math.abs(box.y - bounds.y) <= (bounds.height - box.height) / 2
-  );
-}
+const SEARCH_RADIUS_STEP_POINTS = 4;
+/** The cost of overlapping a line by 1 pt, relative to 1 pt of distance from the anchor. */
+const LINE_OVERLAP_WEIGHT = 3;
+/** The cost of a position that is not inside `preferredBounds`. */
+const OUT_OF_BOUNDS_COST_POINTS = 14;
 
 function getDistanceToLine(point: Point, line: readonly Point[]): number {
   let distance = Infinity;
@@ -52,17 +36,17 @@ function getDistanceToLine(point: Point, line: readonly Point[]): number {
 }
 
 interface BoxConstraints {
-  /** The box stays inside this. */
+  /** A hard constraint: the box is inside it. */
   bounds: Box;
-  /** The box leaves this only when it is crowded. */
+  /** A soft constraint: a box that is not inside it has a higher cost. */
   preferredBounds: Box;
-  /** The box never overlaps these. */
+  /** A hard constraint: the box overlaps none of them. */
   obstacles: readonly Box[];
-  /** The box avoids these lines where there is room. */
+  /** A soft constraint: a box that overlaps one has a higher cost. */
   lines: readonly Point[][];
 }
 
-/** The free position nearest to `anchor`, searched in widening rings. */
+/** The box of `size` with the lowest cost, searched at increasing radii from `anchor`. */
 export function findFreeBox(
   anchor: Point,
   size: Size,
@@ -73,9 +57,9 @@ export function findFreeBox(
     cost: bounds.width + bounds.height,
   };
   for (
-    let distance = size.height / 2 + BOX_GAP;
+    let distance = size.height / 2 + BOX_GAP_POINTS;
     distance < best.cost;
-    distance += RING_SPACING
+    distance += SEARCH_RADIUS_STEP_POINTS
   ) {
     for (const direction of DIRECTIONS) {
       const box = {
@@ -85,18 +69,20 @@ export function findFreeBox(
       };
       if (
         isBoxInside(box, bounds) &&
-        !obstacles.some(obstacle => doBoxesOverlap(box, obstacle))
+        !obstacles.some(obstacle =>
+          doBoxesOverlap(box, obstacle, BOX_GAP_POINTS),
+        )
       ) {
         const lineOverlap = Math.max(
           0,
           size.width / 2 +
-            BOX_GAP -
+            BOX_GAP_POINTS -
             Math.min(...lines.map(line => getDistanceToLine(box, line))),
         );
         const cost =
           distance +
-          LINE_OVERLAP_COST * lineOverlap +
-          (isBoxInside(box, preferredBounds) ? 0 : OUTSIDE_COST);
+          LINE_OVERLAP_WEIGHT * lineOverlap +
+          (isBoxInside(box, preferredBounds) ? 0 : OUT_OF_BOUNDS_COST_POINTS);
         best = cost < best.cost ? {box, cost} : best;
       }
     }

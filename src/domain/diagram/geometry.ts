@@ -1,11 +1,12 @@
+import {clampValue} from '@/engine/table/clampValue';
 import {
   TABLE_DIMENSIONS,
   type TableDimensions,
 } from '@/engine/table/dimensions';
 import type {Point, TableSize} from '@/engine/table/types';
 
-/** Millimetres from the cushion nose to the outer edge of the rail. */
-export const TABLE_BORDER = 115;
+/** From the cushion nose to the outer edge of the rail. */
+export const TABLE_BORDER_MM = 115;
 
 /** `upright` has +x pointing up the screen; `sideways` has it pointing right. */
 export type Orientation = 'upright' | 'sideways';
@@ -15,12 +16,17 @@ export interface Size {
   height: number;
 }
 
-/** How a table is placed on a screen area, whose y axis points down. */
+/** Points reserved on each side of an area. A number applies to all four sides. */
+export type Padding = number | Insets;
+
+type Insets = Record<'left' | 'top' | 'right' | 'bottom', number>;
+
+/** The transform from the table to a screen area, whose y axis points down. */
 export interface Viewport {
   table: TableDimensions;
   orientation: Orientation;
   area: Size;
-  /** Screen units per millimetre. */
+  /** Points per millimetre. */
   scale: number;
   /** The screen position of the table's centre. */
   centerX: number;
@@ -33,36 +39,55 @@ export function getOuterSize(
   orientation: Orientation,
 ): Size {
   'worklet';
-  const long = table.length + 2 * TABLE_BORDER;
-  const short = table.width + 2 * TABLE_BORDER;
+  const long = table.length + 2 * TABLE_BORDER_MM;
+  const short = table.width + 2 * TABLE_BORDER_MM;
   return orientation === 'upright'
     ? {width: short, height: long}
     : {width: long, height: short};
 }
 
-/** The viewport that shows the whole table, centred in `area` with at least `padding` around it. */
+export function toInsets(padding: Padding): Insets {
+  'worklet';
+  return typeof padding === 'number'
+    ? {left: padding, top: padding, right: padding, bottom: padding}
+    : padding;
+}
+
+/** The largest viewport that shows the whole table inside `padding`, nearest to the centre of `area`. */
 export function fitViewport(
   tableSize: TableSize,
   orientation: Orientation,
   area: Size,
-  padding = 0,
+  padding: Padding = 0,
 ): Viewport {
   const table = TABLE_DIMENSIONS[tableSize];
   const outerSize = getOuterSize(table, orientation);
+  const {left, top, right, bottom} = toInsets(padding);
+  const scale = Math.min(
+    (area.width - left - right) / outerSize.width,
+    (area.height - top - bottom) / outerSize.height,
+  );
+  const halfWidth = (outerSize.width * scale) / 2;
+  const halfHeight = (outerSize.height * scale) / 2;
   return {
     table,
     orientation,
     area,
-    scale: Math.min(
-      (area.width - 2 * padding) / outerSize.width,
-      (area.height - 2 * padding) / outerSize.height,
+    scale,
+    centerX: clampValue(
+      area.width / 2,
+      left + halfWidth,
+      area.width - right - halfWidth,
     ),
-    centerX: area.width / 2,
-    centerY: area.height / 2,
+    centerY: clampValue(
+      area.height / 2,
+      top + halfHeight,
+      area.height - bottom - halfHeight,
+    ),
   };
 }
 
-/** Both orientations are rotations of the table seen from above, so left and right are kept. */
+/** Both orientations are rotations of the table seen from above, which preserve left and right. */
 export function toScreenPoint(point: Point, viewport: Viewport): Point {
   'worklet';
   const along = (point.x - viewport.table.length / 2) * viewport.scale;
@@ -80,5 +105,19 @@ export function toTablePoint(screenPoint: Point, viewport: Viewport): Point {
   return {
     x: viewport.table.length / 2 + (isUpright ? up : right),
     y: viewport.table.width / 2 + (isUpright ? -right : up),
+  };
+}
+
+/** `viewport` translated so that `tablePoint` is at the centre of its area. */
+export function centerViewport(
+  viewport: Viewport,
+  tablePoint: Point,
+): Viewport {
+  'worklet';
+  const {x, y} = toScreenPoint(tablePoint, viewport);
+  return {
+    ...viewport,
+    centerX: viewport.centerX + viewport.area.width / 2 - x,
+    centerY: viewport.centerY + viewport.area.height / 2 - y,
   };
 }

@@ -10,7 +10,7 @@ export function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
-/** A circle in screen units. The data starts with a move to the centre. */
+/** A circle in screen coordinates. The data starts with a move to the centre. */
 export function getCircleData(center: Point, radius: number): string {
   'worklet';
   const r = roundCoordinate(radius);
@@ -18,7 +18,7 @@ export function getCircleData(center: Point, radius: number): string {
   return `M${roundCoordinate(center.x)} ${roundCoordinate(center.y)}m${-r} 0${arc} ${2 * r} 0${arc} ${-2 * r} 0z`;
 }
 
-/** A line through points in screen units. */
+/** A line through points in screen coordinates. */
 export function getLineData(screenPoints: readonly Point[]): string {
   'worklet';
   return screenPoints

@@ -1,51 +1,40 @@
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import type {Game, Point} from '@/engine/table/types';
-import {findFreeBox, type Box} from './freeBox';
+import {getTableBox, type Box} from './box';
+import {findFreeBox} from './freeBox';
 import {
-  getOuterSize,
-  TABLE_BORDER,
+  TABLE_BORDER_MM,
   toScreenPoint,
   toTablePoint,
   type Size,
   type Viewport,
 } from './geometry';
 
-/** Screen units by which a label may reach past the rail. */
-const RAIL_OVERHANG = 8;
+/** The distance by which a label may extend past the rail. */
+const RAIL_OVERHANG_POINTS = 8;
 
 export interface Label {
   /** The centre, in table coordinates. */
   position: Point;
-  /** In screen units; a label keeps its size at any zoom. */
+  /** In points, independent of the zoom. */
   size: Size;
 }
 
-interface LabelSurroundings {
+interface LabelObstacles {
   game: Game;
   ballCenters: readonly Point[];
   fixedLabels?: readonly Label[];
-  /** Lines on the table that labels avoid where there is room. */
+  /** Lines on the table that labels avoid if a nearby position is free. */
   lines?: readonly Point[][];
 }
 
-/** The table on screen, rails included, grown by `margin` on each side. */
-function getTableBox(viewport: Viewport, margin: number): Box {
-  const {width, height} = getOuterSize(viewport.table, viewport.orientation);
-  return {
-    x: viewport.centerX,
-    y: viewport.centerY,
-    width: width * viewport.scale + 2 * margin,
-    height: height * viewport.scale + 2 * margin,
-  };
-}
-
 /**
- * Moves each label from the point that it names to the nearest place where it overlaps no ball or
- * other label in the unzoomed `viewport`. Zooming in only moves them farther apart.
+ * Moves each label from its anchor to the nearest position where it overlaps no ball or other label
+ * in the unzoomed `viewport`. Zooming in only increases their distances.
  */
 export function positionLabels<Item extends Label>(
   labels: readonly Item[],
-  {game, ballCenters, fixedLabels = [], lines = []}: LabelSurroundings,
+  {game, ballCenters, fixedLabels = [], lines = []}: LabelObstacles,
   viewport: Viewport,
 ): Item[] {
   const getBox = ({position, size}: Label): Box => ({
@@ -55,8 +44,11 @@ export function positionLabels<Item extends Label>(
   const diameter = 2 * BALL_RADIUS[game] * viewport.scale;
   const ballSize = {width: diameter, height: diameter};
   const constraints = {
-    bounds: getTableBox(viewport, RAIL_OVERHANG),
-    preferredBounds: getTableBox(viewport, -TABLE_BORDER * viewport.scale),
+    bounds: getTableBox(
+      viewport,
+      TABLE_BORDER_MM + RAIL_OVERHANG_POINTS / viewport.scale,
+    ),
+    preferredBounds: getTableBox(viewport, 0),
     obstacles: [
       ...ballCenters.map(position => ({position, size: ballSize})),
       ...fixedLabels,

@@ -4,7 +4,7 @@ interface BallShades {
   highlight: string;
   base: string;
   shadow: string;
-  /** The line that this ball leaves on the cloth. */
+  /** The line of this ball's trajectory. */
   trail: string;
   /** Dots and symbols on the ball. */
   mark: string;

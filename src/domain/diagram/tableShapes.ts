@@ -1,6 +1,7 @@
 import {DIAMOND_OFFSET} from '@/engine/table/dimensions';
 import type {BallColor, Point} from '@/engine/table/types';
-import {TABLE_BORDER, toScreenPoint, type Viewport} from './geometry';
+import {getTableBox} from './box';
+import {TABLE_BORDER_MM, toScreenPoint, type Viewport} from './geometry';
 import {
   EMPTY_PATH_DATA,
   getCircleData,
@@ -9,46 +10,44 @@ import {
   roundCoordinate,
 } from './pathData';
 
-// Millimetres.
-const CUSHION_WIDTH = 45;
-const RAIL_CORNER_RADIUS = 80;
-const DIAMOND_RADIUS = 9;
+export const CUSHION_WIDTH_MM = 45;
+export const RAIL_CORNER_RADIUS_MM = 80;
+export const DIAMOND_RADIUS_MM = 9;
+export const GRID_LINE_WIDTH_POINTS = 0.75;
 
-/** The rectangle `margin` millimetres outside the cushion noses. */
+/** The rectangle `marginMm` outside the cushion noses. */
 function getOutlineData(
   viewport: Viewport,
-  margin: number,
-  cornerRadius: number,
+  marginMm: number,
+  cornerRadiusMm: number,
 ): string {
   'worklet';
-  const corner = toScreenPoint({x: -margin, y: -margin}, viewport);
-  const halfWidth = Math.abs(corner.x - viewport.centerX);
-  const halfHeight = Math.abs(corner.y - viewport.centerY);
-  const r = roundCoordinate(cornerRadius * viewport.scale);
-  const width = roundCoordinate(2 * (halfWidth - r));
-  const height = roundCoordinate(2 * (halfHeight - r));
-  const start = {
-    x: viewport.centerX - halfWidth + r,
-    y: viewport.centerY - halfHeight,
-  };
+  const box = getTableBox(viewport, marginMm);
+  const r = roundCoordinate(cornerRadiusMm * viewport.scale);
+  const width = roundCoordinate(box.width - 2 * r);
+  const height = roundCoordinate(box.height - 2 * r);
+  const start = {x: box.x - box.width / 2 + r, y: box.y - box.height / 2};
   return `${getLineData([start])}h${width}q${r} 0 ${r} ${r}v${height}q0 ${r} ${-r} ${r}h${-width}q${-r} 0 ${-r} ${-r}v${-height}q0 ${-r} ${r} ${-r}z`;
 }
 
-/** One line across the table per diamond, reaching `margin` millimetres past the noses. */
-function getDiamondLines(viewport: Viewport, margin: number): Point[][] {
+/** One line across the table per diamond, extending `marginMm` past the cushion noses. */
+export function getDiamondLines(
+  viewport: Viewport,
+  marginMm: number,
+): Point[][] {
   'worklet';
   const {length, width} = viewport.table;
   const lines: Point[][] = [];
   for (let index = 0; index <= 8; index++) {
     const offset = (index * length) / 8;
     lines.push([
-      {x: offset, y: -margin},
-      {x: offset, y: width + margin},
+      {x: offset, y: -marginMm},
+      {x: offset, y: width + marginMm},
     ]);
     if (index <= 4) {
       lines.push([
-        {x: -margin, y: offset},
-        {x: length + margin, y: offset},
+        {x: -marginMm, y: offset},
+        {x: length + marginMm, y: offset},
       ]);
     }
   }
@@ -62,12 +61,12 @@ export function getClothData(viewport: Viewport): string {
 
 export function getCushionData(viewport: Viewport): string {
   'worklet';
-  return getOutlineData(viewport, CUSHION_WIDTH, 0);
+  return getOutlineData(viewport, CUSHION_WIDTH_MM, 0);
 }
 
 export function getRailData(viewport: Viewport): string {
   'worklet';
-  return getOutlineData(viewport, TABLE_BORDER, RAIL_CORNER_RADIUS);
+  return getOutlineData(viewport, TABLE_BORDER_MM, RAIL_CORNER_RADIUS_MM);
 }
 
 export function getGridData(viewport: Viewport): string {
@@ -77,22 +76,28 @@ export function getGridData(viewport: Viewport): string {
     .join('');
 }
 
+/** The screen position of each diamond. */
+export function getDiamondCenters(viewport: Viewport): Point[] {
+  'worklet';
+  return getDiamondLines(viewport, DIAMOND_OFFSET)
+    .flat()
+    .map(point => toScreenPoint(point, viewport));
+}
+
 export function getDiamondsData(viewport: Viewport): string {
   'worklet';
   const {width, height} = viewport.area;
-  const radius = DIAMOND_RADIUS * viewport.scale;
-  // A zoomed view is redrawn on every frame, and shows few of the diamonds.
+  const radius = DIAMOND_RADIUS_MM * viewport.scale;
+  // Culling shortens the path data of a close-up, which is rebuilt on every frame.
   const isInView = ({x, y}: Point) =>
     Math.min(x, y, width - x, height - y) > -radius;
-  return getDiamondLines(viewport, DIAMOND_OFFSET)
-    .flat()
-    .map(point => toScreenPoint(point, viewport))
+  return getDiamondCenters(viewport)
     .filter(isInView)
     .map(center => getCircleData(center, radius))
     .join('');
 }
 
-/** Tells balls apart without colour: a cross on red, a ring on yellow, nothing on white. */
+/** Distinguishes balls without colour: a cross on red, a ring on yellow, nothing on white. */
 export function getBallMarkData(
   color: BallColor,
   center: Point,
@@ -100,18 +105,20 @@ export function getBallMarkData(
 ): string {
   'worklet';
   const {x, y} = center;
-  const reach = radius / 2;
+  const markRadius = radius / 2;
   if (color === 'red') {
     return (
       getLineData([
-        {x: x - reach, y: y - reach},
-        {x: x + reach, y: y + reach},
+        {x: x - markRadius, y: y - markRadius},
+        {x: x + markRadius, y: y + markRadius},
       ]) +
       getLineData([
-        {x: x - reach, y: y + reach},
-        {x: x + reach, y: y - reach},
+        {x: x - markRadius, y: y + markRadius},
+        {x: x + markRadius, y: y - markRadius},
       ])
     );
   }
-  return color === 'yellow' ? getCircleData(center, reach) : EMPTY_PATH_DATA;
+  return color === 'yellow'
+    ? getCircleData(center, markRadius)
+    : EMPTY_PATH_DATA;
 }

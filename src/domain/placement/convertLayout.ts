@@ -1,12 +1,17 @@
 import {
-  BALL_RADIUS,
   GAME_BALL_IDS,
   getDistance,
   TABLE_DIMENSIONS,
 } from '@/engine/table/dimensions';
-import {getStartingBalls, isOpeningLayout} from '@/engine/table/startingSpots';
-import type {Game, Point, TableLayout, TableSize} from '@/engine/table/types';
+import {
+  findOpeningReflection,
+  getReflectedStartingBalls,
+} from '@/engine/table/startingSpots';
+import type {Point, TableSize} from '@/engine/table/types';
+import type {PlayerLayout, TableSetup} from '../layout';
+import {scaleBalls} from './scaleBalls';
 import {separateBalls} from './separateBalls';
+import {swapCueBall} from './swapCueBall';
 
 /** The diamond on the centre line that is farthest from every ball. */
 function findFreeSpot(balls: readonly Point[], tableSize: TableSize): Point {
@@ -21,41 +26,31 @@ function findFreeSpot(balls: readonly Point[], tableSize: TableSize): Point {
 }
 
 /**
- * The same layout, in diamonds, for another game or table size. A ball on a cushion stays on it,
- * and an opening layout stays the opening.
+ * `layout` in another game or table size. Diamond coordinates and contacts are preserved, and an
+ * opening layout becomes the target game's opening in the same reflection.
  */
-export function convertLayout<Layout extends TableLayout>(
-  layout: Layout,
-  game: Game,
-  tableSize: TableSize,
-): Layout {
+export function convertLayout(
+  layout: PlayerLayout,
+  {game = layout.game, tableSize = layout.tableSize}: Partial<TableSetup>,
+): PlayerLayout {
   if (layout.game === game && layout.tableSize === tableSize) {
     return layout;
   }
-  if (isOpeningLayout(layout)) {
-    return {
-      ...layout,
-      game,
-      tableSize,
-      balls: getStartingBalls(game, tableSize),
-    };
+  // With swapped cue balls, a size change scales the opening so that each colour keeps its spot.
+  const reflection =
+    findOpeningReflection(layout) ??
+    (game !== layout.game && findOpeningReflection(swapCueBall(layout)));
+  if (reflection) {
+    const balls = getReflectedStartingBalls(game, tableSize, reflection);
+    return {...layout, game, tableSize, balls};
   }
-  const {length, width} = TABLE_DIMENSIONS[layout.tableSize];
-  const radius = BALL_RADIUS[layout.game];
-  const ratio = TABLE_DIMENSIONS[tableSize].length / length;
-  // A coordinate on the cushion nose is moved back into contact by separateBalls.
-  const scaleCoordinate = (value: number, extent: number) => {
-    if (value <= radius) {
-      return 0;
-    }
-    return (value >= extent - radius ? extent : value) * ratio;
-  };
-  const scaledBalls = layout.balls.map(({id, x, y}) => ({
-    id,
-    x: scaleCoordinate(x, length),
-    y: scaleCoordinate(y, width),
-  }));
-  const balls = GAME_BALL_IDS[game].map(
+
+  const ballIds = GAME_BALL_IDS[game];
+  const scaledBalls = scaleBalls(
+    {...layout, balls: layout.balls.filter(({id}) => ballIds.includes(id))},
+    {game, tableSize},
+  );
+  const balls = ballIds.map(
     id =>
       scaledBalls.find(ball => ball.id === id) ?? {
         id,

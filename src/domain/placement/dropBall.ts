@@ -5,32 +5,43 @@ import {
   type TableDimensions,
 } from '@/engine/table/dimensions';
 import type {BallId, Point, TableLayout} from '@/engine/table/types';
-import {TABLE_BORDER} from '../diagram/geometry';
+import {TABLE_BORDER_MM} from '../diagram/geometry';
 import {clampToTable} from '@/engine/table/clampToTable';
 import {findNearestFreePoint} from './freePoint';
 
-/** Millimetres. */
-export const SNAP_STEP = 0.5;
+export const SNAP_STEP_MM = 0.5;
 
-export type DropRejection = 'offTable' | 'onBall';
+export type MoveResult<Layout> =
+  {layout: Layout} | {rejection: 'offTable' | 'onBall'};
 
-/** A point on the rail still counts as against the cushion. */
+/** Whether `point` is beyond the rail. A ball dropped on the rail is clamped to the cushion. */
 export function isOffTable(point: Point, table: TableDimensions): boolean {
   'worklet';
-  const clamped = clampToTable(point, -TABLE_BORDER, table);
+  const clamped = clampToTable(point, -TABLE_BORDER_MM, table);
   return clamped.x !== point.x || clamped.y !== point.y;
 }
 
-function snapCoordinate(value: number): number {
-  return Math.round(value / SNAP_STEP) * SNAP_STEP;
+export function snapCoordinate(value: number): number {
+  return Math.round(value / SNAP_STEP_MM) * SNAP_STEP_MM;
 }
 
-/** Puts a ball at `point`. Contact with a cushion or a ball overrides the snap. */
+export function setBallPosition<Layout extends TableLayout>(
+  layout: Layout,
+  ballId: BallId,
+  {x, y}: Point,
+): Layout {
+  const balls = layout.balls.map(ball =>
+    ball.id === ballId ? {id: ballId, x, y} : ball,
+  );
+  return {...layout, balls};
+}
+
+/** Moves a ball to `point`. Contact with a cushion or a ball overrides the snap. */
 export function dropBall<Layout extends TableLayout>(
   layout: Layout,
   ballId: BallId,
   point: Point,
-): {layout: Layout} | {rejection: DropRejection} {
+): MoveResult<Layout> {
   const table = TABLE_DIMENSIONS[layout.tableSize];
   const radius = BALL_RADIUS[layout.game];
   if (isOffTable(point, table)) {
@@ -51,8 +62,5 @@ export function dropBall<Layout extends TableLayout>(
     return {rejection: 'onBall'};
   }
   const position = findNearestFreePoint({...layout, balls: otherBalls}, target);
-  const balls = layout.balls.map(ball =>
-    ball.id === ballId ? {id: ballId, ...position} : ball,
-  );
-  return {layout: {...layout, balls}};
+  return {layout: setBallPosition(layout, ballId, position)};
 }

@@ -7,8 +7,8 @@ import {
 import type {Point, TableLayout} from '@/engine/table/types';
 
 const CONTACT_ANGLE_COUNT = 720;
-/** Millimetres of floating-point error allowed in a contact. */
-const CONTACT_TOLERANCE = 1e-6;
+/** The floating-point error allowed in a contact. */
+export const CONTACT_TOLERANCE_MM = 1e-6;
 
 /** The centre nearest to `point` at which one more ball fits among the balls of `layout`. */
 export function findNearestFreePoint(
@@ -20,7 +20,7 @@ export function findNearestFreePoint(
     clampToTable(candidate, radius, TABLE_DIMENSIONS[tableSize]);
   const isFree = (candidate: Point) =>
     balls.every(
-      ball => getDistance(ball, candidate) >= 2 * radius - CONTACT_TOLERANCE,
+      ball => getDistance(ball, candidate) >= 2 * radius - CONTACT_TOLERANCE_MM,
     );
 
   const target = clampPoint(point);

@@ -6,16 +6,16 @@ import {
 import type {Point, TableLayout} from '@/engine/table/types';
 import {clampToTable} from '@/engine/table/clampToTable';
 
-/** Millimetres left between separated balls, so that the passes end. */
-const CLEARANCE = 0.001;
+/** The gap left between separated balls, so that the iteration terminates. */
+const CLEARANCE_MM = 0.001;
 
-function getPairs<Ball>(balls: readonly Ball[]): [Ball, Ball][] {
+export function getPairs<Ball>(balls: readonly Ball[]): [Ball, Ball][] {
   return balls.flatMap((first, index) =>
     balls.slice(index + 1).map((second): [Ball, Ball] => [first, second]),
   );
 }
 
-function pushApart(first: Point, second: Point, distance: number) {
+function separatePair(first: Point, second: Point, distance: number) {
   const angle = Math.atan2(second.y - first.y, second.x - first.x);
   const shift = (distance - getDistance(first, second)) / 2;
   first.x -= shift * Math.cos(angle);
@@ -44,7 +44,7 @@ export function getLargestOverlap({
 
 /**
  * Moves balls that overlap a cushion or each other into contact. Both balls of a pair move, because
- * one that is wedged among others has no free point nearby.
+ * one that is enclosed by others has no free point nearby.
  */
 export function separateBalls<Layout extends TableLayout>(
   layout: Layout,
@@ -55,7 +55,7 @@ export function separateBalls<Layout extends TableLayout>(
   let overlappingPairs: typeof pairs = [];
   do {
     overlappingPairs.forEach(pair =>
-      pushApart(...pair, 2 * radius + CLEARANCE),
+      separatePair(...pair, 2 * radius + CLEARANCE_MM),
     );
     balls.forEach(ball =>
       Object.assign(

@@ -11,7 +11,7 @@ export function getSwappedBallId(ballId: BallId): BallId {
   return SWAPPED_BALL_IDS[ballId] ?? ballId;
 }
 
-/** Makes the opponent's ball the cue ball. Every colour stays where it is. */
+/** Makes the opponent's ball the cue ball. The position of each colour is unchanged. */
 export function swapCueBall(layout: PlayerLayout): PlayerLayout {
   return {
     ...layout,

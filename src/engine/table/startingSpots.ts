@@ -1,8 +1,18 @@
 import {getDistance, TABLE_DIMENSIONS} from './dimensions';
 import type {BallPosition, Game, TableLayout, TableSize} from './types';
 
-/** Millimetres that a ball may be from its spot in an opening layout. */
-const OPENING_TOLERANCE = 15;
+/** The maximum distance of a ball from its spot in an opening layout. */
+const OPENING_TOLERANCE_MM = 15;
+
+/** Which coordinates of the starting spots are reflected about the table's centre. */
+interface Reflection {
+  mirrorX: boolean;
+  mirrorY: boolean;
+}
+
+const REFLECTIONS: Reflection[] = [false, true].flatMap(mirrorX =>
+  [false, true].map(mirrorY => ({mirrorX, mirrorY})),
+);
 
 export function getStartingBalls(
   game: Game,
@@ -23,23 +33,36 @@ export function getStartingBalls(
       ];
 }
 
-/** Whether every ball is on its starting spot, in any mirror image of the table. */
-export function isOpeningLayout({
+export function getReflectedStartingBalls(
+  game: Game,
+  tableSize: TableSize,
+  {mirrorX, mirrorY}: Reflection,
+): BallPosition[] {
+  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  return getStartingBalls(game, tableSize).map(({id, x, y}) => ({
+    id,
+    x: mirrorX ? length - x : x,
+    y: mirrorY ? width - y : y,
+  }));
+}
+
+/** The reflection in which every ball is on its starting spot; undefined for any other layout. */
+export function findOpeningReflection({
   game,
   tableSize,
   balls,
-}: TableLayout): boolean {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
-  const spots = getStartingBalls(game, tableSize);
-  return [false, true].some(mirrorX =>
-    [false, true].some(mirrorY =>
-      spots.every(({id, x, y}) => {
-        const spot = {x: mirrorX ? length - x : x, y: mirrorY ? width - y : y};
-        return balls.some(
-          ball =>
-            ball.id === id && getDistance(ball, spot) <= OPENING_TOLERANCE,
-        );
-      }),
+}: TableLayout): Reflection | undefined {
+  return REFLECTIONS.find(reflection =>
+    getReflectedStartingBalls(game, tableSize, reflection).every(spot =>
+      balls.some(
+        ball =>
+          ball.id === spot.id &&
+          getDistance(ball, spot) <= OPENING_TOLERANCE_MM,
+      ),
     ),
   );
+}
+
+export function isOpeningLayout(layout: TableLayout): boolean {
+  return findOpeningReflection(layout) !== undefined;
 }

@@ -15,6 +15,7 @@ export const common = {
   tableSize: {small: 'Small', medium: 'Medium', large: 'Large'},
   ball: {white: 'White ball', yellow: 'Yellow ball', red: 'Red ball'},
   edgeNumbers: 'long %{long} · short %{short}',
+  edgeNumberNames: 'long · short',
   crash: {
     title: 'Something went wrong',
     message: 'Your table, layouts and practice are safe.',

@@ -17,6 +17,7 @@ export const common: typeof en.common = {
   tableSize: {small: '중대', medium: '국제식 중대', large: '대대'},
   ball: {white: '흰 공', yellow: '노란 공', red: '빨간 공'},
   edgeNumbers: '장쿠션 %{long} · 단쿠션 %{short}',
+  edgeNumberNames: '장쿠션 · 단쿠션',
   crash: {
     title: '문제가 생겼어요',
     message: '당구대, 저장한 배치, 연습 기록은 그대로 있어요.',

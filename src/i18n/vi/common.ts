@@ -17,6 +17,7 @@ export const common: typeof en.common = {
   tableSize: {small: 'Bàn nhỏ', medium: 'Bàn vừa', large: 'Bàn lớn'},
   ball: {white: 'Bi trắng', yellow: 'Bi vàng', red: 'Bi đỏ'},
   edgeNumbers: 'băng dài %{long} · băng ngắn %{short}',
+  edgeNumberNames: 'băng dài · ngắn',
   crash: {
     title: 'Đã xảy ra lỗi',
     message: 'Bàn, các thế bi và dữ liệu luyện tập của bạn vẫn còn nguyên.',

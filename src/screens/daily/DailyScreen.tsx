@@ -42,7 +42,7 @@ export function DailyScreen() {
             <AppText size="small" bold color={isPlayed ? 'success' : 'text'}>
               {t(isPlayed ? 'daily.played' : 'daily.notPlayed')}
             </AppText>
-            <AppText size="small" color="textSecondary">
+            <AppText size="caption" color="textSecondary">
               {t(isResetToday ? 'daily.resetToday' : 'daily.resetTomorrow', {
                 time,
               })}

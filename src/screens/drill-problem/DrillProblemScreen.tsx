@@ -48,8 +48,7 @@ export function DrillProblemScreen(props: ScreenProps<'DrillProblem'>) {
           />
         </View>
       }>
-      {/* The key resets the zoom for each problem. */}
-      <LockedTable key={problem.id} layout={layout}>
+      <LockedTable layout={layout}>
         <View style={styles.row}>
           <AppText role="heading" size="heading" bold style={styles.fill}>
             {getPathTitle(t, problem)}

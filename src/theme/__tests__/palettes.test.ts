@@ -21,28 +21,31 @@ function getLowestContrast(textColors: string[], backgrounds: string[]) {
 test.each([
   ['normal', 4.5, NORMAL_PALETTE],
   ['high-contrast', 7, HIGH_CONTRAST_PALETTE],
-])('text in the %s palette reaches %d:1', (_, minimumContrast, palette) => {
-  const {text, textSecondary, accentText, success, warning} = palette;
-  const surfaces = [
-    palette.background,
-    palette.surface,
-    palette.surfaceAlt,
-    palette.surfaceRaised,
-  ];
-  const fills = [
-    palette.accent,
-    ...palette.primaryGradient,
-    palette.successSurface,
-    palette.tag,
-    palette.table.marker,
-  ];
-  expect(
-    getLowestContrast(
-      [text, textSecondary, accentText, success, warning],
-      surfaces,
-    ),
-  ).toBeGreaterThanOrEqual(minimumContrast);
-  expect(getLowestContrast([text], fills)).toBeGreaterThanOrEqual(
-    minimumContrast,
-  );
-});
+])(
+  'text in the %s palette has a contrast of at least %d:1',
+  (_, minimumContrast, palette) => {
+    const {text, textSecondary, accentText, success, warning} = palette;
+    const surfaces = [
+      palette.background,
+      palette.surface,
+      palette.surfaceAlt,
+      palette.surfaceRaised,
+    ];
+    const fills = [
+      palette.accent,
+      ...palette.primaryGradient,
+      palette.successSurface,
+      palette.tag,
+      palette.table.marker,
+    ];
+    expect(
+      getLowestContrast(
+        [text, textSecondary, accentText, success, warning],
+        surfaces,
+      ),
+    ).toBeGreaterThanOrEqual(minimumContrast);
+    expect(getLowestContrast([text], fills)).toBeGreaterThanOrEqual(
+      minimumContrast,
+    );
+  },
+);

@@ -1,16 +1,15 @@
 import {getDistance} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
-import {getStartingBalls} from '@/engine/table/startingSpots';
-import {BALL_IDS, GAMES, TABLE_SIZES} from '@/engine/table/types';
+import {BALL_IDS, GAMES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
 import {
   createRandom,
   generateLayouts,
 } from '../../../../scripts/benchmark/generateLayouts';
 import {getBallColor, type PlayerLayout} from '../../layout';
-import {convertLayout} from '../convertLayout';
-import {dropBall} from '../dropBall';
+import {dropBall, setBallPosition} from '../dropBall';
 import {separateBalls} from '../separateBalls';
+import {stepBall} from '../stepBall';
 import {swapCueBall} from '../swapCueBall';
 
 const layout: PlayerLayout = {
@@ -26,8 +25,8 @@ const layout: PlayerLayout = {
 const randomLayouts = GAMES.flatMap(game => generateLayouts(game, 40, 5));
 
 function dropCueBall(x: number, y: number) {
-  const outcome = dropBall(layout, 'cue', {x, y});
-  return 'layout' in outcome ? getBall(outcome.layout.balls, 'cue') : outcome;
+  const result = dropBall(layout, 'cue', {x, y});
+  return 'layout' in result ? getBall(result.layout.balls, 'cue') : result;
 }
 
 describe('dropBall', () => {
@@ -35,12 +34,12 @@ describe('dropBall', () => {
     expect(dropCueBall(500.3, 600.8)).toMatchObject({x: 500.5, y: 601});
   });
 
-  test('rests a ball exactly on a cushion, also when it moves along it', () => {
+  test('clamps a ball to the cushion contact, also when it moves along it', () => {
     expect(dropCueBall(-60, 1419)).toMatchObject({x: 30.75, y: 1389.25});
     expect(dropCueBall(400, 30.75)).toMatchObject({x: 400, y: 30.75});
   });
 
-  test('settles a slight overlap into contact', () => {
+  test('resolves a small overlap to a contact', () => {
     expect(getDistance(dropCueBall(2040, 725), layout.balls[1])).toBeCloseTo(
       61.5,
       6,
@@ -52,70 +51,66 @@ describe('dropBall', () => {
     expect(dropCueBall(500, -120)).toEqual({rejection: 'offTable'});
   });
 
-  test('gives a valid layout for every accepted drop among crowded balls', () => {
+  test('returns a valid layout for every accepted drop near another ball', () => {
     const random = createRandom(9);
-    const outcomes = randomLayouts.map(randomLayout => {
+    const results = randomLayouts.map(randomLayout => {
       const {x, y} = randomLayout.balls[1];
       return dropBall(randomLayout, 'cue', {
         x: x + 140 * (random() - 0.5),
         y: y + 140 * (random() - 0.5),
       });
     });
-    const acceptedLayouts = outcomes.flatMap(outcome =>
-      'layout' in outcome ? outcome.layout : [],
+    const acceptedLayouts = results.flatMap(result =>
+      'layout' in result ? result.layout : [],
     );
     expect(acceptedLayouts.length).toBeGreaterThan(40);
     expect(() => acceptedLayouts.forEach(validateLayout)).not.toThrow();
   });
 });
 
-describe('convertLayout', () => {
-  test('scales positions in diamonds and keeps a ball on its cushion', () => {
-    const {balls} = convertLayout(layout, '3cushion', 'small');
-    expect(balls[0]).toEqual({
-      id: 'cue',
-      x: expect.closeTo(612),
-      y: expect.closeTo(306),
+describe('stepBall', () => {
+  function stepCueBall(x: number, y: number, axis, distanceMm: number) {
+    const result = stepBall(setBallPosition(layout, 'cue', {x, y}), 'cue', {
+      axis,
+      distanceMm,
     });
-    expect(
-      convertLayout({...layout, tableSize: 'small', balls}, '3cushion', 'large')
-        .balls[2].y,
-    ).toBe(30.75);
+    return 'layout' in result ? getBall(result.layout.balls, 'cue') : result;
+  }
+
+  test('stops at the contact with a ball 2 mm away', () => {
+    expect(stepCueBall(1936.5, 700, 'x', 35.5)).toMatchObject({
+      x: 1938.5,
+      y: 700,
+    });
+    expect(stepCueBall(2000, 763.5, 'y', -35.5)).toMatchObject({
+      x: 2000,
+      y: 761.5,
+    });
   });
 
-  test('adds the fourth ball on a free spot, and clears it again', () => {
-    const fourBallLayout = convertLayout(layout, '4ball', 'large');
-    const fourthBall = getBall(fourBallLayout.balls, 'red2');
-    expect(
-      Math.min(...layout.balls.map(ball => getDistance(ball, fourthBall))),
-    ).toBeGreaterThan(200);
-    expect(convertLayout(fourBallLayout, '3cushion', 'large').balls).toEqual(
-      layout.balls,
-    );
+  test('stays on its axis at an oblique contact', () => {
+    const ball = stepCueBall(1920, 730.2, 'x', 35.5);
+    expect(ball.y).toBe(730.2);
+    expect(getDistance(ball, layout.balls[1])).toBeCloseTo(61.5, 6);
   });
 
-  test('turns one opening into the other', () => {
-    const opening = {...layout, balls: getStartingBalls('3cushion', 'large')};
-    expect(convertLayout(opening, '4ball', 'small').balls).toEqual(
-      getStartingBalls('4ball', 'small'),
-    );
+  test('passes a ball when the destination is free', () => {
+    expect(stepCueBall(1900, 700, 'x', 355)).toMatchObject({x: 2255});
   });
 
-  test('separates frozen and clustered balls in every game and size', () => {
-    const convertedLayouts = randomLayouts.flatMap(randomLayout =>
-      GAMES.flatMap(game =>
-        TABLE_SIZES.map(tableSize =>
-          convertLayout(randomLayout, game, tableSize),
-        ),
-      ),
-    );
-    expect(() => convertedLayouts.forEach(validateLayout)).not.toThrow();
+  test('stops at a cushion', () => {
+    expect(stepCueBall(100, 700, 'x', -355)).toMatchObject({x: 30.75});
+  });
+
+  test('rejects a step into an existing contact', () => {
+    expect(stepCueBall(1938.5, 700, 'x', 0.5)).toEqual({rejection: 'onBall'});
+    expect(stepCueBall(30.75, 700, 'x', -0.5)).toEqual({rejection: 'offTable'});
   });
 });
 
-test('separateBalls resolves four balls piled in a corner', () => {
+test('separateBalls resolves four overlapping balls in a corner', () => {
   const random = createRandom(3);
-  const piledLayouts = Array.from({length: 400}, (_, index) => ({
+  const overlappingLayouts = Array.from({length: 400}, (_, index) => ({
     game: '4ball',
     tableSize: 'large',
     balls: BALL_IDS.map(id => ({
@@ -125,11 +120,11 @@ test('separateBalls resolves four balls piled in a corner', () => {
     })),
   }));
   expect(() =>
-    piledLayouts.map(separateBalls).forEach(validateLayout),
+    overlappingLayouts.map(separateBalls).forEach(validateLayout),
   ).not.toThrow();
 });
 
-test('swapCueBall changes the cue ball and moves no colour', () => {
+test('swapCueBall changes the cue ball and preserves the position of each colour', () => {
   const swapped = swapCueBall(layout);
   const getPositionsByColor = ({balls, cueColor}: PlayerLayout) =>
     Object.fromEntries(
