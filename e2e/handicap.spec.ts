@@ -14,7 +14,7 @@ async function fillFields(page: Page, texts: Record<string, string>) {
   }
 }
 
-test('acceptance check 8: 30/40 and 20/35 give 0.667 and 17, which Settings shows once saved', async ({
+test('acceptance check 8: 30/40 and 20/35 yield 0.667 and 17, which Settings shows once saved', async ({
   page,
 }) => {
   await openApp(page);
@@ -57,7 +57,7 @@ test('acceptance check 8: 30/40 and 20/35 give 0.667 and 17, which Settings show
   await expectFigures(page, 'Average: 0.667');
 });
 
-test('onboarding finds a 4-Ball handicap from caroms and goes on with it', async ({
+test('onboarding uses the 4-Ball handicap computed from caroms, also when it equals the stored one', async ({
   page,
 }) => {
   await page.goto('/');
@@ -67,4 +67,32 @@ test('onboarding finds a 4-Ball handicap from caroms and goes on with it', async
   await expectFigures(page, 'Average: 0.800', '4-Ball handicap: 200');
   await pressButtons(page, 'Save as my handicap');
   await expect(getField(page, '4-Ball handicap')).toHaveValue('200');
+
+  await fillFields(page, {'4-Ball handicap': ''});
+  await pressButtons(page, 'Find my handicap', 'Save as my handicap');
+  await expect(getField(page, '4-Ball handicap')).toHaveValue('200');
+  await expect(getButton(page, 'Next')).toBeEnabled();
+});
+
+test('only a confirmed, valid handicap is saved', async ({page}) => {
+  await openApp(page);
+  async function typeHandicap(text: string) {
+    await fillFields(page, {'3-Cushion handicap': text[0]});
+    await fillFields(page, {'3-Cushion handicap': text});
+  }
+
+  await pressButtons(page, 'Handicap 15');
+  await typeHandicap('55');
+  await expect(getButton(page, 'Done')).toBeDisabled();
+  await pressButtons(page, 'Close', 'Handicap 15');
+  await typeHandicap('22');
+  await pressButtons(page, 'Done', 'Menu', 'Settings');
+
+  await typeHandicap('60');
+  await pressButtons(page, 'Back', 'Settings');
+  await typeHandicap('30');
+  await pressButtons(page, 'Back');
+  await expect(getVisibleText(page, 'Your handicap stays 22.')).toBeVisible();
+  await pressButtons(page, 'Cancel', 'Save', 'Back', 'Back');
+  await expect(getButton(page, 'Handicap 30')).toBeVisible();
 });

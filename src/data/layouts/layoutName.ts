@@ -1,6 +1,6 @@
 export const MAX_NAME_LENGTH = 60;
 
-/** Undefined for a blank name. Composition makes decomposed Korean and Vietnamese count as typed. */
+/** Undefined for a blank name. NFC gives decomposed Korean and Vietnamese text the length of its composed form. */
 export function normalizeName(name = ''): string | undefined {
   return name.normalize().trim().replace(/\s+/g, ' ') || undefined;
 }

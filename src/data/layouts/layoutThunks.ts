@@ -5,7 +5,7 @@ import {selectIdenticalLayout} from './layoutSelectors';
 import {layoutDeleted, layoutSaved} from './layoutsSlice';
 import {createSavedLayout} from './savedLayout';
 
-/** Reuses an identical saved layout, which keeps its name unless `name` gives another. */
+/** Reuses an identical saved layout, whose name is unchanged without `name` and removed by a blank one. */
 export function saveLayout({
   layout,
   source,
@@ -19,7 +19,7 @@ export function saveLayout({
     const saved =
       selectIdenticalLayout(getState(), layout) ??
       createSavedLayout(layout, source, clock.getNow());
-    dispatch(layoutSaved({...saved, name: normalizeName(name) ?? saved.name}));
+    dispatch(layoutSaved({...saved, name: normalizeName(name ?? saved.name)}));
   };
 }
 

@@ -1,7 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {DEFAULT_HANDICAPS} from '@/domain/handicap/handicap';
 import type {Game, TableSize} from '@/engine/table/types';
-import {layoutOpened} from '../table/tableSlice';
 
 export const HIGH_CONTRAST_MODES = ['system', 'on', 'off'] as const;
 type HighContrastMode = (typeof HIGH_CONTRAST_MODES)[number];
@@ -13,6 +12,8 @@ export interface Settings {
   highContrast: HighContrastMode;
   onboarded: boolean;
 }
+
+export type SettingsChanges = Partial<Omit<Settings, 'handicaps'>>;
 
 const initialState: Settings = {
   game: '3cushion',
@@ -26,10 +27,7 @@ export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    settingsChanged(
-      state,
-      {payload}: PayloadAction<Partial<Omit<Settings, 'handicaps'>>>,
-    ) {
+    settingsChanged(state, {payload}: PayloadAction<SettingsChanges>) {
       Object.assign(state, payload);
     },
     handicapChanged(
@@ -39,16 +37,7 @@ export const settingsSlice = createSlice({
       state.handicaps[payload.game] = payload.handicap;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(layoutOpened, (state, {payload: {layout}}) => {
-      state.game = layout.game;
-      state.tableSize = layout.tableSize;
-    }),
-  selectors: {
-    selectHandicap: settings => settings.handicaps[settings.game],
-  },
 });
 
 export const {settingsChanged, handicapChanged} = settingsSlice.actions;
-export const {selectHandicap} = settingsSlice.selectors;
 export const selectSettings = settingsSlice.selectSlice;

@@ -9,7 +9,7 @@ export interface HandicapEstimate {
   handicap: number;
 }
 
-/** A tie takes the lower step. */
+/** A tie resolves to the lower step. */
 function findNearestStep(steps: readonly number[], value: number): number {
   return steps.reduce((nearest, step) =>
     Math.abs(step - value) < Math.abs(nearest - value) ? step : nearest,

@@ -18,10 +18,10 @@ export const gameScoreSchema = z.object({
 });
 export type GameScore = z.infer<typeof gameScoreSchema>;
 
-/** A score as it is typed. */
+/** The unparsed text of a score's fields. */
 export type ScoreText = Record<ScoreField, string>;
 
-/** A wholly blank row has neither a score nor invalid fields. */
+/** A blank row has neither a score nor invalid fields. */
 export function parseScoreText(text: ScoreText): {
   score?: GameScore;
   invalidFields: ScoreField[];

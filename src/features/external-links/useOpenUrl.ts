@@ -2,7 +2,7 @@ import {useToast} from '@/components/ui/Toast';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';
 
-/** Returns a function that opens a web address, or says that it could not. */
+/** Returns a function that opens a URL and shows a toast on failure. */
 export function useOpenUrl(): (url: string) => void {
   const t = useTranslation();
   const showToast = useToast();

@@ -14,7 +14,7 @@ interface LayoutNameSheetProps {
   onClose: () => void;
 }
 
-/** Asks for a layout's optional name, and closes after `onSave`. */
+/** Prompts for a layout's optional name, and closes after `onSave`. */
 export function LayoutNameSheet({
   title,
   note,

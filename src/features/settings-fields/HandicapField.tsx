@@ -1,77 +1,65 @@
+import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import {useEffect, useState} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import {TextField} from '@/components/ui/TextField';
-import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {
-  handicapChanged,
-  selectHandicap,
-  selectSettings,
-} from '@/data/settings/settingsSlice';
-import {
+  findAdjacentHandicap,
   getKoreanHallHandicap,
   HANDICAP_STEPS,
-  isValidHandicap,
 } from '@/domain/handicap/handicap';
 import {parseWholeNumber} from '@/domain/parseWholeNumber';
 import {getAverageForHandicap} from '@/engine/skill/handicapScale';
 import {useTranslation} from '@/i18n/useTranslation';
 import {SPACING} from '@/theme/tokens';
-import {useAppNavigation} from '../navigation/routes';
+import type {FindHandicapRouteParams} from './findHandicapRoute';
+import type {HandicapDraft} from './useHandicapDraft';
 
 interface HandicapFieldProps {
-  /** Reports whether the typed text is a handicap. Only valid text is saved. */
-  onValidityChange?: (isValid: boolean) => void;
-  /** Called before Find my handicap opens. */
-  onLeave?: () => void;
+  draft: HandicapDraft;
+  /** Called by the keyboard's return key, also when the text is invalid. */
+  onSubmit: () => void;
+  /** Receives the result of a step button. By default it replaces the draft's text. */
+  onStep?: (handicap: number) => void;
+  /** A button that saves the draft, shown under the input. */
+  children?: ReactNode;
 }
 
-/** Edits the current game's handicap, by typing or by steps. */
-export function HandicapField({onValidityChange, onLeave}: HandicapFieldProps) {
+/** Edits a handicap draft, by typing or by steps. */
+export function HandicapField({
+  draft,
+  onSubmit,
+  onStep = handicap => draft.setText(String(handicap)),
+  children,
+}: HandicapFieldProps) {
   const t = useTranslation();
-  const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const {game} = useAppSelector(selectSettings);
-  const handicap = useAppSelector(selectHandicap);
+  const navigation = useNavigation<NavigationProp<FindHandicapRouteParams>>();
+  const {game, text, handicap, savedHandicap} = draft;
   const steps = HANDICAP_STEPS[game];
 
-  // Typed text lasts only while the saved handicap is the one that it left.
-  const [draft, setDraft] = useState<{text: string; handicap: number} | null>(
-    null,
-  );
-  const text = draft?.handicap === handicap ? draft.text : String(handicap);
-  const isValid = parseWholeNumber(text) === handicap;
-  useEffect(() => onValidityChange?.(isValid), [isValid, onValidityChange]);
-
-  function changeText(newText: string) {
-    const typedHandicap = parseWholeNumber(newText);
-    const newHandicap =
-      typedHandicap !== null && isValidHandicap(game, typedHandicap)
-        ? typedHandicap
-        : handicap;
-    setDraft({text: newText, handicap: newHandicap});
-    dispatch(handicapChanged({game, handicap: newHandicap}));
-  }
-
   function renderStepButton(direction: -1 | 1) {
-    const nextStep = steps[steps.indexOf(handicap) + direction];
+    const adjacentHandicap = findAdjacentHandicap(
+      game,
+      parseWholeNumber(text) ?? savedHandicap,
+      direction,
+    );
     return (
       <IconButton
         variant="raised"
         icon={direction < 0 ? Minus : Plus}
         label={t(direction < 0 ? 'settings.decrease' : 'settings.increase')}
-        disabled={nextStep === undefined}
-        onPress={() => changeText(String(nextStep))}
+        disabled={!adjacentHandicap}
+        onPress={() => adjacentHandicap && onStep(adjacentHandicap)}
       />
     );
   }
 
-  const average = getAverageForHandicap(game, handicap);
+  const average = handicap && getAverageForHandicap(game, handicap);
   const allowedValues = t(`settings.allowedHandicaps.${game}`, {
     min: steps[0],
     max: steps[steps.length - 1],
@@ -82,11 +70,12 @@ export function HandicapField({onValidityChange, onLeave}: HandicapFieldProps) {
       <TextField
         label={t('settings.gameHandicap', {game: t(`common.game.${game}`)})}
         value={text}
-        onChangeText={changeText}
+        onChangeText={draft.setText}
+        onSubmitEditing={onSubmit}
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
-        error={isValid ? undefined : allowedValues}
+        error={handicap === null ? allowedValues : undefined}
         trailing={
           <>
             {renderStepButton(-1)}
@@ -94,7 +83,7 @@ export function HandicapField({onValidityChange, onLeave}: HandicapFieldProps) {
           </>
         }
       />
-      {isValid && (
+      {average !== null && (
         <AppText size="small" color="textSecondary">
           {game === '3cushion'
             ? t('settings.handicapEquivalents', {
@@ -104,12 +93,13 @@ export function HandicapField({onValidityChange, onLeave}: HandicapFieldProps) {
             : allowedValues}
         </AppText>
       )}
+      {children}
       <Button
         icon={Calculator}
         label={t('settings.menu.findHandicap')}
         onPress={() => {
-          onLeave?.();
-          navigation.navigate('FindHandicap');
+          draft.discardDraft();
+          navigation.navigate('FindHandicap', {game});
         }}
       />
     </View>

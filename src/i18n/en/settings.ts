@@ -15,6 +15,7 @@ export const settings = {
   },
   handicapEquivalents:
     'Average %{average} · about %{hallHandicap} in a Korean hall',
+  unsavedHandicap: 'Your handicap stays %{handicap}.',
   highContrast: 'High contrast',
   contrastMode: {system: 'System', on: 'On', off: 'Off'},
   language: 'Language',

@@ -6,6 +6,13 @@ export const table = {
   handicap: 'Handicap %{handicap}',
   placeBalls: 'Place balls',
   placeBallsMessage: 'The balls go back to their starting spots.',
+  opened: {
+    close: 'Back to my table',
+    savedLayout: 'Saved layout',
+    editedName: '%{name} (edited)',
+    setupNote: 'Only this layout changes. Your own table stays as it is.',
+    resetMessage: 'The layout goes back to how you opened it.',
+  },
   zoomOut: 'Mini-map. Zoom out',
   checkPosition: 'check position',
   checkPositionsHint: 'Drag any ball that is out of place.',

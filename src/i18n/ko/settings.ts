@@ -16,6 +16,7 @@ export const settings: typeof en.settings = {
     '4ball': '%{steps} 중에서 고르세요.',
   },
   handicapEquivalents: '애버리지 %{average} · 당구장 수지 약 %{hallHandicap}점',
+  unsavedHandicap: '수지는 %{handicap}점 그대로예요.',
   highContrast: '고대비',
   contrastMode: {system: '기기 설정', on: '켜기', off: '끄기'},
   language: '언어',

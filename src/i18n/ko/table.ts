@@ -8,6 +8,13 @@ export const table: typeof en.table = {
   handicap: '수지 %{handicap}',
   placeBalls: '공 놓기',
   placeBallsMessage: '공을 모두 초구 위치로 되돌려요.',
+  opened: {
+    close: '내 당구대로 가기',
+    savedLayout: '저장한 배치',
+    editedName: '%{name} (수정됨)',
+    setupNote: '이 배치만 바뀌고, 내 당구대는 그대로예요.',
+    resetMessage: '배치를 처음 열었을 때로 되돌려요.',
+  },
   zoomOut: '미니맵. 전체 보기',
   checkPosition: '위치 확인',
   checkPositionsHint: '위치가 다른 공은 끌어서 옮기세요.',

@@ -17,6 +17,7 @@ export const settings: typeof en.settings = {
   },
   handicapEquivalents:
     'Hiệu suất %{average} · khoảng %{hallHandicap} ở CLB Hàn Quốc',
+  unsavedHandicap: 'Điểm chấp của bạn vẫn là %{handicap}.',
   highContrast: 'Tương phản cao',
   contrastMode: {system: 'Theo máy', on: 'Bật', off: 'Tắt'},
   language: 'Ngôn ngữ',

@@ -8,6 +8,13 @@ export const table: typeof en.table = {
   handicap: 'Điểm chấp %{handicap}',
   placeBalls: 'Xếp bi',
   placeBallsMessage: 'Các bi sẽ trở về vị trí đề pa.',
+  opened: {
+    close: 'Về bàn của tôi',
+    savedLayout: 'Thế bi đã lưu',
+    editedName: '%{name} (đã sửa)',
+    setupNote: 'Chỉ thế bi này thay đổi. Bàn của bạn vẫn giữ nguyên.',
+    resetMessage: 'Thế bi sẽ trở lại như lúc bạn mở.',
+  },
   zoomOut: 'Bản đồ nhỏ. Xem toàn bàn',
   checkPosition: 'kiểm tra vị trí',
   checkPositionsHint: 'Kéo bi nào nằm sai về đúng chỗ.',

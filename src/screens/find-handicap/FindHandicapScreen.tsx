@@ -2,9 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import {ScrollView} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
-import {ConfirmSheet} from '@/components/ui/ConfirmSheet';
 import {Screen} from '@/components/ui/Screen';
+import {useTapGuard} from '@/components/ui/useTapGuard';
 import {MAX_SCORE_COUNT} from '@/domain/handicap/gameScore';
+import {ExitConfirmation} from '@/features/settings-fields/ExitConfirmation';
 import {useTranslation} from '@/i18n/useTranslation';
 import {EstimateCard} from './EstimateCard';
 import {ScoreRow} from './ScoreRow';
@@ -15,10 +16,11 @@ export function FindHandicapScreen() {
   const t = useTranslation();
   const viewModel = useFindHandicapViewModel();
   const {game, form} = viewModel;
+  useTapGuard(form.rows.length);
 
   return (
     <Screen title={t('settings.menu.findHandicap')}>
-      {/* Only the estimate is fixed, which leaves a small phone room for a row above its keyboard. */}
+      {/* Only the estimate is outside the scroll view, so that a row fits above a small phone's keyboard. */}
       <EstimateCard game={game} estimate={viewModel.estimate} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -53,15 +55,10 @@ export function FindHandicapScreen() {
           style={styles.saveButton}
         />
       </ScrollView>
-      {viewModel.isExitPending && (
-        <ConfirmSheet
-          title={t('handicap.discard.title')}
-          message={t('handicap.discard.message')}
-          confirmLabel={t('handicap.discard.confirm')}
-          onConfirm={viewModel.confirmExit}
-          onCancel={viewModel.cancelExit}
-        />
-      )}
+      <ExitConfirmation
+        hasUnsavedInput={viewModel.hasUnsavedInput}
+        message={t('handicap.discard.message')}
+      />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import {styles} from './styles';
 
 interface ScoreRowProps {
   game: Game;
-  /** From 1. */
+  /** One-based. */
   rowNumber: number;
   text: ScoreText;
   errorFields: ScoreField[];

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE, SPACING} from '@/theme/tokens';
 
 export const styles = StyleSheet.create({
-  // Reaches into the screen's margins, so that the button's glow is not clipped.
+  // Extends into the screen's margins, so that the button's glow is not clipped.
   scrollArea: {marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xs},
   form: {
     flexGrow: 1,
@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs},
-  // The top margins skip the labels above the inputs.
+  // The top margins equal the height of the labels above the inputs.
   rowNumber: {
     minWidth: SPACING.lg,
     minHeight: MIN_TOUCH_SIZE,

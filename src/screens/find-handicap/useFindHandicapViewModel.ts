@@ -1,7 +1,4 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import {useRoute, type RouteProp} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useToast} from '@/components/ui/Toast';
 import {selectHandicapGames} from '@/data/handicap/handicapGamesSlice';
@@ -11,6 +8,7 @@ import {selectSettings} from '@/data/settings/settingsSlice';
 import {estimateHandicap} from '@/domain/handicap/estimateHandicap';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useAppNavigation} from '@/features/navigation/routes';
+import type {FindHandicapRouteParams} from '@/features/settings-fields/findHandicapRoute';
 import {useScoreRows} from './useScoreRows';
 
 export function useFindHandicapViewModel() {
@@ -18,12 +16,13 @@ export function useFindHandicapViewModel() {
   const showToast = useToast();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const {game} = useAppSelector(selectSettings);
+  const settings = useAppSelector(selectSettings);
+  const {game} =
+    useRoute<RouteProp<FindHandicapRouteParams>>().params ?? settings;
   const form = useScoreRows(
     useAppSelector(state => selectHandicapGames(state, game)),
   );
   const [isSaved, setIsSaved] = useState(false);
-  const [pendingExit, setPendingExit] = useState<NavigationAction | null>(null);
 
   const hasScores = form.scores.length > 0;
   const hasVisibleErrors = form.rows.some(row => row.errorFields.length > 0);
@@ -33,11 +32,7 @@ export function useFindHandicapViewModel() {
       : undefined;
   const hasInput = hasScores || !form.isValid;
 
-  usePreventRemove(form.isEdited && hasInput && !isSaved, ({data}) =>
-    setPendingExit(data.action),
-  );
-
-  // An effect, so that the screen leaves only after it has stopped preventing that.
+  // An effect, so that `hasUnsavedInput` is false by the time of the navigation.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -61,13 +56,6 @@ export function useFindHandicapViewModel() {
     estimate,
     canSave: hasInput,
     saveHandicap,
-    isExitPending: pendingExit !== null,
-    cancelExit: () => setPendingExit(null),
-    confirmExit() {
-      setPendingExit(null);
-      if (pendingExit) {
-        navigation.dispatch(pendingExit);
-      }
-    },
+    hasUnsavedInput: form.isEdited && hasInput && !isSaved,
   };
 }

@@ -30,7 +30,7 @@ export function useScoreRows(initialScores: readonly GameScore[]) {
     ),
   );
   const [isEdited, setIsEdited] = useState(false);
-  // A field that is still blank is no error in the row that is being filled in.
+  // Blank fields of the active row are not reported as errors.
   const [activeRowKey, setActiveRowKey] = useState<number | null>(null);
 
   const parsedRows = rows.map(row => ({...row, ...parseScoreText(row)}));

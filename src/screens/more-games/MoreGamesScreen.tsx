@@ -6,6 +6,7 @@ import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {ListRow} from '@/components/ui/ListRow';
 import {Screen} from '@/components/ui/Screen';
+import {useTapGuard} from '@/components/ui/useTapGuard';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {useOpenUrl} from '@/features/external-links/useOpenUrl';
@@ -18,6 +19,7 @@ function GameList() {
   const {colors} = useTheme();
   const openUrl = useOpenUrl();
   const {games, status, canRetry, retryFetch} = useMoreGamesViewModel();
+  useTapGuard(status);
 
   if (games.length > 0) {
     return games.map(({name, url, icon}, index) => (

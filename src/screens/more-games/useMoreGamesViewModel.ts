@@ -6,7 +6,7 @@ import {
 } from '@/data/more-games/moreGamesSlice';
 import {useServices} from '@/services/ServicesContext';
 
-/** Gives the cached list at once, and replaces it when the backend answers. */
+/** Returns the cached list immediately, and replaces it when the backend responds. */
 export function useMoreGamesViewModel() {
   const {backend} = useServices();
   const dispatch = useAppDispatch();

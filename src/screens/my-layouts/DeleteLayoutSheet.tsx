@@ -1,7 +1,7 @@
 import {ConfirmSheet} from '@/components/ui/ConfirmSheet';
 import type {SavedLayout} from '@/data/layouts/layoutRecords';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
-import {getLayoutTitle} from './describeLayout';
+import {getLayoutTitle} from '@/features/save-layout/describeLayout';
 
 interface DeleteLayoutSheetProps {
   savedLayout: SavedLayout;

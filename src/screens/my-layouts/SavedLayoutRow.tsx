@@ -8,11 +8,15 @@ import {Card} from '@/components/ui/Card';
 import {IconButton} from '@/components/ui/IconButton';
 import {Touchable} from '@/components/ui/Touchable';
 import type {SavedLayout} from '@/data/layouts/layoutRecords';
+import {describeSetup} from '@/i18n/describeSetup';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
-import {formatCreationTime, getLayoutTitle} from './describeLayout';
+import {
+  formatCreationTime,
+  getLayoutTitle,
+} from '@/features/save-layout/describeLayout';
 import {styles} from './styles';
 
-const THUMBNAIL_WIDTH = 96;
+const THUMBNAIL_WIDTH_POINTS = 96;
 
 interface SavedLayoutRowProps {
   savedLayout: SavedLayout;
@@ -37,12 +41,11 @@ export const SavedLayoutRow = memo(
     return (
       <Card style={styles.row}>
         <Touchable onPress={() => onOpen(savedLayout)} style={styles.summary}>
-          <TableThumbnail layout={layout} width={THUMBNAIL_WIDTH} />
+          <TableThumbnail layout={layout} width={THUMBNAIL_WIDTH_POINTS} />
           <View style={styles.text}>
             <AppText bold>{title}</AppText>
             <AppText size="small" color="textSecondary">
-              {t(`common.game.${layout.game}`)} ·{' '}
-              {t(`common.tableSize.${layout.tableSize}`)}
+              {describeSetup(t, layout)}
             </AppText>
             {attemptCount > 0 && (
               <AppText size="small" color="textSecondary">

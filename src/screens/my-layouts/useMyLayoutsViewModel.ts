@@ -22,8 +22,8 @@ export function useMyLayoutsViewModel() {
   );
 
   const openLayout = useCallback(
-    ({layout, source}: SavedLayout) => {
-      dispatch(layoutOpened({layout, source}));
+    ({layout, source, name}: SavedLayout) => {
+      dispatch(layoutOpened({layout, source, name}));
       navigation.popTo('Table');
     },
     [dispatch, navigation],

@@ -6,6 +6,7 @@ import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import {ProgressBar} from '@/components/ui/ProgressBar';
 import {Screen} from '@/components/ui/Screen';
+import {useTapGuard} from '@/components/ui/useTapGuard';
 import {useTranslation} from '@/i18n/useTranslation';
 import {HandicapField} from '@/features/settings-fields/HandicapField';
 import {
@@ -21,8 +22,9 @@ import {
 export function OnboardingScreen() {
   const t = useTranslation();
   const viewModel = useOnboardingViewModel();
-  const {step, stepIndex} = viewModel;
+  const {step, stepIndex, emptyLayout, changeSettings} = viewModel;
   const stepCount = ONBOARDING_STEPS.length;
+  useTapGuard(step);
 
   return (
     <Screen
@@ -62,12 +64,19 @@ export function OnboardingScreen() {
           {t(`settings.onboarding.${step}.explanation`)}
         </AppText>
       </View>
-      {step === 'game' && <GameField />}
-      {step === 'tableSize' && <TableSizeField />}
-      {step === 'handicap' && (
-        <HandicapField onValidityChange={viewModel.setIsHandicapValid} />
+      {step === 'game' && (
+        <GameField setup={emptyLayout} onChange={changeSettings} />
       )}
-      {step === 'balls' && <TableEditor layout={viewModel.emptyLayout} />}
+      {step === 'tableSize' && (
+        <TableSizeField setup={emptyLayout} onChange={changeSettings} />
+      )}
+      {step === 'handicap' && (
+        <HandicapField
+          draft={viewModel.handicapDraft}
+          onSubmit={viewModel.showNextStep}
+        />
+      )}
+      {step === 'balls' && <TableEditor layout={emptyLayout} />}
     </Screen>
   );
 }

@@ -2,8 +2,12 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
 import {useAppDispatch, useAppSelector} from '@/data/hooks';
-import {settingsChanged} from '@/data/settings/settingsSlice';
+import {
+  settingsChanged,
+  type SettingsChanges,
+} from '@/data/settings/settingsSlice';
 import {selectTableLayout} from '@/data/table/selectTableLayout';
+import {useHandicapDraft} from '@/features/settings-fields/useHandicapDraft';
 
 export const ONBOARDING_STEPS = [
   'game',
@@ -17,7 +21,7 @@ export function useOnboardingViewModel() {
   const layout = useAppSelector(selectTableLayout);
   const emptyLayout = useMemo(() => ({...layout, balls: []}), [layout]);
   const [stepIndex, setStepIndex] = useState(0);
-  const [isHandicapValid, setIsHandicapValid] = useState(true);
+  const handicapDraft = useHandicapDraft(layout.game);
   const step = ONBOARDING_STEPS[stepIndex];
 
   const showPreviousStep = useCallback(() => {
@@ -40,9 +44,9 @@ export function useOnboardingViewModel() {
 
   function showNextStep() {
     if (step === 'balls') {
-      // A new table already has its balls on the starting spots.
+      // The initial table state has its balls on the starting spots.
       dispatch(settingsChanged({onboarded: true}));
-    } else {
+    } else if (step !== 'handicap' || handicapDraft.saveDraft()) {
       setStepIndex(stepIndex + 1);
     }
   }
@@ -51,8 +55,10 @@ export function useOnboardingViewModel() {
     step,
     stepIndex,
     emptyLayout,
-    canContinue: step !== 'handicap' || isHandicapValid,
-    setIsHandicapValid,
+    canContinue: step !== 'handicap' || handicapDraft.handicap !== null,
+    handicapDraft,
+    changeSettings: (changes: SettingsChanges) =>
+      dispatch(settingsChanged(changes)),
     showPreviousStep,
     showNextStep,
   };

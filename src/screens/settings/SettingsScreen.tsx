@@ -4,35 +4,45 @@ import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
 import {Section} from '@/components/ui/Section';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
-import {useAppDispatch, useAppSelector} from '@/data/hooks';
-import {
-  HIGH_CONTRAST_MODES,
-  selectSettings,
-  settingsChanged,
-} from '@/data/settings/settingsSlice';
+import {useTapGuard} from '@/components/ui/useTapGuard';
+import {HIGH_CONTRAST_MODES} from '@/data/settings/settingsSlice';
 import {useTranslation} from '@/i18n/useTranslation';
+import {ExitConfirmation} from '@/features/settings-fields/ExitConfirmation';
 import {HandicapField} from '@/features/settings-fields/HandicapField';
 import {
   GameField,
   TableSizeField,
 } from '@/features/settings-fields/settingFields';
 import {useOpenDeviceSettings} from '@/features/external-links/useOpenDeviceSettings';
+import {useSettingsViewModel} from './useSettingsViewModel';
 
 export function SettingsScreen() {
   const t = useTranslation();
-  const dispatch = useAppDispatch();
-  const settings = useAppSelector(selectSettings);
+  const {settings, changeSettings, handicapDraft, saveTypedHandicap} =
+    useSettingsViewModel();
   const openDeviceSettings = useOpenDeviceSettings();
+  useTapGuard(handicapDraft.hasUnsavedHandicap);
   return (
     <Screen title={t('settings.menu.settings')} scrollable>
       <Section title={t('settings.game')}>
-        <GameField />
+        <GameField setup={settings} onChange={changeSettings} />
       </Section>
       <Section title={t('settings.handicap')}>
-        <HandicapField />
+        <HandicapField
+          draft={handicapDraft}
+          onSubmit={saveTypedHandicap}
+          onStep={handicapDraft.saveHandicap}>
+          {handicapDraft.hasUnsavedHandicap && (
+            <Button
+              variant="primary"
+              label={t('common.save')}
+              onPress={saveTypedHandicap}
+            />
+          )}
+        </HandicapField>
       </Section>
       <Section title={t('settings.tableSize')}>
-        <TableSizeField />
+        <TableSizeField setup={settings} onChange={changeSettings} />
       </Section>
       <Section title={t('settings.highContrast')}>
         <SegmentedControl
@@ -42,7 +52,7 @@ export function SettingsScreen() {
             label: t(`settings.contrastMode.${value}`),
           }))}
           value={settings.highContrast}
-          onChange={highContrast => dispatch(settingsChanged({highContrast}))}
+          onChange={highContrast => changeSettings({highContrast})}
         />
       </Section>
       <Section title={t('settings.language')}>
@@ -55,6 +65,12 @@ export function SettingsScreen() {
           onPress={openDeviceSettings}
         />
       </Section>
+      <ExitConfirmation
+        hasUnsavedInput={handicapDraft.hasUnsavedHandicap}
+        message={t('settings.unsavedHandicap', {
+          handicap: handicapDraft.savedHandicap,
+        })}
+      />
     </Screen>
   );
 }

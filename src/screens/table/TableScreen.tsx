@@ -3,9 +3,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {View} from 'react-native';
 import {TableEditor} from '@/components/table-editor/TableEditor';
-import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
-import {Card} from '@/components/ui/Card';
 import {ConfirmSheet} from '@/components/ui/ConfirmSheet';
 import {IconButton} from '@/components/ui/IconButton';
 import {Screen} from '@/components/ui/Screen';
@@ -13,15 +11,16 @@ import {useTranslation} from '@/i18n/useTranslation';
 import {BannerLayout} from '@/features/banner/BannerLayout';
 import {SaveLayoutButton} from '@/features/save-layout/SaveLayoutButton';
 import {ShareButton} from '@/features/share/ShareButton';
-import {SetupChips} from './SetupChips';
+import {OpenedLayoutBar} from './OpenedLayoutBar';
 import {useStyles} from './styles';
+import {TablePanel} from './TablePanel';
 import {useTableViewModel} from './useTableViewModel';
 
 export function TableScreen() {
   const t = useTranslation();
   const styles = useStyles();
   const viewModel = useTableViewModel();
-  const {layout, unconfirmedBallIds} = viewModel;
+  const {layout, openedLayout} = viewModel;
 
   return (
     <Screen
@@ -46,23 +45,19 @@ export function TableScreen() {
         </View>
       }>
       <BannerLayout>
-        <SetupChips layout={layout} />
+        {openedLayout && (
+          <OpenedLayoutBar
+            openedLayout={openedLayout}
+            onClose={viewModel.closeLayout}
+          />
+        )}
         <TableEditor
           layout={layout}
-          unconfirmedBallIds={unconfirmedBallIds}
+          resetKey={viewModel.revision}
+          unconfirmedBallIds={viewModel.unconfirmedBallIds}
           onBallMoved={viewModel.moveBall}
+          panel={<TablePanel viewModel={viewModel} />}
         />
-        {unconfirmedBallIds.length > 0 && (
-          <Card style={styles.photoCheck}>
-            <AppText size="small" compact style={styles.fill}>
-              {t('table.checkPositionsHint')}
-            </AppText>
-            <Button
-              label={t('table.confirmPositions')}
-              onPress={viewModel.confirmPositions}
-            />
-          </Card>
-        )}
         <View style={styles.actions}>
           <Button
             variant="stacked"
@@ -82,7 +77,11 @@ export function TableScreen() {
       {viewModel.isResetPending && (
         <ConfirmSheet
           title={t('table.placeBalls')}
-          message={t('table.placeBallsMessage')}
+          message={t(
+            openedLayout
+              ? 'table.opened.resetMessage'
+              : 'table.placeBallsMessage',
+          )}
           confirmLabel={t('table.placeBalls')}
           onConfirm={viewModel.resetBalls}
           onCancel={() => viewModel.setIsResetPending(false)}

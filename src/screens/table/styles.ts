@@ -1,28 +1,18 @@
 import {createThemedStyles} from '@/theme/theme';
-import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE, SPACING} from '@/theme/tokens';
 
-export const useStyles = createThemedStyles(({colors, lineWidth}) => ({
+export const useStyles = createThemedStyles(({colors}) => ({
   headerActions: {width: 2 * MIN_TOUCH_SIZE, flexDirection: 'row'},
-  chips: {flexDirection: 'row', gap: SPACING.xxs},
-  chip: {
-    flexGrow: 1,
+  openedBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xxs,
-    paddingHorizontal: SPACING.xxs,
-    borderRadius: RADIUS.xl,
-    borderWidth: lineWidth,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
+    gap: 0,
+    padding: 0,
+    paddingLeft: SPACING.sm,
   },
-  shrinkable: {flexShrink: 1},
-  photoCheck: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: SPACING.xxs,
-    paddingRight: SPACING.xxs,
-  },
+  closeButton: {justifyContent: 'center', paddingHorizontal: SPACING.sm},
+  photoHint: {width: '40%'},
+  photoConfirmation: {borderColor: colors.warning},
   actions: {flexDirection: 'row', gap: SPACING.xs},
   fill: {flex: 1},
 }));

@@ -1,39 +1,45 @@
 import {useState} from 'react';
 import {useAppDispatch, useAppSelector} from '@/data/hooks';
-import {selectTableLayout} from '@/data/table/selectTableLayout';
+import {selectSettings, settingsChanged} from '@/data/settings/settingsSlice';
+import {selectDisplayedTable} from '@/data/table/selectDisplayedTable';
 import {
   ballMoved,
-  layoutOpened,
+  ballsReset,
+  cueBallSwapped,
+  layoutClosed,
+  openedLayoutConverted,
   positionsConfirmed,
-  selectTable,
 } from '@/data/table/tableSlice';
-import type {PlayerLayout} from '@/domain/layout';
-import {getStartingBalls} from '@/engine/table/startingSpots';
+import type {PlayerLayout, TableSetup} from '@/domain/layout';
 import type {BallId} from '@/engine/table/types';
 import {useAppNavigation} from '@/features/navigation/routes';
+
+export type TableViewModel = ReturnType<typeof useTableViewModel>;
 
 export function useTableViewModel() {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const layout = useAppSelector(selectTableLayout);
-  const {source, unconfirmedBallIds} = useAppSelector(selectTable);
+  const table = useAppSelector(selectDisplayedTable);
+  const {layout, source, openedLayout} = table;
   const [isResetPending, setIsResetPending] = useState(false);
 
-  function resetBalls() {
-    const balls = getStartingBalls(layout.game, layout.tableSize);
-    dispatch(layoutOpened({layout: {...layout, balls}, source: 'manual'}));
-    setIsResetPending(false);
-  }
-
   return {
-    layout,
-    source,
-    unconfirmedBallIds: unconfirmedBallIds.filter(ballId =>
-      layout.balls.some(({id}) => id === ballId),
-    ),
+    ...table,
+    handicap: useAppSelector(selectSettings).handicaps[layout.game],
     isResetPending,
     setIsResetPending,
-    resetBalls,
+    resetBalls() {
+      dispatch(ballsReset(layout));
+      setIsResetPending(false);
+    },
+    changeSetup: (changes: Partial<TableSetup>) =>
+      dispatch(
+        openedLayout
+          ? openedLayoutConverted(changes)
+          : settingsChanged(changes),
+      ),
+    closeLayout: () => dispatch(layoutClosed()),
+    swapCueBall: () => dispatch(cueBallSwapped(layout)),
     moveBall: (movedLayout: PlayerLayout, ballId: BallId) =>
       dispatch(ballMoved({layout: movedLayout, ballId})),
     confirmPositions: () => dispatch(positionsConfirmed()),
