@@ -37,12 +37,15 @@ function getTitle(page: Page) {
   return page.getByRole('heading').first();
 }
 
-test('a double tap navigates once, and logs or undoes one attempt', async ({
+test('a double tap navigates once, starts playback, and logs or undoes one attempt', async ({
   page,
 }) => {
   await openApp(page);
   await doubleTap(getButton(page, 'Analyse'));
   await expect(getTitle(page)).toHaveText(/scoring paths/);
+  const secondRow = getPathRows(page).nth(1);
+  await doubleTap(getButton(secondRow, /^Play/));
+  await expect(getButton(secondRow, /^(Pause|Replay)/)).toBeVisible();
   await doubleTap(getPathRows(page).getByRole('button').first());
   await doubleTap(getButton(page, 'Practice this path'));
   await expectFigures(page, 'Attempts: 0');

@@ -4,6 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type {ComponentProps} from 'react';
 import {useTranslation} from '@/i18n/useTranslation';
 import {IconButton} from '../ui/IconButton';
+import {armTapGuard} from '../ui/tapGuard';
 import type {Playback} from './usePlayback';
 
 const ACTIONS = {
@@ -22,6 +23,7 @@ interface PlayButtonProps extends Omit<
 export function PlayButton({
   status,
   variant = 'raised',
+  onPress,
   ...buttonProps
 }: PlayButtonProps) {
   const t = useTranslation();
@@ -29,6 +31,11 @@ export function PlayButton({
   return (
     <IconButton
       {...buttonProps}
+      onPress={() => {
+        // A double tap would otherwise pause the playback that it starts.
+        armTapGuard();
+        onPress?.();
+      }}
       variant={variant}
       icon={icon}
       label={t(`playback.${name}`)}
