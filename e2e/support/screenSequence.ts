@@ -16,7 +16,7 @@ export function createDisplayCondition(selector: string): string {
   return `[...document.querySelectorAll(${JSON.stringify(selector)})].some(element => element.checkVisibility())`;
 }
 
-const CONTENT_SHOWN = `!${createDisplayCondition('[aria-busy=true]')}`;
+export const CONTENT_SHOWN = `!${createDisplayCondition('[aria-busy=true]')}`;
 export const TABLE_SHOWN = createDisplayCondition('[data-testid=table]');
 const RESULTS_SHOWN = `${createDisplayCondition('[data-testid=path-row]')} && ${TABLE_SHOWN} && !document.querySelector('[role=progressbar]')`;
 

@@ -18,6 +18,7 @@ const MAX_WRITE_CHARACTERS = 51_000;
 function createVersion1Entries(sessionCount) {
   const sample = structuredClone(version1Sample);
   const history = generateHistory(sessionCount, new Date('2027-01-01'));
+  history.sessions.forEach(session => delete session.shotPattern);
   for (const name of ['layouts', 'sessions', 'attempts']) {
     sample[`caromline.${name}`].records.unshift(...history[name]);
   }
