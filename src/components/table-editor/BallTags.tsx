@@ -2,6 +2,7 @@ import {View, type TextProps} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import {positionBallTags} from '@/domain/diagram/ballTags';
 import {formatEdgeNumbers} from '@/domain/diagram/edgeRuler';
+import {getMiniMapBox} from '@/domain/diagram/zoom';
 import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
 import type {
   BallId,
@@ -65,7 +66,7 @@ export function BallTags({
   balls,
   selectedBall,
   unconfirmedBallIds,
-  tableZoom: {viewport},
+  tableZoom: {zoom, viewport},
 }: BallTagsProps) {
   const t = useTranslation();
   const ballRadiusMm = BALL_RADIUS[game];
@@ -79,6 +80,8 @@ export function BallTags({
         ballRadiusMm,
         taggedBallIds,
         tagSize: TAG_SIZE_POINTS,
+        coveredBox:
+          zoom.value.factor > 1 ? getMiniMapBox(viewport.value) : undefined,
       },
       viewport.value,
     ),

@@ -25,14 +25,16 @@ interface TagRequest {
   ballRadiusMm: number;
   taggedBallIds: readonly BallId[];
   tagSize: Size;
+  /** The part of the area that a control covers. */
+  coveredBox?: Box;
 }
 
 /**
  * The screen position of a tag adjacent to each tagged ball. A ball has no entry when it is outside
- * the area, or when every adjacent position overlaps a ball or an earlier tag.
+ * the area, or when every adjacent position overlaps a ball, an earlier tag or `coveredBox`.
  */
 export function positionBallTags(
-  {balls, ballRadiusMm, taggedBallIds, tagSize}: TagRequest,
+  {balls, ballRadiusMm, taggedBallIds, tagSize, coveredBox}: TagRequest,
   viewport: Viewport,
 ): Partial<Record<BallId, Point>> {
   'worklet';
@@ -44,6 +46,9 @@ export function positionBallTags(
     width: diameter,
     height: diameter,
   }));
+  if (coveredBox) {
+    obstacles.push(coveredBox);
+  }
   const tagCenters: Partial<Record<BallId, Point>> = {};
   taggedBallIds.forEach((id, tagIndex) => {
     const ballBox = obstacles[balls.findIndex(ball => ball.id === id)];

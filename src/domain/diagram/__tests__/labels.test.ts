@@ -11,7 +11,12 @@ import {
   RULER_PADDING_POINTS,
 } from '../edgeRuler';
 import {fitViewport, toScreenPoint, toTablePoint} from '../geometry';
-import {centerOnPoint, getZoomedViewport} from '../zoom';
+import {
+  centerOnPoint,
+  getMiniMapBox,
+  panIntoView,
+  getZoomedViewport,
+} from '../zoom';
 
 function getVisibleLabels(viewport) {
   return RULER_LABELS.flatMap(label => {
@@ -136,3 +141,36 @@ describe.each([1, 6])('ball tags at %i×', factor => {
     expect('red2' in tagCenters).toBe(factor === 1);
   });
 });
+
+test.each([1.5, 3, 6])(
+  'a ball panned into view at %s× has a tag outside the mini-map',
+  factor => {
+    const tagSize = {width: 86, height: 16};
+    const fitted = fitViewport('large', 'upright', {width: 196, height: 340});
+    const frame = {padding: 0, fitted};
+    const coveredBox = getMiniMapBox(fitted);
+    for (const position of [
+      {x: 31, y: 31},
+      {x: 710, y: 527},
+    ]) {
+      const zoom = panIntoView(
+        frame,
+        centerOnPoint(frame, factor, {x: 2840, y: 1420}),
+        position,
+        30.75 * fitted.scale * factor + 26,
+      );
+      const {cue} = positionBallTags(
+        {
+          balls: [{id: 'cue', ...position}],
+          ballRadiusMm: 30.75,
+          taggedBallIds: ['cue'],
+          tagSize,
+          coveredBox,
+        },
+        getZoomedViewport(frame, zoom),
+      );
+      expect(cue).toBeDefined();
+      expect(doBoxesOverlap({...cue, ...tagSize}, coveredBox)).toBe(false);
+    }
+  },
+);
