@@ -11,11 +11,11 @@ export const FONT_SIZE = {
   display: 28,
 };
 
-export const MIN_TOUCH_SIZE = 44;
-export const HEADER_HEIGHT = 52;
+export const MIN_TOUCH_SIZE_POINTS = 44;
+export const HEADER_HEIGHT_POINTS = 52;
 
 /** Content is centred at this width on tablets. */
-export const MAX_CONTENT_WIDTH = 720;
+export const MAX_CONTENT_WIDTH_POINTS = 720;
 
 /** The largest system text scale for controls that share a fixed screen with the table. */
 export const COMPACT_FONT_SCALE = 1.25;

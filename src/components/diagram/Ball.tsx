@@ -26,13 +26,12 @@ export function BallGradient({id, color}: {id: string; color: BallColor}) {
 
 interface BallProps {
   color: BallColor;
-  /** Millimetres. */
-  radius: number;
+  radiusMm: number;
   position: Animatable<Point>;
   testID?: string;
 }
 
-export function Ball({color, radius, position, testID}: BallProps) {
+export function Ball({color, radiusMm, position, testID}: BallProps) {
   const {colors, isHighContrast} = useTheme();
   const gradientId = useId();
   return (
@@ -43,7 +42,7 @@ export function Ball({color, radius, position, testID}: BallProps) {
         input={position}
         getPathData={(viewport, center) => {
           'worklet';
-          return getTableCircleData(center, radius, viewport);
+          return getTableCircleData(center, radiusMm, viewport);
         }}
         fill={`url(#${gradientId})`}
       />
@@ -55,7 +54,7 @@ export function Ball({color, radius, position, testID}: BallProps) {
             return getBallMarkData(
               color,
               toScreenPoint(center, viewport),
-              radius * viewport.scale,
+              radiusMm * viewport.scale,
             );
           }}
           stroke={colors.table.balls[color].mark}
@@ -77,7 +76,7 @@ export function LayoutBalls({layout, radiusScale = 1}: LayoutBallsProps) {
     <Ball
       key={ball.id}
       color={getBallColor(ball.id, layout.cueColor)}
-      radius={BALL_RADIUS[layout.game] * radiusScale}
+      radiusMm={BALL_RADIUS[layout.game] * radiusScale}
       position={ball}
     />
   ));

@@ -25,7 +25,7 @@ function MovingBall({
     <Ball
       testID={`ball-${ballId}`}
       color={getBallColor(ballId, layout.cueColor)}
-      radius={BALL_RADIUS[layout.game]}
+      radiusMm={BALL_RADIUS[layout.game]}
       position={position}
     />
   );

@@ -13,7 +13,7 @@ import {
 } from '@/domain/playback/timeline';
 import {useTranslation} from '@/i18n/useTranslation';
 import {createThemedStyles} from '@/theme/theme';
-import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS, RADIUS, SPACING} from '@/theme/tokens';
 import {MeasuredArea} from '../ui/MeasuredArea';
 import {ScrubberMarks} from './ScrubberMarks';
 import type {Playback} from './usePlayback';
@@ -116,7 +116,7 @@ export function Scrubber({playback}: {playback: Playback}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   // The margin keeps the thumb out of the system's back-gesture zone.
-  area: {height: MIN_TOUCH_SIZE, marginHorizontal: SPACING.md},
+  area: {height: MIN_TOUCH_SIZE_POINTS, marginHorizontal: SPACING.md},
   scrubber: {flex: 1, justifyContent: 'flex-end', padding: THUMB_SIZE / 2},
   trackRow: {justifyContent: 'center', pointerEvents: 'none'},
   track: {

@@ -3,11 +3,14 @@ import {getBallColor, type PlayerLayout} from '@/domain/layout';
 import type {BallPosition} from '@/engine/table/types';
 import {describePosition} from '@/i18n/describePosition';
 import {useTranslation} from '@/i18n/useTranslation';
-import {MIN_TOUCH_SIZE} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS} from '@/theme/tokens';
 import {TableLabel} from '../diagram/PositionedView';
 import type {TableZoom} from '../zoom/useTableZoom';
 
-const TARGET_SIZE_POINTS = {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
+const TARGET_SIZE_POINTS = {
+  width: MIN_TOUCH_SIZE_POINTS,
+  height: MIN_TOUCH_SIZE_POINTS,
+};
 
 interface BallTargetProps {
   layout: PlayerLayout;

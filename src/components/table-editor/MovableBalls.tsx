@@ -36,7 +36,7 @@ function RingedBall({
   testID,
 }: MovableBallProps & {position: Animatable<Point>; testID?: string}) {
   const {colors, lineWidth} = useTheme();
-  const radius = BALL_RADIUS[layout.game];
+  const radiusMm = BALL_RADIUS[layout.game];
   return (
     <>
       {(isHighlighted || ball.id === 'cue') && (
@@ -46,7 +46,7 @@ function RingedBall({
             'worklet';
             return getCircleData(
               toScreenPoint(center, viewport),
-              radius * viewport.scale + RING_GAP_POINTS,
+              radiusMm * viewport.scale + RING_GAP_POINTS,
             );
           }}
           stroke={isHighlighted ? colors.warning : colors.text}
@@ -57,7 +57,7 @@ function RingedBall({
       <Ball
         testID={testID}
         color={getBallColor(ball.id, layout.cueColor)}
-        radius={radius}
+        radiusMm={radiusMm}
         position={position}
       />
     </>

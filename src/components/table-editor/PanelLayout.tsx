@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Size} from '@/domain/diagram/geometry';
-import {MIN_TOUCH_SIZE, SPACING} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS, SPACING} from '@/theme/tokens';
 import {useIsShortScreen} from '@/theme/useIsShortScreen';
 import {MeasuredArea} from '../ui/MeasuredArea';
 
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   vertical: {flex: 1, gap: SPACING.xs},
   // The loupe extends over the panel.
   table: {flex: 1, zIndex: 1},
-  column: {width: '30%', minWidth: 2 * MIN_TOUCH_SIZE + SPACING.xxs},
+  column: {width: '30%', minWidth: 2 * MIN_TOUCH_SIZE_POINTS + SPACING.xxs},
   columnContent: {flexGrow: 1, justifyContent: 'center', gap: SPACING.xs},
   row: {
     height: ROW_HEIGHT_POINTS,

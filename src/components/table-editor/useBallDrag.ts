@@ -11,7 +11,7 @@ import type {
   Point,
   TableLayout,
 } from '@/engine/table/types';
-import {MIN_TOUCH_SIZE} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS} from '@/theme/tokens';
 import type {TableZoom} from '../zoom/useTableZoom';
 import type {TouchHandlers} from '../zoom/useZoomGesture';
 
@@ -53,7 +53,7 @@ export function useBallDrag(
     let nearestBall: BallPosition | null = null;
     // At least the radius of the circle that contains the square touch target.
     let maxDistance = Math.max(
-      MIN_TOUCH_SIZE / Math.SQRT2,
+      MIN_TOUCH_SIZE_POINTS / Math.SQRT2,
       radius * viewport.value.scale,
     );
     for (const ball of balls.value) {

@@ -3,7 +3,12 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from '@/i18n/useTranslation';
 import {createThemedStyles} from '@/theme/theme';
-import {HEADER_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING} from '@/theme/tokens';
+import {
+  HEADER_HEIGHT_POINTS,
+  MIN_TOUCH_SIZE_POINTS,
+  RADIUS,
+  SPACING,
+} from '@/theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {useGoBack} from './useGoBack';
@@ -49,7 +54,7 @@ export function Header({
 
 const useStyles = createThemedStyles(({colors, lineWidth}) => ({
   header: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: HEADER_HEIGHT_POINTS,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: SPACING.sm,
@@ -60,6 +65,6 @@ const useStyles = createThemedStyles(({colors, lineWidth}) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 0 14px ${colors.glow}`,
   },
-  action: {minWidth: MIN_TOUCH_SIZE},
+  action: {minWidth: MIN_TOUCH_SIZE_POINTS},
   title: {flex: 1},
 }));

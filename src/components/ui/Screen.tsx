@@ -2,7 +2,7 @@ import {useDeferredValue, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '@/theme/theme';
-import {MAX_CONTENT_WIDTH, SPACING} from '@/theme/tokens';
+import {MAX_CONTENT_WIDTH_POINTS, SPACING} from '@/theme/tokens';
 import {Header, type HeaderProps} from './Header';
 
 interface ScreenFrameProps extends HeaderProps {
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   column: {
     flex: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH_POINTS,
     alignSelf: 'center',
   },
   content: {

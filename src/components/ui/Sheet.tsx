@@ -12,7 +12,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from '@/i18n/useTranslation';
 import {createThemedStyles} from '@/theme/theme';
-import {MAX_CONTENT_WIDTH, RADIUS, SPACING} from '@/theme/tokens';
+import {MAX_CONTENT_WIDTH_POINTS, RADIUS, SPACING} from '@/theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {handleGuardedPress} from './tapGuard';
@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(({colors, lineWidth}) => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH_POINTS,
     alignSelf: 'center',
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,

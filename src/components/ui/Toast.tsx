@@ -9,7 +9,7 @@ import {
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '@/theme/theme';
-import {HEADER_HEIGHT, RADIUS, SPACING} from '@/theme/tokens';
+import {HEADER_HEIGHT_POINTS, RADIUS, SPACING} from '@/theme/tokens';
 import {AppText} from './AppText';
 
 const MIN_DURATION_MILLISECONDS = 2500;
@@ -52,7 +52,7 @@ export function ToastProvider({children}: {children: ReactNode}) {
         <View
           style={[
             styles.container,
-            {top: insets.top + HEADER_HEIGHT + SPACING.md},
+            {top: insets.top + HEADER_HEIGHT_POINTS + SPACING.md},
           ]}>
           <View role="alert" style={styles.toast}>
             <AppText size="small" bold centered>

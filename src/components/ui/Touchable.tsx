@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {MIN_TOUCH_SIZE} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS} from '@/theme/tokens';
 import {handleGuardedPress} from './tapGuard';
 
 export interface TouchableProps extends Omit<
@@ -42,7 +42,7 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: {minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE},
+  target: {minWidth: MIN_TOUCH_SIZE_POINTS, minHeight: MIN_TOUCH_SIZE_POINTS},
   pressed: {opacity: 0.65},
   disabled: {opacity: 0.4},
 });

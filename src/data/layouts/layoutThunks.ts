@@ -16,10 +16,15 @@ export function saveLayout({
   name?: string;
 }): AppThunk {
   return (dispatch, getState, clock) => {
-    const saved =
+    const savedLayout =
       selectIdenticalLayout(getState(), layout) ??
       createSavedLayout(layout, source, clock.getNow());
-    dispatch(layoutSaved({...saved, name: normalizeName(name ?? saved.name)}));
+    dispatch(
+      layoutSaved({
+        ...savedLayout,
+        name: normalizeName(name ?? savedLayout.name),
+      }),
+    );
   };
 }
 

@@ -52,13 +52,13 @@ export function findFreeBox(
   size: Size,
   {bounds, preferredBounds, obstacles, lines}: BoxConstraints,
 ): Box {
-  let best = {
+  let bestCandidate = {
     box: {x: anchor.x, y: anchor.y, ...size},
     cost: bounds.width + bounds.height,
   };
   for (
     let distance = size.height / 2 + BOX_GAP_POINTS;
-    distance < best.cost;
+    distance < bestCandidate.cost;
     distance += SEARCH_RADIUS_STEP_POINTS
   ) {
     for (const direction of DIRECTIONS) {
@@ -83,9 +83,9 @@ export function findFreeBox(
           distance +
           LINE_OVERLAP_WEIGHT * lineOverlap +
           (isBoxInside(box, preferredBounds) ? 0 : OUT_OF_BOUNDS_COST_POINTS);
-        best = cost < best.cost ? {box, cost} : best;
+        bestCandidate = cost < bestCandidate.cost ? {box, cost} : bestCandidate;
       }
     }
   }
-  return best.box;
+  return bestCandidate.box;
 }

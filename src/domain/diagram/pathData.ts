@@ -29,20 +29,20 @@ export function getLineData(screenPoints: readonly Point[]): string {
     .join('');
 }
 
-/** A circle on the table, with `radius` in millimetres. */
+/** A circle in table coordinates. */
 export function getTableCircleData(
   center: Point,
-  radius: number,
+  radiusMm: number,
   viewport: Viewport,
 ): string {
   'worklet';
   return getCircleData(
     toScreenPoint(center, viewport),
-    radius * viewport.scale,
+    radiusMm * viewport.scale,
   );
 }
 
-/** A line through points on the table. */
+/** A line through points in table coordinates. */
 export function getTableLineData(
   points: readonly Point[],
   viewport: Viewport,

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {MIN_TOUCH_SIZE, SPACING} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS, SPACING} from '@/theme/tokens';
 
 export const styles = StyleSheet.create({
   // Extends into the screen's margins, so that the button's glow is not clipped.
@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   // The top margins equal the height of the labels above the inputs.
   rowNumber: {
     minWidth: SPACING.lg,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE_POINTS,
     marginTop: SPACING.lg,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,8 @@
 import {createThemedStyles} from '@/theme/theme';
-import {MIN_TOUCH_SIZE, SPACING} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS, SPACING} from '@/theme/tokens';
 
 export const useStyles = createThemedStyles(({colors}) => ({
-  headerActions: {width: 2 * MIN_TOUCH_SIZE, flexDirection: 'row'},
+  headerActions: {width: 2 * MIN_TOUCH_SIZE_POINTS, flexDirection: 'row'},
   openedBar: {
     flexDirection: 'row',
     alignItems: 'center',

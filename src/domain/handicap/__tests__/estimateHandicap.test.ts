@@ -16,7 +16,7 @@ test.each([
   ['3cushion', 0, 30, 5],
   ['3cushion', 90, 10, 50],
   ['3cushion', 29, 50, 15],
-  // 0.57971 gives 14.49, but the handicap comes from the rounded average, 0.580.
+  // The handicap is computed from the rounded average, 0.580; 0.57971 would yield 14.49.
   ['3cushion', 40, 69, 15],
   ['4ball', 0, 10, 50],
   ['4ball', 15, 25, 150],
@@ -33,7 +33,7 @@ test.each([
   },
 );
 
-test('spaces and full-width digits give the same score as clean input', () => {
+test('parses surrounding spaces and full-width digits like plain digits', () => {
   expect(parseScoreText({points: ' ３０　', innings: '040 '})).toEqual({
     score: {points: 30, innings: 40},
     invalidFields: [],
@@ -48,7 +48,7 @@ test.each([
   ['-1', '2.5', ['points', 'innings']],
   ['1e2', '10000', ['points', 'innings']],
 ])(
-  '"%s" and "%s" give no score and the invalid fields %j',
+  'parseScoreText("%s", "%s") returns no score and the invalid fields %j',
   (points, innings, invalidFields) => {
     expect(parseScoreText({points, innings})).toEqual({invalidFields});
   },
