@@ -1,20 +1,13 @@
 import sharp, {type Sharp} from 'sharp';
 import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
-import type {BallColor} from '@/engine/table/types';
 import {
   getCrossProduct,
   getNorm,
   scaleVector,
   type Vector3,
 } from '@/vision/geometry/homography';
-import {DEFAULT_SCENE, type Rgb, type TableScene} from './scene';
+import {DEFAULT_SCENE, type TableScene} from './scene';
 import {createRayTracer} from './traceRay';
-
-const BALL_COLORS: Record<BallColor, Rgb> = {
-  white: [250, 248, 228],
-  yellow: [250, 190, 40],
-  red: [210, 30, 50],
-};
 
 function normalizeVector(vector: Vector3): Vector3 {
   return scaleVector(vector, 1 / getNorm(vector));
@@ -36,7 +29,7 @@ export function renderTablePhoto(overrides: Partial<TableScene> = {}): Sharp {
       y,
       z: radius,
       radius,
-      color: BALL_COLORS[color],
+      color: scene.ballColors[color],
     })),
     ...scene.obstacles,
   ]);
@@ -67,6 +60,6 @@ export function renderTablePhoto(overrides: Partial<TableScene> = {}): Sharp {
       pixels[3 * index + channel] = color[channel] * illumination;
     }
   }
-  // The blur stands in for a lens, and smooths the edges of one ray per pixel.
+  // The blur simulates a lens, and reduces the aliasing of one ray per pixel.
   return sharp(pixels, {raw: {width, height, channels: 3}}).blur(0.7);
 }

@@ -1,4 +1,4 @@
-import type {Game, Point, TableSize} from '@/engine/table/types';
+import type {BallColor, Game, Point, TableSize} from '@/engine/table/types';
 import type {Vector3} from '@/vision/geometry/homography';
 import type {DetectedBall} from '@/vision/types';
 
@@ -15,7 +15,7 @@ export interface TableScene {
   tableSize: TableSize;
   /** A ball beyond the table's width lies on the neighbouring table. */
   balls: DetectedBall[];
-  /** Chalk, or a player in the way. */
+  /** Occluding objects, such as chalk or a player. */
   obstacles: Sphere[];
   cameraPosition: Vector3;
   cameraTarget: Point;
@@ -23,6 +23,7 @@ export interface TableScene {
   focalLength: number;
   imageWidth: number;
   imageHeight: number;
+  ballColors: Record<BallColor, Rgb>;
   clothColor: Rgb;
   railColor: Rgb;
   floorColor: Rgb;
@@ -46,6 +47,11 @@ export const DEFAULT_SCENE: TableScene = {
   focalLength: 0.6,
   imageWidth: 960,
   imageHeight: 720,
+  ballColors: {
+    white: [250, 248, 228],
+    yellow: [250, 190, 40],
+    red: [210, 30, 50],
+  },
   clothColor: [50, 115, 215],
   railColor: [115, 65, 40],
   floorColor: [95, 92, 88],

@@ -3,8 +3,8 @@ import {renderTablePhoto} from '../../../dev/tablePhoto/renderTablePhoto';
 import {DEFAULT_SCENE, NEIGHBOR_OFFSET} from '../../../dev/tablePhoto/scene';
 import {detectBalls} from '../detectBalls';
 
-/** Millimetres: one ball radius. */
-const TOLERANCE = 31;
+/** One ball radius. */
+const TOLERANCE_MM = 31;
 const {length, width} = TABLE_DIMENSIONS.large;
 const [white, yellow, red] = DEFAULT_SCENE.balls;
 const neighborBalls = DEFAULT_SCENE.balls.map(ball => ({
@@ -35,7 +35,7 @@ function expectBalls(result, expectedBalls) {
     const distances = result.balls
       .filter(({color}) => color === expected.color)
       .map(ball => getDistance(ball, expected));
-    expect(Math.min(...distances)).toBeLessThan(TOLERANCE);
+    expect(Math.min(...distances)).toBeLessThan(TOLERANCE_MM);
   }
 }
 
@@ -122,6 +122,22 @@ test.each([
   expectBalls(await detectInScene(scene), ownBalls);
 });
 
+test.each([
+  [31, [255, 150, 35], [255, 252, 50]],
+  [39, [255, 185, 65], [255, 235, 80]],
+  [50, [340, 260, 50], [340, 340, 70]],
+])(
+  'distinguishes an overexposed red ball of hue %d° from the yellow ball',
+  async (_, redColor, yellowColor) => {
+    const ballColors = {
+      white: [255, 255, 255],
+      yellow: yellowColor,
+      red: redColor,
+    };
+    expectBalls(await detectInScene({ballColors}), DEFAULT_SCENE.balls);
+  },
+);
+
 test("puts the photographer's end at x = 0 without mirroring", async () => {
   const result = await detectInScene({
     cameraPosition: {x: length + 1100, y: 600, z: 1000},
@@ -165,6 +181,11 @@ test.each([
     {balls: [white, {...yellow, color: 'red'}, red]},
     /not all found/,
   ],
+  [
+    'two yellows and no red',
+    {balls: [white, yellow, {...red, color: 'yellow'}]},
+    /not all found/,
+  ],
   ['three balls in 4-Ball', {game: '4ball'}, /not all found/],
   [
     'four balls in 3-Cushion',
@@ -177,7 +198,7 @@ test.each([
     /no table/,
   ],
   ['a floor', {cameraTarget: {x: -3000, y: 0}}, /no table/],
-])('refuses %s', async (_, scene, message) => {
+])('rejects %s', async (_, scene, message) => {
   expect(await detectInScene(scene)).toEqual({
     error: expect.stringMatching(message),
   });

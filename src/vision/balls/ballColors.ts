@@ -1,12 +1,32 @@
 import type {BallColor} from '@/engine/table/types';
-import type {Color} from '../image/raster';
-import {getGeometricMean, getRamp} from '../statistics';
+import {getMedianColor, type Color} from '../image/raster';
+import {getGeometricMean, getQuantile, getRamp} from '../statistics';
 
 /** Between neighbouring channels of the white ball; a bluer object is not white under cool light. */
 const MAX_CAST_RATIO = 1.3;
+const GREEN_RATIO_QUANTILE = 0.3;
 
-/** Degrees: 0 is red, 60 yellow, and magenta is negative. */
-function getHue({red, green, blue}: Color): number {
+export interface SurfaceColor extends Color {
+  /** A low quantile of green ÷ red. Overexposure turns a red ball's top yellow, but not its sides. */
+  greenRatio: number;
+}
+
+/** The color channels exclude the highlights, and the underside, which reflects the cloth. */
+export function getSurfaceColor(samples: readonly Color[]): SurfaceColor {
+  const litSamples = [...samples]
+    .sort((first, second) => first.red - second.red)
+    .slice(0.4 * samples.length, 0.85 * samples.length);
+  return {
+    ...getMedianColor(litSamples),
+    greenRatio: getQuantile(
+      samples.map(({red, green}) => green / Math.max(1, red)),
+      GREEN_RATIO_QUANTILE,
+    ),
+  };
+}
+
+/** 0 is red, 60 yellow, and magenta is negative. */
+function getHueDegrees({red, green, blue}: Color): number {
   return (
     (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) /
     Math.PI
@@ -20,7 +40,7 @@ function getWarmth({red, green, blue}: Color): number {
 
 /** The ranges are wide and overlap; `scoreColorOrder` decides between the balls of one photo. */
 function scoreColor(color: Color, ballColor: BallColor): number {
-  const hue = getHue(color);
+  const hue = getHueDegrees(color);
   const warmth = getWarmth(color);
   switch (ballColor) {
     case 'white':
@@ -33,21 +53,20 @@ function scoreColor(color: Color, ballColor: BallColor): number {
       return (
         getRamp(warmth, 0.15, 0.3) *
         getRamp(hue, -80, -55) *
-        getRamp(hue, 30, 18)
+        getRamp(hue, 70, 55)
       );
   }
 }
 
-function scoreColorOrder([white, yellow, ...reds]: Color[]): number {
+function scoreColorOrder([white, yellow, ...reds]: SurfaceColor[]): number {
   return Math.min(
     getRamp(getWarmth(yellow) - getWarmth(white), 0.05, 0.2),
     getRamp(white.blue / Math.max(1, yellow.blue), 0.7, 1),
-    ...reds.map(red => getRamp(getHue(yellow) - getHue(red), 8, 20)),
-    ...reds.map(red => getRamp(white.green / red.green, 1.1, 1.5)),
+    ...reds.map(red => getRamp(red.greenRatio / yellow.greenRatio, 0.94, 0.8)),
   );
 }
 
-/** Removes a cool cast, which shows on the white ball. A warm one cannot be told from that ball's own ivory. */
+/** Removes a cool cast, which shows on the white ball. A warm cast is indistinguishable from that ball's ivory color. */
 function balanceColor({red, green, blue}: Color, white: Color): Color {
   const getCastRatio = (cooler: number, warmer: number) =>
     Math.min(MAX_CAST_RATIO, Math.max(1, cooler / warmer));
@@ -58,15 +77,21 @@ function balanceColor({red, green, blue}: Color, white: Color): Color {
   };
 }
 
-/** From 0 to 1: how well the `measured` colors suit `ballColors`, which are white, yellow and then the reds. */
+/** From 0 to 1: how well `measuredColors` match `ballColors`, which are white, yellow and then the reds. */
 export function scoreBallColors(
-  measured: Color[],
+  measuredColors: SurfaceColor[],
   ballColors: readonly BallColor[],
 ): number {
-  const [white] = measured;
-  const balanced = measured.map(color => balanceColor(color, white));
+  const [white] = measuredColors;
+  const balancedColors = measuredColors.map(color => ({
+    ...color,
+    ...balanceColor(color, white),
+  }));
   const scores = ballColors.map((ballColor, index) =>
-    scoreColor(ballColor === 'white' ? white : balanced[index], ballColor),
+    scoreColor(
+      ballColor === 'white' ? white : balancedColors[index],
+      ballColor,
+    ),
   );
-  return getGeometricMean(scores) * scoreColorOrder(balanced);
+  return getGeometricMean(scores) * scoreColorOrder(balancedColors);
 }

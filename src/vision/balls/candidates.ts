@@ -2,12 +2,12 @@ import type {Point} from '@/engine/table/types';
 import {createDirections} from '../geometry/circles';
 import {
   getColorDistance,
-  getMedianColor,
   sampleColor,
   type Color,
   type Raster,
 } from '../image/raster';
 import {isBeyondNoses, type TableView} from '../table/tableView';
+import {getSurfaceColor, type SurfaceColor} from './ballColors';
 import {createRedExcessSampler} from './redExcess';
 import {
   findRoundObjects,
@@ -28,28 +28,25 @@ const LIMB_DISTANCES = [1.3, 2, 2.7, 3.4];
 const MAX_LIMB_ROUNDNESS = 0.8;
 
 export interface BallCandidate extends RoundObject {
-  color: Color;
+  color: SurfaceColor;
 }
 
-/** Leaves out what `neighbors` may cover, the highlights, and the underside, which reflects the cloth. */
+/** Excludes the pixels that `neighbors` may occlude. */
 function measureColor(
   photo: Raster,
   object: RoundObject,
   neighbors: RoundObject[],
-): Color {
+): SurfaceColor {
   const pixels = COLOR_DISTANCES.flatMap(distance =>
     DIRECTIONS.map(direction => getObjectPixel(object, direction, distance)),
   );
   const ownPixels = pixels.filter(pixel =>
     neighbors.every(neighbor => getRelativeDistance(neighbor, pixel) > 1),
   );
-  const colors = (
-    ownPixels.length >= MIN_COLOR_SAMPLE_COUNT ? ownPixels : pixels
-  )
-    .map(({x, y}) => sampleColor(photo, x, y))
-    .sort((first, second) => first.red - second.red);
-  return getMedianColor(
-    colors.slice(0.4 * colors.length, 0.85 * colors.length),
+  const sampledPixels =
+    ownPixels.length >= MIN_COLOR_SAMPLE_COUNT ? ownPixels : pixels;
+  return getSurfaceColor(
+    sampledPixels.map(({x, y}) => sampleColor(photo, x, y)),
   );
 }
 
