@@ -9,6 +9,7 @@ import {createLayout, getDrawnPosition, getScreenPoint} from './support/table';
 import {expect, test} from './support/test';
 
 const FAILURE_MESSAGE = "Couldn't find the balls — drag them into place.";
+const SHARED_LINK = 'caromline://layout/140b40uk13g08c1xg0xccofl9u';
 const layout = createLayout([400, 1100], [1420, 300], [2500, 1200]);
 
 function renderEmptyTable() {
@@ -29,11 +30,11 @@ async function expectBallAt(
   page: Page,
   id: BallId,
   position: Point,
-  tolerance = 1,
+  toleranceMm = 1,
 ) {
   await expect
     .poll(async () => getDistance(await getDrawnPosition(page, id), position))
-    .toBeLessThan(tolerance);
+    .toBeLessThan(toleranceMm);
 }
 
 function expectMarkCount(page: Page, count: number) {
@@ -123,9 +124,14 @@ test('a corrupt file or a failed detector leaves the table unchanged', async ({
   await expectUnchangedTable(page);
 });
 
-test('Cancel and Back discard a detection in progress', async ({page}) => {
+test('Cancel and Back discard a detection in progress, and an incoming link defers it', async ({
+  page,
+}) => {
   const delayMilliseconds = 600_000;
   const photo = await renderEmptyTable();
+  const progressIndicator = page.getByRole('progressbar', {
+    name: 'Finding the balls…',
+  });
   await page.clock.install();
   await openApp(page, {
     layout,
@@ -134,11 +140,18 @@ test('Cancel and Back discard a detection in progress', async ({page}) => {
   await pressButtons(page, 'Photo');
   for (const buttonName of ['Cancel', 'Back']) {
     await pickPhoto(page, 'Take photo', photo);
-    await expect(
-      page.getByRole('progressbar', {name: 'Finding the balls…'}),
-    ).toBeVisible();
+    await expect(progressIndicator).toBeVisible();
     await pressButtons(page, buttonName);
     await page.clock.fastForward(delayMilliseconds);
   }
   await expectUnchangedTable(page);
+
+  await pressButtons(page, 'Photo');
+  await pickPhoto(page, 'Take photo', photo);
+  await expect(progressIndicator).toBeVisible();
+  await page.evaluate(link => (location.hash = link), SHARED_LINK);
+  await expect(progressIndicator).toBeHidden();
+  await page.clock.fastForward(delayMilliseconds);
+  await pressButtons(page, 'Back');
+  await expectMarkCount(page, 3);
 });
