@@ -15,7 +15,7 @@ interface AppDependencies {
   store: Store;
   settings: Settings;
   logger: Logger;
-  /** The address behind a link page's "Open in Caromline" button. */
+  /** The URL of a link page's "Open in Caromline" button. */
   getAppLink: (code: string) => string;
 }
 

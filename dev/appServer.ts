@@ -1,7 +1,7 @@
 import {createViteConfig, type BuildMode} from './viteConfig';
 
 export interface AppServerOptions {
-  /** The next free port is taken when this one is in use. */
+  /** The next free port is used when this one is in use. */
   port: number;
   /** Serves one bundle built in this mode, instead of the source with live reload. */
   bundle?: BuildMode;

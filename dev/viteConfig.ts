@@ -62,7 +62,7 @@ export function createViteConfig(mode: BuildMode): InlineConfig {
       emptyOutDir: true,
       minify: mode === 'production',
       reportCompressedSize: false,
-      // The libraries' 'use client' directives mean nothing without a server renderer.
+      // The libraries' 'use client' directives have no effect without a server renderer.
       rolldownOptions: {
         checks: {moduleLevelDirective: false, bundlerTimings: false},
       },

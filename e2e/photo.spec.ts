@@ -75,7 +75,7 @@ test('a photo places the balls offline, each marked until it is moved or confirm
   context,
 }) => {
   const [white, yellow, red] = DEFAULT_SCENE.balls;
-  // Larger than the picker's limit, and stored on its side with an EXIF orientation.
+  // Larger than the picker's limit, and stored rotated with an EXIF orientation.
   const photo = await renderTablePhoto({imageWidth: 1280, imageHeight: 960})
     .rotate(270)
     .withMetadata({orientation: 6})

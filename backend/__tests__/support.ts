@@ -13,7 +13,7 @@ export const UPLOAD_PATH = `/previews/${getLayoutHash(LAYOUT)}`;
 
 export const {TEST_DATABASE_URL} = process.env;
 
-/** Runs a suite when TEST_DATABASE_URL is set, and otherwise says that it is skipped. */
+/** Runs a suite when TEST_DATABASE_URL is set, and otherwise reports it as skipped. */
 export function describeWithPostgres(title, defineTests) {
   if (TEST_DATABASE_URL) {
     describe(title, defineTests);

@@ -28,7 +28,7 @@ interface FakeState extends Promotions {
   fault: Fault;
 }
 
-/** Gives canned responses to the app's three calls, after applying the fault. */
+/** Returns fixed responses to the app's three calls, after applying the fault. */
 export function createFakeApp(state: FakeState): Express {
   const app = express();
   app.use(cors(), (request, response, next) => {

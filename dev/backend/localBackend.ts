@@ -26,8 +26,8 @@ async function openStore() {
 }
 
 /**
- * Takes `port`, or a free one when it is in use. Serving is a second step, because the browser app
- * is built with the backend's address and the link page leads back to the browser app's.
+ * Binds `port`, or a free one when it is in use. Serving is a second step, because the browser app
+ * is built with the backend's URL and the link page contains the browser app's.
  */
 export async function reserveLocalBackend(port?: number) {
   const settings = parseSettings(process.env);

@@ -10,7 +10,7 @@ function serializeKey({layoutHash, contentHash}: PreviewKey): string {
   return `${layoutHash}/${contentHash}`;
 }
 
-/** Stands in for PostgreSQL. Its previews last as long as the process. */
+/** An in-memory replacement for the PostgreSQL store. */
 export function createMemoryStore({games, banner}: Promotions): Store {
   // Iterates from the oldest upload to the newest.
   const previews = new Map<string, Buffer>();

@@ -27,7 +27,7 @@ function createEventSetting<Value>(
   };
 }
 
-/** The browser's stand-ins for the device. `?camera=denied` or `?camera=blocked` refuses the camera. */
+/** Browser implementations of the device services. `?camera=denied` or `?camera=blocked` sets the camera permission. */
 export function createBrowserServices(): AppServices {
   const query = new URLSearchParams(location.search);
   const contrastQuery = matchMedia('(prefers-contrast: more)');

@@ -1,18 +1,18 @@
 import type {Links} from '@/services/types';
 
 /** Clears the fragment, so that a reload does not open the link again. */
-function takeFragment(): string | null {
+function consumeFragment(): string | null {
   const link = location.hash.slice(1);
   history.replaceState(null, '', location.pathname + location.search);
   return link || null;
 }
 
-/** A browser cannot register `caromline://`, so a link arrives as the fragment of the app's address. */
+/** A browser cannot register `caromline://`, so a link arrives as the fragment of the app's URL. */
 export const browserLinks: Links = {
-  getInitialUrl: async () => takeFragment(),
+  getInitialUrl: async () => consumeFragment(),
   subscribe(listener) {
     const handleHashChange = () => {
-      const link = takeFragment();
+      const link = consumeFragment();
       if (link) {
         listener(link);
       }

@@ -1,5 +1,5 @@
 import type {PhotoPicker} from '@/services/types';
-import {MAX_PHOTO_DIMENSION, PHOTO_QUALITY} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/photoLimits';
 
 function chooseFile(): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), {
@@ -17,7 +17,7 @@ async function scalePhoto(file: File): Promise<string> {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(
     1,
-    MAX_PHOTO_DIMENSION / Math.max(bitmap.width, bitmap.height),
+    MAX_PHOTO_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height),
   );
   const canvas = Object.assign(document.createElement('canvas'), {
     width: Math.max(1, Math.round(scale * bitmap.width)),
@@ -36,7 +36,7 @@ async function choosePhoto(): Promise<string | null> {
   return file ? scalePhoto(file) : null;
 }
 
-/** The file chooser stands in for both the camera and the library. */
+/** The file chooser replaces both the camera and the library. */
 export const browserPhotoPicker: PhotoPicker = {
   takePhoto: choosePhoto,
   choosePhoto,

@@ -30,7 +30,7 @@ export interface TableScene {
 }
 
 /** From the table's origin to that of the neighbouring table, along y. */
-export const NEIGHBOR_OFFSET = 2900;
+export const NEIGHBOR_OFFSET_MM = 2900;
 
 /** The view of a player who stands at the end x = 0. */
 export const DEFAULT_SCENE: TableScene = {

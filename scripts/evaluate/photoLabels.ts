@@ -6,7 +6,7 @@ import type {DetectedBall} from '@/vision/types';
 export const photoLabelSchema = z.object({
   file: z.string(),
   game: z.enum(GAMES),
-  /** Empty for a photo that must be refused. */
+  /** Empty for a photo that must be rejected. */
   balls: z.array(
     z.object({
       color: z.enum(['white', 'yellow', 'red']),
@@ -19,7 +19,7 @@ export const photoLabelSchema = z.object({
 export type PhotoLabel = z.infer<typeof photoLabelSchema>;
 
 /**
- * Millimetres on Large between the worst ball and its label. The table may be turned by 180°, and
+ * Millimetres on Large between the worst ball and its label. The table may be rotated by 180°, and
  * the two reds are interchangeable.
  */
 export function measureLayoutError(
@@ -30,12 +30,12 @@ export function measureLayoutError(
     return Infinity;
   }
   const {length, width} = TABLE_DIMENSIONS.large;
-  const turnedBalls = balls.map(({color, x, y}) => ({
+  const rotatedBalls = balls.map(({color, x, y}) => ({
     color,
     x: length - x,
     y: width - y,
   }));
-  const errors = [balls, turnedBalls]
+  const errors = [balls, rotatedBalls]
     .flatMap(orientedBalls => [[...orientedBalls], orientedBalls.toReversed()])
     .map(unmatchedBalls =>
       label.balls.map(({color, tablePosition: [x, y]}) => {

@@ -41,20 +41,20 @@ export function addNoise(image: Sharp, amplitude: number): Promise<Sharp> {
 
 async function cropImage(
   image: Sharp,
-  leftShare: number,
-  bottomShare: number,
+  leftFraction: number,
+  bottomFraction: number,
 ): Promise<Sharp> {
   const {width, height} = (await image.metadata()).autoOrient;
-  const left = Math.round(leftShare * width);
+  const left = Math.round(leftFraction * width);
   return image.extract({
     left,
     top: 0,
     width: width - left,
-    height: Math.round((1 - bottomShare) * height),
+    height: Math.round((1 - bottomFraction) * height),
   });
 }
 
-/** Stand-ins for other cameras and halls. */
+/** Transforms that simulate other cameras and halls. */
 export const PHOTO_VARIANTS: PhotoVariant[] = [
   {name: 'rotated 90°', transform: image => image.rotate(90)},
   {name: 'rotated 12°', transform: image => image.rotate(12)},

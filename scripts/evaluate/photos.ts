@@ -14,11 +14,11 @@ import {
 import {PHOTO_VARIANTS, type PhotoVariant} from './photoVariants';
 import {readJsonLines} from './readRecords';
 
-const MAX_CORRECT_ERROR = 2 * BALL_RADIUS['3cushion'];
+const MAX_CORRECT_ERROR_MM = 2 * BALL_RADIUS['3cushion'];
 
 interface PhotoOutcome {
   label: PhotoLabel;
-  /** Null when the photo was refused. */
+  /** Null when the photo was rejected. */
   error: number | null;
 }
 
@@ -52,10 +52,10 @@ async function evaluatePhoto(
 }
 
 function isCorrect({error}: PhotoOutcome): boolean {
-  return error !== null && error <= MAX_CORRECT_ERROR;
+  return error !== null && error <= MAX_CORRECT_ERROR_MM;
 }
 
-function isRefused({error}: PhotoOutcome): boolean {
+function isRejected({error}: PhotoOutcome): boolean {
   return error === null;
 }
 
@@ -70,14 +70,14 @@ function formatOutcomes(outcomes: PhotoOutcome[]): string {
   const errors = withBalls.filter(isCorrect).flatMap(({error}) => error ?? []);
   return [
     `correct ${formatShare(withBalls, isCorrect)}`,
-    `refused ${formatFiles(withBalls.filter(isRefused))}`,
-    `wrong ${formatFiles(outcomes.filter(outcome => !isCorrect(outcome) && !isRefused(outcome)))}`,
+    `refused ${formatFiles(withBalls.filter(isRejected))}`,
+    `wrong ${formatFiles(outcomes.filter(outcome => !isCorrect(outcome) && !isRejected(outcome)))}`,
     ...(errors.length > 0
       ? [
           `worst ball median ${median(errors).toFixed(0)} mm, maximum ${Math.max(...errors).toFixed(0)} mm`,
         ]
       : []),
-    `without balls refused ${formatShare(withoutBalls, isRefused)}`,
+    `without balls refused ${formatShare(withoutBalls, isRejected)}`,
   ].join('; ');
 }
 

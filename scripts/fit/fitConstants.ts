@@ -36,9 +36,11 @@ function replaceConstants(
   variables: ConstantVariable[],
   values: number[],
 ): PhysicsParameters {
-  const replaced = {...parameters};
-  variables.forEach(({name}, index) => (replaced[name] = values[index]));
-  return replaced;
+  const updatedParameters = {...parameters};
+  variables.forEach(
+    ({name}, index) => (updatedParameters[name] = values[index]),
+  );
+  return updatedParameters;
 }
 
 /** One shot's normal equations for the constants, with its own variables eliminated (Schur complement). */
@@ -88,15 +90,15 @@ function improveCalibration(
 
   for (const damping of DAMPING_VALUES) {
     const step = solveLinearSystem(addDamping(meanSystem, damping));
-    const stepped = replaceConstants(
+    const steppedParameters = replaceConstants(
       parameters,
       variables,
       applyStep(variables, values, step),
     );
     const candidate = {
-      parameters: stepped,
+      parameters: steppedParameters,
       fits: trackedShots.map((shot, index) =>
-        refineShot(shot, stepped, fits[index].values),
+        refineShot(shot, steppedParameters, fits[index].values),
       ),
     };
     if (getLoss(candidate) < getLoss(calibration) - MINIMUM_LOSS_DECREASE) {

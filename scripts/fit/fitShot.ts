@@ -8,7 +8,7 @@ import {
 } from '@/engine/calibration/leastSquares';
 import {getResiduals, type TimedShot, type TrackedShot} from './trackedShots';
 
-const TIP_OFFSET = {
+const TIP_OFFSET_VARIABLE = {
   minimum: -MAXIMUM_TIP_OFFSET,
   maximum: MAXIMUM_TIP_OFFSET,
   scale: 0.1,
@@ -22,8 +22,8 @@ export const SHOT_VARIABLES: (Variable & {name: keyof TimedShot})[] = [
     maximum: MAXIMUM_SPEED,
     scale: 0.25,
   },
-  {name: 'tipOffsetX', ...TIP_OFFSET},
-  {name: 'tipOffsetY', ...TIP_OFFSET},
+  {name: 'tipOffsetX', ...TIP_OFFSET_VARIABLE},
+  {name: 'tipOffsetY', ...TIP_OFFSET_VARIABLE},
   {name: 'strikeTime', minimum: -0.05, maximum: 0.05, scale: 0.01},
 ];
 
@@ -60,7 +60,7 @@ export function refineShot(
 
 const ZERO_STEP = SHOT_VARIABLES.map(() => 0);
 
-/** The error jumps wherever the contact order changes, so one start can end in a poor minimum. */
+/** The error is discontinuous where the contact order changes, so one start can end in a local minimum. */
 const START_STEPS = [
   ZERO_STEP,
   ...ZERO_STEP.flatMap((_, index) =>

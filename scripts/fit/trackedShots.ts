@@ -7,8 +7,8 @@ import type {Shot} from '@/engine/physics/types';
 import {BALL_IDS, type Point, type TableLayout} from '@/engine/table/types';
 import {readRecords} from '../evaluate/readRecords';
 
-/** Seconds of each track that the position error covers. */
-const COMPARED_DURATION = 4;
+/** The initial part of each track that the position error covers. */
+const COMPARED_DURATION_SECONDS = 4;
 const CUE_BALL_WEIGHT = 1.5;
 
 /** A shot, and the time on the tracks' clock at which it was struck. */
@@ -20,7 +20,7 @@ interface TrackSample extends Point {
   /** Index in the layout's balls. */
   ballIndex: number;
   time: number;
-  /** The square root of the sample's share of the shot's total weight. */
+  /** The square root of the sample's fraction of the shot's total weight. */
   scale: number;
 }
 
@@ -33,7 +33,7 @@ export interface TrackedShot {
 }
 
 function isComparedSample([time]: number[]): boolean {
-  return time > 0 && time <= COMPARED_DURATION;
+  return time > 0 && time <= COMPARED_DURATION_SECONDS;
 }
 
 const recordSchema = z.object({
@@ -52,7 +52,7 @@ const recordSchema = z.object({
     )
     .refine(
       tracks => Object.values(tracks).flat().some(isComparedSample),
-      `Expected a sample in the first ${COMPARED_DURATION} s`,
+      `Expected a sample in the first ${COMPARED_DURATION_SECONDS} s`,
     ),
 });
 

@@ -47,12 +47,12 @@ export async function createHermesFunction<Input, Output>(
   const bundle = await bundleModule(entryPath, ENTRY_VARIABLE);
   return async input => {
     const inputLiteral = JSON.stringify(JSON.stringify({input}));
-    const printed = await runHermesSource(`${bundle}
+    const stdout = await runHermesSource(`${bundle}
       Promise.resolve(JSON.parse(${inputLiteral}).input)
         .then(input => ${ENTRY_VARIABLE}.${exportName}(input))
         .then(output => ({output}), error => ({error: error.message}))
         .then(outcome => print(JSON.stringify(outcome)));`);
-    const outcome: {output: Output} | {error: string} = JSON.parse(printed);
+    const outcome: {output: Output} | {error: string} = JSON.parse(stdout);
     if ('error' in outcome) {
       throw new Error(outcome.error);
     }

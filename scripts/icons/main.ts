@@ -77,7 +77,7 @@ async function writeAndroidIcons() {
   );
 }
 
-/** Xcode derives every other size from this image. The App Store refuses an alpha channel. */
+/** Xcode derives every other size from this image. The App Store rejects an alpha channel. */
 async function writeIosIcon() {
   const directory = `${IOS_CATALOG_DIRECTORY}/AppIcon.appiconset`;
   const filename = 'AppIcon.png';

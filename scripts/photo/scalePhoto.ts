@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {MAX_PHOTO_DIMENSION, PHOTO_QUALITY} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/photoLimits';
 
 /** Returns a file path's or buffer's image as the phone's picker delivers it: scaled down, in base64, a PNG as a PNG. */
 export async function scalePhoto(input: string | Buffer): Promise<string> {
@@ -11,7 +11,7 @@ export async function scalePhoto(input: string | Buffer): Promise<string> {
   }
   const file = await image
     .autoOrient()
-    .resize(MAX_PHOTO_DIMENSION, MAX_PHOTO_DIMENSION, {
+    .resize(MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     })

@@ -23,7 +23,7 @@ function buildBundle(platform: string): string {
   return bundlePath;
 }
 
-/** Relative to the project. Metro's virtual prelude has no path and is left out. */
+/** Relative to the project. Metro's virtual prelude has no path and is excluded. */
 function readSourcePaths(bundlePath: string): string[] {
   const sourceMap: {sources: string[]} = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),

@@ -47,7 +47,7 @@ export async function bundleModule(
     output: {format: 'iife', name: variableName, strict: true},
     write: false,
   });
-  const lowered = await transformAsync(output[0].code, {
+  const transformResult = await transformAsync(output[0].code, {
     cwd: PROJECT_DIRECTORY,
     babelrc: false,
     configFile: false,
@@ -62,5 +62,5 @@ export async function bundleModule(
       ],
     ],
   });
-  return lowered!.code!;
+  return transformResult!.code!;
 }

@@ -13,11 +13,11 @@ export interface KeyValueStorage {
 }
 
 export interface BallDetector {
-  /** Runs off the interface thread. Rejects only when that thread fails. */
+  /** Runs off the UI thread. Rejects only when that thread fails. */
   detectBalls(request: DetectionRequest): Promise<DetectionResult>;
 }
 
-/** Both methods give the scaled-down file as base64, or null when the user cancels, and reject on failure. */
+/** Both methods resolve to the scaled-down file as base64, or null when the user cancels, and reject on failure. */
 export interface PhotoPicker {
   takePhoto(): Promise<string | null>;
   choosePhoto(): Promise<string | null>;
@@ -66,7 +66,7 @@ export interface Clock {
   getNow(): Date;
 }
 
-/** Every outside dependency of the app. Each entry point builds its own. */
+/** Every external dependency of the app. Each entry point builds its own. */
 export interface AppServices {
   /** A thread that has failed starts again on its next task. */
   analysisThreads: AnalysisThreads;

@@ -10,8 +10,8 @@ import {isViewReversed, scoreView, type TableView} from './table/tableView';
 import type {DetectedBall, DetectionResult} from './types';
 
 const MIN_SCORE = 0.52;
-/** A second reading that scores above this share of the best one makes the photo ambiguous. */
-const MAX_RUNNER_UP_RATIO = 0.87;
+/** A second ball set above this fraction of the best score makes the photo ambiguous. */
+const MAX_SECOND_BEST_RATIO = 0.87;
 
 /** Puts the photographer's end at x = 0, and the ball inside the cushions. */
 function orientBall(
@@ -45,7 +45,7 @@ function findBallSets(
   }));
 }
 
-/** Reads the layout from decoded pixels, and prefers an error to a doubtful layout. */
+/** Detects the layout in decoded pixels. A low or ambiguous score returns an error. */
 export function findBalls(
   photo: Raster,
   game: Game,
@@ -56,11 +56,11 @@ export function findBalls(
     return {error: 'no table with four visible cushions was found'};
   }
   for (const {views, clothColor} of tables) {
-    const [best, runnerUp] = sortByScore(
+    const [best, secondBest] = sortByScore(
       views.flatMap(view => findBallSets(photo, clothColor, view, game)),
     );
     if (best && best.score >= MIN_SCORE) {
-      return runnerUp && runnerUp.score > MAX_RUNNER_UP_RATIO * best.score
+      return secondBest && secondBest.score > MAX_SECOND_BEST_RATIO * best.score
         ? {error: `more than one ${game} layout fits the photo`}
         : {balls: best.balls};
     }

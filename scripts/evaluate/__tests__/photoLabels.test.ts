@@ -13,13 +13,13 @@ const label = {
   })),
 };
 
-test('gives the distance of the worst ball, with the reds in either order', () => {
+test('returns the distance of the worst ball, with the reds in either order', () => {
   const movedBalls = balls.with(2, {...balls[2], x: 1450, y: 395});
   expect(measureLayoutError(movedBalls, label)).toBeCloseTo(50);
   expect(measureLayoutError(movedBalls.toReversed(), label)).toBeCloseTo(50);
 });
 
-test('accepts a turned table but not a mirrored one', () => {
+test('accepts a rotated table but not a mirrored one', () => {
   const mirroredBalls = balls.map(ball => ({...ball, y: 1420 - ball.y}));
   const turnedBalls = mirroredBalls.map(ball => ({...ball, x: 2840 - ball.x}));
   expect(measureLayoutError(turnedBalls, label)).toBeCloseTo(0);

@@ -14,12 +14,12 @@ import {createTimedShot, fitShot} from '../fitShot';
 import {getResiduals, readTrackedShots} from '../trackedShots';
 
 const LAYOUT = createLayout([700, 500], [2100, 700], [300, 1200]);
-const STRIKE_TIME = 0.01;
+const STRIKE_TIME_SECONDS = 0.01;
 
 const dataDirectory = mkdtempSync(path.join(tmpdir(), 'caromline-fit-'));
 afterAll(() => rmSync(dataDirectory, {recursive: true}));
 
-function readBack(...records) {
+function roundTripRecords(...records) {
   writeFileSync(
     path.join(dataDirectory, 'tracked-shots.jsonl'),
     records.map(record => `${JSON.stringify(record)}\r\n`).join(''),
@@ -38,7 +38,7 @@ function createRecord(direction, parameters = PARAMETERS) {
   const tracks = motions.map(({ballId, segments}) => [
     ballId,
     times.map(time => {
-      const {x, y} = getBallStateAtTime(segments, time - STRIKE_TIME);
+      const {x, y} = getBallStateAtTime(segments, time - STRIKE_TIME_SECONDS);
       return [time, x, y];
     }),
   ]);
@@ -54,7 +54,7 @@ function createRecord(direction, parameters = PARAMETERS) {
 }
 
 test('the position error weights the cue ball and early samples, within 4 s', async () => {
-  const [trackedShot] = await readBack({
+  const [trackedShot] = await roundTripRecords({
     ...createRecord(0),
     tracks: {
       cue: [
@@ -75,7 +75,7 @@ test('the position error weights the cue ball and early samples, within 4 s', as
 });
 
 test('a shot is recovered from its tracks', async () => {
-  const [trackedShot] = await readBack(createRecord(9.5));
+  const [trackedShot] = await roundTripRecords(createRecord(9.5));
   const {values, error} = fitShot(trackedShot, PARAMETERS);
   expect(error).toBeLessThan(0.01);
   expect(createTimedShot(values)).toEqual({
@@ -83,13 +83,13 @@ test('a shot is recovered from its tracks', async () => {
     speedMetersPerSecond: expect.closeTo(3),
     tipOffsetX: expect.closeTo(0.3),
     tipOffsetY: expect.closeTo(0.2),
-    strikeTime: expect.closeTo(STRIKE_TIME, 3),
+    strikeTime: expect.closeTo(STRIKE_TIME_SECONDS, 3),
   });
 });
 
 test("another table's constants are recovered from its tracks", async () => {
   const table = {...PARAMETERS, slidingFriction: 0.2, cushionRestitution: 0.85};
-  const trackedShots = await readBack(
+  const trackedShots = await roundTripRecords(
     ...[9.5, 50, 230].map(direction => createRecord(direction, table)),
   );
   const variables = CONSTANT_VARIABLES.filter(
@@ -109,7 +109,7 @@ test.each([
   'an invalid record is reported with its file and line: %s',
   async (message, tracks) => {
     await expect(
-      readBack(createRecord(0), {...createRecord(0), tracks}),
+      roundTripRecords(createRecord(0), {...createRecord(0), tracks}),
     ).rejects.toThrow(new RegExp(`tracked-shots.jsonl:2: .*${message}`));
   },
 );

@@ -4,7 +4,7 @@ import {Card} from '@/components/ui/Card';
 import {useTranslation} from '@/i18n/useTranslation';
 import type {PhotoViewModel} from './usePhotoViewModel';
 
-/** Says why the camera cannot be used, and offers the way to allow it. */
+/** Shows why the camera is unavailable, with the action that grants the permission. */
 export function CameraNotice({viewModel}: {viewModel: PhotoViewModel}) {
   const t = useTranslation();
   const {cameraPermission} = viewModel;

@@ -13,11 +13,11 @@ export function PhotoActions({viewModel}: {viewModel: PhotoViewModel}) {
       <Button label={t('common.cancel')} onPress={viewModel.cancelDetection} />
     );
   }
-  const offersCamera =
+  const isCameraButtonVisible =
     cameraPermission === null || cameraPermission === 'granted';
   return (
     <>
-      {offersCamera && (
+      {isCameraButtonVisible && (
         <Button
           variant="primary"
           icon={Camera}
@@ -27,7 +27,7 @@ export function PhotoActions({viewModel}: {viewModel: PhotoViewModel}) {
         />
       )}
       <Button
-        variant={offersCamera ? 'secondary' : 'primary'}
+        variant={isCameraButtonVisible ? 'secondary' : 'primary'}
         icon={Images}
         label={t('photo.choosePhoto')}
         onPress={viewModel.choosePhoto}

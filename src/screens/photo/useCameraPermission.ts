@@ -4,7 +4,7 @@ import {useServices} from '@/services/ServicesContext';
 import type {CameraPermission} from '@/services/types';
 import {useOpenDeviceSettings} from '@/features/external-links/useOpenDeviceSettings';
 
-/** Asks for the camera on mount. `cameraPermission` is null until the first answer. */
+/** Requests the permission on mount. `cameraPermission` is null until that request resolves. */
 export function useCameraPermission() {
   const {permissions} = useServices();
   const openDeviceSettings = useOpenDeviceSettings();
@@ -20,7 +20,7 @@ export function useCameraPermission() {
 
   useEffect(() => {
     requestCamera();
-    // On Android a request itself pauses the app, so asking at every return would never end.
+    // On Android a request itself pauses the app, so a request on every resume would loop.
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active' && hasOpenedSettings.current) {
         hasOpenedSettings.current = false;

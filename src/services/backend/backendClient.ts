@@ -20,7 +20,7 @@ const uploadResponseSchema = z
   .transform(({url}) => url.match(PREVIEW_URL_PATTERN)?.[1])
   .pipe(z.string());
 
-/** Each request rejects when it is refused, fails, takes over 8 s or gets an invalid response. */
+/** Each request rejects on an error status, a network error, a timeout or an invalid response body. */
 export interface BackendClient {
   /** An origin, with no trailing slash. */
   baseUrl: string;

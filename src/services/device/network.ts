@@ -6,7 +6,7 @@ export function createNetwork(): Network {
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
     // Unlike fetch, refresh bypasses the cached state, which misses changes while iOS suspends the app.
-    // An unknown state (null) counts as online, so that the request itself decides.
+    // An unknown state (null) is treated as online, so that the request is attempted.
     isOnline: async () => (await NetInfo.refresh()).isConnected !== false,
   };
 }

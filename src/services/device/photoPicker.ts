@@ -4,13 +4,13 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import {MAX_PHOTO_DIMENSION, PHOTO_QUALITY} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/photoLimits';
 import type {PhotoPicker} from '../types';
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: MAX_PHOTO_DIMENSION,
-  maxHeight: MAX_PHOTO_DIMENSION,
+  maxWidth: MAX_PHOTO_SIDE_PIXELS,
+  maxHeight: MAX_PHOTO_SIDE_PIXELS,
   quality: PHOTO_QUALITY,
   includeBase64: true,
 };

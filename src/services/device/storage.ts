@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {KeyValueStorage} from '../types';
 
-/** Names the SQLite file on the device: a change hides all stored records. */
+/** Names the SQLite file on the device: a change makes all stored records inaccessible. */
 const DATABASE_NAME = 'caromline';
 
 export function createStorage(): KeyValueStorage {

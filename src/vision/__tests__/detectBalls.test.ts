@@ -1,6 +1,6 @@
 import {getDistance, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
 import {renderTablePhoto} from '../../../dev/tablePhoto/renderTablePhoto';
-import {DEFAULT_SCENE, NEIGHBOR_OFFSET} from '../../../dev/tablePhoto/scene';
+import {DEFAULT_SCENE, NEIGHBOR_OFFSET_MM} from '../../../dev/tablePhoto/scene';
 import {detectBalls} from '../detectBalls';
 
 /** One ball radius. */
@@ -9,7 +9,7 @@ const {length, width} = TABLE_DIMENSIONS.large;
 const [white, yellow, red] = DEFAULT_SCENE.balls;
 const neighborBalls = DEFAULT_SCENE.balls.map(ball => ({
   ...ball,
-  y: ball.y + NEIGHBOR_OFFSET,
+  y: ball.y + NEIGHBOR_OFFSET_MM,
 }));
 const cornerView = {
   cameraPosition: {x: -900, y: -900, z: 1000},
@@ -78,7 +78,7 @@ test.each([
     {balls: createBalls([31, 900], [2809, 300], [1500, 1389])},
   ],
   [
-    'half hidden in the nearest corner',
+    'half occluded in the nearest corner',
     {...cornerView, balls: createBalls([31, 31], [900, 31], [800, 700])},
   ],
   [
@@ -86,7 +86,7 @@ test.each([
     {balls: createBalls([1000, 700], [1054, 669], [1054, 731])},
   ],
   [
-    'when one partly hides another',
+    'when one partly occludes another',
     {balls: createBalls([1000, 700], [1065, 715], [2000, 300])},
   ],
   [
@@ -138,7 +138,7 @@ test.each([
   },
 );
 
-test("puts the photographer's end at x = 0 without mirroring", async () => {
+test("maps the photographer's end to x = 0 without mirroring", async () => {
   const result = await detectInScene({
     cameraPosition: {x: length + 1100, y: 600, z: 1000},
     cameraTarget: {x: 1900, y: 700},

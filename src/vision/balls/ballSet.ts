@@ -39,14 +39,14 @@ function createBallSet(
   };
 }
 
-/** Every way to choose the balls of `game` from the first of `candidates`. */
+/** Every assignment of the top `candidates` to the balls of `game`. */
 export function listBallSets(
   candidates: BallCandidate[],
   game: Game,
 ): BallSet[] {
   const colors = GAME_COLORS[game];
-  const shortlist = candidates.slice(0, MAX_CANDIDATE_COUNT);
-  return getCombinations(shortlist, colors.length).flatMap(members =>
+  const topCandidates = candidates.slice(0, MAX_CANDIDATE_COUNT);
+  return getCombinations(topCandidates, colors.length).flatMap(members =>
     getCombinations(members, 2).flatMap(([first, second]) => {
       const reds = members.filter(
         member => member !== first && member !== second,

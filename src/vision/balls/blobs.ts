@@ -9,9 +9,8 @@ import type {RedExcessSampler} from './redExcess';
 
 const MAX_BLOB_COUNT = 24;
 const MIN_CONTRAST = 12;
-/** In ball radii. */
-const INNER_DISTANCE = 0.55;
-const OUTER_DISTANCE = 1.5;
+const INNER_DISTANCE_RADII = 0.55;
+const OUTER_DISTANCE_RADII = 1.5;
 const AXIS_DIRECTIONS = createDirections(4);
 const INNER_DIRECTIONS = createDirections(6);
 const OUTER_DIRECTIONS = createDirections(12);
@@ -23,25 +22,30 @@ function measureContrast(
 ): number {
   const hasEdge = AXIS_DIRECTIONS.some(
     direction =>
-      sampleRedExcess(frame.getPixel(direction, OUTER_DISTANCE)) <
+      sampleRedExcess(frame.getPixel(direction, OUTER_DISTANCE_RADII)) <
       centerLevel - MIN_CONTRAST,
   );
   if (!hasEdge) {
     return 0;
   }
-  const inner = INNER_DIRECTIONS.map(direction =>
-    sampleRedExcess(frame.getPixel(direction, INNER_DISTANCE)),
+  const innerLevels = INNER_DIRECTIONS.map(direction =>
+    sampleRedExcess(frame.getPixel(direction, INNER_DISTANCE_RADII)),
   );
-  const outer = OUTER_DIRECTIONS.map(direction =>
-    Math.max(0, sampleRedExcess(frame.getPixel(direction, OUTER_DISTANCE))),
+  const outerLevels = OUTER_DIRECTIONS.map(direction =>
+    Math.max(
+      0,
+      sampleRedExcess(frame.getPixel(direction, OUTER_DISTANCE_RADII)),
+    ),
   );
   // The median tolerates a neighbouring ball, and the mean keeps the peak at the centre.
-  return getMean(inner) - (getMedian(outer) + getMean(outer)) / 2;
+  return (
+    getMean(innerLevels) - (getMedian(outerLevels) + getMean(outerLevels)) / 2
+  );
 }
 
 /**
- * The patches that stand out most from the cloth. The photo is tested at each position that a ball
- * can have, at the size that a ball has there; rectifying it would smear the far balls.
+ * The regions with the highest contrast to the cloth. The photo is sampled at each table position,
+ * at a ball's projected size, because rectifying it would distort the far balls.
  */
 export function findBlobs(
   sampleRedExcess: RedExcessSampler,

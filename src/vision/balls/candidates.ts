@@ -17,13 +17,12 @@ import {
 } from './roundObjects';
 
 const DIRECTIONS = createDirections(16);
-/** In radii of the object. */
-const COLOR_DISTANCES = [0.25, 0.5, 0.7];
+const COLOR_DISTANCES_RADII = [0.25, 0.5, 0.7];
 const MIN_COLOR_SAMPLE_COUNT = 6;
-/** As a share of the cloth's brightness: chalk marks and worn spots stay within it. */
+/** As a fraction of the cloth's brightness: chalk marks and worn spots stay within it. */
 const CLOTH_COLOR_TOLERANCE = 0.2;
-/** In radii of the object; a touching ball of the same color ends at 3. */
-const LIMB_DISTANCES = [1.3, 2, 2.7, 3.4];
+/** A touching ball of the same color ends at 3. */
+const LIMB_DISTANCES_RADII = [1.3, 2, 2.7, 3.4];
 /** A rounder object is a ball even when a cue of its color points at it. */
 const MAX_LIMB_ROUNDNESS = 0.8;
 
@@ -37,7 +36,7 @@ function measureColor(
   object: RoundObject,
   neighbors: RoundObject[],
 ): SurfaceColor {
-  const pixels = COLOR_DISTANCES.flatMap(distance =>
+  const pixels = COLOR_DISTANCES_RADII.flatMap(distance =>
     DIRECTIONS.map(direction => getObjectPixel(object, direction, distance)),
   );
   const ownPixels = pixels.filter(pixel =>
@@ -71,14 +70,14 @@ function isEndOfLimb(
   return (
     candidate.silhouette.roundness < MAX_LIMB_ROUNDNESS &&
     DIRECTIONS.some(direction =>
-      LIMB_DISTANCES.every(distance =>
+      LIMB_DISTANCES_RADII.every(distance =>
         hasSameColor(getObjectPixel(candidate, direction, distance)),
       ),
     )
   );
 }
 
-/** The objects on the table that may be balls, the likeliest first. */
+/** The objects on the table that may be balls, in descending order of score. */
 export function findBallCandidates(
   photo: Raster,
   clothColor: Color,

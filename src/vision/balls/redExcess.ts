@@ -9,9 +9,9 @@ const BRIGHTNESS_OFFSET = 75;
 export type RedExcessSampler = (pixel: Point) => number;
 
 /**
- * Measures how much more red a pixel holds than `cloth` would, lit or shaded. White, yellow and red
- * balls all exceed a blue, green or grey cloth in it, and shadows do not. The excess is scaled to
- * full brightness, so that a ball's underside counts about as much as its top.
+ * Measures a pixel's red channel above that of `cloth` at equal illumination. It is positive for
+ * every ball on blue, green or grey cloth, and about 0 for shadows. It is normalized to full
+ * brightness, so that a ball's underside and top have similar values.
  */
 export function createRedExcessSampler(
   photo: Raster,

@@ -15,14 +15,14 @@ import type {RedExcessSampler} from './redExcess';
 import {fitSilhouette, type Silhouette} from './silhouette';
 
 const MIN_BALL_SCORE = 0.5;
-/** For an object that neither another nor a cushion covers, and whose outline should therefore be whole. */
+/** For an unoccluded object, whose outline should be complete. */
 const MIN_ISOLATED_BALL_SCORE = 0.58;
-/** In radii between centres. */
-const MAX_OVERLAP_DISTANCE = 2.2;
+/** Between centres. */
+const MAX_OVERLAP_DISTANCE_RADII = 2.2;
 /** A silhouette at least this round overlaps no other ball. */
 const ISOLATED_ROUNDNESS = 0.85;
-/** In radii: where a partly hidden ball is looked for. */
-const NEIGHBOR_DISTANCE = 1.25;
+/** The search offset for a partly occluded ball. */
+const NEIGHBOR_DISTANCE_RADII = 1.25;
 const NEIGHBOR_DIRECTIONS = createDirections(8);
 const MAX_BALL_COUNT = 4;
 
@@ -31,7 +31,7 @@ export interface RoundObject {
   /** Centred on the object. */
   frame: BallFrame;
   silhouette: Silhouette;
-  /** From 0 to 1: how well shape, size and position suit a ball. */
+  /** From 0 to 1: how well shape, size and position match a ball. */
   score: number;
 }
 
@@ -76,7 +76,7 @@ function selectDistinctObjects(objects: RoundObject[]): RoundObject[] {
   );
 }
 
-function isCredible(
+function isPlausibleBall(
   object: RoundObject,
   objects: RoundObject[],
   view: TableView,
@@ -89,7 +89,8 @@ function isCredible(
     objects.some(
       other =>
         other !== object &&
-        getRelativeDistance(other, object.frame.center) < MAX_OVERLAP_DISTANCE,
+        getRelativeDistance(other, object.frame.center) <
+          MAX_OVERLAP_DISTANCE_RADII,
     )
   );
 }
@@ -122,7 +123,7 @@ export function findRoundObjects(
       },
     ];
   };
-  // Rays from the true centre meet the edge squarely, so the second fit is the reliable one.
+  // Rays from the true centre are normal to the edge, so a second fit is more accurate.
   const fitObjects = (frames: BallFrame[]) =>
     frames.flatMap(fitObject).flatMap(estimate => fitObject(estimate.frame));
 
@@ -135,7 +136,7 @@ export function findRoundObjects(
     .filter(({silhouette}) => silhouette.roundness < ISOLATED_ROUNDNESS)
     .flatMap(object =>
       NEIGHBOR_DIRECTIONS.map(direction =>
-        getObjectPixel(object, direction, NEIGHBOR_DISTANCE),
+        getObjectPixel(object, direction, NEIGHBOR_DISTANCE_RADII),
       ).filter(
         pixel => sampleRedExcess(pixel) > 0.4 * object.silhouette.contrast,
       ),
@@ -147,5 +148,5 @@ export function findRoundObjects(
     ...objects,
     ...fitObjects(neighborFrames),
   ]);
-  return allObjects.filter(object => isCredible(object, allObjects, view));
+  return allObjects.filter(object => isPlausibleBall(object, allObjects, view));
 }

@@ -16,33 +16,34 @@ import type {BallFrame} from './ballFrame';
 import type {RedExcessSampler} from './redExcess';
 
 const RAY_DIRECTIONS = createDirections(24);
-/** In ball radii. */
-const RAY_STEP = 0.125;
-const RAY_DISTANCES = createRange(17).map(index => index * RAY_STEP);
-/** Indices of `RAY_DISTANCES` that lie well inside and well outside a ball. */
+const RAY_STEP_RADII = 0.125;
+const RAY_DISTANCES_RADII = createRange(17).map(
+  index => index * RAY_STEP_RADII,
+);
+/** Indices of `RAY_DISTANCES_RADII` that lie well inside and well outside a ball. */
 const INTERIOR_INDEX = 3;
 const EXTERIOR_INDEX = 14;
-/** Share of the contrast at which the edge lies; below a half, so that the shaded underside counts as ball. */
-const EDGE_LEVEL = 0.35;
+/** Below 0.5, so that the silhouette includes the shaded underside. */
+const EDGE_CONTRAST_FRACTION = 0.35;
 const MIN_EDGE_POINT_COUNT = 8;
-/** In ball radii. The small shift keeps a fit from moving to an overlapping ball. */
-const MAX_RADIUS = 1.8;
-const MAX_CENTER_SHIFT = 0.65;
-/** An edge point may be off the circle by this many radii plus this many pixels. */
-const SHAPE_TOLERANCE = 0.16;
-const PIXEL_TOLERANCE = 0.5;
+const MAX_RADIUS_RATIO = 1.8;
+/** Prevents a fit from converging on an overlapping ball. */
+const MAX_CENTER_SHIFT_RADII = 0.65;
+/** An inlier's maximum radial error is the sum of these two. */
+const EDGE_TOLERANCE_RADII = 0.16;
+const EDGE_TOLERANCE_PIXELS = 0.5;
 
 /** In the coordinates of a `BallFrame`. */
 export interface Silhouette extends Circle {
-  /** Share of the circumference on which an edge lies. */
+  /** Fraction of the circumference on which an edge lies. */
   roundness: number;
-  /** Share of the interior that stands out from the cloth. */
+  /** Fraction of the interior above the edge level. */
   solidity: number;
   /** Red excess above the surroundings. */
   contrast: number;
 }
 
-/** Where `profile` falls below `level` for longer than a ball's dots would make it. */
+/** Where `profile` falls below `level` for two samples, which excludes a ball's dots. */
 function findEdgeDistance(profile: number[], level: number): number | null {
   const index = profile.findIndex(
     (value, sampleIndex) =>
@@ -53,12 +54,12 @@ function findEdgeDistance(profile: number[], level: number): number | null {
   );
   return index < 0
     ? null
-    : RAY_STEP *
+    : RAY_STEP_RADII *
         (index -
           (level - profile[index]) / (profile[index - 1] - profile[index]));
 }
 
-/** A consensus fit, since a cushion or another ball may hide part of the circumference. */
+/** A consensus fit, since a cushion or another ball may occlude part of the circumference. */
 function fitEdgePoints(points: Point[], rayCount: number, tolerance: number) {
   const getRoundness = (circle: Circle) =>
     getSum(
@@ -77,7 +78,7 @@ function fitEdgePoints(points: Point[], rayCount: number, tolerance: number) {
   const estimate = findBest(
     circles.filter(
       ({x, y, radius}) =>
-        radius < MAX_RADIUS && Math.hypot(x, y) < MAX_CENTER_SHIFT,
+        radius < MAX_RADIUS_RATIO && Math.hypot(x, y) < MAX_CENTER_SHIFT_RADII,
     ),
     getRoundness,
   );
@@ -97,7 +98,7 @@ export function fitSilhouette(
   view: TableView,
 ): Silhouette | null {
   const profiles = RAY_DIRECTIONS.map(direction =>
-    RAY_DISTANCES.map(distance =>
+    RAY_DISTANCES_RADII.map(distance =>
       sampleRedExcess(frame.getPixel(direction, distance)),
     ),
   );
@@ -110,7 +111,7 @@ export function fitSilhouette(
   );
   const contrast =
     getMedian(profiles.map(profile => profile[INTERIOR_INDEX])) - background;
-  const edgeLevel = background + EDGE_LEVEL * contrast;
+  const edgeLevel = background + EDGE_CONTRAST_FRACTION * contrast;
   const interior = profiles.flatMap(profile =>
     profile.slice(1, INTERIOR_INDEX + 2),
   );
@@ -129,7 +130,7 @@ export function fitSilhouette(
   if (visiblePoints.length < MIN_EDGE_POINT_COUNT) {
     return null;
   }
-  // A ray that a near cushion cuts off, or that runs into a far rail, counts only half against the ball.
+  // A ray that a near cushion occludes, or that ends on a far rail, has weight 0.5.
   const railRayCount = RAY_DIRECTIONS.filter(
     (direction, index) =>
       distances[index] === null &&
@@ -141,7 +142,7 @@ export function fitSilhouette(
   const circle = fitEdgePoints(
     visiblePoints,
     rayCount,
-    SHAPE_TOLERANCE + PIXEL_TOLERANCE / frame.radius,
+    EDGE_TOLERANCE_RADII + EDGE_TOLERANCE_PIXELS / frame.radius,
   );
   return circle && {...circle, solidity, contrast};
 }

@@ -9,10 +9,9 @@ const MIN_POINT_COUNT = 12;
 const NORMALS = createDirections(120);
 /** A point votes for this many entries of `NORMALS` on either side of its own normal. */
 const VOTE_SPREAD = 5;
-/** Thumbnail pixels. */
-const OFFSET_BIN_SIZE = 3;
-/** Thumbnail pixels from the line within which points count, for each successive fit. */
-const INLIER_DISTANCES = [2.5, 1.5, 1.5];
+const OFFSET_BIN_SIZE_PIXELS = 3;
+/** One threshold for each successive fit. */
+const INLIER_DISTANCES_PIXELS = [2.5, 1.5, 1.5];
 const MIN_NORMAL_COSINE = 0.85;
 
 export interface BoundaryLine extends Line {
@@ -21,7 +20,7 @@ export interface BoundaryLine extends Line {
 
 /** A Hough transform of oriented lines, whose offsets lie within ±`maxOffset`. */
 function createAccumulator(maxOffset: number) {
-  const binCount = Math.ceil((2 * maxOffset) / OFFSET_BIN_SIZE);
+  const binCount = Math.ceil((2 * maxOffset) / OFFSET_BIN_SIZE_PIXELS);
   const normalCount = NORMALS.length;
   const votes = new Int16Array(normalCount * binCount);
   return {
@@ -36,7 +35,9 @@ function createAccumulator(maxOffset: number) {
           const normalIndex = (center + step) % normalCount;
           const normal = NORMALS[normalIndex];
           const bin =
-            ((normal.x * x + normal.y * y + maxOffset) / OFFSET_BIN_SIZE) | 0;
+            ((normal.x * x + normal.y * y + maxOffset) /
+              OFFSET_BIN_SIZE_PIXELS) |
+            0;
           votes[normalIndex * binCount + bin] += weight;
         }
       }
@@ -47,7 +48,7 @@ function createAccumulator(maxOffset: number) {
       return {
         normalX: normal.x,
         normalY: normal.y,
-        offset: ((index % binCount) + 0.5) * OFFSET_BIN_SIZE - maxOffset,
+        offset: ((index % binCount) + 0.5) * OFFSET_BIN_SIZE_PIXELS - maxOffset,
       };
     },
   };
@@ -62,7 +63,7 @@ function refineLine(
       point.normalX * estimate.normalX + point.normalY * estimate.normalY >
       MIN_NORMAL_COSINE,
   );
-  return INLIER_DISTANCES.reduce<BoundaryLine>(
+  return INLIER_DISTANCES_PIXELS.reduce<BoundaryLine>(
     (line, maxDistance) => {
       const inliers = selectNearPoints(line, alignedPoints, maxDistance);
       return {...fitLine(inliers, line), points: inliers};

@@ -2,7 +2,7 @@ import type {Point} from '@/engine/table/types';
 import type {Region} from './clothRegion';
 
 /** Half the side of the window from which a boundary point's normal is estimated. */
-const NORMAL_WINDOW_RADIUS = 2;
+const NORMAL_WINDOW_RADIUS_PIXELS = 2;
 
 export interface BoundaryPoint extends Point {
   /** Unit vector into the region. */
@@ -10,14 +10,14 @@ export interface BoundaryPoint extends Point {
   normalY: number;
 }
 
-/** Includes the boundaries of holes, and excludes the image border, which is no edge of the table. */
+/** Includes the boundaries of holes, and excludes the image border, which is not an edge of the table. */
 export function findBoundaryPoints({
   width,
   height,
   mask,
 }: Region): BoundaryPoint[] {
   const points: BoundaryPoint[] = [];
-  const radius = NORMAL_WINDOW_RADIUS;
+  const radius = NORMAL_WINDOW_RADIUS_PIXELS;
   for (let y = radius; y < height - radius; y++) {
     for (let x = radius; x < width - radius; x++) {
       const index = y * width + x;
@@ -40,7 +40,7 @@ export function findBoundaryPoints({
           }
         }
       }
-      // A straight edge gives a moment of 15; speckle gives far less.
+      // A straight edge has a moment of 15; speckle has far less.
       const moment = Math.hypot(momentX, momentY);
       if (moment >= 5) {
         points.push({

@@ -1,10 +1,10 @@
 import {findBest} from '../collections';
 import type {Region} from './clothRegion';
 
-/** Share of the image below which a table's balls are too small to find. */
-const MIN_REGION_SHARE = 0.025;
-/** Standard deviation of the weight around the centre, as a share of the image's size. */
-const CENTER_SPREAD = 0.17;
+/** Fraction of the image below which a table's balls are too small to find. */
+const MIN_REGION_FRACTION = 0.025;
+/** Standard deviation of the weight around the centre, as a fraction of the image's size. */
+const CENTER_SIGMA_FRACTION = 0.17;
 
 /** Clears the 4-connected component of `seedIndex` in `pending`, and returns its indices as a view of `queue`. */
 function extractComponent(
@@ -37,7 +37,7 @@ function extractComponent(
   return queue.subarray(0, length);
 }
 
-/** Grows with the pixels near the image's centre, of which a sample suffices, and falls with the others. */
+/** The Gaussian-weighted count of sampled pixels, divided by the square root of the component's size. */
 function getCentralWeight(
   component: Int32Array,
   width: number,
@@ -47,12 +47,12 @@ function getCentralWeight(
   for (let index = 0; index < component.length; index += 7) {
     const x = (component[index] % width) / width - 0.5;
     const y = component[index] / (width * height) - 0.5;
-    weight += Math.exp(-(x * x + y * y) / (2 * CENTER_SPREAD ** 2));
+    weight += Math.exp(-(x * x + y * y) / (2 * CENTER_SIGMA_FRACTION ** 2));
   }
   return weight / Math.sqrt(component.length);
 }
 
-/** The connected part of `region` that the photo is aimed at, and so not a neighbouring table or a floor of the same color. */
+/** The most central connected component of `region`, which excludes a neighbouring table or a floor of the same color. */
 export function findCentralRegion(region: Region): Region | null {
   const {width, height} = region;
   const pixelCount = width * height;
@@ -65,7 +65,7 @@ export function findCentralRegion(region: Region): Region | null {
     seedIndex = pending.indexOf(1, seedIndex)
   ) {
     const component = extractComponent(pending, width, seedIndex, queue);
-    if (component.length > MIN_REGION_SHARE * pixelCount) {
+    if (component.length > MIN_REGION_FRACTION * pixelCount) {
       components.push(component.slice());
     }
   }

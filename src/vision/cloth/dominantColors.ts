@@ -48,7 +48,7 @@ function selectCluster(samples: ColorSample[], center: Color): ColorSample[] {
   );
 }
 
-/** The colors that may be the cloth's, the likeliest first. */
+/** Candidate cloth colors, in descending order of cluster weight. */
 export function findDominantColors(image: Raster): Color[] {
   const colors: Color[] = [];
   let samples = sampleGrid(image).filter(isPossibleCloth);

@@ -17,10 +17,9 @@ import {convertToPhotoPoint, createThumbnail} from './thumbnail';
 /** In units of `ClothDistance`: for unevenly lit cloth, and for rails of nearly the cloth's color. */
 const LOOSE_TOLERANCE = 1;
 const STRICT_TOLERANCE = 0.55;
-/** Thumbnail pixels. A cue that lies across the table must not divide its cloth. */
-const MAX_CUE_WIDTH = 5;
-/** Thumbnail pixels. */
-const SAME_CORNER_DISTANCE = 3;
+/** In the thumbnail. A cue that lies across the table must not divide its cloth. */
+const MAX_CUE_WIDTH_PIXELS = 5;
+const SAME_CORNER_DISTANCE_PIXELS = 3;
 
 export interface ClothOutline {
   /** Photo pixels. A side may follow the cushion's shadow instead of the cloth's edge. */
@@ -30,11 +29,13 @@ export interface ClothOutline {
 
 function isSameQuadrilateral(first: Polygon, second: Polygon): boolean {
   return first.every(corner =>
-    second.some(other => getDistance(corner, other) < SAME_CORNER_DISTANCE),
+    second.some(
+      other => getDistance(corner, other) < SAME_CORNER_DISTANCE_PIXELS,
+    ),
   );
 }
 
-/** Four-sided areas of one color that may be a table's cloth, the largest first. */
+/** Quadrilaterals of one color that may be a table's cloth, the largest first. */
 export function findClothOutlines(photo: Raster): ClothOutline[] {
   const thumbnail = createThumbnail(photo);
   const quadrilaterals = findDominantColors(thumbnail)
@@ -47,7 +48,7 @@ export function findClothOutlines(photo: Raster): ClothOutline[] {
       return [
         createRegion(thumbnail, distances, LOOSE_TOLERANCE),
         strictRegion,
-        bridgeGaps(strictRegion, MAX_CUE_WIDTH),
+        bridgeGaps(strictRegion, MAX_CUE_WIDTH_PIXELS),
       ];
     })
     .flatMap(region => findCentralRegion(region) ?? [])

@@ -19,10 +19,10 @@ import type {Region} from './clothRegion';
 /** Cost of a pixel of a side that is in the frame but off the region's boundary, as behind a player. */
 const GAP_PENALTY = 0.5;
 const MIN_SIDE_SUPPORT = 0.25;
-const MIN_VISIBLE_SHARE = 0.5;
-const MIN_CLOTH_SHARE = 0.7;
-/** The table that a photo is aimed at covers the photo's centre when enlarged by this factor. */
-const AIM_TOLERANCE = 3;
+const MIN_VISIBLE_FRACTION = 0.5;
+const MIN_CLOTH_FRACTION = 0.7;
+/** The table must contain the image's centre when scaled by this factor. */
+const CENTER_TOLERANCE_SCALE = 3;
 
 function scoreSide(
   region: Region,
@@ -52,22 +52,22 @@ function isFilledByRegion(corners: Polygon, region: Region): boolean {
     .filter(({x, y}) => isInsideRaster(region, x, y))
     .map(({x, y}) => region.mask[Math.round(y) * region.width + Math.round(x)]);
   return (
-    maskValues.length >= MIN_VISIBLE_SHARE * points.length &&
-    getMean(maskValues) >= MIN_CLOTH_SHARE
+    maskValues.length >= MIN_VISIBLE_FRACTION * points.length &&
+    getMean(maskValues) >= MIN_CLOTH_FRACTION
   );
 }
 
-function isAimedAt(corners: Polygon, {width, height}: Region): boolean {
+function isNearImageCenter(corners: Polygon, {width, height}: Region): boolean {
   const center = {x: width / 2, y: height / 2};
   return isInsideSides(
     getSides(corners),
-    interpolatePoints(getCentroid(corners), center, 1 / AIM_TOLERANCE),
+    interpolatePoints(getCentroid(corners), center, 1 / CENTER_TOLERANCE_SCALE),
   );
 }
 
 /**
- * The four boundary lines that enclose `region` best. Corners may be hidden or out of frame, and the
- * region may spill into a neighbouring table.
+ * The four boundary lines that enclose `region` best. Corners may be occluded or out of frame, and the
+ * region may extend into a neighbouring table.
  */
 export function findQuadrilateral(region: Region): Polygon | undefined {
   const lines = findBoundaryLines(region).sort(
@@ -89,6 +89,6 @@ export function findQuadrilateral(region: Region): Polygon | undefined {
   });
   return sortByScore(candidates).find(
     ({corners}) =>
-      isAimedAt(corners, region) && isFilledByRegion(corners, region),
+      isNearImageCenter(corners, region) && isFilledByRegion(corners, region),
   )?.corners;
 }

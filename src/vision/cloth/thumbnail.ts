@@ -1,7 +1,7 @@
 import type {Point} from '@/engine/table/types';
 import type {Raster} from '../image/raster';
 
-const THUMBNAIL_DIMENSION = 320;
+const THUMBNAIL_SIDE_PIXELS = 320;
 
 export interface Thumbnail extends Raster {
   /** Photo pixels per thumbnail pixel, in each direction. */
@@ -11,7 +11,7 @@ export interface Thumbnail extends Raster {
 /** Averages square blocks of `photo`. */
 export function createThumbnail(photo: Raster): Thumbnail {
   const blockSize = Math.ceil(
-    Math.max(photo.width, photo.height) / THUMBNAIL_DIMENSION,
+    Math.max(photo.width, photo.height) / THUMBNAIL_SIDE_PIXELS,
   );
   const width = Math.floor(photo.width / blockSize);
   const height = Math.floor(photo.height / blockSize);

@@ -3,7 +3,7 @@ import {getSum} from '../statistics';
 import {inflateImageData, readChunks, readUint32} from './pngChunks';
 import type {Raster} from './raster';
 
-/** By color type: RGB, palette and RGBA. Greyscale is left out, since balls are told apart by color. */
+/** By color type: RGB, palette and RGBA. Greyscale is unsupported, because balls are classified by color. */
 const CHANNEL_COUNTS: Partial<Record<number, number>> = {2: 3, 3: 1, 6: 4};
 const FILTERS = {none: 0, sub: 1, up: 2, average: 3, paeth: 4};
 
@@ -67,7 +67,9 @@ export function decodePng(bytes: Uint8Array): Raster {
   const [bitDepth, colorType, , , isInterlaced] = header.subarray(8);
   const channelCount = CHANNEL_COUNTS[colorType];
   if (!channelCount) {
-    throw new Error(`PNG color type ${colorType} holds no color`);
+    throw new Error(
+      `PNG color type ${colorType} is unsupported: expected 2, 3 or 6`,
+    );
   }
   const pixelBitCount = channelCount * bitDepth;
   const palette =

@@ -32,7 +32,7 @@ export function readChunks(bytes: Uint8Array): PngChunk[] {
   return chunks;
 }
 
-/** Throws unless the IDAT chunks hold exactly `byteCount` bytes, and stops at the first surplus. */
+/** Throws unless the IDAT chunks inflate to exactly `byteCount` bytes, and stops at the first excess block. */
 export function inflateImageData(
   chunks: PngChunk[],
   byteCount: number,

@@ -17,29 +17,28 @@ import {
 } from './cushionProfile';
 import type {TableView} from './tableView';
 
-/** Millimetres from the nose to the edge of the cloth. */
-export const CUSHION_WIDTH = 57;
-/** Millimetres from the bed up to the nose, and from there up to the edge of the cloth. */
-const NOSE_HEIGHT = 37;
-const CUSHION_RISE = 6;
-/** Millimetres of the noses' plane that a cushion's face must cover to be located reliably. */
-const MIN_FACE_WIDTH = 35;
+/** From the nose to the edge of the cloth. */
+export const CUSHION_WIDTH_MM = 57;
+/** From the bed up to the nose, and from there up to the edge of the cloth. */
+const NOSE_HEIGHT_MM = 37;
+const CUSHION_RISE_MM = 6;
+/** The least projection of a cushion's face on the noses' plane that can be located reliably. */
+const MIN_FACE_WIDTH_MM = 35;
 const PROFILE_COUNT = 32;
-/** A shorter part of a cushion does not fix its direction. */
-const MIN_VISIBLE_SHARE = 0.12;
-/** As a share of the photo's diagonal. */
-const INLIER_DISTANCE = 0.0013;
+/** A shorter part of a cushion does not determine its direction. */
+const MIN_VISIBLE_FRACTION = 0.12;
+const INLIER_DISTANCE_DIAGONALS = 0.0013;
 /** With less support the face is not dark, as under a flash. */
 const MIN_NOSE_SUPPORT = 0.25;
 
 export interface CushionLine extends Line {
   /** Millimetres from the nose outward to what the line follows. */
   margin: number;
-  /** Share of the cushion's visible length that confirms the line. */
+  /** Fraction of the cushion's visible length that confirms the line. */
   support: number;
 }
 
-function spreadFractions(start: number, end: number): number[] {
+function createSampleFractions(start: number, end: number): number[] {
   return createRange(PROFILE_COUNT).map(
     index => start + ((end - start) * (index + 0.5)) / PROFILE_COUNT,
   );
@@ -48,7 +47,7 @@ function spreadFractions(start: number, end: number): number[] {
 /**
  * Locates the cushion whose nose runs from `start` to `end`, counter-clockwise in table coordinates.
  * A far cushion is located by its nose, because glare and foreshortening blur its cloth into the
- * rail. A near cushion hides its nose, and is located by the edge of its cloth.
+ * rail. A near cushion occludes its nose, and is located by the edge of its cloth.
  */
 export function findCushionLine(
   photo: Raster,
@@ -64,21 +63,21 @@ export function findCushionLine(
       y: y - offset * nose.normalY,
     });
   };
-  const visibleFractions = spreadFractions(0, 1).filter(fraction => {
-    const {x, y} = getPixel(fraction, CUSHION_WIDTH);
+  const visibleFractions = createSampleFractions(0, 1).filter(fraction => {
+    const {x, y} = getPixel(fraction, CUSHION_WIDTH_MM);
     return isInsideRaster(photo, x, y);
   });
   const fractions =
-    visibleFractions.length < MIN_VISIBLE_SHARE * PROFILE_COUNT
+    visibleFractions.length < MIN_VISIBLE_FRACTION * PROFILE_COUNT
       ? []
-      : spreadFractions(
+      : createSampleFractions(
           Math.min(...visibleFractions),
           Math.max(...visibleFractions),
         );
 
   // A point 1 mm above the noses' plane is seen this many millimetres further out.
   const parallax = getSignedDistance(nose, cameraPosition) / cameraPosition.z;
-  const faceWidth = Math.max(0, NOSE_HEIGHT * parallax);
+  const faceWidth = Math.max(0, NOSE_HEIGHT_MM * parallax);
 
   const fitFeature = (
     margin: number,
@@ -98,7 +97,10 @@ export function findCushionLine(
     const {line, inlierCount} = fitConsensusLine(
       points,
       createLine(getPixel(1, margin), getPixel(0, margin)),
-      Math.max(1, INLIER_DISTANCE * Math.hypot(photo.width, photo.height)),
+      Math.max(
+        1,
+        INLIER_DISTANCE_DIAGONALS * Math.hypot(photo.width, photo.height),
+      ),
     );
     return {
       ...line,
@@ -108,10 +110,10 @@ export function findCushionLine(
   };
 
   const fitClothEdge = () =>
-    fitFeature(CUSHION_WIDTH + CUSHION_RISE * parallax, sampleProfile =>
-      findClothEdgeOffset(sampleProfile, CUSHION_WIDTH),
+    fitFeature(CUSHION_WIDTH_MM + CUSHION_RISE_MM * parallax, sampleProfile =>
+      findClothEdgeOffset(sampleProfile, CUSHION_WIDTH_MM),
     );
-  if (faceWidth < MIN_FACE_WIDTH) {
+  if (faceWidth < MIN_FACE_WIDTH_MM) {
     return fitClothEdge();
   }
   const noseLine = fitFeature(0, sampleProfile =>
@@ -120,7 +122,7 @@ export function findCushionLine(
   if (noseLine.support >= MIN_NOSE_SUPPORT) {
     return noseLine;
   }
-  // Here a wide face can pass for the rail, so the edge counts for less.
+  // A wide face can be misclassified as the rail, so the support is halved.
   const edgeLine = fitClothEdge();
   return {...edgeLine, support: edgeLine.support / 2};
 }

@@ -6,10 +6,10 @@ import {findPeak, getMean, getMedian} from '../statistics';
 /** The color at `offset` millimetres outward from the estimated nose, and `shift` cushion lengths along it. */
 export type ProfileSampler = (offset: number, shift?: number) => Color;
 
-/** Millimetres by which the estimated nose may be off, as when the outline followed a shadow or the rail's far edge. */
-const SEARCH_RADIUS = 140;
+/** The maximum error of the estimated nose, as when the outline followed a shadow or the rail's far edge. */
+const SEARCH_RADIUS_MM = 140;
 
-const EDGE_STEP = 5;
+const EDGE_STEP_MM = 5;
 /** In steps: a little less than a cushion's top, and than a rail. A cushion's shadow is narrower than a rail. */
 const CUSHION_STEP_COUNT = 7;
 const RAIL_STEP_COUNT = 13;
@@ -18,13 +18,13 @@ const MIN_EDGE_CONTRAST = 0.12;
 const FACE_STEP_COUNT = 8;
 /** Noise is averaged out along the cushion; across it, the average would erase a far cushion's thin top. */
 const FACE_SHIFTS = [-0.01, 0, 0.01];
-/** As a share of the bed's brightness. */
+/** As a fraction of the bed's brightness. */
 const MIN_FACE_CONTRAST = 0.12;
-/** Share of the fall in brightness that the cushion's top must regain; ripples inside the band regain less. */
-const MIN_RECOVERY = 0.4;
+/** Fraction of the decrease in brightness that the cushion's top must regain; noise inside the band regains less. */
+const MIN_RECOVERY_FRACTION = 0.4;
 
-/** Millimetres inward from the foot of a cushion, from clear of its shadow to well into the bed. */
-const BED_DISTANCES = createRange(6).map(index => 50 + 120 * index);
+/** Inward from the foot of a cushion, starting outside its shadow. */
+const BED_DISTANCES_MM = createRange(6).map(index => 50 + 120 * index);
 /** In units of `ClothDistance`. */
 const BED_TOLERANCE = 0.7;
 
@@ -32,14 +32,14 @@ function getLuma({red, green, blue}: Color): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
 }
 
-/** The offset at which a cushion's width of cloth is followed by a rail's width of something else. */
+/** The offset at which a cushion's width of cloth is followed by a rail's width of another color. */
 export function findClothEdgeOffset(
   sampleProfile: ProfileSampler,
   expectedOffset: number,
 ): number | null {
-  const halfCount = SEARCH_RADIUS / EDGE_STEP + RAIL_STEP_COUNT;
+  const halfCount = SEARCH_RADIUS_MM / EDGE_STEP_MM + RAIL_STEP_COUNT;
   const getOffset = (index: number) =>
-    expectedOffset + (index - halfCount) * EDGE_STEP;
+    expectedOffset + (index - halfCount) * EDGE_STEP_MM;
   const colors = createRange(2 * halfCount).map(index =>
     sampleProfile(getOffset(index)),
   );
@@ -81,7 +81,7 @@ export function findNoseOffset(
   faceWidth: number,
 ): number | null {
   const step = faceWidth / FACE_STEP_COUNT;
-  const halfCount = Math.ceil(SEARCH_RADIUS / step) + 3 * FACE_STEP_COUNT;
+  const halfCount = Math.ceil(SEARCH_RADIUS_MM / step) + 3 * FACE_STEP_COUNT;
   const getOffset = (index: number) => (index - halfCount) * step;
   const lumas = createRange(2 * halfCount).map(index =>
     getMean(
@@ -100,18 +100,19 @@ export function findNoseOffset(
     const bed = getMedian(
       lumas.slice(index - 2 * FACE_STEP_COUNT, index - FACE_STEP_COUNT),
     );
-    const beyond = lumas.slice(index, index + 2 * FACE_STEP_COUNT);
-    const contrast = Math.min(bed, Math.max(...beyond)) - face;
+    const outerLumas = lumas.slice(index, index + 2 * FACE_STEP_COUNT);
+    const contrast = Math.min(bed, Math.max(...outerLumas)) - face;
     if (
-      contrast > Math.max(MIN_FACE_CONTRAST * bed, MIN_RECOVERY * (bed - face))
+      contrast >
+      Math.max(MIN_FACE_CONTRAST * bed, MIN_RECOVERY_FRACTION * (bed - face))
     ) {
       const level = face + contrast / 2;
-      const crossing = beyond.findIndex(luma => luma > level);
+      const crossing = outerLumas.findIndex(luma => luma > level);
       return getOffset(
         index +
           crossing -
-          (beyond[crossing] - level) /
-            (beyond[crossing] - beyond[crossing - 1]),
+          (outerLumas[crossing] - level) /
+            (outerLumas[crossing] - outerLumas[crossing - 1]),
       );
     }
   }
@@ -123,7 +124,7 @@ export function isBedContinuous(
   sampleProfile: ProfileSampler,
   footOffset: number,
 ): boolean {
-  const colors = BED_DISTANCES.map(distance =>
+  const colors = BED_DISTANCES_MM.map(distance =>
     sampleProfile(footOffset - distance),
   );
   return colors

@@ -9,7 +9,7 @@ import {scoreView, type TableView} from './tableView';
 /** These bound the time spent on a photo without balls. */
 const MAX_OUTLINE_COUNT = 4;
 const MAX_TABLE_COUNT = 2;
-/** A table that scores below this share of the best is a neighbouring one, or a poor fit. */
+/** A table that scores below this fraction of the best is a neighbouring one, or a poor fit. */
 const MIN_SCORE_RATIO = 0.6;
 
 export interface TableCandidate {
@@ -18,7 +18,7 @@ export interface TableCandidate {
   score: number;
 }
 
-/** The readings of the photo as a table, the largest and best supported first. */
+/** The table candidates, the largest and best supported first. */
 export function findTables(
   photo: Raster,
   dimensions: TableDimensions,

@@ -7,7 +7,7 @@ import {
 } from '../geometry/polygons';
 import type {Raster} from '../image/raster';
 import {getProduct} from '../statistics';
-import {CUSHION_WIDTH, findCushionLine} from './cushionLines';
+import {CUSHION_WIDTH_MM, findCushionLine} from './cushionLines';
 import {createTableView, scoreView, type TableView} from './tableView';
 
 const MIN_VIEW_SCORE = 0.3;
@@ -84,7 +84,7 @@ export function fitTableViews(
         photo,
         table,
         corners,
-        corners.map(() => CUSHION_WIDTH),
+        corners.map(() => CUSHION_WIDTH_MM),
       );
     })
     .filter(isPlausibleView)

@@ -13,15 +13,17 @@ import {
 import type {Raster} from '../image/raster';
 import {getRamp} from '../statistics';
 
-/** In image diagonals, from a phone's ultra-wide lens to a broadcast camera's. */
-const FOCAL_LENGTHS = createRange(80).map(index => 0.28 * 1.04 ** index);
-const TYPICAL_FOCAL_LENGTH = 0.8;
-/** Decides the focal length where the outline does not, as from straight above. */
+/** From a phone's ultra-wide lens to a broadcast camera's. */
+const FOCAL_LENGTHS_DIAGONALS = createRange(80).map(
+  index => 0.28 * 1.04 ** index,
+);
+const TYPICAL_FOCAL_LENGTH_DIAGONALS = 0.8;
+/** Constrains the focal length where the outline does not, as from straight above. */
 const FOCAL_LENGTH_PRIOR_WEIGHT = 0.03;
-/** Millimetres of uncertainty in a nose's position. */
-const NOSE_TOLERANCE = 8;
-/** Millimetres above the noses. From lower down, the cushions hide much of the bed. */
-const MIN_CAMERA_HEIGHT = 200;
+/** The uncertainty of a nose's position. */
+const NOSE_TOLERANCE_MM = 8;
+/** Above the noses. Below it, the cushions occlude much of the bed. */
+const MIN_CAMERA_HEIGHT_MM = 200;
 /** Relative difference in depth below which neither end of the table is the nearer. */
 const MIN_DEPTH_CHANGE = 0.1;
 
@@ -77,28 +79,32 @@ function createPinholeView(
   };
 }
 
-/** Finds the camera that explains `homography` best, with square pixels and its axis through the centre of `photo`. */
+/** Finds the camera that fits `homography` best, with square pixels and its axis through the centre of `photo`. */
 export function createTableView(
   photo: Raster,
   table: TableDimensions,
   homography: Homography,
 ): TableView {
   const diagonal = Math.hypot(photo.width, photo.height);
-  const views = FOCAL_LENGTHS.map(focalLength =>
+  const views = FOCAL_LENGTHS_DIAGONALS.map(focalLength =>
     createPinholeView(photo, table, homography, focalLength * diagonal),
   );
   const scores = views.map(
     ({distortion}, index) =>
       -distortion -
       FOCAL_LENGTH_PRIOR_WEIGHT *
-        Math.abs(Math.log(FOCAL_LENGTHS[index] / TYPICAL_FOCAL_LENGTH)),
+        Math.abs(
+          Math.log(
+            FOCAL_LENGTHS_DIAGONALS[index] / TYPICAL_FOCAL_LENGTH_DIAGONALS,
+          ),
+        ),
   );
   return views[findMaximumIndex(scores)];
 }
 
 /** From 0 to 1. Cropping and stretching distort a view a little; taking a long side for a short one, up to 1.4. */
 export function scoreView({distortion, cameraPosition}: TableView): number {
-  return cameraPosition.z > MIN_CAMERA_HEIGHT
+  return cameraPosition.z > MIN_CAMERA_HEIGHT_MM
     ? getRamp(distortion, 0.75, 0.1)
     : 0;
 }
@@ -119,10 +125,10 @@ export function isBehindCushion(
 ): boolean {
   const {x, y} = unprojectPoint(homography, pixel);
   return (
-    Math.max(x, cameraPosition.x) < NOSE_TOLERANCE ||
-    Math.max(y, cameraPosition.y) < NOSE_TOLERANCE ||
-    Math.min(x, cameraPosition.x) > table.length - NOSE_TOLERANCE ||
-    Math.min(y, cameraPosition.y) > table.width - NOSE_TOLERANCE
+    Math.max(x, cameraPosition.x) < NOSE_TOLERANCE_MM ||
+    Math.max(y, cameraPosition.y) < NOSE_TOLERANCE_MM ||
+    Math.min(x, cameraPosition.x) > table.length - NOSE_TOLERANCE_MM ||
+    Math.min(y, cameraPosition.y) > table.width - NOSE_TOLERANCE_MM
   );
 }
 

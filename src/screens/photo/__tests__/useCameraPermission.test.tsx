@@ -19,7 +19,7 @@ function returnToApp() {
   return act(async () => listener('active'));
 }
 
-test('asks again only on the return from device settings', async () => {
+test('repeats the request only on resuming from device settings', async () => {
   const requestCamera = jest
     .fn()
     .mockResolvedValueOnce('blocked')
@@ -35,7 +35,7 @@ test('asks again only on the return from device settings', async () => {
   expect(requestCamera).toHaveBeenCalledTimes(2);
 });
 
-test('treats a failed request as no camera', async () => {
+test('maps a failed request to unavailable', async () => {
   const {result} = await renderPermissionHook(
     jest.fn().mockRejectedValue(new Error('No permission handler')),
   );

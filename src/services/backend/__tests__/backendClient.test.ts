@@ -46,14 +46,14 @@ test.each([
   'https://',
   'https://example.com@example.org/',
   ' https://example.com',
-])('the address "%s" never reaches a screen', async url => {
+])('never returns the URL "%s"', async url => {
   server.state.games = [{...GAME, url}, GAME];
   server.state.banner = {text: 'Chalk', url};
   expect(await client.fetchMoreGames()).toEqual([GAME]);
   await expect(client.fetchBanner()).rejects.toThrow('url');
 });
 
-test('an icon that is not https is left out', async () => {
+test('omits an icon whose URL is not https', async () => {
   server.state.games = [
     {...GAME, icon: 'http://example.com/icon.png'},
     {...GAME, icon: undefined},

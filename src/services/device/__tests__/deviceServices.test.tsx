@@ -7,7 +7,7 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {getLocales} from 'react-native-localize';
 import {openSettings, request} from 'react-native-permissions';
 import Share from 'react-native-share';
-import {MAX_PHOTO_DIMENSION} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS} from '@/vision/photoLimits';
 import {getBackendUrl} from '../backendUrl';
 import {createDeviceServices} from '../deviceServices';
 
@@ -16,7 +16,7 @@ function createServices(platform = 'ios') {
   return createDeviceServices();
 }
 
-/** Subscribes to `source`, emits `payloads` from the native `emitter`, unsubscribes and returns what arrived. */
+/** Subscribes to `source`, emits `payloads` from the native `emitter`, unsubscribes and returns the received values. */
 function collectEvents(source, emitter, eventName, payloads) {
   const values = [];
   const unsubscribe = source.subscribe(value => values.push(value));
@@ -50,7 +50,7 @@ test.each([
   [undefined, true, 'android', false, 'http://localhost:4180'],
   [undefined, true, 'android', true, 'http://10.0.2.2:4180'],
 ])(
-  'backend host %p, debug %p, %s, emulator %p gives %p',
+  'backend host %p, debug %p, %s, emulator %p resolves to %p',
   (host, isDebugBuild, platform, isEmulator, expectedUrl) => {
     jest.replaceProperty(Platform, 'OS', platform);
     isEmulatorSync.mockReturnValue(isEmulator);
@@ -86,18 +86,18 @@ describe.each([
     return createServices().photoPicker[methodName]();
   }
 
-  test('gives a scaled-down, re-encoded file', async () => {
+  test('returns a scaled-down, re-encoded file', async () => {
     expect(await pickPhoto({assets: [{base64: 'AAAA'}]})).toBe('AAAA');
     const [options] = launchPicker.mock.lastCall;
     expect(options).toMatchObject({
-      maxWidth: MAX_PHOTO_DIMENSION,
-      maxHeight: MAX_PHOTO_DIMENSION,
+      maxWidth: MAX_PHOTO_SIDE_PIXELS,
+      maxHeight: MAX_PHOTO_SIDE_PIXELS,
       includeBase64: true,
     });
     expect(options.quality).toBeLessThan(1);
   });
 
-  test('gives null when the user cancels', async () => {
+  test('returns null when the user cancels', async () => {
     expect(await pickPhoto({didCancel: true})).toBeNull();
   });
 
@@ -124,7 +124,7 @@ test("device settings open on the app's page", async () => {
   expect(openSettings).toHaveBeenCalledWith('application');
 });
 
-test('a message alone is shared as text, and dismissal is no error', async () => {
+test('a message alone is shared as text, and dismissal is not an error', async () => {
   await createServices().shareSheet.shareContent({message: 'link'});
   expect(Share.open).toHaveBeenCalledWith({
     message: 'link',

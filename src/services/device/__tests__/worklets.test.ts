@@ -21,7 +21,7 @@ beforeEach(() => jest.clearAllMocks());
 test.each([
   ['analysis', analysisWorklet],
   ['detection', detectionWorklet],
-])('the %s worklet captures nothing', (_, worklet) => {
+])('the %s worklet has an empty closure', (_, worklet) => {
   expect(worklet.__workletHash).toEqual(expect.any(Number));
   expect(worklet.__closure).toBeUndefined();
 });
@@ -29,19 +29,22 @@ test.each([
 test.each([
   ['3cushion', 20],
   ['4ball', 200],
-])("the threads give the plain engine's %s result", async (game, handicap) => {
-  const request = createOpeningRequest(game, handicap);
-  const threads = createAnalysisThreads();
+])(
+  "the threads return the plain engine's %s result",
+  async (game, handicap) => {
+    const request = createOpeningRequest(game, handicap);
+    const threads = createAnalysisThreads();
 
-  const {result} = await runAnalysis(request, threads, {
-    onProgress: () => {},
-    isStopped: () => false,
-  });
+    const {result} = await runAnalysis(request, threads, {
+      onProgress: () => {},
+      isStopped: () => false,
+    });
 
-  expect(result.paths).not.toHaveLength(0);
-  expect(result).toEqual(analyzeLayout(request));
-  expect(createWorkletRuntime).toHaveBeenCalledTimes(threads.threadCount);
-});
+    expect(result.paths).not.toHaveLength(0);
+    expect(result).toEqual(analyzeLayout(request));
+    expect(createWorkletRuntime).toHaveBeenCalledTimes(threads.threadCount);
+  },
+);
 
 test('a failed thread rejects, and its next task gets a new runtime', async () => {
   const threads = createAnalysisThreads();
@@ -76,7 +79,7 @@ describe('the detection thread', () => {
       photo.clone().rotate(-90).withMetadata({orientation: 6}).jpeg(),
     ],
     ['a PNG', photo.clone().png()],
-  ])("gives the plain detector's result for %s", async (_, image) => {
+  ])("returns the plain detector's result for %s", async (_, image) => {
     const request = createRequest((await image.toBuffer()).toString('base64'));
 
     const result = await ballDetector.detectBalls(request);

@@ -70,7 +70,7 @@ test.each([
 });
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
-  'turns EXIF orientation %d upright',
+  'applies EXIF orientation %d',
   async orientation => {
     const file = await renderImage()
       .withMetadata({orientation})
@@ -81,14 +81,14 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
 );
 
 describe.each(['jpeg', 'png'])('a %s file', format => {
-  test('is refused when truncated', async () => {
+  test('is rejected when truncated', async () => {
     const file = await renderImage().toFormat(format).toBuffer();
     for (const byteCount of [10, 30, Math.floor(0.8 * file.length)]) {
       expect(() => decodeFile(file.subarray(0, byteCount))).toThrow();
     }
   });
 
-  test('is refused from its header alone when oversized', async () => {
+  test('is rejected from its header alone when oversized', async () => {
     const file = await renderImage()
       .resize(2000, 1500)
       .toFormat(format)
@@ -96,7 +96,7 @@ describe.each(['jpeg', 'png'])('a %s file', format => {
     expect(() => decodeFile(file.subarray(0, 1000))).toThrow('2000 x 1500');
   });
 
-  test('with a corrupt byte gives whole pixels or an error message', async () => {
+  test('with a corrupt byte decodes to a complete raster or throws an error', async () => {
     const file = await renderImage().toFormat(format).toBuffer();
     fc.assert(
       fc.property(fc.nat(600), fc.nat(255), (index, value) => {
@@ -114,12 +114,12 @@ describe.each(['jpeg', 'png'])('a %s file', format => {
   });
 });
 
-test('refuses another format, naming it', async () => {
+test('rejects another format, naming it', async () => {
   const file = await renderImage().webp().toBuffer();
   expect(() => decodeFile(file)).toThrow('webp');
 });
 
-test('refuses a file above the size limit', () => {
+test('rejects a file above the size limit', () => {
   expect(() => decodePhoto('A'.repeat(2 * MAX_PHOTO_BYTE_COUNT))).toThrow(
     'file size',
   );
