@@ -2,10 +2,18 @@ import {z} from 'zod';
 
 const MEBIBYTE_BYTES = 1024 * 1024;
 
-const integerSchema = z.coerce.number().int();
 const storeUrlSchema = z
   .url({protocol: /^https$/, error: 'Expected an https URL'})
   .optional();
+
+/** Rejects separators, because `Number` parses the grouped form 20.000 as 20. */
+function createIntegerSchema(minimum: number, maximum = Infinity) {
+  return z
+    .string()
+    .regex(/^\d+(e\d+)?$/, 'Expected an integer with no separator or unit')
+    .transform(Number)
+    .pipe(z.int().min(minimum).max(maximum));
+}
 
 function createListSchema(itemPattern: RegExp, expectation: string) {
   return z
@@ -17,7 +25,7 @@ function createListSchema(itemPattern: RegExp, expectation: string) {
 
 const settingsSchema = z.object({
   BIND_ADDRESS: z.string().default('127.0.0.1'),
-  PORT: integerSchema.min(0).max(65_535).default(4180),
+  PORT: createIntegerSchema(0, 65_535).default(4180),
   PUBLIC_URL: z
     .string()
     .regex(
@@ -27,10 +35,10 @@ const settingsSchema = z.object({
     .pipe(z.url())
     .transform(url => new URL(url).origin)
     .optional(),
-  TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
-  UPLOADS_PER_MINUTE: integerSchema.positive().default(20),
-  MAX_STORED_BYTES: integerSchema.positive().default(1024 * MEBIBYTE_BYTES),
-  MAX_STORED_PREVIEWS: integerSchema.positive().default(20_000),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0).default(0),
+  UPLOADS_PER_MINUTE: createIntegerSchema(1).default(20),
+  MAX_STORED_BYTES: createIntegerSchema(1).default(1024 * MEBIBYTE_BYTES),
+  MAX_STORED_PREVIEWS: createIntegerSchema(1).default(20_000),
   ANDROID_PACKAGE_NAME: z
     .string()
     .regex(/^\w+(\.\w+)+$/, 'Expected an application id')
@@ -46,7 +54,9 @@ const settingsSchema = z.object({
   ANDROID_STORE_URL: storeUrlSchema,
   IOS_STORE_URL: storeUrlSchema,
   LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
     .default('info'),
 });
 

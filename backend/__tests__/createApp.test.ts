@@ -47,6 +47,7 @@ test.each([
   ['PORT', 'eighty'],
   ['PUBLIC_URL', 'https://example.com/caromline'],
   ['MAX_STORED_BYTES', '-1'],
+  ['MAX_STORED_PREVIEWS', '20.000'],
   ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
   ['IOS_APP_IDS', 'com.caromline.app'],
   ['IOS_STORE_URL', 'http://example.com/ios'],
@@ -58,4 +59,20 @@ test.each([
     });
   expect(parseConfig).toThrow(`${name}: `);
   expect(parseConfig).not.toThrow('secret');
+});
+
+test('the configuration ignores surrounding spaces and the case of LOG_LEVEL', () => {
+  expect(
+    parseProductionConfig({
+      DATABASE_URL: 'postgres:///caromline',
+      PORT: ' 8080\r',
+      MAX_STORED_BYTES: '2e9',
+      LOG_LEVEL: 'WARN',
+    }),
+  ).toMatchObject({
+    PORT: 8080,
+    MAX_STORED_BYTES: 2e9,
+    MAX_STORED_PREVIEWS: 20_000,
+    LOG_LEVEL: 'warn',
+  });
 });
