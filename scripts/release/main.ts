@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import {execFileSync, execSync} from 'node:child_process';
-import {readFileSync, statSync} from 'node:fs';
+import {readFileSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {parseArgs} from 'node:util';
 import {getHermesCompilerPath} from './hermesCompiler';
+import {readLicenseCredits} from './licenseCredits';
 
 const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = 'dist/release';
+const CREDITS_PATH = 'src/screens/about/licenseCredits.json';
 
 /** The only top-level entries of the project that a release bundle may contain. */
 const RELEASE_ROOTS = ['index.js', 'app.json', 'src', 'node_modules'];
@@ -74,11 +77,26 @@ function compileBundle(bundlePath: string): string {
   return bytecodePath;
 }
 
-for (const platform of PLATFORMS) {
+const {values: options} = parseArgs({
+  options: {'update-credits': {type: 'boolean'}},
+});
+
+const bundlePaths = PLATFORMS.map(platform => {
   const bundlePath = buildBundle(platform);
   checkBundle(bundlePath);
   const megabytes = statSync(compileBundle(bundlePath)).size / 1e6;
   console.log(
     `${platform}: ${megabytes.toFixed(1)} MB of Hermes bytecode, with nothing from dev/`,
   );
+  return bundlePath;
+});
+
+const credits = readLicenseCredits(bundlePaths.flatMap(readSourcePaths));
+if (options['update-credits']) {
+  writeFileSync(CREDITS_PATH, `${JSON.stringify(credits, null, 2)}\n`);
 }
+assert.deepEqual(
+  JSON.parse(readFileSync(CREDITS_PATH, 'utf8')),
+  credits,
+  `${CREDITS_PATH} does not match the bundled packages: run with --update-credits`,
+);

@@ -66,5 +66,8 @@ export const settings = {
       text: 'Your layouts, practice and photos stay on this device. Sharing uploads only a drawing of the layout.',
     },
     fontLicenses: 'Font licenses',
+    libraryLicenses: 'Open-source licenses',
+    librarySources:
+      'The source code of each library is published under its name at npmjs.com.',
   },
 };

@@ -67,5 +67,8 @@ export const settings: typeof en.settings = {
       text: '배치, 연습 기록, 사진은 이 기기에만 있어요. 공유할 때는 배치를 그린 그림만 올라가요.',
     },
     fontLicenses: '글꼴 라이선스',
+    libraryLicenses: '오픈소스 라이선스',
+    librarySources:
+      '각 라이브러리의 소스 코드는 npmjs.com에 같은 이름으로 공개되어 있어요.',
   },
 };

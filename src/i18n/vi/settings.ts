@@ -68,5 +68,8 @@ export const settings: typeof en.settings = {
       text: 'Thế bi, kết quả luyện tập và ảnh chỉ nằm trên máy này. Khi chia sẻ, chỉ hình vẽ thế bi được tải lên.',
     },
     fontLicenses: 'Giấy phép phông chữ',
+    libraryLicenses: 'Giấy phép mã nguồn mở',
+    librarySources:
+      'Mã nguồn của mỗi thư viện được công bố với cùng tên tại npmjs.com.',
   },
 };

@@ -8,6 +8,7 @@ import {Section} from '@/components/ui/Section';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';
 import {useOpenUrl} from '@/features/external-links/useOpenUrl';
+import {LibraryLicenses} from './LibraryLicenses';
 import {styles} from './styles';
 
 const FONT_LICENSE = {
@@ -58,6 +59,7 @@ export function AboutScreen() {
           />
         ))}
       </Section>
+      <LibraryLicenses />
     </Screen>
   );
 }
