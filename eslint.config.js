@@ -11,6 +11,18 @@ const LAYERS = [
   ['vision'],
   ['engine'],
 ];
+/** Directories of src/engine, from the bottom. A directory imports only from earlier ones. */
+const ENGINE_DIRECTORIES = [
+  'table',
+  'physics',
+  'rules',
+  'notation',
+  'skill',
+  'search',
+  'ranking',
+  'calibration',
+  'analysis',
+];
 const PURE_DIRECTORIES = ['domain', 'vision', 'engine'];
 
 const DEV_IMPORT = {
@@ -68,6 +80,19 @@ const layerRules = LAYERS.flatMap((layer, layerIndex) =>
   }),
 );
 
+const engineRules = ENGINE_DIRECTORIES.map((directory, index) =>
+  createImportRule(
+    [`src/engine/${directory}/**`],
+    [
+      {
+        regex: '^([^.]|\\.\\.(/\\.\\.|/index|$))',
+        message: 'An engine file imports only other engine files.',
+      },
+      createDirectoryRestriction(ENGINE_DIRECTORIES.slice(index), directory),
+    ],
+  ),
+);
+
 module.exports = [
   {
     ignores: [
@@ -89,6 +114,7 @@ module.exports = [
     },
   },
   ...layerRules,
+  ...engineRules,
   createImportRule(['index.js'], [DEV_IMPORT]),
   createImportRule(['scripts/**', 'e2e/**'], [ENGINE_INTERNAL_IMPORT]),
   createImportRule(

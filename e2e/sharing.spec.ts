@@ -52,7 +52,7 @@ test('acceptance check 10: offline, a link alone is shared, and it opens the sam
   page,
   recipient,
 }) => {
-  await openApp(page, {layout: FOUR_BALL_LAYOUT});
+  await openApp(page, {layout: FOUR_BALL_LAYOUT, language: 'en'});
   const senderBalls = await readBalls(page);
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);

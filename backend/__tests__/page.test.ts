@@ -1,8 +1,8 @@
 import {appendChecksum} from '@/domain/share/base36';
 import {encodeShareCode} from '@/domain/share/shareCode';
 import {analyzeLayout} from '@/engine';
-import {createShot} from '@/engine/notation/grids';
-import {getInstructionParts} from '@/i18n/advice/describeStroke';
+import {createTableProfile} from '@/engine/physics/tableProfile';
+import {getInstructionText} from '@/i18n/advice/instructionText';
 import {createTranslator} from '@/i18n/translator';
 import {LAYOUT, PAGE_PATH, UPLOAD_PATH} from './support';
 import {createTestAgent} from './testApp';
@@ -16,19 +16,23 @@ function getOpenGraphTags({text}) {
 }
 
 test("shows the sender's path and advice, and references the uploaded preview", async () => {
-  const [path] = analyzeLayout({layout: LAYOUT, handicap: 20}).paths;
+  const [path] = analyzeLayout({
+    layout: LAYOUT,
+    profile: createTableProfile(LAYOUT),
+    handicap: 20,
+  }).paths;
   const contentHash = 'c'.repeat(24);
-  const code = encodeShareCode({layout: LAYOUT, path, contentHash});
+  const code = encodeShareCode({
+    layout: LAYOUT,
+    language: 'en',
+    shot: path,
+    contentHash,
+  });
   const page = await agent.get(`/pages/${code}?fbclid=1`).expect(200);
 
-  const [, ...strokeParts] = getInstructionParts(
-    createTranslator('en'),
-    LAYOUT,
-    path,
-  );
   expect(getOpenGraphTags(page)).toMatchObject({
     title: 'Outside angle · 3-Cushion · Large',
-    description: expect.stringContaining(strokeParts.join(' · ')),
+    description: getInstructionText(createTranslator('en'), LAYOUT, path),
     url: `https://example.com/pages/${code}`,
     image: `https://example.com${UPLOAD_PATH}/${contentHash}.png`,
   });
@@ -36,10 +40,8 @@ test("shows the sender's path and advice, and references the uploaded preview", 
   expect(page.text).toContain(`href="caromline://layout/${code}"`);
 });
 
-test('draws only the balls when the shot does not score', async () => {
-  const shot = createShot(180, {tipX: 0, tipY: 0, speed: 1});
-  const code = encodeShareCode({layout: LAYOUT, path: {shot, rank: 1}});
-  const page = await agent.get(`/pages/${code}`).expect(200);
+test('draws only the balls when the link has no shot', async () => {
+  const page = await agent.get(PAGE_PATH).expect(200);
   expect(page.text).toContain('<dt>Red ball</dt><dd>long 20 · short 20</dd>');
   expect(page.text).not.toMatch(/id="shot"|og:image/);
 });
@@ -67,7 +69,7 @@ test.each(['/', ').', '%', '%EC%97%90', '/?utm_source=<b>'])(
 test.each([
   [PAGE_PATH.slice(0, -1), 'incomplete or was changed'],
   ['/pages', 'incomplete or was changed'],
-  [`/pages/${appendChecksum('2')}`, 'newer version'],
+  [`/pages/${appendChecksum('3')}`, 'newer version'],
 ])('rejects %s with status 400 and the cause', async (path, message) => {
   const page = await agent.get(path).expect(400);
   expect(page.text).toContain(message);

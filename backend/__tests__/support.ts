@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import {encodeShareCode, getLayoutHash} from '@/domain/share/shareCode';
+import {getLayoutHash} from '@/domain/share/layoutCode';
+import {encodeShareCode} from '@/domain/share/shareCode';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 
 export const LAYOUT = {
@@ -8,7 +9,7 @@ export const LAYOUT = {
   cueColor: 'white',
   balls: getStartingBalls('3cushion', 'large'),
 };
-export const PAGE_PATH = `/pages/${encodeShareCode({layout: LAYOUT})}`;
+export const PAGE_PATH = `/pages/${encodeShareCode({layout: LAYOUT, language: 'en'})}`;
 export const UPLOAD_PATH = `/previews/${getLayoutHash(LAYOUT)}`;
 
 export const {TEST_DATABASE_URL} = process.env;

@@ -1,9 +1,9 @@
 import escapeHtml from 'escape-html';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {replaySharedShot} from '@/domain/share/replaySharedShot';
+import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import type {LinkError, SharedContent} from '@/domain/share/shareCode';
 import {getPathTitle} from '@/i18n/advice/describePath';
-import {getInstruction} from '@/i18n/advice/describeStroke';
+import {getInstructionText} from '@/i18n/advice/instructionText';
 import {describePosition} from '@/i18n/describePosition';
 import {describeSetup} from '@/i18n/describeSetup';
 import type {Language} from '@/i18n/languages';
@@ -68,17 +68,13 @@ function renderPositions(t: Translate, layout: PlayerLayout): string {
 
 export function renderLayoutPage(
   language: Language,
-  {layout, path}: SharedContent,
+  {layout, shot}: SharedContent,
   {pageUrl, appUrl, previewUrl, storeUrls}: PageUrls,
 ): string {
   const t = createTranslator(language);
-  const replay = path && replaySharedShot(layout, path.shot);
   const setup = describeSetup(t, layout);
-  const [heading, description] = replay
-    ? [
-        getPathTitle(t, replay.notation),
-        getInstruction(t, layout, replay.notation),
-      ]
+  const [heading, description] = shot
+    ? [getPathTitle(t, shot), getInstructionText(t, layout, shot)]
     : [t('share.sharedLayout'), t('share.invitation')];
   const title = `${heading} · ${setup}`;
   return renderDocument(
@@ -86,13 +82,13 @@ export function renderLayoutPage(
     {title, description, url: pageUrl, image: previewUrl},
     `
 <hgroup><h1>${escapeHtml(heading)}</h1><p>${escapeHtml(setup)}</p></hgroup>
-<div role="img" aria-label="${escapeHtml(title)}">${renderDiagram(layout, replay?.playback)}</div>
+<div role="img" aria-label="${escapeHtml(title)}">${renderDiagram(layout, shot && createShotPlayback(layout, shot))}</div>
 <p class="card">${escapeHtml(description)}</p>
 <a href="${escapeHtml(appUrl)}">${escapeHtml(t('share.openInApp'))}</a>
 <small>${escapeHtml(t('share.appRequired'))}</small>
 ${renderStoreLinks(t, storeUrls)}
 <dl class="card">${renderPositions(t, layout)}</dl>
-${replay ? `<small>${escapeHtml(t('results.notice'))}</small>` : ''}`,
+${shot ? `<small>${escapeHtml(t('results.notice'))}</small>` : ''}`,
   );
 }
 

@@ -2,57 +2,45 @@ import {writeFile} from 'node:fs/promises';
 import {format} from 'prettier';
 import {mean} from 'simple-statistics';
 import {DRILL_PROBLEMS} from '@/domain/drills/course';
-import {DRILL_LEVELS, type DrillProblem} from '@/domain/drills/drillProblem';
-import {GAMES, type Game} from '@/engine/table/types';
+import {
+  DRILL_LEVELS,
+  type DrillProblem,
+  type StoredInstruction,
+} from '@/domain/drills/drillProblem';
+import {getAimFields} from '@/engine/notation/instruction';
+import {GAMES, TABLE_SIZES} from '@/engine/table/types';
 import {runCommand} from '../../dev/runCommand';
-import {createProblemSearch} from './problemSearch';
-import {createSlots} from './syllabus';
-import {isTaughtAtEveryHandicap} from './taughtPaths';
+import {chooseTaughtShots} from './taughtShots';
 
 const OUTPUT_PATH = require.resolve('@/domain/drills/problems.json');
 
-/** Keeps each committed problem that still teaches its pattern, and searches for the rest. */
-function generateCourse(game: Game): DrillProblem[] {
-  const previousProblems = DRILL_PROBLEMS.filter(
-    problem => problem.game === game,
-  );
-  const findProblem = createProblemSearch(
-    game,
-    previousProblems.map(({points}) => points),
-  );
-  const course = previousProblems.filter(problem =>
-    isTaughtAtEveryHandicap(problem),
-  );
-  console.log(`${game}: ${course.length} problems kept`);
-  return createSlots(game).map(slot => {
-    const keptProblem = course.find(({id}) => id === slot.id);
-    if (keptProblem) {
-      return keptProblem;
-    }
-    const problem = findProblem(slot, course);
-    course.push(problem);
-    console.log(`${problem.id}: new ${problem.shotPattern} layout`);
-    return problem;
-  });
-}
-
-function printSuccessByLevel(problems: DrillProblem[]) {
-  for (const game of GAMES) {
-    const levelSummaries = DRILL_LEVELS.map(level => {
-      const successes = problems
-        .filter(problem => problem.game === game && problem.level === level)
-        .map(({successEst}) => successEst);
-      return `${level} ${Math.round(100 * mean(successes))}%`;
-    });
-    console.log(`${game} mean success: ${levelSummaries.join(', ')}`);
-  }
+function teachProblem(problem: DrillProblem) {
+  const taughtShots = chooseTaughtShots(problem);
+  const instructions = taughtShots.map(({aim, tipX, tipY, speed}, index) => [
+    TABLE_SIZES[index],
+    [...getAimFields(aim), tipX, tipY, speed] satisfies StoredInstruction,
+  ]);
+  return {
+    problem: {...problem, instructions: Object.fromEntries(instructions)},
+    success: mean(taughtShots.map(({rating}) => rating.successEst)),
+  };
 }
 
 runCommand(async () => {
-  const problems = GAMES.flatMap(generateCourse);
+  const entries = DRILL_PROBLEMS.map(teachProblem);
   await writeFile(
     OUTPUT_PATH,
-    await format(JSON.stringify(problems), {filepath: OUTPUT_PATH}),
+    await format(JSON.stringify(entries.map(({problem}) => problem)), {
+      filepath: OUTPUT_PATH,
+    }),
   );
-  printSuccessByLevel(problems);
+  for (const game of GAMES) {
+    const levelSummaries = DRILL_LEVELS.map(level => {
+      const percentages = entries
+        .filter(({problem}) => problem.game === game && problem.level === level)
+        .map(({success}) => Math.round(100 * success));
+      return `${level} ${Math.round(mean(percentages))}% (${Math.min(...percentages)} to ${Math.max(...percentages)})`;
+    });
+    console.log(`${game} mean success: ${levelSummaries.join(', ')}`);
+  }
 });

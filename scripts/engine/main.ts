@@ -8,6 +8,7 @@ Reads one JSON request per line from standard input and writes one JSON response
 
   simulate                      play a shot on a layout
   analyze [--runtime hermes]    list the scoring paths of a layout
+  rate                          judge a shot for a player, and correct a miss
   detect                        find the balls in a photo
 
 See docs/engine-command.md.`;
@@ -24,6 +25,8 @@ async function loadHandler(
       return (await import('./analyze')).handleAnalyzeRequest;
     case 'analyze on hermes':
       return (await import('./analyze')).createHermesAnalyzeHandler();
+    case 'rate on node':
+      return (await import('./rate')).handleRateRequest;
     case 'detect on node':
       return (await import('./detect')).handleDetectRequest;
     default:

@@ -5,25 +5,11 @@ import type {BallMotion} from '@/engine/physics/types';
 import {isScoringShot} from '@/engine/rules/scoring';
 import type {BallPosition} from '@/engine/table/types';
 import {parseLayout} from './parseLayout';
+import {parseProfile} from './parseProfile';
 import {parseRequest} from './parseRequest';
-
-/** m/s. */
-export const MAXIMUM_SPEED = 8;
-/** Ball radii. */
-export const MAXIMUM_TIP_OFFSET = 0.6;
-
-const tipOffsetSchema = z
-  .number()
-  .min(-MAXIMUM_TIP_OFFSET)
-  .max(MAXIMUM_TIP_OFFSET);
+import {parseShot} from './parseShot';
 
 const requestSchema = z.object({
-  shot: z.object({
-    directionDegrees: z.number(),
-    speedMetersPerSecond: z.number().positive().max(MAXIMUM_SPEED),
-    tipOffsetX: tipOffsetSchema,
-    tipOffsetY: tipOffsetSchema,
-  }),
   sampleTimes: z
     .array(z.number())
     .check(({value: times, issues}) => {
@@ -49,8 +35,13 @@ function getBallsAtTime(motions: BallMotion[], time: number): BallPosition[] {
 
 export function handleSimulateRequest(request: unknown): object {
   const layout = parseLayout(request);
-  const {shot, sampleTimes} = parseRequest(requestSchema, request);
-  const {contacts, finalBalls, motions} = simulateShot(layout, shot);
+  const shot = parseShot(request);
+  const {sampleTimes} = parseRequest(requestSchema, request);
+  const {contacts, finalBalls, motions} = simulateShot(
+    layout,
+    shot,
+    parseProfile(request, layout),
+  );
   return {
     scored: isScoringShot(layout.game, contacts),
     contacts,

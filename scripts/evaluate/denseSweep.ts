@@ -1,16 +1,21 @@
 import {
+  createSearchContext,
+  getCleanRoute,
+  NO_ROUTE,
+  type RouteCode,
+  type SearchContext,
+} from '@/engine';
+import {
   createShot,
   SPEED_LEVELS,
   TIP_POSITIONS,
-  type TipAndSpeed,
-} from '@/engine/notation/grids';
-import {simulateShot} from '@/engine/physics/simulateShot';
+  type CueAction,
+} from '@/engine/notation/cueAction';
+import {describeShot} from '@/engine/notation/describeShot';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Shot} from '@/engine/physics/types';
-import {isOpeningFoul} from '@/engine/rules/fouls';
-import {getRouteContacts} from '@/engine/rules/scoring';
-import {NO_ROUTE, type RouteCode, createSearchContext} from '@/engine';
 import type {TableLayout} from '@/engine/table/types';
-import {createNormalSampler} from './normalSampler';
+import {createNormalSampler} from '../benchmark/samplers';
 import {getRouteIdentity, type RouteIdentity} from './routeIdentity';
 
 export const SWEEP_SETTINGS = {
@@ -31,8 +36,8 @@ export const SWEEP_SETTINGS = {
   minimumSuccessRate: 0.15,
 };
 
-const SWEPT_TIPS_AND_SPEEDS = SWEEP_SETTINGS.tipPositions.flatMap(tip =>
-  SPEED_LEVELS.map(speed => ({...tip, speed})),
+const SWEPT_CUE_ACTIONS = SWEEP_SETTINGS.tipPositions.flatMap(tip =>
+  SPEED_LEVELS['3cushion'].map(speed => ({...tip, speed})),
 );
 
 /** The route by which a shot scores legally and without a kiss. Equal routes are one object. */
@@ -43,32 +48,28 @@ interface AimWindow {
   stepCount: number;
 }
 
-function createRouteFinder(layout: TableLayout): RouteFinder {
-  const {evaluateShot, isLegalAim, parameters} = createSearchContext(layout);
+function createRouteFinder(context: SearchContext): RouteFinder {
   const routesByCode = new Map<RouteCode, RouteIdentity | null>();
   const routesByText: Record<string, RouteIdentity> = {};
 
   function replayRoute(shot: Shot): RouteIdentity | null {
-    const {contacts} = simulateShot(layout, shot, parameters);
-    if (isOpeningFoul(layout, contacts)) {
+    const {contacts, outcome} = describeShot(
+      context.layout,
+      context.profile,
+      shot,
+    );
+    if (outcome.kind !== 'scored') {
       return null;
     }
-    const route = getRouteIdentity(
-      getRouteContacts(layout.game, contacts).map(({target}) => target),
-    );
+    const route = getRouteIdentity(contacts.map(({target}) => target));
     return (routesByText[JSON.stringify(route)] ??= route);
   }
 
   return shot => {
-    if (!isLegalAim(shot.directionDegrees)) {
-      return null;
-    }
-    const {route: code, kissTime} = evaluateShot(
-      shot,
-      parameters,
-      SWEEP_SETTINGS.maximumCushionCount,
-    );
-    if (code === NO_ROUTE || Number.isFinite(kissTime)) {
+    const code = context.isLegalAim(shot.directionDegrees)
+      ? getCleanRoute(context, shot, SWEEP_SETTINGS.maximumCushionCount)
+      : NO_ROUTE;
+    if (code === NO_ROUTE) {
       return null;
     }
     if (!routesByCode.has(code)) {
@@ -79,16 +80,17 @@ function createRouteFinder(layout: TableLayout): RouteFinder {
 }
 
 function findAimWindows(
+  {isPlayable}: SearchContext,
   findRoute: RouteFinder,
-  tipsAndSpeeds: TipAndSpeed[],
+  cueActions: CueAction[],
 ): Map<RouteIdentity, AimWindow[]> {
   const {aimStepDegrees} = SWEEP_SETTINGS;
   const windowsByRoute = new Map<RouteIdentity, AimWindow[]>();
-  for (const tipAndSpeed of tipsAndSpeeds) {
+  for (const cueAction of cueActions) {
     let previousRoute = null;
     for (let aim = 0; aim < 360; aim += aimStepDegrees) {
-      const shot = createShot(aim, tipAndSpeed);
-      const route = findRoute(shot);
+      const shot = createShot(aim, cueAction);
+      const route = isPlayable(shot) ? findRoute(shot) : null;
       if (route) {
         const windows = windowsByRoute.get(route) ?? [];
         if (route === previousRoute) {
@@ -106,7 +108,7 @@ function findAimWindows(
   return windowsByRoute;
 }
 
-/** The share of perturbed attempts that score by `route`. The sample depends on its size alone. */
+/** The fraction of perturbed attempts that score by `route`. The sample depends on its size alone. */
 function getSuccessRate(
   findRoute: RouteFinder,
   route: RouteIdentity,
@@ -131,7 +133,7 @@ function getSuccessRate(
   );
 }
 
-function isPlayable(
+function isRoutePlayable(
   findRoute: RouteFinder,
   route: RouteIdentity,
   windows: AimWindow[],
@@ -161,10 +163,11 @@ function isPlayable(
 /** Finds the playable routes by exhaustive search, with none of the analysis's heuristics. */
 export function findPlayableRoutes(
   layout: TableLayout,
-  tipsAndSpeeds = SWEPT_TIPS_AND_SPEEDS,
+  cueActions = SWEPT_CUE_ACTIONS,
 ): RouteIdentity[] {
-  const findRoute = createRouteFinder(layout);
-  return [...findAimWindows(findRoute, tipsAndSpeeds)]
-    .filter(([route, windows]) => isPlayable(findRoute, route, windows))
+  const context = createSearchContext(layout, createTableProfile(layout));
+  const findRoute = createRouteFinder(context);
+  return [...findAimWindows(context, findRoute, cueActions)]
+    .filter(([route, windows]) => isRoutePlayable(findRoute, route, windows))
     .map(([route]) => route);
 }

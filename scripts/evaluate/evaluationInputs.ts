@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {analyzeLayout, type AnalysisResult, type Path} from '@/engine';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Game, TableLayout} from '@/engine/table/types';
 import {generateLayouts} from '../benchmark/generateLayouts';
 import {readRecords} from './readRecords';
@@ -51,7 +52,8 @@ export function getAnalysis(
 ): AnalysisResult {
   const key = JSON.stringify([layout, handicap]);
   const analysis =
-    analysesByRequest.get(key) ?? analyzeLayout({layout, handicap});
+    analysesByRequest.get(key) ??
+    analyzeLayout({layout, profile: createTableProfile(layout), handicap});
   analysesByRequest.set(key, analysis);
   return analysis;
 }

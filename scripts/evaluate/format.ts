@@ -3,7 +3,7 @@ export function formatPercent(fraction: number): string {
 }
 
 /** Formats how many of `items` meet `isCounted`, as "75.0% (3 of 4)". */
-export function formatShare<Item>(
+export function formatFraction<Item>(
   items: readonly Item[],
   isCounted: (item: Item) => boolean,
 ): string {

@@ -6,13 +6,38 @@ import {
   getTopPaths,
   type EvaluationOptions,
 } from './evaluationInputs';
-import {formatPercent, formatShare} from './format';
+import {formatPercent, formatFraction} from './format';
 
 /** A weak, an average and a strong player. */
 const COMPARED_HANDICAPS: Record<Game, number[]> = {
   '3cushion': [10, 20, 40],
   '4ball': [100, 200, 400],
 };
+
+/** Pairs of a handicap and a slightly higher one, which the layouts take in turn. */
+const HANDICAP_STEPS: Record<Game, number[][]> = {
+  '3cushion': [
+    [10, 12],
+    [17, 20],
+    [20, 25],
+    [35, 40],
+  ],
+  '4ball': [
+    [80, 100],
+    [100, 120],
+    [150, 200],
+    [200, 250],
+    [300, 400],
+  ],
+};
+const MAX_SUCCESS_FALL = 0.05;
+
+function getBestSuccess(layout: TableLayout, handicap: number): number {
+  return Math.max(
+    0,
+    ...getTopPaths(layout, handicap).map(({rating}) => rating.successEst),
+  );
+}
 
 function getTopOrder(layout: TableLayout, handicap: number): string {
   return getTopPaths(layout, handicap)
@@ -24,11 +49,12 @@ export async function evaluateHandicaps(
   options: EvaluationOptions,
 ): Promise<void> {
   for (const game of GAMES) {
-    const layouts = await getLayouts(options, game, 100);
+    const layouts = await getLayouts(options, game, 200);
     const estimates = COMPARED_HANDICAPS[game].map(handicap => {
       const meanEstimate = mean(
         layouts.map(
-          layout => getAnalysis(layout, handicap).paths[0]?.successEst ?? 0,
+          layout =>
+            getAnalysis(layout, handicap).paths[0]?.rating.successEst ?? 0,
         ),
       );
       return `${formatPercent(meanEstimate)} at ${handicap}`;
@@ -37,13 +63,22 @@ export async function evaluateHandicaps(
       `Mean success estimate of rank 1 by handicap, ${game}: ${estimates.join(', ')}`,
     );
 
+    const falls = layouts.map((layout, index) => {
+      const [lower, higher] =
+        HANDICAP_STEPS[game][index % HANDICAP_STEPS[game].length];
+      return getBestSuccess(layout, lower) - getBestSuccess(layout, higher);
+    });
+    console.log(
+      `Best success falls over 5 points as the handicap rises, ${game}: ${formatFraction(falls, fall => fall > MAX_SUCCESS_FALL)}`,
+    );
+
     const [weak, , strong] = COMPARED_HANDICAPS[game];
-    const reorderedShare = formatShare(
+    const reorderedFraction = formatFraction(
       layouts,
       layout => getTopOrder(layout, weak) !== getTopOrder(layout, strong),
     );
     console.log(
-      `Top five reordered from handicap ${weak} to ${strong}, ${game}: ${reorderedShare}`,
+      `Top five reordered from handicap ${weak} to ${strong}, ${game}: ${reorderedFraction}`,
     );
   }
 }

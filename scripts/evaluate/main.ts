@@ -4,11 +4,13 @@ import {parseRequest} from '../engine/parseRequest';
 import {runCommand} from '../../dev/runCommand';
 import type {EvaluationOptions} from './evaluationInputs';
 import {evaluateHandicaps} from './handicaps';
+import {evaluateOrder} from './order';
 import {evaluatePhotos} from './photos';
 import {evaluatePlayableRoutes} from './playableRoutes';
 import {evaluatePlayerRoutes} from './playerRoutes';
 import {evaluatePositionError} from './positionError';
-import {evaluateReplay} from './replay';
+import {evaluatePositionPlay} from './positionPlay';
+import {evaluatePrintedAdvice} from './printedAdvice';
 import {evaluateSuccessEstimates} from './successEstimates';
 import {evaluateTableSizes} from './tableSizes';
 
@@ -22,7 +24,9 @@ const METRICS: Record<
   handicaps: evaluateHandicaps,
   'success-estimates': evaluateSuccessEstimates,
   'table-sizes': evaluateTableSizes,
-  replay: evaluateReplay,
+  replay: evaluatePrintedAdvice,
+  order: evaluateOrder,
+  'position-play': evaluatePositionPlay,
   photos: ({dataDirectory}) => evaluatePhotos(dataDirectory),
   'playable-routes': evaluatePlayableRoutes,
 };

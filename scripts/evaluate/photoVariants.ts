@@ -1,5 +1,5 @@
 import sharp, {type Sharp} from 'sharp';
-import {createRandom} from '../benchmark/generateLayouts';
+import {createUniformSampler} from '../benchmark/samplers';
 
 export interface PhotoVariant {
   name: string;
@@ -33,7 +33,7 @@ function recolorCloth(image: Sharp, mapColor: ColorMap): Promise<Sharp> {
 }
 
 export function addNoise(image: Sharp, amplitude: number): Promise<Sharp> {
-  const random = createRandom(1);
+  const random = createUniformSampler(1);
   return mapColors(image, (...color) =>
     color.map(value => value + amplitude * (2 * random() - 1)),
   );

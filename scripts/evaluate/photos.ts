@@ -5,7 +5,7 @@ import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
 import {detectBalls} from '@/vision/detectBalls';
 import {parseRequest} from '../engine/parseRequest';
 import {scalePhoto} from '../photo/scalePhoto';
-import {formatShare} from './format';
+import {formatFraction} from './format';
 import {
   measureLayoutError,
   photoLabelSchema,
@@ -69,7 +69,7 @@ function formatOutcomes(outcomes: PhotoOutcome[]): string {
   const withoutBalls = outcomes.filter(({label}) => label.balls.length === 0);
   const errors = withBalls.filter(isCorrect).flatMap(({error}) => error ?? []);
   return [
-    `correct ${formatShare(withBalls, isCorrect)}`,
+    `correct ${formatFraction(withBalls, isCorrect)}`,
     `refused ${formatFiles(withBalls.filter(isRejected))}`,
     `wrong ${formatFiles(outcomes.filter(outcome => !isCorrect(outcome) && !isRejected(outcome)))}`,
     ...(errors.length > 0
@@ -77,7 +77,7 @@ function formatOutcomes(outcomes: PhotoOutcome[]): string {
           `worst ball median ${median(errors).toFixed(0)} mm, maximum ${Math.max(...errors).toFixed(0)} mm`,
         ]
       : []),
-    `without balls refused ${formatShare(withoutBalls, isRejected)}`,
+    `without balls refused ${formatFraction(withoutBalls, isRejected)}`,
   ].join('; ');
 }
 

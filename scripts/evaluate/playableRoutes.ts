@@ -2,8 +2,8 @@ import {createHash} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {createShot} from '@/engine/notation/grids';
-import {getPhysicsParameters} from '@/engine/physics/parameters';
+import {createShot} from '@/engine/notation/cueAction';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {GAMES, type TableLayout} from '@/engine/table/types';
@@ -13,7 +13,7 @@ import {
   getLayouts,
   type EvaluationOptions,
 } from './evaluationInputs';
-import {formatShare} from './format';
+import {formatFraction} from './format';
 import {findRouteRank, type RouteIdentity} from './routeIdentity';
 
 /** An opening shot, whose result changes with any change to motion or collisions. */
@@ -22,11 +22,14 @@ const PROBE_SHOT = createShot(8.5, {tipX: 1, tipY: 1, speed: 4});
 function getCacheKey(layout: TableLayout): string {
   const {game, tableSize} = layout;
   const opening = {game, tableSize, balls: getStartingBalls(game, tableSize)};
+  const profile = createTableProfile(layout);
   const inputs = [
     layout,
     SWEEP_SETTINGS,
-    getPhysicsParameters(game, tableSize),
-    simulateShot(opening, PROBE_SHOT).finalBalls.map(({x}) => x.toFixed(3)),
+    profile,
+    simulateShot(opening, PROBE_SHOT, profile).finalBalls.map(({x}) =>
+      x.toFixed(3),
+    ),
   ];
   return createHash('sha256').update(JSON.stringify(inputs)).digest('hex');
 }
@@ -58,7 +61,7 @@ export async function evaluatePlayableRoutes(
       ranks.push(...routes.map(route => findRouteRank(paths, route)));
     }
     console.log(
-      `Playable routes listed, ${game}, ${layouts.length} layouts: ${formatShare(ranks, Number.isFinite)}`,
+      `Playable routes listed, ${game}, ${layouts.length} layouts: ${formatFraction(ranks, Number.isFinite)}`,
     );
   }
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {BALL_IDS, CUSHION_NAMES} from '@/engine/table/types';
 import {getAnalysis, type EvaluationOptions} from './evaluationInputs';
-import {formatShare} from './format';
+import {formatFraction} from './format';
 import {readRecords} from './readRecords';
 import {findRouteRank, getRouteIdentity} from './routeIdentity';
 
@@ -19,7 +19,19 @@ const judgedSchema = z.object({
   ),
 });
 
-const playedSchema = z.object({
+/** `group` names the match. */
+export const matchShotSchema = z.object({
+  id: z.string(),
+  source: z.string(),
+  group: z.string(),
+});
+
+/** Broadcast matches are professional, and the others are club matches. */
+export function getMatchHandicap(source: string): number {
+  return source === 'broadcast' ? 40 : 20;
+}
+
+export const playedSchema = matchShotSchema.extend({
   contacts: z.array(z.enum([...BALL_IDS, ...CUSHION_NAMES])),
 });
 
@@ -50,8 +62,11 @@ async function getPlayedRanks(dataDirectory: string): Promise<number[]> {
     'played-routes.jsonl',
     playedSchema,
   );
-  return records.map(({layout, contacts}) =>
-    findRouteRank(getAnalysis(layout).paths, getRouteIdentity(contacts)),
+  return records.map(({layout, source, contacts}) =>
+    findRouteRank(
+      getAnalysis(layout, getMatchHandicap(source)).paths,
+      getRouteIdentity(contacts),
+    ),
   );
 }
 
@@ -62,24 +77,24 @@ export async function evaluatePlayerRoutes({
   const approvedRanks = ranksByLayout.flat();
   const bestRanks = ranksByLayout.map(ranks => Math.min(...ranks));
   const playedRanks = await getPlayedRanks(dataDirectory);
-  const shares = {
-    'Approved routes listed': formatShare(approvedRanks, Number.isFinite),
-    'Played routes listed': formatShare(playedRanks, Number.isFinite),
-    'Approved and played routes listed': formatShare(
-      [...approvedRanks, ...playedRanks],
-      Number.isFinite,
-    ),
-    'Judged layouts with an approved route at rank 1': formatShare(
+  const fractions = {
+    'Approved routes listed': formatFraction(approvedRanks, Number.isFinite),
+    'Played routes listed': formatFraction(playedRanks, Number.isFinite),
+    'Judged layouts with an approved route at rank 1': formatFraction(
       bestRanks,
       rank => rank === 1,
     ),
-    'Judged layouts with an approved route in the top 3': formatShare(
+    'Judged layouts with an approved route in the top 3': formatFraction(
       bestRanks,
       rank => rank <= 3,
     ),
-    'Played routes in the top 3': formatShare(playedRanks, rank => rank <= 3),
+    'Played routes at rank 1': formatFraction(playedRanks, rank => rank === 1),
+    'Played routes in the top 3': formatFraction(
+      playedRanks,
+      rank => rank <= 3,
+    ),
   };
-  for (const [label, share] of Object.entries(shares)) {
-    console.log(`${label}: ${share}`);
+  for (const [label, fraction] of Object.entries(fractions)) {
+    console.log(`${label}: ${fraction}`);
   }
 }

@@ -1,5 +1,5 @@
 import {quantile} from 'simple-statistics';
-import {getPhysicsParameters} from '@/engine/physics/parameters';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import {fitShot} from '../fit/fitShot';
 import {readTrackedShots} from '../fit/trackedShots';
 
@@ -17,7 +17,7 @@ export async function evaluatePositionError(
       .filter(shot => shot.matchId === matchId)
       .map(shot => {
         const {game, tableSize} = shot.layout;
-        return fitShot(shot, getPhysicsParameters(game, tableSize)).error;
+        return fitShot(shot, createTableProfile({game, tableSize})).error;
       });
     console.log(
       `Position error, match ${matchId}: ${formatPositionErrors(errors)}`,

@@ -17,7 +17,7 @@ export interface RouteIdentity {
 export function getRouteIdentity(
   targets: (BallId | CushionName)[],
 ): RouteIdentity {
-  const {firstBallId, cushionsBefore, cushionsAfter} = getRoute(targets);
+  const {firstBallId, cushionsBefore, cushionsAfter} = getRoute(targets)!;
   return {
     firstBallId:
       cushionsBefore.length < COMPARED_CUSHION_COUNT ? firstBallId : null,

@@ -1,5 +1,6 @@
 import {mean} from 'simple-statistics';
-import {estimatePathSuccess, createSearchContext} from '@/engine';
+import {rateShot} from '@/engine';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import {createErrorSample} from '@/engine/skill/errorSamples';
 import {GAMES, type TableLayout} from '@/engine/table/types';
 import {
@@ -8,7 +9,7 @@ import {
   getTopPaths,
   type EvaluationOptions,
 } from './evaluationInputs';
-import {createNormalSampler} from './normalSampler';
+import {createNormalSampler} from '../benchmark/samplers';
 
 const FRESH_SAMPLE_COUNT = 2000;
 
@@ -17,14 +18,14 @@ function getEstimateErrors(
   layout: TableLayout,
   drawNormal: () => number,
 ): number[] {
-  const context = createSearchContext(layout);
+  const profile = createTableProfile(layout);
   const handicap = DEFAULT_HANDICAPS[layout.game];
   const samples = Array.from({length: FRESH_SAMPLE_COUNT}, () =>
-    createErrorSample(context.parameters, drawNormal),
+    createErrorSample(profile, drawNormal),
   );
   return getTopPaths(layout, handicap).map(path => {
-    const {successRate} = estimatePathSuccess(context, handicap, path, samples);
-    return 100 * (path.successEst - successRate);
+    const {successEst} = rateShot({layout, profile, handicap}, path, samples);
+    return 100 * (path.rating.successEst - successEst);
   });
 }
 

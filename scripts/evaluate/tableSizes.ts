@@ -7,7 +7,7 @@ import {
 } from '@/engine/table/types';
 import {generateLayouts} from '../benchmark/generateLayouts';
 import {getAnalysis, type EvaluationOptions} from './evaluationInputs';
-import {formatShare} from './format';
+import {formatFraction} from './format';
 
 const SIZE_PAIRS: TableSize[][] = [
   ['small', 'medium'],
@@ -28,7 +28,7 @@ function getBestAdvice(layout: TableLayout, tableSize: TableSize) {
   const path = getAnalysis({...layout, tableSize, balls}).paths.at(0);
   return {
     route: path?.routeKey,
-    tipAndSpeed: [path?.tipX, path?.tipY, path?.speed].join(),
+    cueAction: [path?.tipX, path?.tipY, path?.speed].join(),
   };
 }
 
@@ -47,16 +47,16 @@ export function evaluateTableSizes({
       const advicePairs = layouts.map(layout =>
         sizes.map(size => getBestAdvice(layout, size)),
       );
-      const routeShare = formatShare(
+      const routeFraction = formatFraction(
         advicePairs,
         ([first, second]) => first.route !== second.route,
       );
-      const strokeShare = formatShare(
+      const cueActionFraction = formatFraction(
         advicePairs,
-        ([first, second]) => first.tipAndSpeed !== second.tipAndSpeed,
+        ([first, second]) => first.cueAction !== second.cueAction,
       );
       console.log(
-        `Rank 1 differs between ${sizes.join(' and ')}, ${game}: route ${routeShare}, tip or speed ${strokeShare}`,
+        `Rank 1 differs between ${sizes.join(' and ')}, ${game}: route ${routeFraction}, tip or speed ${cueActionFraction}`,
       );
     }
   }

@@ -1,8 +1,8 @@
-import type {MaterialConstants} from '@/engine/physics/parameters';
+import type {TableConstants} from '@/engine/physics/tableConstants';
 import type {Variable} from '@/engine/calibration/leastSquares';
 
 export interface ConstantVariable extends Variable {
-  name: keyof MaterialConstants;
+  name: keyof TableConstants;
 }
 
 /** The constants to fit, within bounds at which no collision adds energy. */
@@ -37,7 +37,7 @@ export const MEASURED_VARIABLES: ConstantVariable[] = [
 ];
 
 /** Round textbook values with a rigid cushion nose, independent of any tracked shot. */
-export const NEUTRAL_CONSTANTS: MaterialConstants = {
+export const NEUTRAL_CONSTANTS: TableConstants = {
   slidingFriction: 0.2,
   rollingDeceleration: 100,
   fastRollingDeceleration: 100,

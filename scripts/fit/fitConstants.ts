@@ -10,13 +10,13 @@ import {
   solveLinearSystem,
   type LinearSystem,
 } from '@/engine/calibration/linearSystem';
-import type {PhysicsParameters} from '@/engine/physics/parameters';
+import type {TableProfile} from '@/engine/physics/tableProfile';
 import type {ConstantVariable} from './constantVariables';
 import {createTimedShot, fitShot, refineShot, SHOT_VARIABLES} from './fitShot';
 import {getResiduals, type TrackedShot} from './trackedShots';
 
 interface Calibration {
-  parameters: PhysicsParameters;
+  parameters: TableProfile;
   /** One for each tracked shot. */
   fits: Solution[];
 }
@@ -32,10 +32,10 @@ function getLoss({fits}: Calibration): number {
 }
 
 function replaceConstants(
-  parameters: PhysicsParameters,
+  parameters: TableProfile,
   variables: ConstantVariable[],
   values: number[],
-): PhysicsParameters {
+): TableProfile {
   const updatedParameters = {...parameters};
   variables.forEach(
     ({name}, index) => (updatedParameters[name] = values[index]),
@@ -47,7 +47,7 @@ function replaceConstants(
 function getReducedEquations(
   trackedShot: TrackedShot,
   fit: Solution,
-  parameters: PhysicsParameters,
+  parameters: TableProfile,
   variables: ConstantVariable[],
 ): LinearSystem {
   const shotVariableCount = SHOT_VARIABLES.length;
@@ -111,9 +111,9 @@ function improveCalibration(
 /** Fits the constants named by `variables`, together with every shot's own values. */
 export function fitConstants(
   trackedShots: TrackedShot[],
-  initialParameters: PhysicsParameters,
+  initialParameters: TableProfile,
   variables: ConstantVariable[],
-): PhysicsParameters {
+): TableProfile {
   let parameters = initialParameters;
   // Better constants can move a shot's best fit to another local minimum.
   for (let restart = 0; restart < RESTART_COUNT; restart++) {

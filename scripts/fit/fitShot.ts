@@ -1,5 +1,8 @@
-import type {PhysicsParameters} from '@/engine/physics/parameters';
-import {MAXIMUM_SPEED, MAXIMUM_TIP_OFFSET} from '../engine/simulate';
+import type {TableProfile} from '@/engine/physics/tableProfile';
+import {
+  MAX_SPEED_METERS_PER_SECOND,
+  MAX_TIP_OFFSET_BALL_RADII,
+} from '../engine/parseShot';
 import {
   applyStep,
   minimizeResiduals,
@@ -9,8 +12,8 @@ import {
 import {getResiduals, type TimedShot, type TrackedShot} from './trackedShots';
 
 const TIP_OFFSET_VARIABLE = {
-  minimum: -MAXIMUM_TIP_OFFSET,
-  maximum: MAXIMUM_TIP_OFFSET,
+  minimum: -MAX_TIP_OFFSET_BALL_RADII,
+  maximum: MAX_TIP_OFFSET_BALL_RADII,
   scale: 0.1,
 };
 
@@ -19,7 +22,7 @@ export const SHOT_VARIABLES: (Variable & {name: keyof TimedShot})[] = [
   {
     name: 'speedMetersPerSecond',
     minimum: 0.1,
-    maximum: MAXIMUM_SPEED,
+    maximum: MAX_SPEED_METERS_PER_SECOND,
     scale: 0.25,
   },
   {name: 'tipOffsetX', ...TIP_OFFSET_VARIABLE},
@@ -48,7 +51,7 @@ export function createTimedShot(values: number[]): TimedShot {
 /** The best-fitting shot near `initialValues`. */
 export function refineShot(
   trackedShot: TrackedShot,
-  parameters: PhysicsParameters,
+  parameters: TableProfile,
   initialValues: number[],
 ): Solution {
   return minimizeResiduals(
@@ -71,7 +74,7 @@ const START_STEPS = [
 /** The shot that best reproduces the tracks; its `error` is the position error in mm. */
 export function fitShot(
   trackedShot: TrackedShot,
-  parameters: PhysicsParameters,
+  parameters: TableProfile,
 ): Solution {
   const estimate = SHOT_VARIABLES.map(
     ({name}) => trackedShot.strokeEstimate[name],

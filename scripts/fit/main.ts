@@ -1,8 +1,8 @@
 import {parseArgs} from 'node:util';
 import {
-  getPhysicsParameters,
-  type PhysicsParameters,
-} from '@/engine/physics/parameters';
+  createTableProfile,
+  type TableProfile,
+} from '@/engine/physics/tableProfile';
 import {formatPositionErrors} from '../evaluate/positionError';
 import {runCommand} from '../../dev/runCommand';
 import {
@@ -20,7 +20,7 @@ const FOLD_COUNT = 5;
 
 function getPositionErrors(
   trackedShots: TrackedShot[],
-  parameters: PhysicsParameters,
+  parameters: TableProfile,
 ): number[] {
   return trackedShots.map(shot => fitShot(shot, parameters).error);
 }
@@ -28,7 +28,7 @@ function getPositionErrors(
 /** Each shot's error under constants fitted without its fold, starting from NEUTRAL_CONSTANTS. */
 function crossValidate(
   trackedShots: TrackedShot[],
-  parameters: PhysicsParameters,
+  parameters: TableProfile,
 ): number[] {
   const initialParameters = {...parameters, ...NEUTRAL_CONSTANTS};
   const variables = [...CONSTANT_VARIABLES, ...MEASURED_VARIABLES];
@@ -81,7 +81,7 @@ runCommand(async () => {
     options.match,
   );
   const {game, tableSize} = shots[0].layout;
-  const currentParameters = getPhysicsParameters(game, tableSize);
+  const currentParameters = createTableProfile({game, tableSize});
   console.log(
     `Current constants: ${formatPositionErrors(getPositionErrors(shots, currentParameters))}`,
   );

@@ -1,7 +1,7 @@
 import {sum} from 'simple-statistics';
 import {z} from 'zod';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
-import type {PhysicsParameters} from '@/engine/physics/parameters';
+import type {TableProfile} from '@/engine/physics/tableProfile';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import type {Shot} from '@/engine/physics/types';
 import {BALL_IDS, type Point, type TableLayout} from '@/engine/table/types';
@@ -91,7 +91,7 @@ export async function readTrackedShots(
 export function getResiduals(
   {layout, samples}: TrackedShot,
   shot: TimedShot,
-  parameters: PhysicsParameters,
+  parameters: TableProfile,
 ): Float64Array {
   const {motions} = simulateShot(layout, shot, parameters);
   const residuals = new Float64Array(2 * samples.length);

@@ -37,7 +37,7 @@ export function IncomingLinks() {
     if (isOnboarded && share && 'layout' in share) {
       navigation.navigate('SharedLayout', {
         layout: share.layout,
-        ...share.path,
+        shot: share.shot,
       });
       setShare(null);
     }

@@ -1,30 +1,39 @@
 /** The public interface of `search`, `ranking` and `analysis`, whose files are private to the engine. */
 export {analyzeLayout} from './analysis/analyzeLayout';
-export {createAnalysis} from './analysis/createAnalysis';
-export {estimatePathSuccess} from './analysis/createPath';
+export {createAnalysis, type Analysis} from './analysis/createAnalysis';
 export {
   runAnalysis,
   type AnalysisOutcome,
   type AnalysisThreads,
 } from './analysis/runAnalysis';
+export {TOP_PATH_COUNT} from './analysis/stages';
 export {
   runAnalysisTask,
   type AnalysisTask,
   type AnalysisTaskResult,
 } from './analysis/tasks';
-export type {
-  AnalysisRequest,
-  AnalysisResult,
-  Path,
-  ProgressListener,
-} from './analysis/types';
-export {normalizeAim} from './search/aimShot';
-export {MAX_CUSHION_COUNT, NO_ROUTE, type RouteCode} from './search/routeCode';
-export {getCleanRoute} from './search/scoringRange';
 export {
-  findScoringWindow,
-  type AimVariant,
-  type ScoringWindow,
-} from './search/scoringWindow';
-export {createSearchContext, redirectShot} from './search/searchContext';
-export {recoverSeedShot} from './search/seedShot';
+  isSeedPath,
+  type AnalysisRequest,
+  type AnalysisResult,
+  type PathSelector,
+  type ProgressListener,
+  type Seed,
+} from './analysis/types';
+export {getLayoutFeatures} from './ranking/nextShot';
+export type {PlayerRequest} from './ranking/playerContext';
+export type {Path} from './ranking/rankPaths';
+export type {ShotRating} from './ranking/rating';
+export {
+  getShownRisks,
+  LONG_SHOT_SUCCESS,
+  type NextShotNote,
+  type Risk,
+} from './ranking/reasons';
+export type {Safety} from './ranking/safety';
+export {getScore} from './ranking/score';
+export {getCleanRoute} from './search/cleanPoint';
+export {NO_ROUTE, type RouteCode} from './search/routeCode';
+export {createSearchContext, type SearchContext} from './search/searchContext';
+export {findScoringWindow, type ScoringWindow} from './search/scoringWindow';
+export {correctShot, findRiskExample, rateShot} from './analysis/singleShot';

@@ -2,8 +2,7 @@ import {
   runAnalysis,
   type AnalysisOutcome,
   type AnalysisThreads,
-  type AnalysisRequest,
-  type AnalysisResult,
+  type Analysis,
   type ProgressListener,
 } from '@/engine';
 
@@ -16,29 +15,24 @@ export interface AnalysisOptions {
 
 /** An abort or the time limit resolves at once with the partial result, even when a thread hangs. */
 export function analyzeWithTimeLimit(
-  request: AnalysisRequest,
+  analysis: Analysis,
   threads: AnalysisThreads,
   {signal, onProgress}: AnalysisOptions,
 ): Promise<AnalysisOutcome> {
   return new Promise((resolve, reject) => {
     let isStopped = false;
-    let getLatestResult = (): AnalysisResult => ({
-      paths: [],
-      simulationCount: 0,
-    });
 
     function stopAnalysis() {
       isStopped = true;
-      resolve({result: getLatestResult(), isPartial: true});
+      resolve({result: analysis.getResult(), isPartial: true});
     }
     const timeout = setTimeout(stopAnalysis, TIME_LIMIT_MILLISECONDS);
     signal?.addEventListener('abort', stopAnalysis);
 
-    runAnalysis(request, threads, {
+    runAnalysis(analysis, threads, {
       isStopped: () => isStopped,
       onProgress(progress, getResult) {
         if (!isStopped) {
-          getLatestResult = getResult;
           onProgress?.(progress, getResult);
         }
       },

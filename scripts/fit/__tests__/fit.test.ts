@@ -4,7 +4,7 @@ import path from 'node:path';
 import {
   createLayout,
   createTestShot,
-  PARAMETERS,
+  PROFILE,
 } from '@/engine/physics/__tests__/physicsFixtures';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {simulateShot} from '@/engine/physics/simulateShot';
@@ -28,7 +28,7 @@ function roundTripRecords(...records) {
 }
 
 /** Tracks of a simulated shot, with an inexact estimate of it. */
-function createRecord(direction, parameters = PARAMETERS) {
+function createRecord(direction, parameters = PROFILE) {
   const {motions} = simulateShot(
     LAYOUT,
     createTestShot(direction, 3, 0.3, 0.2),
@@ -68,15 +68,13 @@ test('the position error weights the cue ball and early samples, within 4 s', as
     },
   });
   const unplayedShot = {...trackedShot.strokeEstimate, strikeTime: 10};
-  const error = Math.hypot(
-    ...getResiduals(trackedShot, unplayedShot, PARAMETERS),
-  );
+  const error = Math.hypot(...getResiduals(trackedShot, unplayedShot, PROFILE));
   expect(error).toBeCloseTo(Math.sqrt(0.75 * 10 ** 2 + 0.25 * 30 ** 2));
 });
 
 test('a shot is recovered from its tracks', async () => {
   const [trackedShot] = await roundTripRecords(createRecord(9.5));
-  const {values, error} = fitShot(trackedShot, PARAMETERS);
+  const {values, error} = fitShot(trackedShot, PROFILE);
   expect(error).toBeLessThan(0.01);
   expect(createTimedShot(values)).toEqual({
     directionDegrees: expect.closeTo(9.5),
@@ -88,14 +86,14 @@ test('a shot is recovered from its tracks', async () => {
 });
 
 test("another table's constants are recovered from its tracks", async () => {
-  const table = {...PARAMETERS, slidingFriction: 0.2, cushionRestitution: 0.85};
+  const table = {...PROFILE, slidingFriction: 0.2, cushionRestitution: 0.85};
   const trackedShots = await roundTripRecords(
     ...[9.5, 50, 230].map(direction => createRecord(direction, table)),
   );
   const variables = CONSTANT_VARIABLES.filter(
-    ({name}) => table[name] !== PARAMETERS[name],
+    ({name}) => table[name] !== PROFILE[name],
   );
-  expect(fitConstants(trackedShots, PARAMETERS, variables)).toEqual({
+  expect(fitConstants(trackedShots, PROFILE, variables)).toEqual({
     ...table,
     slidingFriction: expect.closeTo(0.2),
     cushionRestitution: expect.closeTo(0.85),

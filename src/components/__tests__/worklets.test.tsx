@@ -150,7 +150,7 @@ test('drawn balls are within 0.5 mm of the simulator at any time and speed', () 
   expect(samples.length).toBeGreaterThan(25);
   samples.forEach(({layout, path}, sampleIndex) => {
     const rate = PLAYBACK_RATES[sampleIndex % PLAYBACK_RATES.length];
-    const {motions, duration} = simulateShot(layout, path.shot);
+    const {motions, duration} = simulateShot(layout, path.shot, path.profile);
     const viewport = fitViewport(
       layout.tableSize,
       'upright',
@@ -211,7 +211,10 @@ test('the scrubber seeks on the UI runtime', () => {
     viewport,
   );
   expect(
-    getDistance(drawnPosition, simulateShot(layout, path.shot).finalBalls[0]),
+    getDistance(
+      drawnPosition,
+      simulateShot(layout, path.shot, path.profile).finalBalls[0],
+    ),
   ).toBeLessThan(0.5);
 });
 

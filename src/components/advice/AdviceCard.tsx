@@ -1,21 +1,22 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {PlayerLayout} from '@/domain/layout';
-import {formatDiamondNumber} from '@/domain/playback/markers';
-import type {Path} from '@/engine';
-import {DIAMOND_NUMBER_NAMES} from '@/engine/notation/types';
-import {describeChances, formatEstimate} from '@/i18n/advice/describePath';
-import {getInstruction} from '@/i18n/advice/describeStroke';
+import type {Path, Safety} from '@/engine';
+import {describeDiamonds} from '@/i18n/advice/describeDiamonds';
+import {
+  describeChances,
+  describeRisks,
+  describeSafety,
+} from '@/i18n/advice/describeRating';
+import {getInstructionText} from '@/i18n/advice/instructionText';
 import {useTranslation} from '@/i18n/useTranslation';
 import {SPACING} from '@/theme/tokens';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 
-const KISS_WARNING_PROBABILITY = 0.12;
-
 interface AdviceCardProps {
   layout: PlayerLayout;
-  path: Path;
+  path: Path | Safety;
   /** Further details, below the others. */
   children?: ReactNode;
 }
@@ -27,30 +28,23 @@ export const AdviceCard = memo(function AdviceCardComponent({
   children,
 }: AdviceCardProps) {
   const t = useTranslation();
-  const {diamonds, kissProbability} = path;
-  const isSafety = path.shotPattern === 'safety';
+  const risks = 'rating' in path ? describeRisks(t, path.rating) : [];
   return (
     <Card testID="advice" style={styles.card}>
-      <AppText bold>{getInstruction(t, layout, path)}</AppText>
+      <AppText bold>{getInstructionText(t, layout, path)}</AppText>
       <AppText size="small" color="textSecondary">
-        {isSafety ? t('advice.safetyNote') : describeChances(t, path)}
+        {'rating' in path
+          ? describeChances(t, path.rating)
+          : describeSafety(t, path)}
       </AppText>
-      {!isSafety && kissProbability >= KISS_WARNING_PROBABILITY && (
+      {risks.length > 0 && (
         <AppText size="small" color="warning">
-          {t('advice.kissWarning', {estimate: formatEstimate(kissProbability)})}
+          {risks.join(' · ')}
         </AppText>
       )}
-      {diamonds && (
+      {path.diamonds && (
         <AppText size="small" color="textSecondary">
-          {t(
-            'advice.diamonds',
-            Object.fromEntries(
-              DIAMOND_NUMBER_NAMES.map(name => [
-                name,
-                formatDiamondNumber(diamonds, name),
-              ]),
-            ),
-          )}
+          {describeDiamonds(t, path.diamonds)}
         </AppText>
       )}
       {children}

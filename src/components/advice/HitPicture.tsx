@@ -1,8 +1,8 @@
 import {Circle, Path, Rect} from 'react-native-svg';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {formatAimNumber} from '@/domain/playback/markers';
-import {formatThickness, roundThickness} from '@/domain/thickness';
-import type {AimPoint, ShotNotation} from '@/engine/notation/types';
+import {getThickness} from '@/engine/notation/ballAim';
+import type {DescribedShot} from '@/engine/skill/describeInstruction';
+import {describeAim} from '@/i18n/advice/describeAim';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {
@@ -14,20 +14,16 @@ import {
 
 interface HitPictureProps extends PictureOptions {
   layout: PlayerLayout;
-  notation: ShotNotation;
+  notation: DescribedShot;
 }
 
-function AimPicture({
-  layout,
-  aimPoint,
-  isCompact,
-}: Omit<HitPictureProps, 'notation'> & {aimPoint: AimPoint}) {
+function AimPicture({layout, notation, isCompact}: HitPictureProps) {
   const t = useTranslation();
   const {colors} = useTheme();
   return (
     <PictureCard
       title={t('advice.picture.aim')}
-      caption={formatAimNumber(aimPoint.edgeNumber)}
+      caption={describeAim(t, notation)}
       isCompact={isCompact}>
       <Rect
         x={-40}
@@ -64,27 +60,19 @@ function AimPicture({
 export function HitPicture({layout, notation, isCompact}: HitPictureProps) {
   const t = useTranslation();
   const {colors} = useTheme();
-  const {aimPoint, thickness, side, firstBallId} = notation;
-  if (aimPoint) {
+  const {aim} = notation;
+  if (aim.kind === 'rail') {
     return (
-      <AimPicture layout={layout} aimPoint={aimPoint} isCompact={isCompact} />
+      <AimPicture layout={layout} notation={notation} isCompact={isCompact} />
     );
   }
 
-  const halfDistance = (1 - thickness) * PICTURE_RADIUS;
-  const cueBallX = side === 'left' ? -halfDistance : halfDistance;
-  const {eighths} = roundThickness(thickness);
-  const caption =
-    eighths === 8
-      ? t('advice.picture.fullBall')
-      : t('advice.picture.hitValue', {
-          fraction: formatThickness(eighths / 8),
-          side: t(`advice.side.${side}`),
-        });
+  const halfDistance = (1 - getThickness(aim)) * PICTURE_RADIUS;
+  const cueBallX = aim.offset > 0 ? -halfDistance : halfDistance;
   return (
     <PictureCard
       title={t('advice.picture.hit')}
-      caption={caption}
+      caption={describeAim(t, notation)}
       box={{
         width: 2 * (PICTURE_RADIUS + halfDistance),
         height: 2 * PICTURE_RADIUS,
@@ -92,7 +80,7 @@ export function HitPicture({layout, notation, isCompact}: HitPictureProps) {
       isCompact={isCompact}>
       <PictureBall
         testID="hit-object-ball"
-        color={getBallColor(firstBallId, layout.cueColor)}
+        color={getBallColor(aim.ballId, layout.cueColor)}
         cx={-cueBallX}
       />
       <PictureBall

@@ -1,7 +1,7 @@
 import {Circle, G, Path} from 'react-native-svg';
 import type {CueColor} from '@/domain/layout';
-import type {Path as ScoringPath} from '@/engine';
-import {describeTipDirection} from '@/i18n/advice/describeStroke';
+import type {DescribedShot} from '@/engine/skill/describeInstruction';
+import {describeTip} from '@/i18n/advice/describeCueAction';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {
@@ -13,7 +13,7 @@ import {
 
 interface TipPictureProps extends PictureOptions {
   cueColor: CueColor;
-  path: ScoringPath;
+  path: DescribedShot;
 }
 
 /** The contact point on the cue ball, to scale. The outer ring is the miscue limit. */
@@ -24,7 +24,7 @@ export function TipPicture({cueColor, path, isCompact}: TipPictureProps) {
   return (
     <PictureCard
       title={t('advice.picture.tip')}
-      caption={describeTipDirection(t, path)}
+      caption={describeTip(t, path)}
       isCompact={isCompact}>
       <PictureBall color={cueColor} />
       <G

@@ -1,6 +1,7 @@
 import {toScreenPoint} from '@/domain/diagram/geometry';
 import {getCircleData} from '@/domain/diagram/pathData';
 import {getBallColor} from '@/domain/layout';
+import {getRailAimPoint} from '@/engine/notation/railAim';
 import {useTheme} from '@/theme/theme';
 import {Shape} from '../diagram/Shape';
 import {GhostBall} from './PathOverlay';
@@ -17,7 +18,8 @@ export function PathGuides({
 }) {
   const {colors, lineWidth} = useTheme();
   const {game, cueColor} = layout;
-  const {aimPoint} = path;
+  const aimPoint =
+    path.aim.kind === 'rail' && getRailAimPoint(layout.tableSize, path.aim);
   return (
     <>
       {layout.balls.map(ball => (

@@ -14,7 +14,7 @@ import type {PlayerLayout} from '@/domain/layout';
 import {createBallRotation} from '@/domain/playback/ballRotation';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import {getAdjacentContactTime} from '@/domain/playback/timeline';
-import type {Path} from '@/engine';
+import type {DescribedShot} from '@/engine/skill/describeInstruction';
 
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];
@@ -22,11 +22,11 @@ type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 /** Seconds. The clock is set running for longer than any shot, and stopped where the shot ends. */
 const CLOCK_SPAN = 600;
 
-function useScene(layout: PlayerLayout, path: Path) {
+function useScene(layout: PlayerLayout, path: DescribedShot) {
   /** Seconds since the strike. */
   const time = useSharedValue(0);
   return useMemo(() => {
-    const shotPlayback = createShotPlayback(layout, path.shot);
+    const shotPlayback = createShotPlayback(layout, path);
     return {
       ...shotPlayback,
       layout,
@@ -43,7 +43,7 @@ export type PlaybackScene = ReturnType<typeof useScene>;
 export type Playback = ReturnType<typeof usePlayback>;
 
 /** The clock of a path's animation, which advances on the UI thread. */
-export function usePlayback(layout: PlayerLayout, path: Path) {
+export function usePlayback(layout: PlayerLayout, path: DescribedShot) {
   const scene = useScene(layout, path);
   const {time} = scene;
   const {duration} = scene.simulation;

@@ -6,7 +6,7 @@ import {
 } from '@/engine/table/types';
 import {createGridLayout, drawGridPoints, type GridPoint} from '../grid';
 import {findScoringShotIndex} from './fixedShots';
-import {createSeededRandom} from './seededRandom';
+import {createSeededRandom} from '../seededRandom';
 
 /** The layouts that `points` give in each game and table size. */
 export function createLayoutVariants(points: GridPoint[]): TableLayout[] {

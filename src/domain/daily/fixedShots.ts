@@ -1,11 +1,12 @@
-import {createShot} from '@/engine/notation/grids';
+import {createShot} from '@/engine/notation/cueAction';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Shot} from '@/engine/physics/types';
 import {NO_ROUTE, getCleanRoute, createSearchContext} from '@/engine';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import {getBall, getOffset} from '@/engine/table/geometry';
 import type {BallId, Game, TableLayout} from '@/engine/table/types';
 import type {RandomIndex} from '../grid';
-import {createSeededRandom} from './seededRandom';
+import {createSeededRandom} from '../seededRandom';
 
 export const FIXED_SHOT_COUNT = 3000;
 
@@ -24,7 +25,7 @@ const AIM_STEP_COUNT = 1000;
 function drawShot({game, balls}: TableLayout, randomIndex: RandomIndex): Shot {
   const drawValue = <Value>(values: Value[]) =>
     values[randomIndex(values.length)];
-  const tipAndSpeed = {
+  const cueAction = {
     tipX: drawValue([-1.5, 0, 1.5]),
     tipY: drawValue([0, 1]),
     speed: drawValue(SPEEDS),
@@ -32,13 +33,13 @@ function drawShot({game, balls}: TableLayout, randomIndex: RandomIndex): Shot {
   const aimFraction = randomIndex(AIM_STEP_COUNT) / AIM_STEP_COUNT;
   const targetId = drawValue(TARGET_IDS[game]);
   if (!targetId) {
-    return createShot(360 * aimFraction, tipAndSpeed);
+    return createShot(360 * aimFraction, cueAction);
   }
   const {x, y} = getOffset(getBall(balls, 'cue'), getBall(balls, targetId));
   const sideOffset =
     drawValue([-2, 2]) * BALL_RADIUS[game] * (1 - MAX_THICKNESS * aimFraction);
   const radians = Math.atan2(y, x) + Math.asin(sideOffset / Math.hypot(x, y));
-  return createShot((radians * 180) / Math.PI, tipAndSpeed);
+  return createShot((radians * 180) / Math.PI, cueAction);
 }
 
 /**
@@ -46,11 +47,11 @@ function drawShot({game, balls}: TableLayout, randomIndex: RandomIndex): Shot {
  * that scores, legally and without a kiss, or -1 when none does.
  */
 export function findScoringShotIndex(layout: TableLayout): number {
-  const context = createSearchContext(layout);
+  const context = createSearchContext(layout, createTableProfile(layout));
   const randomIndex = createSeededRandom('fixed shots');
   for (let index = 0; index < FIXED_SHOT_COUNT; index++) {
     const shot = drawShot(layout, randomIndex);
-    if (getCleanRoute(context, shot, shot.directionDegrees) !== NO_ROUTE) {
+    if (getCleanRoute(context, shot) !== NO_ROUTE) {
       return index;
     }
   }

@@ -1,5 +1,7 @@
-import type {Path} from '@/engine';
-import type {Game} from '@/engine/table/types';
+import type {Seed} from '@/engine';
+import {createAim} from '@/engine/notation/instruction';
+import {createTableProfile} from '@/engine/physics/tableProfile';
+import type {Game, TableSize} from '@/engine/table/types';
 import type {LayoutOrigin} from '../layout';
 import {
   hasSamePattern,
@@ -8,7 +10,7 @@ import {
 } from './drillProblem';
 import generatedProblems from './problems.json';
 
-/** Written by `npm run generate:drills`, in the order of game, level and index. */
+/** In the order of game, level and index. `npm run generate:drills` writes their instructions. */
 export const DRILL_PROBLEMS = generatedProblems as unknown as DrillProblem[];
 
 export function getLevelProblems(
@@ -37,16 +39,30 @@ export function findAdjacentProblem(
   return problems[problems.indexOf(problem) + offset];
 }
 
-/** The best-ranked path with the pattern that a drill teaches; undefined for any other origin. */
-export function findTaughtPath(
+/** The shot that a drill teaches; undefined for any other origin. */
+export function getTaughtSeed(
   origin: LayoutOrigin,
-  paths: readonly Path[],
-): Path | undefined {
+  tableSize: TableSize,
+): Seed | undefined {
   if (origin.source !== 'drill') {
     return undefined;
   }
-  const problem = getDrillProblem(origin.problemId);
-  return paths.find(path => hasSamePattern(path, problem));
+  const {game, instructions} = getDrillProblem(origin.problemId);
+  const [target, value, tipX, tipY, speed] = instructions[tableSize];
+  return {
+    aim: createAim(target, value),
+    tipX,
+    tipY,
+    speed,
+    profile: createTableProfile({game, tableSize}),
+  };
+}
+
+/** The reverse is taught with the double cushion, whose cushions it shares. */
+function getLessonPattern(problem: DrillProblem): DrillProblem {
+  return problem.shotPattern === 'reverse'
+    ? {...problem, shotPattern: 'doubleCushion'}
+    : problem;
 }
 
 /** Splits `problems` into runs that teach one pattern. */
@@ -56,7 +72,10 @@ export function groupIntoLessons(
   const lessons: DrillProblem[][] = [];
   for (const problem of problems) {
     const lesson = lessons.at(-1);
-    if (lesson && hasSamePattern(lesson[0], problem)) {
+    if (
+      lesson &&
+      hasSamePattern(getLessonPattern(lesson[0]), getLessonPattern(problem))
+    ) {
       lesson.push(problem);
     } else {
       lessons.push([problem]);

@@ -1,15 +1,26 @@
-import type {ShotNotation, ShotPattern} from '@/engine/notation/types';
-import type {Game} from '@/engine/table/types';
+import type {AimFields} from '@/engine/notation/instruction';
+import type {RouteName, ShotPattern} from '@/engine/notation/types';
+import type {Game, TableSize} from '@/engine/table/types';
 import type {GridPoint} from '../grid';
 
 export const DRILL_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type DrillLevel = (typeof DRILL_LEVELS)[number];
 
-/** The patterns left out lead the ranking too seldom to make a reliable problem. */
+/** The patterns that have a lesson. */
 export type DrillPattern = Exclude<
   ShotPattern,
-  'safety' | 'curveBack' | 'crossTable' | 'doubleRail'
+  | 'curveBack'
+  | 'crossTable'
+  | 'doubleRail'
+  | `${'four' | 'five' | 'six' | 'multi' | 'double'}RailBank`
 >;
+
+export type StoredInstruction = [
+  ...aim: AimFields,
+  tipX: number,
+  tipY: number,
+  speed: number,
+];
 
 export interface DrillProblem {
   /** Stars are stored under it, so it never changes. */
@@ -20,12 +31,12 @@ export interface DrillProblem {
   index: number;
   shotPattern: DrillPattern;
   isTwiceAround: boolean;
-  /** Of the taught path at the game's default handicap, averaged over the table sizes. */
-  successEst: number;
   points: GridPoint[];
+  /** The taught shot on each standard table. */
+  instructions: Record<TableSize, StoredInstruction>;
 }
 
-type PatternName = Pick<ShotNotation, 'shotPattern' | 'isTwiceAround'>;
+type PatternName = Pick<RouteName, 'shotPattern' | 'isTwiceAround'>;
 
 /** Whether two problems or paths have the same title. */
 export function hasSamePattern(

@@ -1,9 +1,6 @@
 import {getDiamondPoints} from '@/engine/notation/diamondNumbers';
-import type {
-  DiamondNumberName,
-  DiamondNumbers,
-  ShotNotation,
-} from '@/engine/notation/types';
+import type {Aim} from '@/engine/notation/instruction';
+import {getRailAimPoint} from '@/engine/notation/railAim';
 import type {TableLayout} from '@/engine/table/types';
 import {clampValue} from '@/engine/table/clampValue';
 import type {Viewport} from '../diagram/geometry';
@@ -28,31 +25,28 @@ export interface Marker extends Label {
 
 type MarkerRequest = Omit<Marker, 'size'>;
 
-/** To the nearest half point, which is as fine as a player can aim by the ruler. */
-export function formatAimNumber(edgeNumber: number): string {
-  return String(Math.round(edgeNumber * 2) / 2);
-}
-
-export function formatDiamondNumber(
-  diamonds: DiamondNumbers,
-  name: DiamondNumberName,
-): string {
-  return `${diamonds.approximate.includes(name) ? '≈' : ''}${diamonds[name]}`;
-}
+/** The text of each number that a shot has on the rails. */
+export type RailLabels = Partial<
+  Record<'aim' | 'firstRail' | 'arrival', string>
+>;
 
 /** The five-and-half numbers, on the long rails and clear of the cloth. */
 function createRailMarkers(
   layout: TableLayout,
   playback: ShotPlayback,
-  {diamonds}: ShotNotation,
+  labels: RailLabels,
   viewport: Viewport,
 ): Marker[] {
   const points = getDiamondPoints(layout, playback.simulation);
-  if (!diamonds || !points) {
+  if (!points) {
     return [];
   }
   const {length, width} = viewport.table;
-  return (['firstRail', 'arrival'] as const).map(kind => {
+  return (['firstRail', 'arrival'] as const).flatMap(kind => {
+    const text = labels[kind];
+    if (!text) {
+      return [];
+    }
     const size = MARKER_SIZES[kind];
     const clearance =
       ((viewport.orientation === 'upright' ? size.width : size.height) / 2 +
@@ -65,7 +59,7 @@ function createRailMarkers(
     };
     return {
       kind,
-      text: formatDiamondNumber(diamonds, kind),
+      text,
       position,
       size,
       time: 0,
@@ -75,8 +69,10 @@ function createRailMarkers(
 
 /** Each request's `position` is the point that it labels. */
 function getMarkerRequests(
+  {tableSize}: TableLayout,
   {contacts}: ShotPlayback,
-  {aimPoint}: ShotNotation,
+  aim: Aim,
+  labels: RailLabels,
 ): MarkerRequest[] {
   const contactRequests = contacts.flatMap(
     ({kind, cushionCount, touchPoint, t}) =>
@@ -89,13 +85,13 @@ function getMarkerRequests(
           }
         : [],
   );
-  return aimPoint
+  return aim.kind === 'rail' && labels.aim
     ? [
         ...contactRequests,
         {
           kind: 'aim',
-          text: formatAimNumber(aimPoint.edgeNumber),
-          position: aimPoint,
+          text: labels.aim,
+          position: getRailAimPoint(tableSize, aim),
           time: 0,
         },
       ]
@@ -106,12 +102,13 @@ function getMarkerRequests(
 export function createMarkers(
   layout: TableLayout,
   playback: ShotPlayback,
-  notation: ShotNotation,
+  aim: Aim,
+  labels: RailLabels,
   viewport: Viewport,
 ): Marker[] {
-  const railMarkers = createRailMarkers(layout, playback, notation, viewport);
+  const railMarkers = createRailMarkers(layout, playback, labels, viewport);
   const contactMarkers = positionLabels(
-    getMarkerRequests(playback, notation).map(request => ({
+    getMarkerRequests(layout, playback, aim, labels).map(request => ({
       ...request,
       size: MARKER_SIZES[request.kind],
     })),

@@ -1,67 +1,55 @@
+import {findScoringWindow, type ScoringWindow} from '@/engine';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
-import {hasKiss} from '@/engine/rules/scoring';
-import {
-  findScoringWindow,
-  type AimVariant,
-  type ScoringWindow,
-  type Path,
-} from '@/engine';
+import type {
+  DescribedShot,
+  ScoringShot,
+} from '@/engine/skill/describeInstruction';
 import type {TableLayout} from '@/engine/table/types';
 import {createShotPlayback} from './shotPlayback';
 import type {Trail} from './trail';
 
-/** Millimetres, roughly, for which a miss is drawn past the moment of the point. */
-const OVERSHOOT_DISTANCE = 350;
+/** Roughly how far a miss is drawn past the place where it is decided. */
+const OVERSHOOT_MM = 350;
 
-interface NearMiss extends AimVariant {
+interface NearMiss {
+  shot: DescribedShot;
+  /** Of the scoring window's end beyond which it lies. */
+  endIndex: number;
   /** The cue ball's trail, which is drawn up to `endTime`. */
   trail: Trail;
   endTime: number;
-  hasKiss: boolean;
 }
 
 /** The range of aims that scores, and what happens just outside it on each side. */
 export interface MissExplanation {
-  edges: ScoringWindow['edges'];
+  scoringWindow: ScoringWindow;
   misses: NearMiss[];
 }
 
 function createNearMiss(
   layout: TableLayout,
-  scoringTime: number,
-  variant: AimVariant,
+  shot: DescribedShot,
+  endIndex: number,
 ): NearMiss {
-  const {cueTrail, simulation} = createShotPlayback(layout, variant.shot);
-  const {velocityX, velocityY} = getBallStateAtTime(
-    cueTrail.segments,
-    scoringTime,
-  );
+  const {cueTrail, simulation} = createShotPlayback(layout, shot);
+  const {time} = shot.outcome;
+  const {velocityX, velocityY} = getBallStateAtTime(cueTrail.segments, time);
   const endTime = Math.min(
-    scoringTime + OVERSHOOT_DISTANCE / Math.hypot(velocityX, velocityY),
+    time + OVERSHOOT_MM / Math.hypot(velocityX, velocityY),
     simulation.duration,
   );
-  const drawnContacts = simulation.contacts.filter(({t}) => t <= endTime);
-  return {
-    ...variant,
-    trail: cueTrail,
-    endTime,
-    hasKiss: hasKiss(layout.game, drawnContacts),
-  };
+  return {shot, endIndex, trail: cueTrail, endTime};
 }
 
-/** Undefined for a safety. */
 export function explainMisses(
   layout: TableLayout,
-  path: Path,
-): MissExplanation | undefined {
-  const scoringWindow = findScoringWindow(layout, path);
-  const scoringTime = path.contacts[path.contacts.length - 1].t;
-  return (
-    scoringWindow && {
-      edges: scoringWindow.edges,
-      misses: scoringWindow.misses.map(variant =>
-        createNearMiss(layout, scoringTime, variant),
-      ),
-    }
-  );
+  scoringShot: ScoringShot,
+): MissExplanation {
+  const scoringWindow = findScoringWindow(layout, scoringShot);
+  return {
+    scoringWindow,
+    misses: scoringWindow.flatMap(({miss}, endIndex) =>
+      miss ? createNearMiss(layout, miss, endIndex) : [],
+    ),
+  };
 }

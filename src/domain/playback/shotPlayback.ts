@@ -1,6 +1,7 @@
+import type {ShotDescription} from '@/engine/notation/describeShot';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {simulateShot} from '@/engine/physics/simulateShot';
-import type {Contact, Shot, ShotSimulation} from '@/engine/physics/types';
+import type {Contact, ShotSimulation} from '@/engine/physics/types';
 import {findScoringContactIndex} from '@/engine/rules/scoring';
 import {BALL_RADIUS, isCushionName} from '@/engine/table/dimensions';
 import {CUSHION_NORMALS} from '@/engine/table/geometry';
@@ -44,9 +45,9 @@ function getTouchPoint(
 
 export function createShotPlayback(
   layout: TableLayout,
-  shot: Shot,
+  {shot, profile}: Pick<ShotDescription, 'shot' | 'profile'>,
 ): ShotPlayback {
-  const simulation = simulateShot(layout, shot);
+  const simulation = simulateShot(layout, shot, profile);
   const trails = simulation.motions.map(createTrail);
   const scoringIndex = findScoringContactIndex(
     layout.game,

@@ -12,6 +12,13 @@ export function decodeInteger(digits: string): number {
   return parseInt(digits, RADIX);
 }
 
+/** Reads consecutive integers of `width` digits each. */
+export function decodeIntegers(digits: string, width: number): number[] {
+  return Array.from({length: digits.length / width}, (_, index) =>
+    decodeInteger(digits.slice(index * width, (index + 1) * width)),
+  );
+}
+
 /** Appends the digits that make the whole text, read as one number, congruent to 1. */
 export function appendChecksum(payload: string): string {
   const remainder = [...payload, ...'0'.repeat(CHECKSUM_WIDTH)].reduce(

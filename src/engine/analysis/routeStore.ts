@@ -1,119 +1,119 @@
+import type {PlayerRequest} from '../ranking/playerContext';
 import {
-  getRobustnessWeight,
+  groupVariants,
   rankPaths,
+  type Path,
   type RatedPath,
+  type RouteEntry,
 } from '../ranking/rankPaths';
+import {
+  compareSafeties,
+  type Safety,
+  type SafetyChoice,
+} from '../ranking/safety';
+import {getScore} from '../ranking/score';
+import {createDrawnShot} from '../ranking/variants';
 import {compareCandidates, type Candidate} from '../search/candidates';
+import {getBall} from '../table/geometry';
 import type {AnalysisTaskResult, TaskStep} from './tasks';
-import type {AnalysisResult} from './types';
+import {isSeedPath, type AnalysisResult} from './types';
 
-/** Merges task results. The outcome does not depend on the order in which they arrive. */
+/** Merges task results. The outcome does not depend on the order in which a stage's results arrive. */
 export interface RouteStore {
   addResult(kind: TaskStep['kind'], result: AnalysisTaskResult): void;
+  /** Removes the paths that sweeps listed and no later task has replaced. */
+  removePreviews(): void;
+  markChanceLow(): void;
   /** The candidates of each route, the best route and candidate first. */
   getCandidatesByRoute(): Candidate[][];
   getCandidates(routeKey: string): Candidate[];
-  getRankedPaths(): RatedPath[];
+  getPathCount(): number;
+  /** The distinct paths with the best scores. */
+  getBestPaths(count: number): RatedPath[];
+  getRankedPaths(): Path[];
+  getBestSafetyChoice(): SafetyChoice | undefined;
   getResult(): AnalysisResult;
 }
 
-/** A route's path is replaced by one from a later kind of task in this list. */
-const PATH_PRECEDENCE: TaskStep['kind'][] = [
-  'verify',
-  'optimize',
-  'estimate',
-  'seed',
-];
-
-interface Listing {
-  rated: RatedPath;
-  precedence: number;
-}
-
-function compareListings(first: Listing, second: Listing): number {
-  return (
-    second.precedence - first.precedence ||
-    second.rated.score - first.rated.score ||
-    first.rated.path.shot.directionDegrees -
-      second.rated.path.shot.directionDegrees
-  );
-}
-
-export function createRouteStore(): RouteStore {
+export function createRouteStore({
+  layout,
+  handicap,
+}: PlayerRequest): RouteStore {
+  const cueBall = getBall(layout.balls, 'cue');
   const candidatesByRoute = new Map<string, Candidate[]>();
-  const listings = new Map<string, Listing>();
-  const safeties: NonNullable<AnalysisTaskResult['safety']>[] = [];
-  let seedRouteKey: string | undefined;
+  const entries = new Map<string, RouteEntry & {isPreview: boolean}>();
+  const safetyChoices: SafetyChoice[] = [];
+  let rankedPaths: Path[] | undefined;
+  let safety: Safety | undefined;
+  let isChanceLow = false;
   let simulationCount = 0;
 
   function addCandidate(candidate: Candidate) {
     const candidates = candidatesByRoute.get(candidate.routeKey) ?? [];
     candidatesByRoute.set(candidate.routeKey, candidates);
-    let index = candidates.length;
-    for (
-      ;
-      index > 0 && compareCandidates(candidate, candidates[index - 1]) < 0;
-      index--
-    ) {
-      candidates[index] = candidates[index - 1];
-    }
-    candidates[index] = candidate;
+    candidates.push(candidate);
   }
 
-  function addListing(listing: Listing) {
-    const {routeKey} = listing.rated.path;
-    const current = listings.get(routeKey);
-    if (!current || compareListings(listing, current) < 0) {
-      listings.set(routeKey, listing);
+  function addPath(path: RatedPath, isPreview: boolean) {
+    const {routeKey} = path;
+    const score = getScore(layout.game, handicap, path.rating);
+    const current = entries.get(routeKey);
+    if (
+      !isPreview ||
+      !current ||
+      (current.isPreview && score > current.score)
+    ) {
+      const {line, length} = createDrawnShot(cueBall, path);
+      entries.set(routeKey, {
+        shot: path,
+        line,
+        length,
+        score,
+        isPinned: isSeedPath(path),
+        isPreview,
+      });
+      rankedPaths = undefined;
     }
   }
 
   const getCandidates = (routeKey: string) =>
-    candidatesByRoute.get(routeKey) ?? [];
-
-  function getRankedPaths() {
-    return rankPaths(
-      [...listings].map(([routeKey, {rated}]) => ({
-        ...rated,
-        score:
-          rated.score * getRobustnessWeight(getCandidates(routeKey).length),
-      })),
-    );
-  }
+    candidatesByRoute.get(routeKey)!.sort(compareCandidates);
+  const getRankedPaths = () =>
+    (rankedPaths ??= rankPaths(groupVariants([...entries.values()])));
 
   return {
     addResult(kind, result) {
       simulationCount += result.simulationCount;
       result.candidates?.forEach(addCandidate);
-      result.ratedPaths?.forEach(rated =>
-        addListing({rated, precedence: PATH_PRECEDENCE.indexOf(kind)}),
-      );
-      if (kind === 'seed') {
-        seedRouteKey = result.ratedPaths?.[0].path.routeKey;
-      }
-      if (result.safety) {
-        safeties.push(result.safety);
-        safeties.sort(
-          (first, second) =>
-            second.separation - first.separation ||
-            first.path.speed - second.path.speed,
-        );
+      result.paths?.forEach(path => addPath(path, kind === 'sweep'));
+      safety ??= result.safety;
+      if (result.safetyChoice) {
+        safetyChoices.push(result.safetyChoice);
       }
     },
+    removePreviews() {
+      entries.forEach(
+        ({isPreview}, routeKey) => isPreview && entries.delete(routeKey),
+      );
+      rankedPaths = undefined;
+    },
+    markChanceLow() {
+      isChanceLow = true;
+    },
     getCandidatesByRoute: () =>
-      [...candidatesByRoute.values()].sort((first, second) =>
-        compareCandidates(first[0], second[0]),
-      ),
+      [...candidatesByRoute.keys()]
+        .map(getCandidates)
+        .sort((first, second) => compareCandidates(first[0], second[0])),
     getCandidates,
+    getPathCount: () => entries.size,
+    getBestPaths: count =>
+      groupVariants([...entries.values()], count).map(({main}) => main.shot),
     getRankedPaths,
+    getBestSafetyChoice: () => safetyChoices.sort(compareSafeties)[0],
     getResult: () => ({
-      paths: getRankedPaths().map(({path, variantOf}, index, ranked) => ({
-        ...path,
-        rank: index + 1,
-        ...(variantOf && {variantOfRank: ranked.indexOf(variantOf) + 1}),
-      })),
-      ...(safeties.length > 0 && {safetyPath: safeties[0].path}),
-      ...(seedRouteKey !== undefined && {seedRouteKey}),
+      paths: getRankedPaths(),
+      ...(isChanceLow && {isChanceLow}),
+      ...(safety && {safety}),
       simulationCount,
     }),
   };

@@ -1,6 +1,6 @@
-import {createAnalysis} from './createAnalysis';
+import type {Analysis} from './createAnalysis';
 import type {AnalysisTask, AnalysisTaskResult} from './tasks';
-import type {AnalysisRequest, AnalysisResult, ProgressListener} from './types';
+import type {AnalysisResult, ProgressListener} from './types';
 
 export interface AnalysisThreads {
   threadCount: number;
@@ -26,13 +26,12 @@ interface CompletedTask {
   result: AnalysisTaskResult;
 }
 
-/** Runs an analysis on a thread pool. Rejects when the request is invalid or a thread fails. */
+/** Runs an analysis on a thread pool. Rejects when a thread fails. */
 export async function runAnalysis(
-  request: AnalysisRequest,
+  analysis: Analysis,
   threads: AnalysisThreads,
   {onProgress, isStopped}: AnalysisCallbacks,
 ): Promise<AnalysisOutcome> {
-  const analysis = createAnalysis(request);
   const runningTasks = new Map<number, Promise<CompletedTask>>();
 
   function startTask(threadIndex: number) {

@@ -1,11 +1,15 @@
-import {getFamiliarity} from '../skill/skillModel';
-import type {Candidate} from '../search/candidates';
-import {SAFETY_SPEED_GROUPS} from '../search/safety';
+import {createInstruction} from '../notation/instruction';
+import {T} from '../ranking/chooseInstruction';
+import type {RatedPath} from '../ranking/rankPaths';
+import {LONG_SHOT_SUCCESS} from '../ranking/reasons';
+import {SAFETY_CUE_ACTION_GROUPS} from '../ranking/safety';
 import type {Sweep} from '../search/sweep';
-import {SWEEP_PASSES} from '../search/sweepPlan';
+import {getSweepPasses} from '../search/sweepPlan';
+import {getRouteClass} from '../skill/executionErrors';
+import type {RouteInstruction} from './routeAdvice';
 import type {RouteStore} from './routeStore';
 import type {TaskStep} from './tasks';
-import type {AnalysisRequest, Path} from './types';
+import type {AnalysisRequest, PathSelector} from './types';
 
 /** Steps that may run in any order. The next stage is planned once all of them have finished. */
 export interface Stage {
@@ -14,22 +18,22 @@ export interface Stage {
   endProgress: number;
 }
 
-type StagePlan = Generator<Stage, undefined>;
+export type StagePlan = Generator<Stage, undefined>;
 
 const BALL_FIRST_SWEEPS_PER_TASK = 6;
-const ROUTES_PER_TASK = 6;
-const CANDIDATES_PER_ROUTE = 20;
+const ROUTES_PER_TASK = 8;
+const CANDIDATES_PER_ROUTE = 16;
 
-const OPTIMIZED_ROUTE_COUNT = 8;
-/** The paths that Results shows first, which all get the precise estimate. */
-const TOP_PATH_COUNT = 5;
+export const G = {screened: 16, optimized: 8};
+/** The paths that Results shows first. */
+export const TOP_PATH_COUNT = 5;
 
-/** With fewer paths than this, every sweep is repeated at a higher precision. */
+/** With fewer paths than this, the sweeps are repeated at a higher precision. */
 const MIN_PATH_COUNT = 3;
 const RETRY_PRECISION = 2;
 
-/** A safety is offered when no path succeeds this often. */
-const MIN_USEFUL_SUCCESS = 0.05;
+/** A safety that is legal this often ends the search for one. */
+const RELIABLE_SAFETY_PROBABILITY = 0.7;
 
 function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
   return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
@@ -37,7 +41,11 @@ function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
   );
 }
 
-function createSweepSteps(allSweeps: Sweep[], precision = 1): TaskStep[] {
+function createSweepSteps(
+  allSweeps: Sweep[],
+  precision: number,
+  hasPreview: boolean,
+): TaskStep[] {
   return [
     ...allSweeps
       .filter(sweep => sweep.maxLeadingCushionCount > 0)
@@ -46,107 +54,140 @@ function createSweepSteps(allSweeps: Sweep[], precision = 1): TaskStep[] {
       allSweeps.filter(sweep => sweep.maxLeadingCushionCount === 0),
       BALL_FIRST_SWEEPS_PER_TASK,
     ),
-  ].map(sweeps => ({kind: 'sweep', sweeps, precision}));
+  ].map(sweeps => ({kind: 'sweep', sweeps, precision, hasPreview}));
 }
 
-function createVerifySteps(
-  allRoutes: Candidate[][],
-  precision = 1,
-): TaskStep[] {
-  const maxCandidateCount = precision * CANDIDATES_PER_ROUTE;
-  return splitIntoChunks(
-    allRoutes.map(candidates => candidates.slice(0, maxCandidateCount)),
-    ROUTES_PER_TASK,
-  ).map(routes => ({kind: 'verify', routes}));
+function* planListing(store: RouteStore, endProgress: number): StagePlan {
+  const routes = store
+    .getCandidatesByRoute()
+    .map(candidates => candidates.slice(0, CANDIDATES_PER_ROUTE));
+  yield {
+    steps: splitIntoChunks(routes, ROUTES_PER_TASK).map(chunk => ({
+      kind: 'list',
+      routes: chunk,
+    })),
+    endProgress,
+  };
+  store.removePreviews();
 }
 
 /** Lists every route that the sweeps find. */
 function* planSearch(store: RouteStore, passes: Sweep[][]): StagePlan {
   for (const [index, sweeps] of passes.entries()) {
-    // The best routes of the passes so far are listed while this one runs.
-    const hasFailedPreview = index > 1 && store.getRankedPaths().length === 0;
-    const previewRoutes = store
-      .getCandidatesByRoute()
-      .slice(0, hasFailedPreview ? undefined : ROUTES_PER_TASK);
     yield {
-      steps: [...createVerifySteps(previewRoutes), ...createSweepSteps(sweeps)],
-      endProgress: 0.55 * ((index + 1) / passes.length) ** 2,
+      steps: createSweepSteps(sweeps, 1, store.getPathCount() === 0),
+      endProgress: 0.45 * ((index + 1) / passes.length) ** 2,
     };
   }
-  yield {
-    steps: createVerifySteps(store.getCandidatesByRoute()),
-    endProgress: 0.7,
-  };
-
-  if (store.getRankedPaths().length < MIN_PATH_COUNT) {
+  yield* planListing(store, 0.55);
+  if (store.getPathCount() < MIN_PATH_COUNT) {
     yield {
-      steps: createSweepSteps(passes.flat(), RETRY_PRECISION),
-      endProgress: 0.8,
+      steps: createSweepSteps(passes.flat(), RETRY_PRECISION, false),
+      endProgress: 0.58,
     };
-    yield {
-      steps: createVerifySteps(store.getCandidatesByRoute(), RETRY_PRECISION),
-      endProgress: 0.85,
-    };
+    yield* planListing(store, 0.6);
   }
 }
 
-/** Optimizes the leading routes, and repeats until each of the top paths has its precise estimate. */
-function* planRefinement(store: RouteStore): StagePlan {
-  const optimizedKeys = new Set<string>();
-  const estimatedKeys = new Set<string>();
-
-  function takeNextStep(path: Path): TaskStep {
-    const {routeKey, shot} = path;
-    if (optimizedKeys.has(routeKey)) {
-      estimatedKeys.add(routeKey);
-      return {kind: 'estimate', shot};
-    }
-    optimizedKeys.add(routeKey);
-    return {
-      kind: 'optimize',
-      familiarity: getFamiliarity(path),
-      candidates: store.getCandidates(routeKey).slice(0, CANDIDATES_PER_ROUTE),
-    };
-  }
-
-  function takeSteps(pathCount: number): TaskStep[] {
-    return store
-      .getRankedPaths()
-      .slice(0, pathCount)
-      .filter(({path}) => !estimatedKeys.has(path.routeKey))
-      .map(({path}) => takeNextStep(path));
-  }
-
-  yield {steps: takeSteps(OPTIMIZED_ROUTE_COUNT), endProgress: 0.9};
-  let steps;
-  do {
-    steps = takeSteps(TOP_PATH_COUNT);
-    yield {steps, endProgress: 0.98};
-  } while (steps.length > 0);
+function getRouteInstruction(path: RatedPath): RouteInstruction {
+  return {...createInstruction(path.aim, path), routeKey: path.routeKey};
 }
 
 function* planSafety(store: RouteStore): StagePlan {
-  for (const speeds of SAFETY_SPEED_GROUPS) {
-    const {paths, safetyPath} = store.getResult();
-    if (safetyPath || paths[0]?.successEst >= MIN_USEFUL_SUCCESS) {
-      return;
+  const isLikely = ({isRefined, rating}: RatedPath) =>
+    isRefined &&
+    rating.successEst >= Math.max(LONG_SHOT_SUCCESS, rating.foulProbability);
+  if (store.getRankedPaths().some(isLikely)) {
+    return;
+  }
+  store.markChanceLow();
+  for (const cueActions of SAFETY_CUE_ACTION_GROUPS) {
+    if (
+      (store.getBestSafetyChoice()?.legalProbability ?? 0) <
+      RELIABLE_SAFETY_PROBABILITY
+    ) {
+      yield {
+        steps: cueActions.map(cueAction => ({kind: 'findSafety', cueAction})),
+        endProgress: 0.99,
+      };
     }
+  }
+  const choice = store.getBestSafetyChoice();
+  if (choice) {
     yield {
-      steps: speeds.map(speed => ({kind: 'safety', speed})),
+      steps: [{kind: 'estimateSafety', instruction: choice.instruction}],
       endProgress: 0.99,
     };
   }
 }
 
-/** Yields the stages of an analysis, each planned from what `store` holds after the one before. */
-export function* planStages(
-  {layout, seedShot}: AnalysisRequest,
-  store: RouteStore,
-): StagePlan {
-  if (seedShot) {
-    yield {steps: [{kind: 'seed', shot: seedShot}], endProgress: 0.01};
+/** Plans each stage of an analysis from what `store` holds after the one before. */
+export function createPlanner(store: RouteStore) {
+  const optimizedKeys = new Set<string>();
+
+  function takeRefinementSteps(paths: RatedPath[]): TaskStep[] {
+    const roughPaths = paths.filter(({isRefined}) => !isRefined);
+    const newPaths = roughPaths.filter(
+      ({routeKey}) => !optimizedKeys.has(routeKey),
+    );
+    newPaths.forEach(({routeKey}) => optimizedKeys.add(routeKey));
+    // Optimizing can change the order, so the costly estimates wait until it is done.
+    return newPaths.length > 0
+      ? newPaths.map(path => ({
+          kind: 'optimize',
+          routeClass: getRouteClass(path),
+          candidates: store
+            .getCandidates(path.routeKey)
+            .slice(0, CANDIDATES_PER_ROUTE),
+        }))
+      : roughPaths.map(path => ({
+          kind: 'estimate',
+          route: getRouteInstruction(path),
+        }));
   }
-  yield* planSearch(store, SWEEP_PASSES[layout.game]);
-  yield* planRefinement(store);
-  yield* planSafety(store);
+
+  /** Repeats until every path that `selectPaths` returns is refined. */
+  function* planRefinement(selectPaths: PathSelector): StagePlan {
+    let steps;
+    do {
+      steps = takeRefinementSteps(selectPaths(store.getRankedPaths()));
+      yield {steps, endProgress: 0.98};
+    } while (steps.length > 0);
+  }
+
+  function* planAnalysis({layout, seed}: AnalysisRequest): StagePlan {
+    if (seed) {
+      yield {
+        steps: [
+          {
+            kind: 'seed',
+            seed: {...createInstruction(seed.aim, seed), profile: seed.profile},
+          },
+        ],
+        endProgress: 0.01,
+      };
+    }
+    yield* planSearch(store, getSweepPasses(layout));
+    const screenedRoutes = store
+      .getBestPaths(G.screened)
+      .filter(({isRefined}) => !isRefined)
+      .map(path => ({
+        ...getRouteInstruction(path),
+        prior: {rate: path.rating.successEst, sampleCount: T.prior},
+      }));
+    yield {
+      steps: splitIntoChunks(screenedRoutes, ROUTES_PER_TASK / 2).map(
+        routes => ({kind: 'screen', routes}),
+      ),
+      endProgress: 0.65,
+    };
+    yield {
+      steps: takeRefinementSteps(store.getBestPaths(G.optimized)),
+      endProgress: 0.9,
+    };
+    yield* planRefinement(paths => paths.slice(0, TOP_PATH_COUNT));
+    yield* planSafety(store);
+  }
+
+  return {planAnalysis, planRefinement};
 }

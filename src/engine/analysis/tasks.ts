@@ -1,116 +1,114 @@
-import type {Shot} from '../physics/types';
-import {getErrorSampleSets} from '../skill/errorSamples';
+import type {CueAction} from '../notation/cueAction';
+import type {Instruction} from '../notation/instruction';
+import type {SuccessPrior} from '../ranking/attemptTally';
+import {
+  createPlayerContext,
+  type PlayerContext,
+  type PlayerRequest,
+} from '../ranking/playerContext';
 import type {RatedPath} from '../ranking/rankPaths';
-import {findCleanShot} from '../search/aimShot';
-import {PREDICTION_SAMPLE_COUNT, type Candidate} from '../search/candidates';
-import {optimizeShot} from '../search/optimizeShot';
-import {findSafety} from '../search/safety';
-import {createSearchContext, type SearchContext} from '../search/searchContext';
-import {recoverSeedShot} from '../search/seedShot';
+import {
+  createSafety,
+  findSafetyChoice,
+  type Safety,
+  type SafetyChoice,
+} from '../ranking/safety';
+import {compareCandidates, type Candidate} from '../search/candidates';
 import {runSweep, type Sweep} from '../search/sweep';
-import type {TableLayout} from '../table/types';
-import {createRatedPath, createSafetyPath} from './createPath';
-import type {Path} from './types';
+import type {RouteClass} from '../skill/executionErrors';
+import {
+  adoptSeed,
+  estimateRoute,
+  listRoute,
+  optimizeRoute,
+  screenRoute,
+  type RouteInstruction,
+} from './routeAdvice';
+import type {Seed} from './types';
 
 export type TaskStep =
-  /** Finds candidates. */
-  | {kind: 'sweep'; sweeps: Sweep[]; precision: number}
-  /** Lists each route with the first of its candidates that scores, and a rough estimate. */
-  | {kind: 'verify'; routes: Candidate[][]}
-  /** Lists one route with its best stroke. */
-  | {kind: 'optimize'; candidates: Candidate[]; familiarity: number}
-  /** Gives a listed shot its precise estimate. */
-  | {kind: 'estimate'; shot: Shot}
-  /** Lists the route of a given shot, with that shot's stroke. */
-  | {kind: 'seed'; shot: Shot}
-  | {kind: 'safety'; speed: number};
+  /** Finds candidates. With `hasPreview` it also lists its best few, to be shown meanwhile. */
+  | {kind: 'sweep'; sweeps: Sweep[]; precision: number; hasPreview: boolean}
+  | {kind: 'list'; routes: Candidate[][]}
+  | {kind: 'screen'; routes: (RouteInstruction & {prior: SuccessPrior})[]}
+  | {kind: 'optimize'; candidates: Candidate[]; routeClass?: RouteClass}
+  | {kind: 'estimate'; route: RouteInstruction}
+  | {kind: 'seed'; seed: Seed}
+  | {kind: 'findSafety'; cueAction: CueAction}
+  | {kind: 'estimateSafety'; instruction: Instruction};
 
-export type AnalysisTask = TaskStep & {layout: TableLayout; handicap: number};
+export type AnalysisTask = TaskStep & PlayerRequest;
 
 interface TaskOutput {
   candidates?: Candidate[];
-  ratedPaths?: RatedPath[];
-  safety?: {path: Path; separation: number};
+  paths?: RatedPath[];
+  safetyChoice?: SafetyChoice;
+  safety?: Safety;
 }
 
 export interface AnalysisTaskResult extends TaskOutput {
   simulationCount: number;
 }
 
-const ROUGH_SAMPLE_COUNT = 16;
-const INTERMEDIATE_SAMPLE_COUNT = 48;
+const PREVIEW_PATH_COUNT = 2;
 
-function verifyRoute(
-  context: SearchContext,
-  handicap: number,
+function listPreview(
+  context: PlayerContext,
   candidates: Candidate[],
-): RatedPath | null {
-  const samples = getErrorSampleSets(context.layout).selection.slice(
-    0,
-    ROUGH_SAMPLE_COUNT,
-  );
-  for (const candidate of candidates) {
-    const shot = findCleanShot(context, candidate);
-    if (shot) {
-      return createRatedPath(context, handicap, shot, samples, {
-        rate: candidate.predictedRate,
-        sampleCount: PREDICTION_SAMPLE_COUNT,
-      });
+): RatedPath[] {
+  const paths: RatedPath[] = [];
+  for (const candidate of candidates.sort(compareCandidates)) {
+    const path =
+      paths.length < PREVIEW_PATH_COUNT &&
+      paths.every(({routeKey}) => routeKey !== candidate.routeKey) &&
+      listRoute(context, [candidate]);
+    if (path) {
+      paths.push(path);
     }
   }
-  return null;
+  return paths;
 }
 
-function runStep(context: SearchContext, task: AnalysisTask): TaskOutput {
-  const {handicap} = task;
+function createPathOutput(...paths: (RatedPath | undefined)[]): TaskOutput {
+  return {paths: paths.filter(path => path !== undefined)};
+}
 
-  function rateShot(shot: Shot | null, sampleCount?: number): TaskOutput {
-    const samples = getErrorSampleSets(task.layout).estimation.slice(
-      0,
-      sampleCount,
-    );
-    const ratedPath = shot && createRatedPath(context, handicap, shot, samples);
-    return ratedPath ? {ratedPaths: [ratedPath]} : {};
-  }
-
-  switch (task.kind) {
-    case 'sweep':
+function runStep(context: PlayerContext, step: TaskStep): TaskOutput {
+  switch (step.kind) {
+    case 'sweep': {
+      const candidates = step.sweeps.flatMap(sweep =>
+        runSweep(context, context.handicap, sweep, step.precision),
+      );
       return {
-        candidates: task.sweeps.flatMap(sweep =>
-          runSweep(context, handicap, sweep, task.precision),
-        ),
+        candidates,
+        paths: step.hasPreview ? listPreview(context, candidates) : [],
       };
-    case 'verify':
-      return {
-        ratedPaths: task.routes.flatMap(
-          candidates => verifyRoute(context, handicap, candidates) ?? [],
-        ),
-      };
+    }
+    case 'list':
+      return createPathOutput(
+        ...step.routes.map(candidates => listRoute(context, candidates)),
+      );
+    case 'screen':
+      return createPathOutput(
+        ...step.routes.map(route => screenRoute(context, route, route.prior)),
+      );
     case 'optimize':
-      return rateShot(
-        optimizeShot(context, handicap, task.candidates, task.familiarity),
-        INTERMEDIATE_SAMPLE_COUNT,
+      return createPathOutput(
+        optimizeRoute(context, step.candidates, step.routeClass),
       );
     case 'estimate':
-      return rateShot(task.shot);
+      return createPathOutput(estimateRoute(context, step.route));
     case 'seed':
-      return rateShot(recoverSeedShot(context, task.shot));
-    case 'safety': {
-      const safety = findSafety(context, handicap, task.speed);
-      return safety
-        ? {
-            safety: {
-              path: createSafetyPath(context, handicap, safety.shot),
-              separation: safety.separation,
-            },
-          }
-        : {};
-    }
+      return createPathOutput(adoptSeed(context, step.seed));
+    case 'findSafety':
+      return {safetyChoice: findSafetyChoice(context, step.cueAction)};
+    case 'estimateSafety':
+      return {safety: createSafety(context, step.instruction)};
   }
 }
 
 /** Runs on an analysis thread. The task and its result are plain JSON data. */
 export function runAnalysisTask(task: AnalysisTask): AnalysisTaskResult {
-  const context = createSearchContext(task.layout);
+  const context = createPlayerContext(task);
   return {...runStep(context, task), simulationCount: context.simulationCount};
 }

@@ -1,44 +1,38 @@
-import type {ShotNotation} from '../notation/types';
-import type {Contact, Shot} from '../physics/types';
-import type {TableLayout} from '../table/types';
+import type {Instruction} from '../notation/instruction';
+import type {TableProfile} from '../physics/tableProfile';
+import type {PlayerRequest} from '../ranking/playerContext';
+import type {Path} from '../ranking/rankPaths';
+import type {Safety} from '../ranking/safety';
 
-export interface AnalysisRequest {
-  layout: TableLayout;
-  /** On the scale of the layout's game. */
-  handicap: number;
-  /** A known shot, such as a shared one. Its route is listed if it scores. */
-  seedShot?: Shot;
+/** An instruction with the table on which it is known to score. A described shot is one. */
+export interface Seed extends Instruction {
+  profile: TableProfile;
 }
 
-/** How a path's difficulty compares with the player's handicap. */
-export type DifficultyBand = 'suited' | 'stretch' | 'hard';
+/** The `routeKey` of the path that takes the seed's route. */
+export const SEED_ROUTE_KEY = 'seed';
 
-export interface Path extends ShotNotation {
-  /** From 1; a safety has rank 0. */
-  rank: number;
-  /** The rank of the better path that this one nearly repeats, and for which it is demoted. */
-  variantOfRank?: number;
-  /** Identifies the route within an analysis. */
-  routeKey: string;
-  shot: Shot;
-  /** The cue ball's contacts up to and including the scoring one; all of them for a safety. */
-  contacts: Contact[];
-  /** The handicap that the stroke asks for, on the scale of the layout's game. */
-  difficulty: number;
-  difficultyBand: DifficultyBand;
-  successEst: number;
-  kissProbability: number;
+export function isSeedPath({routeKey}: {routeKey?: string}): boolean {
+  return routeKey === SEED_ROUTE_KEY;
+}
+
+export interface AnalysisRequest extends PlayerRequest {
+  /** A shared or taught shot. Its route is listed if it can be played on the request's table. */
+  seed?: Seed;
 }
 
 export interface AnalysisResult {
-  /** By rank. */
+  /** By rank: the distinct paths, then their variants. */
   paths: Path[];
-  /** Offered when no path scores or the best is unlikely, and a legal shot exists. */
-  safetyPath?: Path;
-  /** The listed route of the request's `seedShot`; absent when that route does not score. */
-  seedRouteKey?: string;
+  /** Present once the search has ended with no path that is likely enough. */
+  isChanceLow?: true;
+  /** Offered when the chance is low and a legal shot exists. */
+  safety?: Safety;
   simulationCount: number;
 }
+
+/** Chooses, from the ranked paths, those whose ratings are to be shown. */
+export type PathSelector = (paths: Path[]) => Path[];
 
 /**
  * `progress` runs from 0 to 1. `getResult` ranks the paths found so far, so call it only to show

@@ -1,8 +1,8 @@
 import {getBallStateAtTime} from '../physics/ballStateAtTime';
 import type {BallState, Contact, ShotSimulation} from '../physics/types';
 
-/** Seconds. The segment that follows a contact starts at the contact's own time. */
-const APPROACH_INTERVAL = 1e-9;
+/** The segment that follows a contact starts at the contact's own time. */
+const APPROACH_INTERVAL_SECONDS = 1e-9;
 
 /** The cue ball's state just before `contact` changes it. */
 export function getApproachState(
@@ -10,5 +10,5 @@ export function getApproachState(
   contact: Contact,
 ): BallState {
   const {segments} = motions.find(({ballId}) => ballId === 'cue')!;
-  return getBallStateAtTime(segments, contact.t - APPROACH_INTERVAL);
+  return getBallStateAtTime(segments, contact.t - APPROACH_INTERVAL_SECONDS);
 }

@@ -1,76 +1,143 @@
-import type {Shot, ShotSimulation} from '../physics/types';
+import {simulateShot} from '../physics/simulateShot';
+import type {TableProfile} from '../physics/tableProfile';
+import type {Contact, Shot, ShotSimulation} from '../physics/types';
 import {getRouteContacts} from '../rules/scoring';
-import {BALL_RADIUS, getCushionKind} from '../table/dimensions';
-import {getBall} from '../table/geometry';
-import type {TableLayout} from '../table/types';
-import {getAimPoint} from './aimPoint';
+import {getCushionKind, isCushionName} from '../table/dimensions';
+import {getBall, getCrossProduct, getOffset} from '../table/geometry';
+import type {
+  BallId,
+  BallPosition,
+  CushionKind,
+  Point,
+  TableLayout,
+} from '../table/types';
 import {getApproachState} from './approachState';
 import {getDiamondNumbers} from './diamondNumbers';
-import {getTipAndSpeed} from './grids';
-import {getRoute} from './route';
-import {getRouteName} from './routeName';
-import {getBallHit, getRollRatio, getStroke} from './stroke';
-import type {ShotNotation} from './types';
+import {getOutcome, type Outcome} from './outcome';
+import {getRoute, type Route} from './route';
+import {getRouteName, type HitDetails} from './routeName';
+import {
+  getBallHit,
+  getRollRatio,
+  getStroke,
+  hasReverseSpin,
+  isFollowThrough,
+} from './stroke';
+import type {DiamondNumbers, HitSide, RouteName, Stroke} from './types';
 
-function describeRoute(
-  layout: TableLayout,
-  shot: Shot,
+/** Any shot in players' terms. It has a route name exactly when the balls make a point. */
+export interface ShotDescription extends Partial<RouteName> {
+  shot: Shot;
+  /** The table on which the shot does all this. */
+  profile: TableProfile;
+  outcome: Outcome;
+  /** The cue ball's contacts up to the point; all of them when there is none. */
+  contacts: Contact[];
+  /** The cushions among `contacts`. */
+  cushions: CushionKind[];
+  finalBalls: BallPosition[];
+  /** Absent when the cue ball meets no ball. */
+  firstBallId?: BallId;
+  /** Overlap with the first ball: 1 is full. */
+  thickness: number;
+  side: HitSide;
+  stroke: Stroke;
+  diamonds?: DiamondNumbers;
+}
+
+/** A full hit has no side of its own. It takes the table centre's, which mirrors with the layout. */
+function getFullHitSide(
+  cueBall: Point,
+  ball: Point,
+  {tableLength, tableWidth}: TableProfile,
+): HitSide {
+  const center = {x: tableLength / 2, y: tableWidth / 2};
+  return getCrossProduct(getOffset(cueBall, ball), getOffset(cueBall, center)) >
+    0
+    ? 'left'
+    : 'right';
+}
+
+function getHitDetails(
+  {balls}: TableLayout,
+  {
+    shot,
+    profile,
+    contacts,
+  }: Pick<ShotDescription, 'shot' | 'profile' | 'contacts'>,
   simulation: ShotSimulation,
-): ShotNotation {
-  const contacts = getRouteContacts(layout.game, simulation.contacts);
-  const route = getRoute(contacts.map(({target}) => target));
-  const {firstBallId, cushionsBefore, cushionsAfter} = route;
-  const isCushionFirst = cushionsBefore.length > 0;
-
-  const tipAndSpeed = getTipAndSpeed(shot);
-  const {thickness, side} = getBallHit(
-    getApproachState(simulation, contacts[cushionsBefore.length]),
-    getBall(layout.balls, firstBallId),
-  );
-  const rollRatio = getRollRatio(
-    getApproachState(simulation, contacts[0]),
-    BALL_RADIUS[layout.game],
-  );
-  const hit = {
-    thickness,
-    side: isCushionFirst ? ('none' as const) : side,
-    stroke: getStroke(tipAndSpeed, rollRatio, isCushionFirst ? 0 : thickness),
-  };
+  route?: Route,
+): HitDetails {
+  const getStateBefore = (index: number) =>
+    getApproachState(simulation, contacts[index]);
+  const rollRatio =
+    contacts.length > 0
+      ? getRollRatio(getStateBefore(0), profile.ballRadius)
+      : 1;
+  const ball = route && getBall(balls, route.firstBallId);
+  const hit =
+    ball && getBallHit(getStateBefore(route.cushionsBefore.length), ball);
+  if (!hit || route.cushionsBefore.length > 0) {
+    return {
+      side: 'none',
+      thickness: hit?.thickness ?? 0,
+      stroke: getStroke(shot, rollRatio, 0),
+      isFollowThrough: false,
+      hasReverseSpin: false,
+    };
+  }
+  const {side, thickness} = hit;
+  const [cushion] = route.cushionsAfter;
   return {
-    ...getRouteName(route, hit),
-    firstBallId,
-    cushions: [...cushionsBefore, ...cushionsAfter].map(getCushionKind),
-    ...hit,
-    ...tipAndSpeed,
-    ...(isCushionFirst && {
-      aimPoint: getAimPoint(layout, shot.directionDegrees),
-    }),
+    side:
+      thickness < 1
+        ? side
+        : getFullHitSide(getBall(balls, 'cue'), ball, profile),
+    thickness,
+    stroke: getStroke(shot, rollRatio, thickness),
+    isFollowThrough: isFollowThrough(rollRatio, thickness),
+    hasReverseSpin:
+      cushion !== undefined &&
+      hasReverseSpin(
+        getStateBefore(contacts.findIndex(({target}) => target === cushion)),
+        cushion,
+        profile.ballRadius,
+      ),
   };
 }
 
-/** Puts a scoring shot in players' terms. */
+/** Plays `shot` until every ball rests. */
 export function describeShot(
   layout: TableLayout,
+  profile: TableProfile,
   shot: Shot,
-  simulation: ShotSimulation,
-): ShotNotation {
+): ShotDescription {
+  const simulation = simulateShot(layout, shot, profile);
+  const outcome = getOutcome(layout, shot, simulation);
+  const contacts = getRouteContacts(layout.game, simulation.contacts);
+  const targets = contacts.map(({target}) => target);
+  const route = getRoute(targets);
+  const hit = getHitDetails(
+    layout,
+    {shot, profile, contacts},
+    simulation,
+    route,
+  );
   const diamonds = getDiamondNumbers(layout, simulation);
   return {
-    ...describeRoute(layout, shot, simulation),
+    shot,
+    profile,
+    outcome,
+    contacts,
+    cushions: targets.filter(isCushionName).map(getCushionKind),
+    finalBalls: simulation.finalBalls,
+    thickness: hit.thickness,
+    side: hit.side,
+    stroke: hit.stroke,
+    ...(route && {firstBallId: route.firstBallId}),
+    ...(route &&
+      outcome.kind === 'scored' &&
+      getRouteName(layout.game, route, hit)),
     ...(diamonds && {diamonds}),
-  };
-}
-
-/** Puts a safety in players' terms. The cue ball must touch a ball. */
-export function describeSafety(
-  layout: TableLayout,
-  shot: Shot,
-  simulation: ShotSimulation,
-): ShotNotation {
-  return {
-    ...describeRoute(layout, shot, simulation),
-    type: 'other',
-    shotPattern: 'safety',
-    isTwiceAround: false,
   };
 }

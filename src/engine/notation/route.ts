@@ -8,13 +8,15 @@ export interface Route {
   cushionsAfter: CushionName[];
 }
 
-/** `targets` are the cue ball's contacts, in order, and must include a ball. */
-export function getRoute(targets: readonly (BallId | CushionName)[]): Route {
+/** `targets` are the cue ball's contacts, in order. Undefined when they include no ball. */
+export function getRoute(
+  targets: readonly (BallId | CushionName)[],
+): Route | undefined {
   const firstBallId = targets.find(
     (target): target is BallId => !isCushionName(target),
   );
   if (!firstBallId) {
-    throw new RangeError(`targets [${targets.join(', ')}] include no ball`);
+    return undefined;
   }
   const firstBallIndex = targets.indexOf(firstBallId);
   return {

@@ -4,25 +4,37 @@ import {
   getCrossProduct,
   OPPOSITE_CUSHIONS,
 } from '../table/geometry';
-import type {CushionName} from '../table/types';
+import type {CushionName, Game} from '../table/types';
 import type {Route} from './route';
-import type {HitSide, PathType, ShotNotation, ShotPattern} from './types';
+import type {HitSide, PathType, RouteName, ShotPattern, Stroke} from './types';
 
-export type RouteName = Pick<
-  ShotNotation,
-  'type' | 'shotPattern' | 'isTwiceAround'
->;
-
-type FirstHit = Pick<ShotNotation, 'side' | 'thickness' | 'stroke'>;
+/** How the cue ball meets its first ball and its first cushion. */
+export interface HitDetails {
+  side: HitSide;
+  thickness: number;
+  stroke: Stroke;
+  /** See `isFollowThrough`. */
+  isFollowThrough: boolean;
+  hasReverseSpin: boolean;
+}
 
 export const TWICE_AROUND_CUSHION_COUNT = 5;
 const THIN_HIT_MAXIMUM_THICKNESS = 1 / 4;
+
+/** By the number of cushions before the first ball, from two. */
+const BANK_PATTERNS: ShotPattern[] = [
+  'twoRailBank',
+  'threeRailBank',
+  'fourRailBank',
+  'fiveRailBank',
+  'sixRailBank',
+];
 
 function createRouteName(shotPattern: ShotPattern, type: PathType): RouteName {
   return {type, shotPattern, isTwiceAround: false};
 }
 
-function getStrokeType({stroke}: FirstHit): PathType | undefined {
+function getStrokeType({stroke}: HitDetails): PathType | undefined {
   return stroke === 'draw' || stroke === 'follow' ? stroke : undefined;
 }
 
@@ -40,13 +52,18 @@ export function isLongShortLong(cushions: CushionName[]): boolean {
 }
 
 function getBankPattern({cushionsBefore, cushionsAfter}: Route): ShotPattern {
-  if (cushionsBefore.length >= 3) {
-    return 'threeRailBank';
+  const [first, second, third] = cushionsBefore;
+  if (!second) {
+    return cushionsAfter[0] === first ? 'ticky' : 'oneRailBank';
   }
-  if (cushionsBefore.length === 2) {
-    return 'twoRailBank';
+  if (
+    third === first &&
+    getCushionKind(first) === 'long' &&
+    getCushionKind(second) === 'short'
+  ) {
+    return 'doubleRailBank';
   }
-  return cushionsAfter[0] === cushionsBefore[0] ? 'ticky' : 'oneRailBank';
+  return BANK_PATTERNS[cushionsBefore.length - 2] ?? 'multiRailBank';
 }
 
 function getAnglePattern(
@@ -65,15 +82,18 @@ function getAnglePattern(
 
 function getThreeCushionName(
   cushions: CushionName[],
-  hit: FirstHit,
+  hit: HitDetails,
 ): RouteName {
   const [first, second, third] = cushions;
   if (first === second || second === third) {
     return createRouteName('curveBack', getStrokeType(hit) ?? 'other');
   }
   if (second === OPPOSITE_CUSHIONS[first]) {
-    const shotPattern = third === first ? 'crossTable' : 'doubleCushion';
-    return createRouteName(shotPattern, 'crossTable');
+    const onwardPattern = hit.hasReverseSpin ? 'reverse' : 'doubleCushion';
+    return createRouteName(
+      third === first ? 'crossTable' : onwardPattern,
+      'crossTable',
+    );
   }
   if (third === first) {
     return createRouteName('doubleRail', 'doubleRail');
@@ -92,12 +112,9 @@ function getThreeCushionName(
 }
 
 /** Names a carom with at most two cushions, which scores only in 4-Ball. */
-function getShortCaromName(cushionCount: number, hit: FirstHit): RouteName {
+function getShortCaromName(cushionCount: number, hit: HitDetails): RouteName {
   if (hit.stroke === 'draw') {
     return createRouteName('drawShot', 'draw');
-  }
-  if (hit.stroke === 'follow') {
-    return createRouteName('followShot', 'follow');
   }
   if (cushionCount > 0) {
     const shotPattern = cushionCount === 1 ? 'oneCushion' : 'twoCushions';
@@ -108,10 +125,17 @@ function getShortCaromName(cushionCount: number, hit: FirstHit): RouteName {
 }
 
 /** Names a scoring route of either game. */
-export function getRouteName(route: Route, hit: FirstHit): RouteName {
+export function getRouteName(
+  game: Game,
+  route: Route,
+  hit: HitDetails,
+): RouteName {
   const {cushionsBefore, cushionsAfter} = route;
   if (cushionsBefore.length > 0) {
     return createRouteName(getBankPattern(route), 'bank');
+  }
+  if (game === '4ball' && hit.isFollowThrough) {
+    return createRouteName('followShot', 'follow');
   }
   return cushionsAfter.length >= 3
     ? getThreeCushionName(cushionsAfter, hit)

@@ -1,14 +1,15 @@
-import type {BallState} from '../physics/types';
-import {getCrossProduct, getOffset} from '../table/geometry';
-import type {Point} from '../table/types';
-import type {TipAndSpeed} from './grids';
+import type {BallState, Shot} from '../physics/types';
+import {CUSHION_NORMALS, getCrossProduct, getOffset} from '../table/geometry';
+import type {CushionName, Point} from '../table/types';
+import {BALL_RADII_PER_TIP, getSpeedMetersPerSecond} from './cueAction';
 import type {HitSide, Stroke} from './types';
 
 const DRAW_MAXIMUM_ROLL_RATIO = -0.15;
 const PUNCH_MAXIMUM_ROLL_RATIO = 0.35;
-const PUNCH_MINIMUM_SPEED = 3;
-const FOLLOW_MINIMUM_TIP_Y = 1;
+const PUNCH_MINIMUM_METERS_PER_SECOND = getSpeedMetersPerSecond(3);
 const FOLLOW_MINIMUM_THICKNESS = 5 / 8;
+/** Surface speed of the side spin, relative to the ball's speed. */
+const REVERSE_MINIMUM_SPIN_RATIO = 0.3;
 
 export interface BallHit {
   thickness: number;
@@ -23,7 +24,8 @@ export function getBallHit(cueBall: BallState, objectBall: Point): BallHit {
     getCrossProduct(velocity, offset) /
     (Math.hypot(velocity.x, velocity.y) * Math.hypot(offset.x, offset.y));
   return {
-    thickness: Math.max(0, 1 - Math.abs(cutSine)),
+    // Rounded, so that a hit at exactly a named thickness is never below it.
+    thickness: Math.round(1e6 * (1 - Math.abs(cutSine))) / 1e6,
     side: cutSine > 0 ? 'right' : 'left',
   };
 }
@@ -41,17 +43,45 @@ export function getRollRatio(
 
 /** `rollRatio` and `thickness` are those of the first contact; a cushion has thickness 0. */
 export function getStroke(
-  {tipY, speed}: TipAndSpeed,
+  {tipOffsetY, speedMetersPerSecond}: Shot,
   rollRatio: number,
   thickness: number,
 ): Stroke {
   if (rollRatio < DRAW_MAXIMUM_ROLL_RATIO) {
     return 'draw';
   }
-  if (rollRatio <= PUNCH_MAXIMUM_ROLL_RATIO && speed >= PUNCH_MINIMUM_SPEED) {
+  if (
+    rollRatio <= PUNCH_MAXIMUM_ROLL_RATIO &&
+    speedMetersPerSecond >= PUNCH_MINIMUM_METERS_PER_SECOND
+  ) {
     return 'punch';
   }
-  return tipY >= FOLLOW_MINIMUM_TIP_Y && thickness >= FOLLOW_MINIMUM_THICKNESS
+  return tipOffsetY >= BALL_RADII_PER_TIP &&
+    thickness >= FOLLOW_MINIMUM_THICKNESS
     ? 'follow'
     : 'smooth';
+}
+
+/** Whether the hit is thick and the cue ball rolls on through the object ball, whatever the tip. */
+export function isFollowThrough(rollRatio: number, thickness: number): boolean {
+  return (
+    rollRatio > PUNCH_MAXIMUM_ROLL_RATIO &&
+    thickness >= FOLLOW_MINIMUM_THICKNESS
+  );
+}
+
+/** Whether the side spin of a ball that arrives at `cushion` opposes its travel along it. */
+export function hasReverseSpin(
+  {velocityX, velocityY, spinZ}: BallState,
+  cushion: CushionName,
+  ballRadius: number,
+): boolean {
+  const tangentSpeed = getCrossProduct(CUSHION_NORMALS[cushion], {
+    x: velocityX,
+    y: velocityY,
+  });
+  return (
+    Math.sign(tangentSpeed) * spinZ * ballRadius >
+    REVERSE_MINIMUM_SPIN_RATIO * Math.hypot(velocityX, velocityY)
+  );
 }

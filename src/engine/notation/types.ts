@@ -1,5 +1,3 @@
-import type {BallId, CushionKind, CushionName, Point} from '../table/types';
-
 export const PATH_TYPES = [
   'bank',
   'around',
@@ -18,6 +16,11 @@ export type ShotPattern =
   | 'sideAngle'
   | 'insideAngle'
   | 'biasAngle'
+  | 'multiRailBank'
+  | 'sixRailBank'
+  | 'fiveRailBank'
+  | 'fourRailBank'
+  | 'doubleRailBank'
   | 'threeRailBank'
   | 'twoRailBank'
   | 'oneRailBank'
@@ -26,13 +29,19 @@ export type ShotPattern =
   | 'crossTable'
   | 'doubleRail'
   | 'doubleCushion'
+  | 'reverse'
   | 'direct'
   | 'thinHit'
   | 'drawShot'
   | 'followShot'
   | 'oneCushion'
-  | 'twoCushions'
-  | 'safety';
+  | 'twoCushions';
+
+export interface RouteName {
+  type: PathType;
+  shotPattern: ShotPattern;
+  isTwiceAround: boolean;
+}
 
 export type Stroke = 'smooth' | 'punch' | 'draw' | 'follow';
 
@@ -46,32 +55,4 @@ export type DiamondNumberName = (typeof DIAMOND_NUMBER_NAMES)[number];
 export interface DiamondNumbers extends Record<DiamondNumberName, number> {
   /** The numbers that fall off their scale and are extrapolated. */
   approximate: DiamondNumberName[];
-}
-
-/** Where the aim line of a cushion-first shot crosses a cushion nose. */
-export interface AimPoint extends Point {
-  cushion: CushionName;
-  edgeNumber: number;
-}
-
-/** A shot in players' terms. */
-export interface ShotNotation {
-  type: PathType;
-  shotPattern: ShotPattern;
-  isTwiceAround: boolean;
-  firstBallId: BallId;
-  /** The cue ball's cushions up to the scoring contact. */
-  cushions: CushionKind[];
-  /** Overlap with the first ball: 1 is full. */
-  thickness: number;
-  side: HitSide;
-  /** Tips, -2 to 2; right is positive. */
-  tipX: number;
-  /** Tips, -2 to 2; up is positive. */
-  tipY: number;
-  stroke: Stroke;
-  /** 1 to 5 in half steps. */
-  speed: number;
-  aimPoint?: AimPoint;
-  diamonds?: DiamondNumbers;
 }

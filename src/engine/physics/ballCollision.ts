@@ -1,4 +1,4 @@
-import type {PhysicsParameters} from './parameters';
+import type {TableProfile} from './tableProfile';
 import type {BallState} from './types';
 
 const {sqrt} = Math;
@@ -10,9 +10,9 @@ const {sqrt} = Math;
 export function resolveBallCollision(
   first: BallState,
   second: BallState,
-  parameters: PhysicsParameters,
+  profile: TableProfile,
 ): void {
-  const {ballRadius} = parameters;
+  const {ballRadius} = profile;
   const offsetX = second.x - first.x;
   const offsetY = second.y - first.y;
   const distance = sqrt(offsetX * offsetX + offsetY * offsetY);
@@ -22,7 +22,7 @@ export function resolveBallCollision(
   const relativeVelocityX = first.velocityX - second.velocityX;
   const relativeVelocityY = first.velocityY - second.velocityY;
   const normalImpulse =
-    ((1 + parameters.ballRestitution) / 2) *
+    ((1 + profile.ballRestitution) / 2) *
     (relativeVelocityX * normalX + relativeVelocityY * normalY);
 
   // Slip of the first ball's surface over the second's, along z × normal and along z.
@@ -36,8 +36,8 @@ export function resolveBallCollision(
       (first.spinY + second.spinY) * normalX);
   const slip = sqrt(tangentSlip * tangentSlip + verticalSlip * verticalSlip);
   const frictionLimit =
-    (parameters.ballFriction * normalImpulse) /
-    (1 + slip / parameters.ballFrictionHalfSpeed);
+    (profile.ballFriction * normalImpulse) /
+    (1 + slip / profile.ballFrictionHalfSpeed);
   // An impulse of 1/7 of the slip stops it.
   const impulsePerSlip =
     frictionLimit < slip / 7 ? frictionLimit / slip : 1 / 7;

@@ -5,14 +5,14 @@ const {sqrt} = Math;
 /** The time of an event that does not occur. `Infinity` itself is a global lookup on Hermes. */
 export const NEVER = Infinity;
 
-/** Seconds. Events this close resolve in a fixed order, so that rounding cannot break a symmetry. */
-export const SIMULTANEITY_TOLERANCE = 1e-9;
+/** Events this close resolve in a fixed order, so that rounding cannot break a symmetry. */
+export const SIMULTANEITY_TOLERANCE_SECONDS = 1e-9;
 
-/** Millimetres. Surfaces closer than this are in contact. */
-const CONTACT_GAP = 1e-7;
+/** Surfaces closer than this are in contact. */
+const CONTACT_GAP_MM = 1e-7;
 
-/** mm/s. A slower approach is rounding error, as in a shot exactly along a cushion. */
-const MIN_APPROACH_SPEED = 1e-6;
+/** A slower approach is rounding error, as in a shot exactly along a cushion. */
+const MIN_APPROACH_MM_PER_SECOND = 1e-6;
 
 /** The time until `gap` closes, given the speed and the constant acceleration that close it. */
 export function getClosingTime(
@@ -20,12 +20,12 @@ export function getClosingTime(
   speed: number,
   acceleration: number,
 ): number {
-  if (gap < CONTACT_GAP) {
-    if (speed > MIN_APPROACH_SPEED) {
+  if (gap < CONTACT_GAP_MM) {
+    if (speed > MIN_APPROACH_MM_PER_SECOND) {
       return 0;
     }
     // Keeps the result positive, so that a tangent contact cannot stall the clock.
-    gap = CONTACT_GAP;
+    gap = CONTACT_GAP_MM;
   }
   const discriminant = speed * speed + 2 * acceleration * gap;
   if (speed > 0) {
@@ -59,15 +59,15 @@ export function findBallContactTime(
   let accelerationX = -ball.accelerationX;
   let accelerationY = -ball.accelerationY;
   if (otherEndTime !== NEVER) {
-    const lead = startTime - other.startTime;
+    const timeOffset = startTime - other.startTime;
     const {velocityX: otherVelocityX, accelerationX: otherAccelerationX} =
       other;
     const {velocityY: otherVelocityY, accelerationY: otherAccelerationY} =
       other;
-    x += (otherVelocityX + 0.5 * otherAccelerationX * lead) * lead;
-    y += (otherVelocityY + 0.5 * otherAccelerationY * lead) * lead;
-    velocityX += otherVelocityX + otherAccelerationX * lead;
-    velocityY += otherVelocityY + otherAccelerationY * lead;
+    x += (otherVelocityX + 0.5 * otherAccelerationX * timeOffset) * timeOffset;
+    y += (otherVelocityY + 0.5 * otherAccelerationY * timeOffset) * timeOffset;
+    velocityX += otherVelocityX + otherAccelerationX * timeOffset;
+    velocityY += otherVelocityY + otherAccelerationY * timeOffset;
     accelerationX += otherAccelerationX;
     accelerationY += otherAccelerationY;
   }

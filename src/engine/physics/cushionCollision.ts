@@ -1,13 +1,13 @@
-import type {PhysicsParameters} from './parameters';
+import type {TableProfile} from './tableProfile';
 import type {BallState} from './types';
 
 const {sqrt} = Math;
 
 // Each of these effects saturates as v ÷ (v + half speed), for the normal speed v in mm/s, so the
 // model stays bounded beyond the speeds that it was fitted to.
-const COMPRESSION_HALF_SPEED = 2000;
-const RESTITUTION_LOSS_HALF_SPEED = 500;
-const ROLL_LOSS_HALF_SPEED = 100;
+const HALF_COMPRESSION_MM_PER_SECOND = 2000;
+const HALF_RESTITUTION_LOSS_MM_PER_SECOND = 500;
+const HALF_ROLL_LOSS_MM_PER_SECOND = 100;
 
 /**
  * Rebounds `ball` from a cushion. (`normalX`, `normalY`) is the unit normal that points from the
@@ -21,12 +21,12 @@ export function resolveCushionCollision(
   ball: BallState,
   normalX: number,
   normalY: number,
-  parameters: PhysicsParameters,
+  profile: TableProfile,
 ): void {
   const {velocityX, velocityY, spinX, spinY, spinZ} = ball;
-  const {ballRadius, cushionElevationSine: sine} = parameters;
+  const {ballRadius, cushionElevationSine: sine} = profile;
   const cosine = sqrt(1 - sine * sine);
-  const leverArm = parameters.cushionLeverRatio * ballRadius;
+  const leverArm = profile.cushionLeverRatio * ballRadius;
 
   // The canonical frame is the normal, the tangent z × normal, and z.
   const normalSpeed = velocityX * normalX + velocityY * normalY;
@@ -34,11 +34,12 @@ export function resolveCushionCollision(
   const normalSpin = spinX * normalX + spinY * normalY;
   const tangentSpin = spinY * normalX - spinX * normalY;
 
-  const compression = normalSpeed / (normalSpeed + COMPRESSION_HALF_SPEED);
+  const compression =
+    normalSpeed / (normalSpeed + HALF_COMPRESSION_MM_PER_SECOND);
   const restitution =
-    parameters.cushionRestitution -
-    (parameters.cushionRestitutionLoss * normalSpeed) /
-      (normalSpeed + RESTITUTION_LOSS_HALF_SPEED);
+    profile.cushionRestitution -
+    (profile.cushionRestitutionLoss * normalSpeed) /
+      (normalSpeed + HALF_RESTITUTION_LOSS_MM_PER_SECOND);
   const contactImpulse = (1 + restitution) * normalSpeed * cosine;
 
   // Friction opposes the slip at the contact point, up to the impulse at which the ball grips.
@@ -48,14 +49,14 @@ export function resolveCushionCollision(
   const slip = sqrt(downwardSlip * downwardSlip + tangentSlip * tangentSlip);
   const spinPerImpulse = (2.5 * leverArm) / (ballRadius * ballRadius);
   const gripImpulsePerSlip =
-    (parameters.cushionGrip + parameters.cushionGripGain * compression) /
+    (profile.cushionGrip + profile.cushionGripGain * compression) /
     (1 + spinPerImpulse * leverArm);
   const gripImpulse = gripImpulsePerSlip * slip;
   const tangentLimit =
-    parameters.cushionFriction *
-    (1 - parameters.cushionFrictionLoss * compression) *
+    profile.cushionFriction *
+    (1 - profile.cushionFrictionLoss * compression) *
     contactImpulse;
-  const downwardLimit = parameters.cushionCrossFrictionRatio * tangentLimit;
+  const downwardLimit = profile.cushionCrossFrictionRatio * tangentLimit;
   const tangentImpulse =
     -tangentSlip *
     (tangentLimit < gripImpulse ? tangentLimit / slip : gripImpulsePerSlip);
@@ -70,8 +71,8 @@ export function resolveCushionCollision(
     velocityY + normalImpulse * normalY + tangentImpulse * normalX;
 
   const rollLoss =
-    (parameters.cushionRollLoss * normalSpeed) /
-    (normalSpeed + ROLL_LOSS_HALF_SPEED);
+    (profile.cushionRollLoss * normalSpeed) /
+    (normalSpeed + HALF_ROLL_LOSS_MM_PER_SECOND);
   const nextNormalSpin = normalSpin - spinPerImpulse * tangentImpulse * sine;
   const nextTangentSpin =
     (tangentSpin + spinPerImpulse * downwardImpulse) * (1 - rollLoss);
@@ -79,5 +80,5 @@ export function resolveCushionCollision(
   ball.spinY = nextNormalSpin * normalY + nextTangentSpin * normalX;
   ball.spinZ =
     (spinZ + spinPerImpulse * tangentImpulse * cosine) *
-    (1 - parameters.cushionSideSpinLoss * compression);
+    (1 - profile.cushionSideSpinLoss * compression);
 }

@@ -1,7 +1,7 @@
 import {
   findBallContactTime,
   NEVER,
-  SIMULTANEITY_TOLERANCE,
+  SIMULTANEITY_TOLERANCE_SECONDS,
 } from './contactTime';
 import {
   advanceSegment,
@@ -9,7 +9,7 @@ import {
   startSegment,
   type SimulatedBall,
 } from './motion';
-import type {PhysicsParameters} from './parameters';
+import type {TableProfile} from './tableProfile';
 import {reboundBalls, reboundFromCushion} from './rebound';
 
 /** The callbacks run after the event, and those that return true stop the loop. */
@@ -36,7 +36,7 @@ function updateEarliestContact(
   ball: SimulatedBall,
   other: SimulatedBall,
 ): void {
-  if (time < contact.time - SIMULTANEITY_TOLERANCE) {
+  if (time < contact.time - SIMULTANEITY_TOLERANCE_SECONDS) {
     contact.time = time;
     contact.first = ball.index < other.index ? ball : other;
     contact.second = ball.index < other.index ? other : ball;
@@ -68,7 +68,7 @@ function predictAllContacts(
  */
 export function runEventLoop(
   balls: readonly SimulatedBall[],
-  parameters: PhysicsParameters,
+  profile: TableProfile,
   options: EventLoopOptions,
 ): void {
   const {
@@ -79,7 +79,7 @@ export function runEventLoop(
     maxEventCount,
   } = options;
   const ballCount = balls.length;
-  const diameter = 2 * parameters.ballRadius;
+  const diameter = 2 * profile.ballRadius;
 
   // A contact is predicted only inside both balls' segments, so nothing but an earlier ball
   // contact can invalidate it, and the earliest one is all that has to be kept.
@@ -104,9 +104,9 @@ export function runEventLoop(
       const {first, second} = contact;
       advanceSegment(first, contact.time);
       advanceSegment(second, contact.time);
-      const isNewContact = reboundBalls(first, second, parameters);
-      startSegment(first, parameters);
-      startSegment(second, parameters);
+      const isNewContact = reboundBalls(first, second, profile);
+      startSegment(first, profile);
+      startSegment(second, profile);
       onSegmentStart?.(first);
       onSegmentStart?.(second);
       if (isNewContact && onBallContact(first, second)) {
@@ -120,8 +120,8 @@ export function runEventLoop(
     advanceSegment(ball, time);
     const isNewContact =
       cushionIndex !== NO_CUSHION &&
-      reboundFromCushion(ball, cushionIndex, parameters);
-    startSegment(ball, parameters);
+      reboundFromCushion(ball, cushionIndex, profile);
+    startSegment(ball, profile);
     onSegmentStart?.(ball);
     if (
       isNewContact

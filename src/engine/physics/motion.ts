@@ -1,9 +1,15 @@
 import {CUSHION_NAMES, type Point} from '../table/types';
-import {getClosingTime, NEVER, SIMULTANEITY_TOLERANCE} from './contactTime';
-import {GRAVITY, type PhysicsParameters} from './parameters';
+import {
+  getClosingTime,
+  NEVER,
+  SIMULTANEITY_TOLERANCE_SECONDS,
+} from './contactTime';
+import type {TableProfile} from './tableProfile';
 import type {BallState, MotionSegment, Shot} from './types';
 
 const {cos, sin, sqrt, PI} = Math;
+
+const GRAVITY_MM_PER_SECOND_SQUARED = 9810;
 
 const LEFT = CUSHION_NAMES.indexOf('left');
 const RIGHT = CUSHION_NAMES.indexOf('right');
@@ -11,8 +17,8 @@ const BOTTOM = CUSHION_NAMES.indexOf('bottom');
 const TOP = CUSHION_NAMES.indexOf('top');
 export const NO_CUSHION = -1;
 
-/** mm/s. A smaller speed, slip or speed difference is rounding error. */
-const SPEED_TOLERANCE = 1e-6;
+/** A smaller speed, slip or speed difference is rounding error. */
+const SPEED_TOLERANCE_MM_PER_SECOND = 1e-6;
 
 /** A ball's current segment, which the simulator overwrites at each event. */
 export interface SimulatedBall extends MotionSegment {
@@ -66,12 +72,9 @@ export function strikeBall(ball: BallState, shot: Shot, radius: number): void {
  * Derives the accelerations and the end of the segment that starts from the ball's state. This is
  * the engine's hottest function, and it is one piece so that its values stay in local variables.
  */
-export function startSegment(
-  ball: SimulatedBall,
-  parameters: PhysicsParameters,
-): void {
+export function startSegment(ball: SimulatedBall, profile: TableProfile): void {
   const {x, y, velocityX, velocityY, spinZ} = ball;
-  const radius = parameters.ballRadius;
+  const radius = profile.ballRadius;
   const slipX = velocityX - radius * ball.spinY;
   const slipY = velocityY + radius * ball.spinX;
   const squaredSlip = slipX * slipX + slipY * slipY;
@@ -80,25 +83,29 @@ export function startSegment(
   let accelerationY;
   let spinPerVelocity;
   let duration;
-  if (squaredSlip > SPEED_TOLERANCE * SPEED_TOLERANCE) {
+  if (
+    squaredSlip >
+    SPEED_TOLERANCE_MM_PER_SECOND * SPEED_TOLERANCE_MM_PER_SECOND
+  ) {
     // Sliding: friction opposes the slip, which falls 7/2 times as fast as the velocity changes.
     const decayRate =
-      (parameters.slidingFriction * GRAVITY) / sqrt(squaredSlip);
+      (profile.slidingFriction * GRAVITY_MM_PER_SECOND_SQUARED) /
+      sqrt(squaredSlip);
     accelerationX = -decayRate * slipX;
     accelerationY = -decayRate * slipY;
     spinPerVelocity = -2.5 / radius;
     duration = 2 / 7 / decayRate;
   } else {
     const speed = sqrt(velocityX * velocityX + velocityY * velocityY);
-    if (speed < SPEED_TOLERANCE) {
+    if (speed < SPEED_TOLERANCE_MM_PER_SECOND) {
       stopBall(ball);
       return;
     }
-    const excessSpeed = speed - parameters.fastRollingSpeed;
-    const isFast = excessSpeed > SPEED_TOLERANCE;
+    const excessSpeed = speed - profile.fastRollingSpeed;
+    const isFast = excessSpeed > SPEED_TOLERANCE_MM_PER_SECOND;
     const deceleration = isFast
-      ? parameters.fastRollingDeceleration
-      : parameters.rollingDeceleration;
+      ? profile.fastRollingDeceleration
+      : profile.rollingDeceleration;
     accelerationX = (-deceleration * velocityX) / speed;
     accelerationY = (-deceleration * velocityY) / speed;
     spinPerVelocity = 1 / radius;
@@ -109,13 +116,13 @@ export function startSegment(
   ball.spinAccelerationX = -spinPerVelocity * accelerationY;
   ball.spinAccelerationY = spinPerVelocity * accelerationX;
   ball.sideSpinDeceleration =
-    parameters.sideSpinDeceleration +
-    parameters.sideSpinDrag * (spinZ < 0 ? -spinZ : spinZ);
+    profile.sideSpinDeceleration +
+    profile.sideSpinDrag * (spinZ < 0 ? -spinZ : spinZ);
 
   // A parabola stays inside the triangle of its Bézier control points, so a root is only needed
   // for a cushion that the control point or the end point lies beyond.
   let endCushion = NO_CUSHION;
-  const maxY = parameters.tableWidth - radius;
+  const maxY = profile.tableWidth - radius;
   const controlY = y + 0.5 * velocityY * duration;
   const endY = y + (velocityY + 0.5 * accelerationY * duration) * duration;
   if (endY < radius || controlY < radius) {
@@ -132,19 +139,19 @@ export function startSegment(
       endCushion = TOP;
     }
   }
-  const maxX = parameters.tableLength - radius;
+  const maxX = profile.tableLength - radius;
   const controlX = x + 0.5 * velocityX * duration;
   const endX = x + (velocityX + 0.5 * accelerationX * duration) * duration;
   if (endX < radius || controlX < radius) {
     const time = getClosingTime(x - radius, -velocityX, -accelerationX);
-    if (time < duration - SIMULTANEITY_TOLERANCE) {
+    if (time < duration - SIMULTANEITY_TOLERANCE_SECONDS) {
       duration = time;
       endCushion = LEFT;
     }
   }
   if (endX > maxX || controlX > maxX) {
     const time = getClosingTime(maxX - x, velocityX, accelerationX);
-    if (time < duration - SIMULTANEITY_TOLERANCE) {
+    if (time < duration - SIMULTANEITY_TOLERANCE_SECONDS) {
       duration = time;
       endCushion = RIGHT;
     }

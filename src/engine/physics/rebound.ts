@@ -3,16 +3,16 @@ import {CUSHION_NAMES} from '../table/types';
 import {resolveBallCollision} from './ballCollision';
 import {resolveCushionCollision} from './cushionCollision';
 import type {SimulatedBall} from './motion';
-import type {PhysicsParameters} from './parameters';
+import type {TableProfile} from './tableProfile';
 
 /**
- * mm/s. Spin can press a ball against a cushion or another ball, and its bounces would then shrink
+ * Spin can press a ball against a cushion or another ball, and its bounces would then shrink
  * without end. This floor on the separation speed bounds their number.
  */
-const MIN_SEPARATION_SPEED = 2;
+const MIN_SEPARATION_MM_PER_SECOND = 2;
 
-/** mm/s. A slower bounce off a target already touched continues that contact. */
-const MIN_REPEAT_CONTACT_SPEED = 10;
+/** A slower bounce off a target already touched continues that contact. */
+const MIN_REPEAT_CONTACT_MM_PER_SECOND = 10;
 
 const NORMALS = CUSHION_NAMES.map(name => CUSHION_NORMALS[name]);
 
@@ -24,7 +24,8 @@ function registerContact(
   const {contactMask} = ball;
   ball.contactMask = contactMask | targetBit;
   return (
-    separationSpeed > MIN_REPEAT_CONTACT_SPEED || !(contactMask & targetBit)
+    separationSpeed > MIN_REPEAT_CONTACT_MM_PER_SECOND ||
+    !(contactMask & targetBit)
   );
 }
 
@@ -32,15 +33,15 @@ function registerContact(
 export function reboundFromCushion(
   ball: SimulatedBall,
   cushionIndex: number,
-  parameters: PhysicsParameters,
+  profile: TableProfile,
 ): boolean {
   const {x: normalX, y: normalY} = NORMALS[cushionIndex];
-  resolveCushionCollision(ball, normalX, normalY, parameters);
+  resolveCushionCollision(ball, normalX, normalY, profile);
   const separationSpeed = -(
     ball.velocityX * normalX +
     ball.velocityY * normalY
   );
-  const deficit = MIN_SEPARATION_SPEED - separationSpeed;
+  const deficit = MIN_SEPARATION_MM_PER_SECOND - separationSpeed;
   if (deficit > 0) {
     ball.velocityX -= deficit * normalX;
     ball.velocityY -= deficit * normalY;
@@ -52,16 +53,16 @@ export function reboundFromCushion(
 export function reboundBalls(
   first: SimulatedBall,
   second: SimulatedBall,
-  parameters: PhysicsParameters,
+  profile: TableProfile,
 ): boolean {
-  resolveBallCollision(first, second, parameters);
-  const diameter = 2 * parameters.ballRadius;
+  resolveBallCollision(first, second, profile);
+  const diameter = 2 * profile.ballRadius;
   const normalX = (second.x - first.x) / diameter;
   const normalY = (second.y - first.y) / diameter;
   const separationSpeed =
     (second.velocityX - first.velocityX) * normalX +
     (second.velocityY - first.velocityY) * normalY;
-  const deficitPerBall = (MIN_SEPARATION_SPEED - separationSpeed) / 2;
+  const deficitPerBall = (MIN_SEPARATION_MM_PER_SECOND - separationSpeed) / 2;
   if (deficitPerBall > 0) {
     first.velocityX -= deficitPerBall * normalX;
     first.velocityY -= deficitPerBall * normalY;

@@ -6,7 +6,7 @@ import {
   strikeBall,
   type SimulatedBall,
 } from './motion';
-import {getPhysicsParameters, type PhysicsParameters} from './parameters';
+import type {TableProfile} from './tableProfile';
 import type {Contact, MotionSegment, Shot, ShotSimulation} from './types';
 
 /** Far above the few thousand events of a ball that spin presses into a cluster. */
@@ -34,18 +34,15 @@ function copySegment(ball: SimulatedBall): MotionSegment {
 export function simulateShot(
   layout: TableLayout,
   shot: Shot,
-  parameters: PhysicsParameters = getPhysicsParameters(
-    layout.game,
-    layout.tableSize,
-  ),
+  profile: TableProfile,
 ): ShotSimulation {
   const layoutBalls = layout.balls.map(ball =>
     createRestingBall(ball, BALL_IDS.indexOf(ball.id)),
   );
   // Simultaneous events resolve in this order, so the result is independent of the layout's.
   const balls = [...layoutBalls].sort((a, b) => a.index - b.index);
-  strikeBall(balls[0], shot, parameters.ballRadius);
-  startSegment(balls[0], parameters);
+  strikeBall(balls[0], shot, profile.ballRadius);
+  startSegment(balls[0], profile);
 
   const segments = balls.map(ball => [copySegment(ball)]);
   const contacts: Contact[] = [];
@@ -56,7 +53,7 @@ export function simulateShot(
     return false;
   }
 
-  runEventLoop(balls, parameters, {
+  runEventLoop(balls, profile, {
     onSegmentStart: ball => segments[ball.index].push(copySegment(ball)),
     onCushionContact: (ball, cushionIndex) =>
       recordContact(ball, CUSHION_NAMES[cushionIndex]),

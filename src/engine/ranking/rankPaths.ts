@@ -1,96 +1,98 @@
-import type {Path} from '../analysis/types';
-import type {ShotNotation} from '../notation/types';
-import type {RouteCode} from '../search/routeCode';
-import type {Game} from '../table/types';
-import {getFamiliarity} from '../skill/skillModel';
-import type {SuccessEstimate} from '../search/successEstimate';
+import type {ScoringShot} from '../skill/describeInstruction';
+import {isOrderExplained, type RowFacts} from './reasons';
+import {areVariants, type DrawnShot} from './variants';
 
-/** A verified path with what the ranking needs to know about it. */
-export interface RatedPath {
-  path: Path;
-  route: RouteCode;
-  neighborRoutes: RouteCode[];
+/** One route's advice, before it is ranked. */
+export type RatedPath = ScoringShot &
+  RowFacts & {
+    /** Identifies the route within an analysis. */
+    routeKey: string;
+    /** Whether it has had its full search and estimate. Until then its rating is not to be shown. */
+    isRefined: boolean;
+  };
+
+export type Path = RatedPath & {
+  /** From 1. */
+  rank: number;
+  /** The rank of the path that this one repeats. */
+  variantOfRank?: number;
+};
+
+export interface RouteEntry extends DrawnShot {
+  shot: RatedPath;
   score: number;
-  /** Set by `rankPaths`: the better entry of its result that this path repeats. */
-  variantOf?: RatedPath;
+  /** Whether its variants fold under it even when they are better. */
+  isPinned: boolean;
+}
+
+/** A distinct path, and those that repeat it. */
+export interface RouteGroup<Entry> {
+  main: Entry;
+  variants: Entry[];
+}
+
+function compareScores(first: RouteEntry, second: RouteEntry): number {
+  return (
+    second.score - first.score ||
+    (first.shot.routeKey < second.shot.routeKey ? -1 : 1)
+  );
+}
+
+/** The best `maxCount` groups, by score. */
+export function groupVariants<Entry extends RouteEntry>(
+  entries: readonly Entry[],
+  maxCount = Infinity,
+): RouteGroup<Entry>[] {
+  const groups: RouteGroup<Entry>[] = [];
+  const sortedEntries = [...entries].sort(
+    (first, second) =>
+      Number(second.isPinned) - Number(first.isPinned) ||
+      compareScores(first, second),
+  );
+  const groupLimit = maxCount + Number(sortedEntries[0]?.isPinned ?? false);
+  for (const entry of sortedEntries) {
+    const group = groups.find(({main}) => areVariants(main, entry));
+    if (group) {
+      group.variants.push(entry);
+    } else if (groups.push({main: entry, variants: []}) >= groupLimit) {
+      break;
+    }
+  }
+  return groups.sort((first, second) => compareScores(first.main, second.main));
 }
 
 /**
- * Of two near-equal routes the shorter leads. A 4-Ball player takes a cushion only for a real
- * gain.
+ * Distinct paths by score, then their variants. A path is placed above a likelier one only when
+ * their rows show the reason.
  */
-const WEIGHT_PER_CUSHION: Record<Game, number> = {
-  '3cushion': 0.97,
-  '4ball': 0.8,
-};
+export function rankPaths(groups: readonly RouteGroup<RouteEntry>[]): Path[] {
+  const remaining = [...groups];
+  const paths: Path[] = [];
+  const variants: Path[] = [];
+  const canLead = (path: RowFacts) =>
+    remaining.every(({main}) => isOrderExplained(path, main.shot));
 
-/** Players go to a cushion first only when no ball offers as much. */
-const CUSHION_FIRST_WEIGHT = 0.85;
-
-const FLUKE_WEIGHT = 0.25;
-const STROKE_VARIANT_WEIGHT = 0.05;
-const NEIGHBOR_WEIGHT = 0.2;
-const MAX_NEIGHBOR_THICKNESS_DIFFERENCE = 0.35;
-
-/** Only this many leading paths have their near-duplicates demoted, which bounds the comparisons. */
-const MAX_LEADER_COUNT = 10;
-
-/** A route's success as the ranking counts it: flukes less, and a route that players choose more. */
-export function getRankingScore(
-  game: Game,
-  notation: ShotNotation,
-  {plannedRate, successRate}: SuccessEstimate,
-): number {
-  return (
-    (plannedRate + FLUKE_WEIGHT * (successRate - plannedRate)) *
-    getFamiliarity(notation) *
-    (notation.side === 'none' ? CUSHION_FIRST_WEIGHT : 1) *
-    WEIGHT_PER_CUSHION[game] ** notation.cushions.length
-  );
-}
-
-/** A mild preference for a route that the sweep found with many tips and speeds. */
-export function getRobustnessWeight(candidateCount: number): number {
-  return (1 + candidateCount) ** 0.25;
-}
-
-function compareScores(first: RatedPath, second: RatedPath): number {
-  return (
-    second.score - first.score ||
-    (first.path.routeKey < second.path.routeKey ? -1 : 1)
-  );
-}
-
-/** The factor on a path's score for repeating a better one: 1 when a player sees two shots. */
-function getNoveltyWeight(leader: RatedPath, rated: RatedPath): number {
-  if (leader.route === rated.route) {
-    return STROKE_VARIANT_WEIGHT;
+  while (remaining.length > 0) {
+    const rank = paths.length + 1;
+    const {rating} = remaining[0].main.shot;
+    const explainedIndex = remaining.findIndex(({main}) => canLead(main.shot));
+    const needsNote =
+      rank === 1 &&
+      explainedIndex > 0 &&
+      canLead({rating, nextShotNote: 'better'});
+    const [group] = remaining.splice(needsNote ? 0 : explainedIndex, 1);
+    paths.push({
+      ...group.main.shot,
+      rank,
+      ...(needsNote && {nextShotNote: 'better'}),
+    });
+    group.variants.forEach(({shot}) =>
+      variants.push({
+        ...shot,
+        rank: groups.length + variants.length + 1,
+        variantOfRank: rank,
+      }),
+    );
   }
-  // Attempts at one path often end up on the other, as with the two orders of a corner's cushions.
-  const isNeighbor =
-    (leader.neighborRoutes.includes(rated.route) ||
-      rated.neighborRoutes.includes(leader.route)) &&
-    Math.abs(leader.path.thickness - rated.path.thickness) <
-      MAX_NEIGHBOR_THICKNESS_DIFFERENCE;
-  return isNeighbor ? NEIGHBOR_WEIGHT : 1;
-}
-
-/** Best first. A near-duplicate of a better path drops behind the real alternatives. */
-export function rankPaths(ratedPaths: readonly RatedPath[]): RatedPath[] {
-  const leaders: RatedPath[] = [];
-  return [...ratedPaths]
-    .sort(compareScores)
-    .map(rated => {
-      const weights = leaders.map(leader => getNoveltyWeight(leader, rated));
-      const weight = Math.min(...weights);
-      if (weight < 1) {
-        const variantOf = leaders[weights.indexOf(weight)];
-        return {...rated, score: rated.score * weight, variantOf};
-      }
-      if (leaders.length < MAX_LEADER_COUNT) {
-        leaders.push(rated);
-      }
-      return rated;
-    })
-    .sort(compareScores);
+  return [...paths, ...variants];
 }

@@ -11,14 +11,14 @@ import {
 import {isOpeningLayout} from '../table/startingSpots';
 import {
   CUSHION_NAMES,
-  type Game,
+  type BallId,
   type Point,
   type TableLayout,
 } from '../table/types';
-import type {ContactPair} from './scoring';
+import {hasOpponentBallFoul, type ContactPair} from './scoring';
 
-/** Millimetres. The cue ball touches whatever is closer than this. */
-const TOUCHING_GAP = 1;
+/** The cue ball touches whatever is closer than this. */
+const TOUCHING_GAP_MM = 1;
 
 /** Absorbs the rounding of sine and cosine in a shot exactly along a cushion. */
 const PARALLEL_TOLERANCE = 1e-9;
@@ -34,12 +34,12 @@ export function getTouchingDirections({
   const touchingBalls = balls.filter(
     ball =>
       ball !== cueBall &&
-      getDistance(cueBall, ball) < 2 * radius + TOUCHING_GAP,
+      getDistance(cueBall, ball) < 2 * radius + TOUCHING_GAP_MM,
   );
   const touchingCushions = CUSHION_NAMES.filter(
     cushion =>
       getCushionDistance(cueBall, cushion, TABLE_DIMENSIONS[tableSize]) <
-      radius + TOUCHING_GAP,
+      radius + TOUCHING_GAP_MM,
   );
   return [
     ...touchingBalls.map(ball => getOffset(cueBall, ball)),
@@ -47,45 +47,41 @@ export function getTouchingDirections({
   ];
 }
 
-/** Whether the shot plays into a ball or cushion that the cue ball already touches. */
+/** Whether an aim plays into one of `touchingDirections`. */
 export function isTouchingFoul(
-  layout: TableLayout,
+  touchingDirections: readonly Point[],
   directionDegrees: number,
 ): boolean {
   const aim = getUnitVector(directionDegrees);
-  return getTouchingDirections(layout).some(
+  return touchingDirections.some(
     direction => getDotProduct(aim, direction) > PARALLEL_TOLERANCE,
   );
 }
 
-/** Whether an opening shot fails to hit `obj1` first and directly. */
-export function isOpeningFoul(
+/** The ball that must be hit first and directly; only the opening has one. */
+export function getRequiredFirstBallId(
   layout: TableLayout,
-  contacts: readonly ContactPair[],
-): boolean {
-  return contacts[0]?.target !== 'obj1' && isOpeningLayout(layout);
+): BallId | undefined {
+  return isOpeningLayout(layout) ? 'obj1' : undefined;
 }
 
-/** Whether the cue ball touches the opponent's ball in 4-Ball. */
-function isOpponentBallFoul(
-  game: Game,
-  contacts: readonly ContactPair[],
-): boolean {
-  return (
-    game === '4ball' &&
-    contacts.some(({ballId, target}) => ballId === 'cue' && target === 'obj2')
-  );
-}
+export type FoulKind = 'touchingFoul' | 'openingFoul' | 'opponentBallFoul';
 
-/** `contacts` must run until every ball rests. */
-export function isLegalShot(
+/** The shot's first foul, with the contact that commits it. `contacts` must run until every ball rests. */
+export function findFoul<T extends ContactPair>(
   layout: TableLayout,
-  shot: Shot,
-  contacts: readonly ContactPair[],
-): boolean {
-  return (
-    !isTouchingFoul(layout, shot.directionDegrees) &&
-    !isOpeningFoul(layout, contacts) &&
-    !isOpponentBallFoul(layout.game, contacts)
-  );
+  {directionDegrees}: Shot,
+  contacts: readonly T[],
+): {kind: FoulKind; contact?: T} | undefined {
+  if (isTouchingFoul(getTouchingDirections(layout), directionDegrees)) {
+    return {kind: 'touchingFoul'};
+  }
+  const requiredBallId = getRequiredFirstBallId(layout);
+  if (requiredBallId && contacts[0]?.target !== requiredBallId) {
+    return {kind: 'openingFoul', contact: contacts[0]};
+  }
+  const contact =
+    hasOpponentBallFoul(layout.game) &&
+    contacts.find(({ballId, target}) => ballId === 'cue' && target === 'obj2');
+  return contact ? {kind: 'opponentBallFoul', contact} : undefined;
 }

@@ -1,6 +1,23 @@
 import type {Contact} from '../physics/types';
-import {isCushionName} from '../table/dimensions';
-import {BALL_IDS, type Game} from '../table/types';
+import {BALL_RADIUS, getDistance, isCushionName} from '../table/dimensions';
+import {
+  BALL_IDS,
+  type BallId,
+  type Game,
+  type TableLayout,
+} from '../table/types';
+
+/** The two balls that make a point. */
+export const OBJECT_BALL_IDS: Record<Game, readonly BallId[]> = {
+  '3cushion': ['obj1', 'obj2'],
+  '4ball': ['obj1', 'red2'],
+};
+
+/** The cushions that must precede the second object ball. */
+export const REQUIRED_CUSHION_COUNT: Record<Game, number> = {
+  '3cushion': 3,
+  '4ball': 0,
+};
 
 /**
  * A shot's progress towards a point, packed into one integer so that the search can update it at
@@ -9,8 +26,7 @@ import {BALL_IDS, type Game} from '../table/types';
  */
 export type ShotProgress = number;
 
-export const NO_PROGRESS: ShotProgress = 0;
-
+const FOUR_BALL = 1;
 const OBJ1_HIT = 1 << BALL_IDS.indexOf('obj1');
 const OBJ2_HIT = 1 << BALL_IDS.indexOf('obj2');
 const RED2_HIT = 1 << BALL_IDS.indexOf('red2');
@@ -23,9 +39,34 @@ export const SCORED = 1 << 4;
 export const FAILED = 1 << 5;
 /** Two balls met between the first hit and the contact that decided the shot. */
 export const KISSED = 1 << 6;
+const ADJACENT_OBJECT_BALLS = 1 << 7;
 
-const CUSHION_COUNT_SHIFT = 7;
-const REQUIRED_CUSHION_COUNT = 3;
+const CUSHION_COUNT_SHIFT = 8;
+
+/** Whether the object balls' centres are within two diameters, so that their contact is not a kiss. */
+export function areObjectBallsAdjacent({game, balls}: TableLayout): boolean {
+  const [first, second] = balls.filter(({id}) =>
+    OBJECT_BALL_IDS[game].includes(id),
+  );
+  return (
+    second !== undefined && getDistance(first, second) <= 4 * BALL_RADIUS[game]
+  );
+}
+
+export function getInitialProgress(
+  game: Game,
+  hasAdjacentObjectBalls = false,
+): ShotProgress {
+  return (
+    (game === '4ball' ? FOUR_BALL : 0) |
+    (hasAdjacentObjectBalls ? ADJACENT_OBJECT_BALLS : 0)
+  );
+}
+
+/** Whether touching the opponent's ball is a foul, before or after the point. */
+export function hasOpponentBallFoul(game: Game): boolean {
+  return !OBJECT_BALL_IDS[game].includes('obj2');
+}
 
 /** The cue ball's cushions up to the contact that decided the shot. */
 export function getCushionCount(progress: ShotProgress): number {
@@ -41,17 +82,23 @@ export function addCushionContact(progress: ShotProgress): ShotProgress {
 
 /** Records a contact of two balls, given by their indices in BALL_IDS. */
 export function addBallContact(
-  game: Game,
   progress: ShotProgress,
   lowerIndex: number,
   higherIndex: number,
 ): ShotProgress {
   const hit = lowerIndex === 0 ? 1 << higherIndex : 0;
-  const isFourBall = game === '4ball';
+  const isFourBall = (progress & FOUR_BALL) !== 0;
   if (isFourBall && hit === OBJ2_HIT) {
     return (progress & ~SCORED) | hit | FAILED;
   }
   if (progress & (SCORED | FAILED)) {
+    return progress;
+  }
+  if (
+    hit === 0 &&
+    progress & ADJACENT_OBJECT_BALLS &&
+    !(isFourBall && ((1 << lowerIndex) | (1 << higherIndex)) & OBJ2_HIT)
+  ) {
     return progress;
   }
   if (hit === 0 || progress & hit) {
@@ -61,7 +108,8 @@ export function addBallContact(
     return progress | hit;
   }
   const isPoint =
-    isFourBall || getCushionCount(progress) >= REQUIRED_CUSHION_COUNT;
+    isFourBall ||
+    getCushionCount(progress) >= REQUIRED_CUSHION_COUNT['3cushion'];
   return progress | hit | (isPoint ? SCORED : FAILED);
 }
 
@@ -69,7 +117,6 @@ export function addBallContact(
 export type ContactPair = Pick<Contact, 'ballId' | 'target'>;
 
 function addContact(
-  game: Game,
   progress: ShotProgress,
   {ballId, target}: ContactPair,
 ): ShotProgress {
@@ -77,7 +124,6 @@ function addContact(
     return ballId === 'cue' ? addCushionContact(progress) : progress;
   }
   return addBallContact(
-    game,
     progress,
     BALL_IDS.indexOf(ballId),
     BALL_IDS.indexOf(target),
@@ -89,10 +135,10 @@ export function findScoringContactIndex(
   game: Game,
   contacts: readonly ContactPair[],
 ): number {
-  let progress = NO_PROGRESS;
+  let progress = getInitialProgress(game);
   let scoringIndex = -1;
   for (let index = 0; index < contacts.length; index++) {
-    progress = addContact(game, progress, contacts[index]);
+    progress = addContact(progress, contacts[index]);
     if (progress & FAILED) {
       return -1;
     }
@@ -110,12 +156,19 @@ export function isScoringShot(
   return findScoringContactIndex(game, contacts) >= 0;
 }
 
-export function hasKiss(game: Game, contacts: readonly ContactPair[]): boolean {
-  const finalProgress = contacts.reduce(
-    (progress, contact) => addContact(game, progress, contact),
-    NO_PROGRESS,
+/** The first kiss before the shot is decided. */
+export function findKiss<T extends ContactPair>(
+  layout: TableLayout,
+  contacts: readonly T[],
+): T | undefined {
+  let progress = getInitialProgress(
+    layout.game,
+    areObjectBallsAdjacent(layout),
   );
-  return (finalProgress & KISSED) !== 0;
+  return contacts.find(contact => {
+    progress = addContact(progress, contact);
+    return progress & KISSED;
+  });
 }
 
 /** The cue ball's contacts up to and including the scoring one; all of them when there is no point. */

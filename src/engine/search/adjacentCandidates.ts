@@ -1,70 +1,50 @@
-import {
-  createShot,
-  MAXIMUM_TIPS,
-  SPEED_LEVELS,
-  type TipAndSpeed,
-} from '../notation/grids';
+import {createShot, type CueAction} from '../notation/cueAction';
 import {divideRange} from './aimRange';
-import {createCandidate, findCaromWindows, type Candidate} from './candidates';
+import {createCandidates, findCaromWindows, type Candidate} from './candidates';
+import {EXTRA_CUSHION_COUNT} from './cleanPoint';
 import {getDirectHit} from './firstHits';
 import {MAX_CUSHION_COUNT} from './routeCode';
 import type {SearchContext} from './searchContext';
 
-/** How far half a tip or half a speed level can move a window: degrees, and a share of the ball. */
-const BANK_SEARCH_RADIUS = 4;
-const DIRECT_SEARCH_RADIUS = 1 / 12;
-
-/** The grid points half a step away in one of side, height and speed. */
-export function getAdjacentStrokes({
-  tipX,
-  tipY,
-  speed,
-}: TipAndSpeed): TipAndSpeed[] {
-  return [-0.5, 0.5]
-    .flatMap(step => [
-      {tipX: tipX + step, tipY, speed},
-      {tipX, tipY: tipY + step, speed},
-      {tipX, tipY, speed: speed + step},
-    ])
-    .filter(
-      stroke =>
-        Math.hypot(stroke.tipX, stroke.tipY) <= MAXIMUM_TIPS &&
-        SPEED_LEVELS.includes(stroke.speed),
-    );
-}
+/** How far one step of tip or speed can move a window. */
+const BANK_SEARCH_RADIUS_DEGREES = 4;
+const DIRECT_SEARCH_RADIUS_FRACTION = 1 / 12;
 
 function getNearbyAims(context: SearchContext, origin: Candidate): number[] {
   const isCushionFirst = origin.leadingCushionCount > 0;
   const hit = getDirectHit(context, origin.firstBallIndex);
   const radius = isCushionFirst
-    ? BANK_SEARCH_RADIUS
-    : DIRECT_SEARCH_RADIUS * (hit.end - hit.start);
+    ? BANK_SEARCH_RADIUS_DEGREES
+    : DIRECT_SEARCH_RADIUS_FRACTION * (hit.end - hit.start);
+  const {start, end} = origin.errorModel.scoringRange;
   return divideRange(
-    {start: origin.start - radius, end: origin.end + radius},
-    isCushionFirst ? 10 : 3,
+    {start: start - radius, end: end + radius},
+    isCushionFirst || context.hasAdjacentObjectBalls ? 10 : 4,
   );
 }
 
-/** Finds the route of `origin` again with an adjacent stroke. */
+/** Finds the route of `origin` again with an adjacent cue action. */
 export function findAdjacentCandidates(
   context: SearchContext,
   handicap: number,
   origin: Candidate,
-  stroke: TipAndSpeed,
+  cueAction: CueAction,
 ): Candidate[] {
   const aims = getNearbyAims(context, origin);
-  return findCaromWindows(
+  const windows = findCaromWindows(
     context,
     origin,
-    createShot(0, stroke),
+    createShot(0, cueAction),
     aims,
-    (aims[1] - aims[0]) / 5,
-    Math.min(MAX_CUSHION_COUNT, origin.cushionCount + 1),
-  )
-    .filter(({route}) => route === origin.route)
-    .flatMap(
-      window =>
-        createCandidate(context, handicap, origin, stroke, window) ?? [],
-    )
-    .filter(({routeKey}) => routeKey === origin.routeKey);
+    (aims[1] - aims[0]) / 4.5,
+    Math.min(MAX_CUSHION_COUNT, origin.cushionCount + EXTRA_CUSHION_COUNT),
+  );
+  return createCandidates(
+    context,
+    handicap,
+    origin,
+    cueAction,
+    windows,
+    ({route}) => route === origin.route,
+  ).filter(({routeKey}) => routeKey === origin.routeKey);
 }

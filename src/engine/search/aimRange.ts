@@ -24,8 +24,3 @@ export function subtractRange(range: AimRange, obstacle: AimRange): void {
     range.start = Math.max(range.start, obstacle.end);
   }
 }
-
-/** The angle in degrees that a small `width` spans at `distance`. */
-export function getSubtendedAngle(width: number, distance: number): number {
-  return ((width / distance) * 180) / Math.PI;
-}

@@ -1,7 +1,8 @@
+import {redirectShot} from '../notation/cueAction';
 import type {Shot} from '../physics/types';
 import {subtractRange, type AimRange} from './aimRange';
 import type {RouteCode} from './routeCode';
-import {redirectShot, type SearchContext} from './searchContext';
+import type {SearchContext} from './searchContext';
 import {NO_PASS, traceCueBall, type Leg, type TracePlan} from './traceCueBall';
 
 const {abs, max, min} = Math;
@@ -14,11 +15,11 @@ export interface AimWindow extends AimRange {
   targetWidth: number;
 }
 
-/** Millimetres. Neighbouring paths that are further apart at the target are not interpolated. */
-const MAX_INTERPOLATION_DISTANCE = 700;
+/** Neighbouring paths that are further apart at the target are not interpolated. */
+const MAX_INTERPOLATION_MM = 700;
 
-/** Millimetres. A leg this near the target is examined when the neighbouring aim has no such leg. */
-const NEAR_MISS_DISTANCE = 300;
+/** A leg this near the target is examined when the neighbouring aim has no such leg. */
+const NEAR_MISS_MM = 300;
 
 /** Whether a window may lie between two traces that are too different to interpolate. */
 function needsSubdivision(
@@ -33,8 +34,8 @@ function needsSubdivision(
       const startMiss = startLeg === null ? NO_PASS : startLeg.missDistance;
       const endMiss = endLeg === null ? NO_PASS : endLeg.missDistance;
       const isNear =
-        startMiss * startMiss < NEAR_MISS_DISTANCE * NEAR_MISS_DISTANCE ||
-        endMiss * endMiss < NEAR_MISS_DISTANCE * NEAR_MISS_DISTANCE;
+        startMiss * startMiss < NEAR_MISS_MM * NEAR_MISS_MM ||
+        endMiss * endMiss < NEAR_MISS_MM * NEAR_MISS_MM;
       if (
         startMiss === NO_PASS ||
         endMiss === NO_PASS ||
@@ -46,7 +47,7 @@ function needsSubdivision(
       } else if (
         (isNear || startMiss * endMiss < 0) &&
         (startLeg!.route !== endLeg!.route ||
-          abs(endMiss - startMiss) > MAX_INTERPOLATION_DISTANCE)
+          abs(endMiss - startMiss) > MAX_INTERPOLATION_MM)
       ) {
         return true;
       }
@@ -115,13 +116,14 @@ export function scanAims(
   minStep: number,
 ): AimWindow[] {
   const {minCushionCount} = plan;
-  const {isLegalAim} = context;
-  const diameter = 2 * context.parameters.ballRadius;
+  const {isPlayable} = context;
+  const diameter = 2 * context.profile.ballRadius;
   const parts: AimWindow[] = [];
 
   function traceAim(aim: number) {
-    return isLegalAim(aim)
-      ? traceCueBall(context, plan, redirectShot(shot, aim))
+    const aimedShot = redirectShot(shot, aim);
+    return isPlayable(aimedShot)
+      ? traceCueBall(context, plan, aimedShot)
       : null;
   }
 

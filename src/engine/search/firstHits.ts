@@ -1,6 +1,5 @@
 import type {Shot} from '../physics/types';
-import {getOffset} from '../table/geometry';
-import {BALL_IDS, type Game} from '../table/types';
+import {DEGREES_PER_RADIAN, getOffset} from '../table/geometry';
 import {divideRange, type AimRange} from './aimRange';
 import {mergeWindows, scanAims} from './aimWindows';
 import type {SearchContext} from './searchContext';
@@ -13,24 +12,18 @@ export interface FirstHit extends AimRange {
   leadingCushionCount: number;
 }
 
-/** The indices in BALL_IDS of the two balls that make a point. */
-export const OBJECT_BALL_INDICES: Record<Game, number[]> = {
-  '3cushion': [BALL_IDS.indexOf('obj1'), BALL_IDS.indexOf('obj2')],
-  '4ball': [BALL_IDS.indexOf('obj1'), BALL_IDS.indexOf('red2')],
-};
-
-const DEGREES_PER_RADIAN = 180 / Math.PI;
-const FULL_CIRCLE_AIMS = divideRange({start: 0, end: 360}, 60);
+const FULL_CIRCLE: AimRange = {start: 0, end: 360};
+const BANK_STEP_DEGREES = 6;
 const MIN_BANK_STEP_DEGREES = 0.8;
 
 export function getDirectHit(
-  {parameters, positions}: SearchContext,
+  {profile, positions}: SearchContext,
   firstBallIndex: number,
 ): FirstHit {
   const {x, y} = getOffset(positions[0], positions[firstBallIndex]);
   const center = Math.atan2(y, x);
   const halfWidth = Math.asin(
-    Math.min(1, (2 * parameters.ballRadius) / Math.hypot(x, y)),
+    Math.min(1, (2 * profile.ballRadius) / Math.hypot(x, y)),
   );
   return {
     start: (center - halfWidth) * DEGREES_PER_RADIAN,
@@ -42,9 +35,7 @@ export function getDirectHit(
 
 /** The direct hits that the rules allow. */
 export function getDirectHits(context: SearchContext): FirstHit[] {
-  return OBJECT_BALL_INDICES[context.layout.game]
-    .filter(index => BALL_IDS[index] === 'obj1' || !context.isOpening)
-    .map(index => getDirectHit(context, index));
+  return context.firstBallIndices.map(index => getDirectHit(context, index));
 }
 
 /**
@@ -56,11 +47,12 @@ export function findBankHits(
   shot: Shot,
   maxCushionCount: number,
   minBallWidth = 0,
+  range = FULL_CIRCLE,
 ): FirstHit[] {
-  if (context.isOpening) {
+  if (!context.isCushionFirstLegal) {
     return [];
   }
-  return OBJECT_BALL_INDICES[context.layout.game].flatMap(targetIndex => {
+  return context.objectBallIndices.flatMap(targetIndex => {
     const plan = {
       firstBallIndex: NO_BALL,
       leadingCushionCount: 0,
@@ -72,13 +64,16 @@ export function findBankHits(
       context,
       plan,
       shot,
-      FULL_CIRCLE_AIMS,
+      divideRange(
+        range,
+        Math.round((range.end - range.start) / BANK_STEP_DEGREES),
+      ),
       MIN_BANK_STEP_DEGREES,
     );
     return mergeWindows(parts, 'cushionCount', MIN_BANK_STEP_DEGREES)
       .filter(
         ({start, end, targetWidth}) =>
-          (end - start) * 4 * context.parameters.ballRadius >=
+          (end - start) * 4 * context.profile.ballRadius >=
           minBallWidth * targetWidth,
       )
       .map(({start, end, cushionCount}) => ({

@@ -1,28 +1,37 @@
+import {redirectShot} from '../notation/cueAction';
 import type {Shot} from '../physics/types';
-import type {ExecutionErrors} from '../skill/skillModel';
-import type {AimWindow} from './aimWindows';
-import {redirectShot} from './searchContext';
+import type {ExecutionErrors} from '../skill/executionErrors';
+import type {AimRange} from './aimRange';
 import {NO_PASS, type Leg} from './traceCueBall';
 
-/**
- * Millimetres. Paths that converge on the target's edge cross little of it, yet half of all errors
- * move them onto it.
- */
-const MIN_TARGET_WIDTH = 80;
+/** Paths that converge on the target's edge cross little of it, yet half of all errors move them onto it. */
+const MIN_TARGET_WIDTH_MM = 80;
 
-/** Beyond this many window widths of aim error, the other errors are not worth tracing. */
+/** Beyond this many window widths of aim error, the other errors are not traced. */
 const DOMINANT_AIM_ERROR = 5;
 
-/** Millimetres. The displacement assumed when an error changes the route altogether. */
-const LOST_ROUTE_DISPLACEMENT = 200;
+/** The displacement assumed when an error changes the route altogether. */
+const LOST_ROUTE_DISPLACEMENT_MM = 200;
+
+/** The displacement that the uncertainty of the table adds at each cushion. */
+const DISPLACEMENT_PER_CUSHION_MM = 12;
+
+/** A linearized model of a shot's errors, all expressed as errors of aim. */
+export interface ErrorModel {
+  /** The aims that score as planned, by any route. */
+  scoringRange: AimRange;
+  /** Standard deviations in degrees: of the player at an error scale of 1, and of the table. */
+  playerDeviation: number;
+  tableDeviation: number;
+}
 
 /** How far apart two traces pass the target on their last comparable leg. */
 function getDisplacement(nominalLegs: Leg, perturbedLegs: Leg | null): number {
-  let displacement = LOST_ROUTE_DISPLACEMENT;
+  let displacement = LOST_ROUTE_DISPLACEMENT_MM;
   let perturbed = perturbedLegs;
   for (let leg: Leg | null = nominalLegs; leg !== null; leg = leg.next) {
     if (perturbed === null) {
-      return LOST_ROUTE_DISPLACEMENT;
+      return LOST_ROUTE_DISPLACEMENT_MM;
     }
     if (
       leg.cushionHash === perturbed.cushionHash &&
@@ -30,7 +39,7 @@ function getDisplacement(nominalLegs: Leg, perturbedLegs: Leg | null): number {
     ) {
       displacement =
         perturbed.missDistance === NO_PASS
-          ? LOST_ROUTE_DISPLACEMENT
+          ? LOST_ROUTE_DISPLACEMENT_MM
           : perturbed.missDistance - leg.missDistance;
     }
     perturbed = perturbed.next;
@@ -51,26 +60,48 @@ function getErrorShots(shot: Shot, errors: ExecutionErrors): Shot[] {
 }
 
 /**
- * A linearized success rate of `shot`, which is centred in `window` and gives `legs`. It takes one
- * more trace for each error other than aim, where sampling would take dozens of full simulations.
+ * Models `shot`, which is aimed into `range` and gives `legs`. It takes one more trace for each
+ * error other than aim, where sampling would take dozens of full simulations.
  */
-export function predictSuccess(
+export function createErrorModel(
   shot: Shot,
-  window: AimWindow,
+  range: AimRange & {targetWidth: number; cushionCount: number},
   legs: Leg,
   errors: ExecutionErrors,
+  errorScale: number,
   traceShot: (shot: Shot) => Leg | null,
+): ErrorModel {
+  const {start, end} = range;
+  const degreesPerMm =
+    (end - start) / Math.max(range.targetWidth, MIN_TARGET_WIDTH_MM);
+  const isAimDominant = errors.aimDegrees > DOMINANT_AIM_ERROR * (end - start);
+  const variance = getErrorShots(shot, errors).reduce((sum, errorShot) => {
+    const shift =
+      degreesPerMm *
+      (isAimDominant
+        ? LOST_ROUTE_DISPLACEMENT_MM
+        : getDisplacement(legs, traceShot(errorShot)));
+    return sum + shift * shift;
+  }, errors.aimDegrees * errors.aimDegrees);
+  return {
+    scoringRange: {start, end},
+    playerDeviation: Math.sqrt(variance) / errorScale,
+    tableDeviation:
+      degreesPerMm * DISPLACEMENT_PER_CUSHION_MM * range.cushionCount,
+  };
+}
+
+/** The success rate of aiming at `directionDegrees`, with kisses and fouls ignored. */
+export function predictSuccess(
+  {scoringRange: {start, end}, playerDeviation, tableDeviation}: ErrorModel,
+  errorScale: number,
+  directionDegrees: number,
 ): number {
-  const targetWidth = Math.max(window.targetWidth, MIN_TARGET_WIDTH);
-  const aimError = errors.aimDegrees / (window.end - window.start);
-  let variance = aimError ** 2;
-  for (const errorShot of getErrorShots(shot, errors)) {
-    const displacement =
-      aimError > DOMINANT_AIM_ERROR
-        ? LOST_ROUTE_DISPLACEMENT
-        : getDisplacement(legs, traceShot(errorShot));
-    variance += (displacement / targetWidth) ** 2;
-  }
-  // tanh(0.8 z) approximates the probability that a standard normal value is within ±z.
-  return Math.tanh((0.8 * 0.5) / Math.sqrt(variance));
+  // tanh(0.8 z) ÷ 2 approximates the standard normal probability between 0 and z.
+  const slope = 0.8 / Math.hypot(errorScale * playerDeviation, tableDeviation);
+  return (
+    (Math.tanh(slope * (end - directionDegrees)) +
+      Math.tanh(slope * (directionDegrees - start))) /
+    2
+  );
 }

@@ -1,5 +1,4 @@
 import {TWICE_AROUND_CUSHION_COUNT} from '../notation/routeName';
-import type {Stroke} from '../notation/types';
 import type {Point} from '../table/types';
 
 /**
@@ -68,10 +67,28 @@ export function hasSameFirstHit(first: RouteCode, second: RouteCode): boolean {
   return !((first ^ second) & (LEADING_COUNT_MASK | FIRST_BALL_MASK));
 }
 
+/** Whether `route` reaches the ball at `ballIndex` of BALL_IDS, as `hasSameFirstHit` compares it. */
+export function hasFirstHit(
+  route: RouteCode,
+  ballIndex: number,
+  leadingCushionCount: number,
+): boolean {
+  return hasSameFirstHit(
+    route,
+    leadingCushionCount < ROUTE_CUSHION_COUNT
+      ? (leadingCushionCount << LEADING_COUNT_SHIFT) |
+          (ballIndex << FIRST_BALL_SHIFT)
+      : LEADING_COUNT_MASK,
+  );
+}
+
 /** Identifies a listed route. A short 4-Ball carom is another route when drawn or followed. */
-export function getRouteKey(route: RouteCode, stroke: Stroke): string {
+export function getRouteKey(
+  route: RouteCode,
+  technique?: 'draw' | 'follow',
+): string {
   const isShortCarom = !(route & (LEADING_COUNT_MASK | THIRD_CUSHION_MASK));
-  return isShortCarom && (stroke === 'draw' || stroke === 'follow')
-    ? `route-${route}-${stroke}`
+  return isShortCarom && technique
+    ? `route-${route}-${technique}`
     : `route-${route}`;
 }

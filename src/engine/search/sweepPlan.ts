@@ -1,4 +1,5 @@
-import type {Game} from '../table/types';
+import {findObstacles} from '../skill/cueClearance';
+import type {Game, TableLayout} from '../table/types';
 import type {Sweep} from './sweep';
 
 /** Tips of side and of height. Each is swept with left and with right side. */
@@ -40,7 +41,7 @@ function createSweeps(
  * Each game's sweeps in three passes: the commonest strokes, which give the first ranked list;
  * the other ordinary strokes and banks; and the powerful ones, which complete the list.
  */
-export const SWEEP_PASSES: Record<Game, Sweep[][]> = {
+const SWEEP_PASSES: Record<Game, Sweep[][]> = {
   '3cushion': [
     [
       ...createSweeps(3, [PLAIN, HIGH_SIDE]),
@@ -76,7 +77,9 @@ export const SWEEP_PASSES: Record<Game, Sweep[][]> = {
     ],
     [
       ...createSweeps(2.5, [PLAIN, HIGH_SIDE], 3),
-      ...createSweeps(1, [PLAIN, SOFT_DRAW]),
+      ...createSweeps(0.25, [PLAIN]),
+      ...createSweeps(0.5, [PLAIN, SOFT_DRAW, HIGH_SIDE]),
+      ...createSweeps(1, [PLAIN, SOFT_DRAW, DRAW]),
       ...createSweeps(1.5, [PLAIN, STUN, HIGH_SIDE]),
       ...createSweeps(2, [FOLLOW_SIDE]),
       ...createSweeps(2.5, [FOLLOW, SLIGHT_SIDE, STUN, SIDE, LOW_SIDE, DRAW]),
@@ -100,3 +103,32 @@ export const SWEEP_PASSES: Record<Game, Sweep[][]> = {
     ],
   ],
 };
+
+/** Over a near cushion or ball the cue reaches only high tips, which the passes hold few of. */
+const HIGH_TIP_SWEEPS: Record<Game, Sweep[]> = {
+  '3cushion': [
+    ...createSweeps(3, [FOLLOW, FOLLOW_SIDE], 4),
+    ...[2, 3, 4].flatMap(speed => createSweeps(speed, [FOLLOW, [0.5, 1.5]])),
+  ],
+  '4ball': [
+    ...createSweeps(2.5, [FOLLOW, FOLLOW_SIDE], 3),
+    ...[0.5, 1, 1.5, 3].flatMap(speed =>
+      createSweeps(speed, [FOLLOW, FOLLOW_SIDE]),
+    ),
+  ],
+};
+
+const MAX_CRAMPED_DISTANCE_MM = {cushion: 60, ball: 130};
+
+export function getSweepPasses(layout: TableLayout): Sweep[][] {
+  const [first, second, ...others] = SWEEP_PASSES[layout.game];
+  const isCramped = findObstacles(layout).some(
+    ({ballId, distance}) =>
+      distance < MAX_CRAMPED_DISTANCE_MM[ballId ? 'ball' : 'cushion'],
+  );
+  return [
+    first,
+    isCramped ? [...HIGH_TIP_SWEEPS[layout.game], ...second] : second,
+    ...others,
+  ];
+}

@@ -74,8 +74,8 @@ function getSignedDistance(
 /** Where the target is relative to the cue ball on the current leg. */
 type TargetState = 'behind' | 'ahead' | 'passed';
 
-/** Millimetres. A ball that comes to rest this near the target may have touched it. */
-const STOPPING_RANGE = 130;
+/** A ball that comes to rest this near the target may have touched it. */
+const STOPPING_RANGE_MM = 130;
 
 /**
  * Updates the leg's miss over the ball's segment. The ball passes the target where it draws level
@@ -101,7 +101,10 @@ function measureMiss(
     const gapY = offsetY - chordY;
     if (ball.endCushion !== NO_CUSHION) {
       leg.missDistance = getSignedDistance(ball, duration, offsetX, offsetY);
-    } else if (gapX * gapX + gapY * gapY < STOPPING_RANGE * STOPPING_RANGE) {
+    } else if (
+      gapX * gapX + gapY * gapY <
+      STOPPING_RANGE_MM * STOPPING_RANGE_MM
+    ) {
       // Just before the end, where a stopping ball still has a direction.
       leg.missDistance = getSignedDistance(
         ball,
@@ -139,12 +142,12 @@ export function traceCueBall(
   onFirstHit?: (cueBall: BallState) => void,
 ): Leg | null {
   context.simulationCount++;
-  const {parameters, positions} = context;
+  const {profile, positions} = context;
   const {firstBallIndex, leadingCushionCount, maxCushionCount} = plan;
   const {x: targetX, y: targetY} = positions[plan.targetIndex];
-  const diameter = 2 * parameters.ballRadius;
+  const diameter = 2 * profile.ballRadius;
   const ball = createRestingBall(positions[0], 0);
-  strikeBall(ball, shot, parameters.ballRadius);
+  strikeBall(ball, shot, profile.ballRadius);
 
   let firstBall =
     firstBallIndex === NO_BALL
@@ -159,7 +162,7 @@ export function traceCueBall(
   let cushionHash = 0;
 
   for (;;) {
-    startSegment(ball, parameters);
+    startSegment(ball, profile);
     const {endTime, endCushion} = ball;
     if (endTime === NEVER) {
       return firstLeg;
@@ -178,7 +181,7 @@ export function traceCueBall(
             ball,
             firstBall,
           );
-          reboundBalls(ball, firstBall, parameters);
+          reboundBalls(ball, firstBall, profile);
           firstBall = null;
           targetState = 'behind';
           continue;
@@ -215,7 +218,7 @@ export function traceCueBall(
       return firstLeg;
     }
     advanceSegment(ball, endTime);
-    if (!reboundFromCushion(ball, endCushion, parameters)) {
+    if (!reboundFromCushion(ball, endCushion, profile)) {
       // Spin holds the ball against the cushion, which no playable route relies on.
       return firstLeg;
     }

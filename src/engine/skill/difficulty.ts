@@ -1,22 +1,24 @@
-import type {DifficultyBand} from '../analysis/types';
-import type {TipAndSpeed} from '../notation/grids';
+import type {CueAction} from '../notation/cueAction';
 import type {Game} from '../table/types';
 import {
   FOUR_BALL_HANDICAPS,
   THREE_CUSHION_HANDICAP_RANGE,
 } from './handicapScale';
 
-/** What a stroke asks of the player, whatever the width of its scoring window. */
-export interface StrokeFeatures extends TipAndSpeed {
+/** How a shot's difficulty compares with the player's handicap. */
+export const DIFFICULTY_BANDS = ['suited', 'stretch', 'hard'] as const;
+export type DifficultyBand = (typeof DIFFICULTY_BANDS)[number];
+
+/** The technique that a shot requires, whatever the width of its scoring window. */
+export interface TechniqueFeatures extends CueAction {
   thickness: number;
   /** Millimetres to the ball aimed at; null for a cushion-first shot. */
   aimDistance: number | null;
   cushionCount: number;
-  /** See `getCueObstruction`. */
-  cueObstruction: number;
+  isCueRaised: boolean;
 }
 
-interface GameStyle {
+interface DifficultyParameters {
   /** The ends of the handicap scale. */
   min: number;
   max: number;
@@ -26,18 +28,15 @@ interface GameStyle {
   /** The highest speed level and cushion count of the game's routine shots. */
   routineSpeed: number;
   routineCushionCount: number;
-  /** The share of success that one more speed level must gain to be advised. */
-  speedCost: number;
 }
 
-const GAME_STYLES: Record<Game, GameStyle> = {
+const DIFFICULTY_PARAMETERS: Record<Game, DifficultyParameters> = {
   '3cushion': {
     ...THREE_CUSHION_HANDICAP_RANGE,
     baseDifficulty: 7,
     difficultyPerDemand: 10,
     routineSpeed: 3,
     routineCushionCount: 4,
-    speedCost: 0.03,
   },
   '4ball': {
     min: Math.min(...FOUR_BALL_HANDICAPS),
@@ -46,7 +45,6 @@ const GAME_STYLES: Record<Game, GameStyle> = {
     difficultyPerDemand: 100,
     routineSpeed: 2.5,
     routineCushionCount: 1,
-    speedCost: 0.15,
   },
 };
 
@@ -54,25 +52,20 @@ const GAME_STYLES: Record<Game, GameStyle> = {
 const SUITED_LIMIT = 1.2;
 const STRETCH_LIMIT = 1.6;
 
-/** Tips above the centre at which a relaxed stroke lands. */
-const NATURAL_TIP_Y = 0.75;
-/** Tips of side with which players send a ball around the table by habit. */
-const NATURAL_THREE_CUSHION_SIDE = 1;
-/** Tips from the centre beyond which a miscue becomes a risk. */
-const COMFORTABLE_TIP_RADIUS = 1.6;
+export const MISCUE_RISK_TIPS = 1.6;
+const RAISED_CUE_DEMAND = 1.5;
 const THIN_HIT_THICKNESS = 0.25;
 const THICK_HIT_THICKNESS = 0.55;
-const GRAZE_THICKNESS = 0.1;
 
-function getExcess(value: number, threshold: number): number {
+export function getExcess(value: number, threshold: number): number {
   return value > threshold ? value - threshold : 0;
 }
 
-/** An extreme tip, and a low one over an obstacle, trouble players of every level. */
-function getTipDemand({tipX, tipY, cueObstruction}: StrokeFeatures): number {
+/** An extreme tip risks a miscue, and a raised cue needs another bridge. */
+function getTipDemand({tipX, tipY, isCueRaised}: TechniqueFeatures): number {
   return (
-    getExcess(Math.hypot(tipX, tipY), COMFORTABLE_TIP_RADIUS) +
-    cueObstruction * getExcess(NATURAL_TIP_Y, tipY)
+    getExcess(Math.hypot(tipX, tipY), MISCUE_RISK_TIPS) +
+    (isCueRaised ? RAISED_CUE_DEMAND : 0)
   );
 }
 
@@ -81,25 +74,25 @@ function getForcingDemand({
   thickness,
   cushionCount,
   aimDistance,
-}: StrokeFeatures): number {
+}: TechniqueFeatures): number {
   return aimDistance !== null && cushionCount >= 3
     ? 3 * getExcess(thickness, THICK_HIT_THICKNESS)
     : 0;
 }
 
-/** The handicap that a stroke asks for, on the scale of `game`. */
-export function getDifficulty(game: Game, features: StrokeFeatures): number {
+/** The handicap that a technique requires, on the scale of `game`. */
+export function getDifficulty(game: Game, features: TechniqueFeatures): number {
   const {tipY, speed, thickness, aimDistance, cushionCount} = features;
-  const style = GAME_STYLES[game];
+  const parameters = DIFFICULTY_PARAMETERS[game];
   const meters = (aimDistance ?? 1000) / 1000;
   const aimDemand =
     aimDistance === null
       ? 0.6
       : meters * (0.1 + 4 * getExcess(THIN_HIT_THICKNESS, thickness));
   const drawDemand = getExcess(0, tipY) * (0.2 + 0.4 * meters);
-  const speedDemand = 0.6 * getExcess(speed, style.routineSpeed);
+  const speedDemand = 0.6 * getExcess(speed, parameters.routineSpeed);
   const cushionDemand =
-    0.3 * getExcess(cushionCount, style.routineCushionCount);
+    0.3 * getExcess(cushionCount, parameters.routineCushionCount);
   const demand =
     aimDemand +
     drawDemand +
@@ -108,9 +101,9 @@ export function getDifficulty(game: Game, features: StrokeFeatures): number {
     speedDemand +
     cushionDemand;
   const difficulty = Math.round(
-    style.baseDifficulty + style.difficultyPerDemand * demand,
+    parameters.baseDifficulty + parameters.difficultyPerDemand * demand,
   );
-  return Math.min(style.max, Math.max(style.min, difficulty));
+  return Math.min(parameters.max, Math.max(parameters.min, difficulty));
 }
 
 export function getDifficultyBand(
@@ -121,43 +114,4 @@ export function getDifficultyBand(
     return 'suited';
   }
   return difficulty <= STRETCH_LIMIT * handicap ? 'stretch' : 'hard';
-}
-
-/**
- * The cost of power, spin and a graze, so that they are advised only where they raise the success.
- */
-function getEffort(game: Game, features: StrokeFeatures): number {
-  const {tipX, tipY, speed, thickness, cushionCount} = features;
-  const {speedCost, routineSpeed} = GAME_STYLES[game];
-  // Side spin acts at a cushion, and without one it only spoils the aim.
-  const sideCost = cushionCount > 0 ? 0.04 : 0.25;
-  const naturalSide = cushionCount >= 3 ? NATURAL_THREE_CUSHION_SIDE : 0;
-  const speedEffort =
-    speedCost * (speed + getExcess(speed, routineSpeed) ** 2 / 2);
-  const sideEffort = sideCost * Math.abs(Math.abs(tipX) - naturalSide);
-  const followEffort = 0.02 * getExcess(tipY, NATURAL_TIP_Y);
-  const drawEffort = 0.1 * getExcess(NATURAL_TIP_Y, tipY);
-  const demandEffort =
-    0.2 * (getTipDemand(features) + getForcingDemand(features));
-  const grazeEffort = 4 * getExcess(GRAZE_THICKNESS, thickness);
-  return (
-    speedEffort +
-    sideEffort +
-    followEffort +
-    drawEffort +
-    demandEffort +
-    grazeEffort
-  );
-}
-
-/** The factor on a stroke's success: it falls with effort, and as difficulty rises above the band. */
-export function getStrokeWeight(
-  game: Game,
-  handicap: number,
-  features: StrokeFeatures,
-): number {
-  const bandRatio = (SUITED_LIMIT * handicap) / getDifficulty(game, features);
-  return (
-    Math.min(1, Math.sqrt(bandRatio)) * Math.exp(-getEffort(game, features))
-  );
 }

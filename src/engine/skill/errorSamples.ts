@@ -1,10 +1,7 @@
-import {
-  getPhysicsParameters,
-  type PhysicsParameters,
-} from '../physics/parameters';
+import type {TableProfile} from '../physics/tableProfile';
 import type {Shot} from '../physics/types';
-import type {TableLayout} from '../table/types';
-import type {ExecutionErrors} from './skillModel';
+import type {ExecutionErrors} from './executionErrors';
+import {MODEL_PARAMETERS} from './modelParameters';
 
 /** One attempt: standard normal execution errors, and a table that differs from the nominal one. */
 export interface ErrorSample {
@@ -12,7 +9,7 @@ export interface ErrorSample {
   speed: number;
   tipX: number;
   tipY: number;
-  parameters: PhysicsParameters;
+  profile: TableProfile;
 }
 
 /** Shots are chosen with one set and estimated with the other, so that the choice adds no bias. */
@@ -24,23 +21,15 @@ interface ErrorSampleSets {
 const SELECTION_SAMPLE_COUNT = 56;
 const ESTIMATION_SAMPLE_COUNT = 160;
 
-/** Relative standard deviations of what a player does not know about the table. */
-const TABLE_VARIATION = [
-  ['cushionRestitution', 0.01],
-  ['cushionFriction', 0.05],
-  ['slidingFriction', 0.05],
-  ['ballFriction', 0.15],
-] as const;
-const ROLLING_VARIATION = 0.08;
-
 const HALTON_BASES = [2, 3, 5, 7, 11, 13, 17, 19, 23];
 
 /** A Halton coordinate. Multiplying each digit by about 0.38 × base decorrelates the larger bases. */
 function getRadicalInverse(index: number, base: number): number {
+  const multiplier = Math.round(0.38 * base);
   let value = 0;
   let weight = 1 / base;
-  for (let rest = index; rest > 0; rest = Math.floor(rest / base)) {
-    value += weight * (((rest % base) * Math.round(0.38 * base)) % base);
+  for (let rest = index; rest > 0; rest = (rest / base) | 0) {
+    value += weight * (((rest % base) * multiplier) % base);
     weight /= base;
   }
   return value;
@@ -53,25 +42,28 @@ function getNormalQuantile(probability: number): number {
 
 /** `drawNormal` returns one standard normal value at each call, the most influential first. */
 export function createErrorSample(
-  nominal: PhysicsParameters,
+  nominal: TableProfile,
   drawNormal: () => number,
 ): ErrorSample {
+  const {tableDeviations, calibratedDeviationFactor} = MODEL_PARAMETERS;
+  const deviationFactor = nominal.isCalibrated ? calibratedDeviationFactor : 1;
   const aim = drawNormal();
   const tipX = drawNormal();
   const tipY = drawNormal();
   const speed = drawNormal();
-  const parameters = {...nominal};
-  for (const [name, deviation] of TABLE_VARIATION) {
-    parameters[name] *= 1 + deviation * drawNormal();
+  const profile = {...nominal};
+  for (const name of Object.keys(
+    tableDeviations,
+  ) as (keyof typeof tableDeviations)[]) {
+    profile[name] *= 1 + deviationFactor * tableDeviations[name] * drawNormal();
   }
-  const rollingFactor = 1 + ROLLING_VARIATION * drawNormal();
-  parameters.rollingDeceleration *= rollingFactor;
-  parameters.fastRollingDeceleration *= rollingFactor;
-  return {aim, speed, tipX, tipY, parameters};
+  profile.fastRollingDeceleration *=
+    profile.rollingDeceleration / nominal.rollingDeceleration;
+  return {aim, speed, tipX, tipY, profile};
 }
 
 function createHaltonSamples(
-  nominal: PhysicsParameters,
+  nominal: TableProfile,
   firstIndex: number,
   sampleCount: number,
 ): ErrorSample[] {
@@ -85,28 +77,27 @@ function createHaltonSamples(
   });
 }
 
-const sampleSetsByTable: Record<string, ErrorSampleSets> = {};
+let cache: {profileJson: string; sampleSets: ErrorSampleSets} | undefined;
 
 /** Fixed low-discrepancy samples. Every prefix of a set is evenly spread too. */
-export function getErrorSampleSets({
-  game,
-  tableSize,
-}: TableLayout): ErrorSampleSets {
-  const key = `${game} ${tableSize}`;
-  if (!sampleSetsByTable[key]) {
-    const nominal = getPhysicsParameters(game, tableSize);
-    sampleSetsByTable[key] = {
-      selection: createHaltonSamples(nominal, 720, SELECTION_SAMPLE_COUNT),
-      estimation: createHaltonSamples(nominal, 256, ESTIMATION_SAMPLE_COUNT),
+export function getErrorSampleSets(nominal: TableProfile): ErrorSampleSets {
+  const profileJson = JSON.stringify(nominal);
+  if (cache?.profileJson !== profileJson) {
+    cache = {
+      profileJson,
+      sampleSets: {
+        selection: createHaltonSamples(nominal, 720, SELECTION_SAMPLE_COUNT),
+        estimation: createHaltonSamples(nominal, 256, ESTIMATION_SAMPLE_COUNT),
+      },
     };
   }
-  return sampleSetsByTable[key];
+  return cache.sampleSets;
 }
 
 export function perturbShot(
   shot: Shot,
   errors: ExecutionErrors,
-  sample: ErrorSample,
+  sample: Omit<ErrorSample, 'profile'>,
 ): Shot {
   return {
     directionDegrees: shot.directionDegrees + errors.aimDegrees * sample.aim,

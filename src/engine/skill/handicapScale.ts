@@ -12,7 +12,7 @@ export const HANDICAP_PER_AVERAGE: Record<Game, number> = {
   '4ball': 250,
 };
 
-/** 4-Ball players of 200, 300 and 500 stroke like 3-Cushion players of about 6, 10 and 15. */
+/** 4-Ball players of 200, 300 and 500 are as accurate as 3-Cushion players of about 6, 10 and 15. */
 const THREE_CUSHION_PER_FOUR_BALL_HANDICAP = 0.031;
 
 /** Points per inning. */
@@ -20,7 +20,13 @@ export function getAverageForHandicap(game: Game, handicap: number): number {
   return handicap / HANDICAP_PER_AVERAGE[game];
 }
 
-/** The 3-Cushion handicap of a player with an equally accurate stroke. */
+/** The fraction of shots that a player of this handicap makes. */
+export function getTypicalSuccess(game: Game, handicap: number): number {
+  const average = getAverageForHandicap(game, handicap);
+  return average / (1 + average);
+}
+
+/** The 3-Cushion handicap of an equally accurate player. */
 export function getEquivalentThreeCushionHandicap(
   game: Game,
   handicap: number,

@@ -1,6 +1,8 @@
 import type {TableDimensions} from './dimensions';
 import type {BallId, BallPosition, CushionName, Point} from './types';
 
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
+
 /** Unit normals that point from the table into each cushion. */
 export const CUSHION_NORMALS: Record<CushionName, Point> = {
   left: {x: -1, y: 0},
@@ -27,6 +29,31 @@ export function getCushionDistance(
 export function getUnitVector(directionDegrees: number): Point {
   const radians = ((directionDegrees % 360) * Math.PI) / 180;
   return {x: Math.cos(radians), y: Math.sin(radians)};
+}
+
+/** Counter-clockwise from +x, from -180 to 180. */
+export function getBearingDegrees(from: Point, to: Point): number {
+  return Math.atan2(to.y - from.y, to.x - from.x) * DEGREES_PER_RADIAN;
+}
+
+/** The turn from one direction to another, from -180 to 180; left is positive. */
+export function getTurnDegrees(fromDegrees: number, toDegrees: number): number {
+  const turn = toDegrees - fromDegrees;
+  return turn - 360 * Math.round(turn / 360);
+}
+
+/** The point nearest to `point` between `start` and `end`, with its fraction of the way. */
+export function projectOntoSegment(
+  point: Point,
+  start: Point,
+  end: Point,
+): Point & {fraction: number} {
+  const x = end.x - start.x;
+  const y = end.y - start.y;
+  const projection =
+    ((point.x - start.x) * x + (point.y - start.y) * y) / (x * x + y * y);
+  const fraction = projection > 1 ? 1 : projection > 0 ? projection : 0;
+  return {x: start.x + fraction * x, y: start.y + fraction * y, fraction};
 }
 
 export function getOffset(from: Point, to: Point): Point {

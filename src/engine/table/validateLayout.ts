@@ -6,8 +6,8 @@ import {
 } from './dimensions';
 import type {TableLayout} from './types';
 
-/** Millimetres of overlap that still count as touching: what rounding positions to 0.01 mm can cause. */
-const OVERLAP_TOLERANCE = 0.015;
+/** An overlap that still counts as touching: what rounding positions to 0.01 mm can cause. */
+const OVERLAP_TOLERANCE_MM = 0.015;
 
 function validateBallIds({game, balls}: TableLayout): void {
   const expectedIds = GAME_BALL_IDS[game];
@@ -40,8 +40,8 @@ function validateCoordinates({game, tableSize, balls}: TableLayout): void {
         );
       }
       if (
-        value < radius - OVERLAP_TOLERANCE ||
-        value > maximum[axis] + OVERLAP_TOLERANCE
+        value < radius - OVERLAP_TOLERANCE_MM ||
+        value > maximum[axis] + OVERLAP_TOLERANCE_MM
       ) {
         throw new RangeError(
           `Ball ${ball.id} is off the table at ${axis} = ${value}: expected ${radius} to ${maximum[axis]} mm`,
@@ -56,7 +56,7 @@ function validateSeparation({game, balls}: TableLayout): void {
   balls.forEach((first, index) => {
     for (const second of balls.slice(index + 1)) {
       const distance = getDistance(first, second);
-      if (distance < diameter - OVERLAP_TOLERANCE) {
+      if (distance < diameter - OVERLAP_TOLERANCE_MM) {
         throw new RangeError(
           `Balls ${first.id} at (${first.x}, ${first.y}) and ${second.id} at (${second.x}, ${second.y}) overlap: ` +
             `their centres are ${distance.toFixed(2)} mm apart, expected at least ${diameter}`,

@@ -1,28 +1,27 @@
 import {useCallback} from 'react';
-import {useAppSelector} from '@/data/hooks';
-import {selectSettings} from '@/data/settings/settingsSlice';
-import type {Shot} from '@/engine/physics/types';
+import {createAnalysis, type Seed} from '@/engine';
 import type {TableLayout} from '@/engine/table/types';
 import {
   analyzeWithTimeLimit,
   type AnalysisOptions,
 } from '@/services/analyzeWithTimeLimit';
 import {useServices} from '@/services/ServicesContext';
+import {useRequestFactory} from './usePlayerRequest';
 
-/** Returns a function that analyses a layout off the interface thread, for the user's handicap. */
+/** Returns a function that analyses a layout off the interface thread, for the user's handicap and table. */
 export function useAnalyzer() {
   const {analysisThreads} = useServices();
-  const handicaps = useAppSelector(state => selectSettings(state).handicaps);
+  const createRequest = useRequestFactory();
   return useCallback(
-    (
+    async (
       layout: TableLayout,
-      {seedShot, ...options}: AnalysisOptions & {seedShot?: Shot} = {},
+      {seed, ...options}: AnalysisOptions & {seed?: Seed} = {},
     ) =>
       analyzeWithTimeLimit(
-        {layout, handicap: handicaps[layout.game], seedShot},
+        createAnalysis({...createRequest(layout), seed}),
         analysisThreads,
         options,
       ),
-    [analysisThreads, handicaps],
+    [analysisThreads, createRequest],
   );
 }

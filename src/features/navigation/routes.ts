@@ -4,8 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {LayoutOrigin, PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine';
-import type {Shot} from '@/engine/physics/types';
+import type {SharedShot} from '@/domain/share/shotCode';
+import type {Path, Safety, Seed} from '@/engine';
 
 interface LayoutParams {
   layout: PlayerLayout;
@@ -15,12 +15,12 @@ interface LayoutParams {
 export type RouteParams = {
   Onboarding: undefined;
   Table: undefined;
-  /** With `seedShot`, Results selects that shot's route or says that it no longer scores. */
-  Results: LayoutParams & {seedShot?: Shot};
-  PathDetail: LayoutParams & {path: Path};
+  /** With `seed`, Results selects that shot's route or says that it no longer scores. */
+  Results: LayoutParams & {seed?: Seed};
+  PathDetail: LayoutParams & {path: Path | Safety};
   Practice: LayoutParams & {path: Path};
   Photo: undefined;
-  SharedLayout: {layout: PlayerLayout; shot?: Shot; rank?: number};
+  SharedLayout: {layout: PlayerLayout; shot?: SharedShot};
   Menu: undefined;
   Daily: undefined;
   Drills: undefined;

@@ -2,7 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import type {PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine';
+import type {SharedShot} from '@/domain/share/shotCode';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useShareViewModel} from './useShareViewModel';
 
@@ -10,7 +10,7 @@ interface ShareButtonProps {
   variant: 'stacked' | 'icon';
   layout: PlayerLayout;
   /** Without it, the layout's best path is shared. */
-  path?: Path;
+  path?: SharedShot;
 }
 
 export function ShareButton({variant, ...content}: ShareButtonProps) {

@@ -9,9 +9,10 @@ import {fitViewport, type Viewport} from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
 import {createMarkers} from '@/domain/playback/markers';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
-import type {Path} from '@/engine';
+import type {SharedShot} from '@/domain/share/shotCode';
+import {getRailLabels} from '@/i18n/advice/describeDiamonds';
 import {getPathTitle} from '@/i18n/advice/describePath';
-import {getInstructionParts} from '@/i18n/advice/describeStroke';
+import {getInstructionParts} from '@/i18n/advice/instructionText';
 import {describeSetup} from '@/i18n/describeSetup';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
@@ -28,15 +29,21 @@ const BASELINES = {title: 34, setup: 55, hit: 345, stroke: 365};
 
 interface PathAdviceProps {
   layout: PlayerLayout;
-  path: Path;
+  path: SharedShot;
   viewport: Viewport;
 }
 
 function PathAdvice({layout, path, viewport}: PathAdviceProps) {
   const t = useTranslation();
   const {colors} = useTheme();
-  const playback = createShotPlayback(layout, path.shot);
-  const markers = createMarkers(layout, playback, path, viewport);
+  const playback = createShotPlayback(layout, path);
+  const markers = createMarkers(
+    layout,
+    playback,
+    path.aim,
+    getRailLabels(t, path),
+    viewport,
+  );
   const [hit, ...strokeParts] = getInstructionParts(t, layout, path);
   const {x, y, radius} = TIP_BALL;
   return (
@@ -66,7 +73,7 @@ function PathAdvice({layout, path, viewport}: PathAdviceProps) {
 
 export interface PictureContent {
   layout: PlayerLayout;
-  path?: Path;
+  path?: SharedShot;
 }
 
 /** The picture that is shared: the table, with the path and how to play it. */

@@ -1,5 +1,5 @@
-import {fitShotToLink} from '@/domain/share/fitShotToLink';
-import {encodeShareCode, getLayoutHash} from '@/domain/share/shareCode';
+import {encodeShareCode} from '@/domain/share/shareCode';
+import {getLayoutHash} from '@/domain/share/layoutCode';
 import {getAppLink, getPageLink} from '@/domain/share/shareLink';
 import type {AppServices} from '@/services/types';
 import type {PictureContent} from './SharePicture';
@@ -8,16 +8,11 @@ import type {PictureContent} from './SharePicture';
 export async function composeShare(
   {backend, network}: Pick<AppServices, 'backend' | 'network'>,
   {layout, path}: PictureContent,
+  language: string,
   exportPicture: (content: PictureContent) => Promise<string>,
 ): Promise<{message: string; pngBase64?: string}> {
-  // The recipient looks for the link's shot among the scoring paths, where a safety never is.
-  const sharedPath =
-    path && path.shotPattern !== 'safety'
-      ? {shot: fitShotToLink(layout, path), rank: path.rank}
-      : undefined;
-
   function createLink(contentHash?: string): string {
-    const code = encodeShareCode({layout, path: sharedPath, contentHash});
+    const code = encodeShareCode({layout, language, shot: path, contentHash});
     return backend ? getPageLink(backend.baseUrl, code) : getAppLink(code);
   }
 

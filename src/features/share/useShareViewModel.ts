@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useToast} from '@/components/ui/Toast';
-import {useTranslation} from '@/i18n/useTranslation';
+import {useLanguage, useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';
 import {useAnalyzer} from '../analysis/useAnalyzer';
 import {composeShare} from './composeShare';
@@ -10,6 +10,7 @@ import {usePictureExport} from './usePictureExport';
 
 export function useShareViewModel({layout, path}: PictureContent) {
   const t = useTranslation();
+  const language = useLanguage();
   const showToast = useToast();
   const services = useServices();
   const analyzeLayout = useAnalyzer();
@@ -22,7 +23,7 @@ export function useShareViewModel({layout, path}: PictureContent) {
 
   function findBestPath(signal: AbortSignal) {
     return analyzeLayout(layout, {signal}).then(
-      ({result}) => result.paths.at(0) ?? result.safetyPath,
+      ({result}) => result.paths.at(0) ?? result.safety,
       // The layout is worth sharing without a path too.
       () => undefined,
     );
@@ -33,7 +34,12 @@ export function useShareViewModel({layout, path}: PictureContent) {
     if (signal.aborted) {
       return;
     }
-    const share = await composeShare(services, content, exportPicture);
+    const share = await composeShare(
+      services,
+      content,
+      language,
+      exportPicture,
+    );
     if (signal.aborted) {
       return;
     }

@@ -1,49 +1,40 @@
-import type {MissExplanation} from '@/domain/playback/missExplanation';
-import {formatThickness, getRangeDenominator} from '@/domain/thickness';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
-import type {Game} from '@/engine/table/types';
+import type {ScoringWindow} from '@/engine';
+import type {Aim} from '@/engine/notation/instruction';
+import type {DescribedShot} from '@/engine/skill/describeInstruction';
 import type {Translate} from '../translator';
+import {describeAim, describeThickness} from './describeAim';
+import {describeOutcome} from './describeOutcome';
 
-/** The range of hits, or of aim points, that scores. */
+/** The aim steps that score. The side is named only when the range crosses a full hit. */
 export function describeScoringWindow(
   t: Translate,
-  game: Game,
-  {edges: [first, second]}: MissExplanation,
+  {railScale}: DescribedShot,
+  [first, second]: ScoringWindow,
 ): string {
-  if (first.aimPoint && second.aimPoint) {
-    const numbers = [first.aimPoint.edgeNumber, second.aimPoint.edgeNumber];
-    return t('advice.window.aim', {
-      from: Math.min(...numbers).toFixed(1),
-      to: Math.max(...numbers).toFixed(1),
-    });
-  }
-  const thicknesses = [first.thickness ?? 0, second.thickness ?? 0];
-  const crossesFullBall = first.side !== second.side;
-  const rangeWidth = crossesFullBall
-    ? 2 - thicknesses[0] - thicknesses[1]
-    : Math.abs(thicknesses[1] - thicknesses[0]);
-  const width = (rangeWidth * 2 * BALL_RADIUS[game]).toFixed(1);
-  const denominator = getRangeDenominator(rangeWidth);
-  if (denominator === null) {
-    return t('advice.window.narrow', {width});
-  }
-  const [from, to] = [first, second].map(({side}, index) => {
-    const fraction = formatThickness(thicknesses[index], denominator);
-    return crossesFullBall
-      ? t('advice.picture.hitValue', {fraction, side: t(`advice.side.${side}`)})
-      : fraction;
-  });
-  return t('advice.window.thickness', {from, to, width});
+  const isOneSided =
+    first.aim.kind === 'ball' &&
+    second.aim.kind === 'ball' &&
+    first.aim.offset * second.aim.offset >= 0;
+  const describeEnd = (aim: Aim) =>
+    isOneSided && aim.kind === 'ball'
+      ? describeThickness(t, aim)
+      : describeAim(t, {aim, railScale});
+  const from = describeEnd(first.aim);
+  const to = describeEnd(second.aim);
+  return from === to
+    ? t('advice.window.single', {aim: from})
+    : t('advice.window.range', {from, to});
 }
 
-export function describeMisses(
+/** The miss beyond the end of a scoring window at `endIndex`. */
+export function describeMiss(
   t: Translate,
-  {misses}: MissExplanation,
-): string[] {
-  return misses.map(({aimPoint, hasKiss}, index) => {
-    const miss = aimPoint
-      ? t('advice.window.missedAim', {number: aimPoint.edgeNumber.toFixed(1)})
-      : t(index === 0 ? 'advice.window.thinner' : 'advice.window.thicker');
-    return hasKiss ? t('advice.window.kiss', {miss}) : miss;
-  });
+  miss: DescribedShot,
+  endIndex: number,
+): string {
+  const cause =
+    miss.aim.kind === 'rail'
+      ? t('advice.window.missedAim', {aim: describeAim(t, miss)})
+      : t(endIndex === 0 ? 'advice.window.thinner' : 'advice.window.thicker');
+  return `${cause}: ${describeOutcome(t, miss.outcome)}`;
 }

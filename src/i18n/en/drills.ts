@@ -29,6 +29,8 @@ export const drills = {
       'Cushion first, then catch the first ball on the rebound. The aim point sets the thickness.',
     ticky:
       'Slip in behind the first ball: cushion, ball, then the same cushion again.',
+    reverse:
+      'Use reverse spin into the first cushion. It turns into running spin on the opposite one.',
     doubleCushion:
       'Cross to the opposite cushion before turning the corner. Thickness sets the length.',
     direct:

@@ -22,6 +22,8 @@ export const drills: typeof en.drills = {
     oneRailBank:
       'Vào băng trước rồi bật ra chạm bi 1. Điểm ngắm quyết định độ dày.',
     ticky: 'Luồn vào sau bi 1: băng, bi, rồi lại chính băng đó.',
+    reverse:
+      'Đánh ép phê nghịch vào băng đầu. Sang băng đối diện, nó thành ép phê thuận.',
     doubleCushion:
       'Sang băng đối diện rồi mới vào góc. Độ dày quyết định đường bi dài hay ngắn.',
     direct: 'Chạm hai bi đỏ không qua băng. Hãy nhớ góc tách của bi đang lăn.',

@@ -40,7 +40,9 @@ export function ProblemGrid({
       key={lesson[0].id}
       style={[styles.lesson, {width: getSpanWidth(lesson.length)}]}>
       <AppText role="heading" bold compact>
-        {getPathTitle(t, lesson[0])}
+        {[...new Set(lesson.map(problem => getPathTitle(t, problem)))].join(
+          ' · ',
+        )}
       </AppText>
       <View style={styles.row}>
         {lesson.map(problem => (

@@ -5,7 +5,7 @@ import type {PlaybackScene} from '@/components/playback/usePlayback';
 import {AppText} from '@/components/ui/AppText';
 import type {MissExplanation} from '@/domain/playback/missExplanation';
 import {
-  describeMisses,
+  describeMiss,
   describeScoringWindow,
 } from '@/i18n/advice/describeScoringWindow';
 import {useTranslation} from '@/i18n/useTranslation';
@@ -22,7 +22,7 @@ interface MissesProps {
 
 export function MissLines({scene, explanation}: MissesProps) {
   const {colors} = useTheme();
-  return explanation.misses.map(({trail, endTime}, index) => (
+  return explanation.misses.map(({trail, endTime, endIndex: index}) => (
     <TrailLine
       key={index}
       testID="miss-path"
@@ -42,10 +42,10 @@ export function MissLegend({scene, explanation}: MissesProps) {
   return (
     <>
       <AppText size="small" bold>
-        {describeScoringWindow(t, scene.layout.game, explanation)}
+        {describeScoringWindow(t, scene.path, explanation.scoringWindow)}
       </AppText>
       <View style={styles.legend}>
-        {describeMisses(t, explanation).map((label, index) => (
+        {explanation.misses.map(({shot, endIndex: index}) => (
           <View key={index} style={styles.legend}>
             <Svg width={24} height={4}>
               <Path
@@ -56,7 +56,7 @@ export function MissLegend({scene, explanation}: MissesProps) {
                 strokeDasharray={DASH_PATTERNS[index]}
               />
             </Svg>
-            <AppText size="small">{label}</AppText>
+            <AppText size="small">{describeMiss(t, shot, index)}</AppText>
           </View>
         ))}
       </View>

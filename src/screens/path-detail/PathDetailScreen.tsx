@@ -30,7 +30,7 @@ export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
     usePathDetailViewModel(params);
   const {scene} = playback;
   const drawnExplanation = useDeferredValue(missExplanation);
-  const isSafety = path.shotPattern === 'safety';
+  const isSafety = 'isSafety' in path;
   const title = getPathTitle(t, path);
 
   const isShortScreen = useSafeAreaFrame().height < MIN_FIXED_ACTIONS_HEIGHT;

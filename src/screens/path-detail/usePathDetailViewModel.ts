@@ -16,8 +16,11 @@ export function usePathDetailViewModel(params: RouteParams['PathDetail']) {
     missExplanation,
     toggleMisses: () =>
       setMissExplanation(
-        missExplanation ? undefined : explainMisses(layout, path),
+        missExplanation || 'isSafety' in path
+          ? undefined
+          : explainMisses(layout, path),
       ),
-    openPractice: () => navigation.navigate('Practice', params),
+    openPractice: () =>
+      'rating' in path && navigation.navigate('Practice', {...params, path}),
   };
 }

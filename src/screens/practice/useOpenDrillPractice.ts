@@ -1,7 +1,8 @@
 import {CommonActions, useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
-import {findTaughtPath} from '@/domain/drills/course';
+import {getTaughtSeed} from '@/domain/drills/course';
 import type {DrillProblem} from '@/domain/drills/drillProblem';
+import {isSeedPath} from '@/engine';
 import {useAnalyzer} from '@/features/analysis/useAnalyzer';
 import {useGridLayout} from '@/features/locked-table/useGridLayout';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
@@ -45,9 +46,10 @@ export function useOpenDrillPractice(problem: DrillProblem) {
     abortController.current = new AbortController();
     const {signal} = abortController.current;
     const origin = {source: 'drill', problemId: problem.id} as const;
+    const seed = getTaughtSeed(origin, layout.tableSize);
     setIsAnalyzing(true);
-    const path = await analyzeLayout(layout, {signal}).then(
-      ({result}) => findTaughtPath(origin, result.paths),
+    const path = await analyzeLayout(layout, {seed, signal}).then(
+      ({result}) => result.paths.find(isSeedPath),
       () => undefined,
     );
     setIsAnalyzing(false);

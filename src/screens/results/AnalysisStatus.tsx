@@ -16,7 +16,7 @@ interface SummaryProps {
 }
 
 function CompleteSummary({
-  params: {layout, seedShot},
+  params: {layout, seed},
   viewModel: {analysis, featuredPath},
 }: SummaryProps) {
   const t = useTranslation();
@@ -24,7 +24,7 @@ function CompleteSummary({
   const handicap = useAppSelector(
     state => selectSettings(state).handicaps[layout.game],
   );
-  const {paths, safetyPath} = analysis.result;
+  const {paths, safety} = analysis.result;
   return (
     <View style={styles.status}>
       {paths.length === 0 && (
@@ -35,7 +35,7 @@ function CompleteSummary({
       <AppText size="small" color="textSecondary">
         {paths.length > 0
           ? t('results.rankedFor', {handicap})
-          : t(safetyPath ? 'results.playSafety' : 'results.noLegalShot')}
+          : t(safety ? 'results.playSafety' : 'results.noLegalShot')}
       </AppText>
       {isOpeningLayout(layout) && (
         <AppText size="small" color="textSecondary">
@@ -44,12 +44,12 @@ function CompleteSummary({
       )}
       {featuredPath && (
         <AppText size="small">
-          {t(seedShot ? 'results.sharedRoute' : 'drills.taughtPath', {
+          {t(seed ? 'results.sharedRoute' : 'drills.taughtPath', {
             rank: featuredPath.rank,
           })}
         </AppText>
       )}
-      {seedShot && !featuredPath && (
+      {seed && !featuredPath && (
         <AppText size="small" color="warning">
           {t('results.sharedRouteMisses')}
         </AppText>

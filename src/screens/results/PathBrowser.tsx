@@ -11,7 +11,7 @@ import {usePlayback} from '@/components/playback/usePlayback';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import type {PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine';
+import type {Path, Safety} from '@/engine';
 import {useTranslation} from '@/i18n/useTranslation';
 import {PathRow} from './PathRow';
 import {useStyles} from './styles';
@@ -20,7 +20,7 @@ import type {ResultsViewModel} from './useResultsViewModel';
 interface PathBrowserProps {
   layout: PlayerLayout;
   viewModel: ResultsViewModel;
-  selectedPath: Path;
+  selectedPath: Path | Safety;
   header: ReactNode;
 }
 
@@ -34,16 +34,16 @@ export function PathBrowser({
   const t = useTranslation();
   const styles = useStyles();
   const {shownPaths, nextPageSize, playedPath, setPlayedPath} = viewModel;
-  const {safetyPath} = viewModel.analysis.result;
+  const {safety} = viewModel.analysis.result;
   // The table takes a played path at once, and the rest of the screen follows.
-  const [animatedPath, setAnimatedPath] = useState<Path>();
+  const [animatedPath, setAnimatedPath] = useState<Path | Safety>();
   const {scene, status, togglePlay, replay} = usePlayback(
     layout,
     animatedPath ?? selectedPath,
   );
 
   const playPath = useCallback(
-    (path: Path) => {
+    (path: Path | Safety) => {
       scene.time.set(0);
       setAnimatedPath(path);
       startTransition(() => setPlayedPath(path));
@@ -53,12 +53,12 @@ export function PathBrowser({
   // The clock starts once the table has the new path, so that no frame of the old one plays.
   useEffect(() => animatedPath && replay(), [animatedPath, replay]);
 
-  const renderRow = (path: Path) => (
+  const renderRow = (path: Path | Safety) => (
     <PathRow
-      key={path.routeKey}
+      key={'routeKey' in path ? path.routeKey : 'safety'}
       layout={layout}
       path={path}
-      isSelected={path.routeKey === selectedPath.routeKey}
+      isSelected={path === selectedPath}
       playbackStatus={path === playedPath ? status : 'paused'}
       onPlay={path === playedPath ? togglePlay : playPath}
       onOpen={viewModel.openPath}
@@ -78,12 +78,12 @@ export function PathBrowser({
             onPress={viewModel.showNextPage}
           />
         )}
-        {safetyPath && shownPaths.length > 0 && (
+        {safety && shownPaths.length > 0 && (
           <AppText size="small" color="warning">
             {t('results.unlikely')}
           </AppText>
         )}
-        {safetyPath && renderRow(safetyPath)}
+        {safety && renderRow(safety)}
       </ScrollView>
       <AppText size="caption" color="textSecondary" centered compact>
         {t('results.notice')}

@@ -3,7 +3,7 @@ import {PlayButton} from '@/components/playback/PlayButton';
 import type {Playback} from '@/components/playback/usePlayback';
 import {Card, useCardStyles} from '@/components/ui/Card';
 import {Touchable} from '@/components/ui/Touchable';
-import type {Path} from '@/engine';
+import type {Path, Safety} from '@/engine';
 import {describeRoute, getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {PathSummary, type PathSummaryProps} from './PathSummary';
@@ -12,8 +12,8 @@ import {useStyles} from './styles';
 interface PathRowProps extends PathSummaryProps {
   isSelected: boolean;
   playbackStatus: Playback['status'];
-  onOpen: (path: Path) => void;
-  onPlay: (path: Path) => void;
+  onOpen: (path: Path | Safety) => void;
+  onPlay: (path: Path | Safety) => void;
   onPressChange?: (isPressed: boolean) => void;
 }
 

@@ -5,8 +5,13 @@ import {TrailLine} from '@/components/playback/TrailLine';
 import {AppText} from '@/components/ui/AppText';
 import type {PlayerLayout} from '@/domain/layout';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
-import type {Path} from '@/engine';
-import {formatEstimate, getPathTitle} from '@/i18n/advice/describePath';
+import type {Path, Safety} from '@/engine';
+import {getPathTitle} from '@/i18n/advice/describePath';
+import {
+  describeDifficulty,
+  describeSafety,
+  formatEstimate,
+} from '@/i18n/advice/describeRating';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useStyles} from './styles';
 
@@ -14,7 +19,7 @@ const THUMBNAIL_WIDTH = 88;
 
 export interface PathSummaryProps {
   layout: PlayerLayout;
-  path: Path;
+  path: Path | Safety;
 }
 
 export const PathSummary = memo(function PathSummaryComponent({
@@ -23,7 +28,7 @@ export const PathSummary = memo(function PathSummaryComponent({
 }: PathSummaryProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const {cueTrail, routeEndTime} = createShotPlayback(layout, path.shot);
+  const {cueTrail, routeEndTime} = createShotPlayback(layout, path);
   const thumbnail = (
     <TableThumbnail layout={layout} width={THUMBNAIL_WIDTH}>
       <TrailLine
@@ -34,14 +39,14 @@ export const PathSummary = memo(function PathSummaryComponent({
       />
     </TableThumbnail>
   );
-  if (path.shotPattern === 'safety') {
+  if ('isSafety' in path) {
     return (
       <>
         {thumbnail}
         <View style={styles.fill}>
           <AppText bold>{getPathTitle(t, path)}</AppText>
           <AppText size="small" color="textSecondary">
-            {t('advice.safetyNote')}
+            {describeSafety(t, path)}
           </AppText>
         </View>
       </>
@@ -80,8 +85,8 @@ export const PathSummary = memo(function PathSummaryComponent({
           </View>
         </View>
         <AppText size="small" color="textSecondary">
-          <AppText bold>{formatEstimate(path.successEst)}</AppText> ·{' '}
-          {t(`advice.band.${path.difficultyBand}`)}
+          <AppText bold>{formatEstimate(path.rating.successEst)}</AppText> ·{' '}
+          {describeDifficulty(t, path.rating)}
         </AppText>
         {path.variantOfRank !== undefined && (
           <AppText size="caption" color="textSecondary">

@@ -1,6 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import type {AnalysisResult} from '@/engine';
-import type {Shot} from '@/engine/physics/types';
+import type {AnalysisResult, Seed} from '@/engine';
 import type {TableLayout} from '@/engine/table/types';
 import {useAnalyzer} from '@/features/analysis/useAnalyzer';
 
@@ -20,7 +19,7 @@ const INITIAL_STATE: AnalysisState = {
 };
 
 /** Runs one analysis for as long as the component is mounted. */
-export function useAnalysis(layout: TableLayout, seedShot?: Shot) {
+export function useAnalysis(layout: TableLayout, seed?: Seed) {
   const analyzeLayout = useAnalyzer();
   const [state, setState] = useState(INITIAL_STATE);
   const abortController = useRef<AbortController>(null);
@@ -44,7 +43,7 @@ export function useAnalysis(layout: TableLayout, seedShot?: Shot) {
     }
 
     analyzeLayout(layout, {
-      seedShot,
+      seed,
       signal: controller.signal,
       onProgress(progress, getResult) {
         publishProgress = () =>
@@ -64,7 +63,7 @@ export function useAnalysis(layout: TableLayout, seedShot?: Shot) {
       isCurrent = false;
       controller.abort();
     };
-  }, [analyzeLayout, layout, seedShot]);
+  }, [analyzeLayout, layout, seed]);
 
   return {state, cancelAnalysis: () => abortController.current?.abort()};
 }

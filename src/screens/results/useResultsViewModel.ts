@@ -1,6 +1,6 @@
-import {startTransition, useCallback, useState} from 'react';
-import {findTaughtPath} from '@/domain/drills/course';
-import type {Path} from '@/engine';
+import {startTransition, useCallback, useMemo, useState} from 'react';
+import {getTaughtSeed} from '@/domain/drills/course';
+import {isSeedPath, type Path, type Safety} from '@/engine';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 import {useAnalysis} from './useAnalysis';
 
@@ -12,11 +12,18 @@ export type ResultsViewModel = ReturnType<typeof useResultsViewModel>;
 export function useResultsViewModel({
   layout,
   origin,
-  seedShot,
+  seed,
 }: RouteParams['Results']) {
   const navigation = useAppNavigation();
-  const {state: latestAnalysis, cancelAnalysis} = useAnalysis(layout, seedShot);
-  const [playedPath, setPlayedPath] = useState<Path>();
+  const taughtSeed = useMemo(
+    () => getTaughtSeed(origin, layout.tableSize),
+    [origin, layout.tableSize],
+  );
+  const {state: latestAnalysis, cancelAnalysis} = useAnalysis(
+    layout,
+    seed ?? taughtSeed,
+  );
+  const [playedPath, setPlayedPath] = useState<Path | Safety>();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   // Rows do not change under a finger, so a press opens the path that its row showed.
@@ -26,11 +33,9 @@ export function useResultsViewModel({
     setAnalysis(latestAnalysis);
   }
 
-  const {paths, safetyPath, seedRouteKey} = analysis.result;
+  const {paths, safety} = analysis.result;
   /** The path that the user came for: a shared one, or the one that a drill teaches. */
-  const featuredPath =
-    paths.find(({routeKey}) => routeKey === seedRouteKey) ??
-    findTaughtPath(origin, paths);
+  const featuredPath = paths.find(isSeedPath);
   const shownPaths = paths.filter(
     (path, index) => index < rowCount || path === featuredPath,
   );
@@ -43,13 +48,14 @@ export function useResultsViewModel({
     nextPageSize: Math.min(paths.length - shownPaths.length, ROWS_PER_PAGE),
     showNextPage: () =>
       startTransition(() => setRowCount(rowCount + ROWS_PER_PAGE)),
-    selectedPath: playedPath ?? featuredPath ?? paths.at(0) ?? safetyPath,
+    selectedPath: playedPath ?? featuredPath ?? paths.at(0) ?? safety,
     playedPath,
     setPlayedPath,
     setIsRowPressed:
       analysis.status === 'running' ? setIsRowPressed : undefined,
     openPath: useCallback(
-      (path: Path) => navigation.navigate('PathDetail', {layout, origin, path}),
+      (path: Path | Safety) =>
+        navigation.navigate('PathDetail', {layout, origin, path}),
       [navigation, layout, origin],
     ),
   };

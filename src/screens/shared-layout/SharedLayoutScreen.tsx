@@ -5,7 +5,7 @@ import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Card, useCardStyles} from '@/components/ui/Card';
 import {Screen} from '@/components/ui/Screen';
-import {getLayoutHash} from '@/domain/share/shareCode';
+import {getLayoutHash} from '@/domain/share/layoutCode';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {describeSetup} from '@/i18n/describeSetup';
 import {useTranslation} from '@/i18n/useTranslation';
@@ -17,9 +17,10 @@ import {useSharedLayoutViewModel} from './useSharedLayoutViewModel';
 export function SharedLayoutScreen({route}: ScreenProps<'SharedLayout'>) {
   const t = useTranslation();
   const cardStyles = useCardStyles();
-  const {layout, rank} = route.params;
-  const {notation, isSaving, setIsSaving, openLayout} =
-    useSharedLayoutViewModel(route.params);
+  const {layout, shot} = route.params;
+  const {isSaving, setIsSaving, openLayout} = useSharedLayoutViewModel(
+    route.params,
+  );
 
   return (
     <Screen title={t('share.sharedLayout')}>
@@ -28,9 +29,12 @@ export function SharedLayoutScreen({route}: ScreenProps<'SharedLayout'>) {
           {describeSetup(t, layout)} ·{' '}
           {t('share.cueBall', {ball: t(`common.ball.${layout.cueColor}`)})}
         </AppText>
-        {notation && rank !== undefined && (
+        {shot?.rank !== undefined && (
           <AppText size="small" compact>
-            {t('share.senderPath', {rank, title: getPathTitle(t, notation)})}
+            {t('share.senderPath', {
+              rank: shot.rank,
+              title: getPathTitle(t, shot),
+            })}
           </AppText>
         )}
       </Card>

@@ -1,7 +1,6 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useAppDispatch} from '@/data/hooks';
 import {layoutOpened} from '@/data/table/tableSlice';
-import {replaySharedShot} from '@/domain/share/replaySharedShot';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 
 export function useSharedLayoutViewModel({
@@ -11,10 +10,6 @@ export function useSharedLayoutViewModel({
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [isSaving, setIsSaving] = useState(false);
-  const notation = useMemo(
-    () => shot && replaySharedShot(layout, shot)?.notation,
-    [layout, shot],
-  );
 
   function openLayout() {
     // The second press of a double tap arrives after the screen has lost focus.
@@ -27,10 +22,10 @@ export function useSharedLayoutViewModel({
       navigation.navigate('Results', {
         layout,
         origin: {source: 'shared'},
-        seedShot: shot,
+        seed: shot,
       });
     }
   }
 
-  return {notation, isSaving, setIsSaving, openLayout};
+  return {isSaving, setIsSaving, openLayout};
 }

@@ -1,4 +1,5 @@
-import {analyzeLayout, runAnalysisTask} from '@/engine';
+import {analyzeLayout, createAnalysis, runAnalysisTask} from '@/engine';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {analyzeWithTimeLimit} from '../analyzeWithTimeLimit';
 
@@ -8,6 +9,7 @@ const request = {
     tableSize: 'large',
     balls: getStartingBalls('3cushion', 'large'),
   },
+  profile: createTableProfile({game: '3cushion', tableSize: 'large'}),
   handicap: 20,
 } as const;
 
@@ -19,7 +21,7 @@ async function startHangingAnalysis(signal?: AbortSignal) {
     const runTask = async task =>
       hasPath ? new Promise(() => reportHang()) : runAnalysisTask(task);
     outcome = analyzeWithTimeLimit(
-      request,
+      createAnalysis(request),
       {threadCount: 1, runTask},
       {
         signal,
@@ -38,7 +40,9 @@ test('a finished analysis is complete and leaves no timer', async () => {
     threadCount: 3,
     runTask: async task => runAnalysisTask(task),
   };
-  expect(await analyzeWithTimeLimit(request, threads, {})).toEqual({
+  expect(
+    await analyzeWithTimeLimit(createAnalysis(request), threads, {}),
+  ).toEqual({
     result: analyzeLayout(request),
     isPartial: false,
   });
@@ -69,7 +73,7 @@ test('a failed thread rejects', async () => {
     threadCount: 2,
     runTask: () => Promise.reject(new Error('Thread failed')),
   };
-  await expect(analyzeWithTimeLimit(request, threads, {})).rejects.toThrow(
-    'Thread failed',
-  );
+  await expect(
+    analyzeWithTimeLimit(createAnalysis(request), threads, {}),
+  ).rejects.toThrow('Thread failed');
 });

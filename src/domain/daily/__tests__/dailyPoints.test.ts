@@ -1,11 +1,11 @@
-import * as parameters from '@/engine/physics/parameters';
+import * as parameters from '@/engine/physics/tableProfile';
 import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
 import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
 import {validateLayout} from '@/engine/table/validateLayout';
 import {shiftDateKey} from '../../practice/dateKeys';
 import {createLayoutVariants, generateDailyPoints} from '../dailyPoints';
 import * as fixedShots from '../fixedShots';
-import {createSeededRandom} from '../seededRandom';
+import {createSeededRandom} from '../../seededRandom';
 import pinnedLayouts from './pinnedLayouts.json';
 
 const PINNED_DATES = Object.keys(pinnedLayouts);
@@ -17,18 +17,16 @@ function generatePinnedDates() {
 }
 
 function perturbPhysicsConstants(seed, ratio) {
-  const {getPhysicsParameters} = parameters;
-  jest
-    .spyOn(parameters, 'getPhysicsParameters')
-    .mockImplementation((game, tableSize) => {
-      const {tableLength, tableWidth, ballRadius, ...constants} =
-        getPhysicsParameters(game, tableSize);
-      const randomIndex = createSeededRandom(seed);
-      for (const name of Object.keys(constants)) {
-        constants[name] *= randomIndex(2) ? 1 + ratio : 1 - ratio;
-      }
-      return {...constants, tableLength, tableWidth, ballRadius};
-    });
+  const {createTableProfile} = parameters;
+  jest.spyOn(parameters, 'createTableProfile').mockImplementation(setup => {
+    const {tableLength, tableWidth, ballRadius, ...constants} =
+      createTableProfile(setup);
+    const randomIndex = createSeededRandom(seed);
+    for (const name of Object.keys(constants)) {
+      constants[name] *= randomIndex(2) ? 1 + ratio : 1 - ratio;
+    }
+    return {...constants, tableLength, tableWidth, ballRadius};
+  });
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,6 +1,9 @@
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import {BALL_RADIUS, getDistance} from '@/engine/table/dimensions';
 import {getStartingBalls} from '@/engine/table/startingSpots';
+import {getRailLabels} from '@/i18n/advice/describeDiamonds';
+import {createTranslator} from '@/i18n/translator';
 import {fitViewport, toScreenPoint} from '../../diagram/geometry';
 import {createBallRotation, getDotDirections} from '../ballRotation';
 import {createMarkers} from '../markers';
@@ -21,7 +24,7 @@ import {createSamplePaths} from './samplePaths';
 
 const samples = createSamplePaths(5).map(sample => ({
   ...sample,
-  playback: createShotPlayback(sample.layout, sample.path.shot),
+  playback: createShotPlayback(sample.layout, sample.path),
 }));
 
 function doBoxesOverlap(first, second) {
@@ -41,12 +44,14 @@ function createFreeShotSegments(
     tableSize: 'large',
     balls: getStartingBalls('3cushion', 'large'),
   } as const;
-  return createShotPlayback(layout, {
+  const shot = {
     directionDegrees,
     speedMetersPerSecond: 1.5,
     tipOffsetX,
     tipOffsetY,
-  }).cueTrail.segments;
+  };
+  return createShotPlayback(layout, {shot, profile: createTableProfile(layout)})
+    .cueTrail.segments;
 }
 
 test('a path numbers its cushions from 1 and has one scoring contact', () => {
@@ -57,7 +62,7 @@ test('a path numbers its cushions from 1 and has one scoring contact', () => {
       .map(({cushionCount}) => cushionCount);
     expect(cushionNumbers).toEqual(path.cushions.map((_, index) => index + 1));
     expect(playback.contacts.filter(({kind}) => kind === 'point')).toHaveLength(
-      path.shotPattern === 'safety' ? 0 : 1,
+      path.isSafety ? 0 : 1,
     );
   }
 });
@@ -97,9 +102,16 @@ test.each([
         width: diameter,
         height: diameter,
       }));
-      const boxes = createMarkers(layout, playback, path, viewport).map(
-        ({position, size}) => ({...toScreenPoint(position, viewport), ...size}),
-      );
+      const boxes = createMarkers(
+        layout,
+        playback,
+        path.aim,
+        getRailLabels(createTranslator('en'), path),
+        viewport,
+      ).map(({position, size}) => ({
+        ...toScreenPoint(position, viewport),
+        ...size,
+      }));
       const overlappingBoxes = boxes.filter((box, index) =>
         [...boxes.slice(0, index), ...ballBoxes].some(other =>
           doBoxesOverlap(box, other),

@@ -1,4 +1,5 @@
 import {analyzeLayout} from '@/engine';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import {GAMES} from '@/engine/table/types';
 import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
 import {DEFAULT_HANDICAPS} from '../../handicap/handicap';
@@ -8,11 +9,12 @@ export function createSamplePaths(layoutCount: number) {
   return GAMES.flatMap(game => generateLayouts(game, layoutCount, 31)).flatMap(
     tableLayout => {
       const layout = {...tableLayout, cueColor: 'white' as const};
-      const {paths, safetyPath} = analyzeLayout({
+      const {paths, safety} = analyzeLayout({
         layout,
+        profile: createTableProfile(layout),
         handicap: DEFAULT_HANDICAPS[layout.game],
       });
-      return paths.concat(safetyPath ?? []).map(path => ({layout, path}));
+      return paths.concat(safety ?? []).map(path => ({layout, path}));
     },
   );
 }

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import {createShot, SPEED_LEVELS, TIP_POSITIONS} from '@/engine/notation/grids';
+import {analyzeLayout} from '@/engine';
+import {
+  generateRequests,
+  getTargets,
+} from '@/engine/analysis/__tests__/analysisFixtures';
+import {createCalibratedProfile} from '@/engine/calibration/tableFactors';
+import {SPEED_LEVELS, TIP_POSITIONS} from '@/engine/notation/cueAction';
+import {findNearestAim} from '@/engine/notation/instruction';
 import {GAME_BALL_IDS, getDistance} from '@/engine/table/dimensions';
 import {GAMES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
@@ -7,7 +14,8 @@ import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
 import {CUE_COLORS} from '../../layout';
 import {separateBalls} from '../../placement/separateBalls';
 import {appendChecksum} from '../base36';
-import {decodeShareCode, encodeShareCode, getLayoutHash} from '../shareCode';
+import {getLayoutHash} from '../layoutCode';
+import {decodeShareCode, encodeShareCode} from '../shareCode';
 import {extractShareCode, getAppLink, getPageLink} from '../shareLink';
 
 fc.configureGlobal({seed: 7, numRuns: 500});
@@ -23,21 +31,38 @@ const layouts = fc
   )
   .map(([layout, cueColor]) => ({...layout, cueColor}));
 
-const shots = fc
-  .tuple(
-    fc.double({min: -720, max: 720, noNaN: true}),
-    fc.constantFrom(...TIP_POSITIONS),
-    fc.constantFrom(...SPEED_LEVELS),
-  )
-  .map(([direction, tip, speed]) => createShot(direction, {...tip, speed}));
+function arbitraryShot(layout) {
+  return fc
+    .tuple(
+      fc.nat(35_999).map(step => findNearestAim(layout, step / 100)),
+      fc.constantFrom(...TIP_POSITIONS),
+      fc.constantFrom(...SPEED_LEVELS[layout.game]),
+      fc.constantFrom({}, {isSafety: true}, {rank: 1}, {rank: 500}),
+      fc.constantFrom(undefined, {
+        cushionRestitution: 0.968,
+        cushionFriction: 1.2,
+      }),
+    )
+    .map(([aim, tip, speed, role, factors]) => ({
+      aim,
+      ...tip,
+      speed,
+      ...role,
+      profile: createCalibratedProfile(layout, factors),
+    }));
+}
 
-const contents = fc.record(
-  {
-    layout: layouts,
-    path: fc.record({shot: shots, rank: fc.integer({min: 1, max: 500})}),
-    contentHash: fc.stringMatching(/^[0-9a-f]{24}$/),
-  },
-  {requiredKeys: ['layout']},
+const contentHashes = fc.stringMatching(/^[0-9a-f]{24}$/);
+const contents = layouts.chain(layout =>
+  fc.record(
+    {
+      layout: fc.constant(layout),
+      language: fc.constantFrom('en', 'ko', 'vi'),
+      shot: arbitraryShot(layout),
+      contentHash: contentHashes,
+    },
+    {requiredKeys: ['layout', 'language']},
+  ),
 );
 const codes = contents.map(encodeShareCode);
 
@@ -53,33 +78,25 @@ function replaceCharacter(text, offset, character) {
 test('a link keeps the layout, the shot, the rank and the picture', () => {
   fc.assert(
     fc.property(contents, content => {
-      const {layout, path, contentHash} = content;
+      const {layout, language, shot, contentHash} = content;
       const code = encodeShareCode(content);
       const decoded = decodeShareCode(code);
 
-      expect(code).toMatch(/^[0-9a-z]{26,67}$/);
+      expect(code).toMatch(/^[0-9a-z]{34,99}$/);
       expect(decoded.layout).toEqual({...layout, balls: expect.any(Array)});
       layout.balls.forEach(ball => {
         const decodedBall = decoded.layout.balls.find(({id}) => id === ball.id);
-        expect(getDistance(ball, decodedBall)).toBeLessThan(1.5);
+        expect(getDistance(ball, decodedBall)).toBeLessThan(0.05);
       });
       validateLayout(decoded.layout);
       expect(decoded.contentHash).toBe(contentHash);
       expect(decoded.layoutHash).toBe(getLayoutHash(layout));
       expect(decoded.layoutHash).toMatch(/^[0-9a-f]{16,64}$/);
-      expect(decoded.path).toEqual(
-        path && {
-          rank: path.rank,
-          shot: {...path.shot, directionDegrees: expect.any(Number)},
-        },
-      );
-      const turnCount = path
-        ? (decoded.path.shot.directionDegrees - path.shot.directionDegrees) /
-          360
-        : 0;
-      expect(Math.abs(turnCount - Math.round(turnCount)) * 360).toBeLessThan(
-        0.001,
-      );
+      expect(decoded).toMatchObject({language, ...(shot && {shot})});
+      expect([decoded.shot?.rank, decoded.shot?.isSafety]).toEqual([
+        shot?.rank,
+        shot?.isSafety,
+      ]);
     }),
   );
 });
@@ -98,9 +115,36 @@ test('a version 1 link keeps its meaning', () => {
         {id: 'obj2', x: 710, y: 710},
       ],
     },
-    path: {shot: createShot(8.5, {tipX: 1, tipY: 1.5, speed: 3}), rank: 1},
+    language: '',
+    shot: expect.objectContaining({
+      shotPattern: 'outsideAngle',
+      tipX: 1,
+      tipY: 1.5,
+      speed: 3,
+      rank: 1,
+    }),
     layoutHash: '42c62108522c62c62c6',
   });
+});
+
+test.each([
+  '1407h0xx09l0y60fm0y1s6uxva2703pcc360f4f59a9cf3a514c8460skgn62',
+  '181hb0nx1h30m30cq0w90l20r4s460e54301icd2rc',
+])('the version 1 shot among close balls in %s scores', code => {
+  expect(decodeShareCode(code).shot.outcome.kind).toBe('scored');
+});
+
+test('every path makes the same contacts after a round trip', () => {
+  for (const request of generateRequests(5, 9)) {
+    for (const shot of analyzeLayout(request).paths) {
+      const code = encodeShareCode({
+        layout: request.layout,
+        language: 'en',
+        shot,
+      });
+      expect(getTargets(decodeShareCode(code).shot)).toEqual(getTargets(shot));
+    }
+  }
 });
 
 test('four balls pressed together, even in a corner, are valid after rounding', () => {
@@ -123,7 +167,9 @@ test('four balls pressed together, even in a corner, are valid after rounding', 
           }))
           .reverse(),
       });
-      const decodedLayout = decodeShareCode(encodeShareCode({layout})).layout;
+      const decodedLayout = decodeShareCode(
+        encodeShareCode({layout, language: 'en'}),
+      ).layout;
       validateLayout(decodedLayout);
       decodedLayout.balls.forEach((ball, index) =>
         expect(getDistance(ball, layout.balls[3 - index])).toBeLessThan(1.5),
@@ -161,7 +207,7 @@ test('what a messenger adds to a link is ignored', () => {
   );
 });
 
-test('every truncation of a link is refused', () => {
+test('every truncation of a link is rejected', () => {
   fc.assert(
     fc.property(codes.map(getAppLink), link => {
       for (let length = 0; length < link.length; length++) {
@@ -172,7 +218,7 @@ test('every truncation of a link is refused', () => {
   );
 });
 
-test('a changed, removed or added character is refused', () => {
+test('a changed, removed or added character is rejected', () => {
   const replacements = fc.string({
     unit: fc.constantFrom(...DIGITS, ...'AZ-%. '),
     maxLength: 2,
@@ -187,7 +233,7 @@ test('a changed, removed or added character is refused', () => {
   );
 });
 
-test('a forged code with a correct checksum is refused or gives a valid layout', () => {
+test('a forged code with a correct checksum is rejected or decodes to a valid layout', () => {
   fc.assert(
     fc.property(
       codes,
@@ -213,12 +259,12 @@ test.each([
   ['a tip past the miscue limit', `${OPENING_PAYLOAD}s06k468801`],
   ['an unknown section', `${OPENING_PAYLOAD}x1`],
   ['10,000 characters', '1'.repeat(10_000)],
-])('a code with %s is refused', (_, payload) => {
+])('a code with %s is rejected', (_, payload) => {
   expect(decodeShareCode(appendChecksum(payload))).toEqual(DAMAGED);
 });
 
 test('a later version is told apart from damage', () => {
-  expect(decodeShareCode(appendChecksum('2anyformat'))).toEqual({
+  expect(decodeShareCode(appendChecksum('3anyformat'))).toEqual({
     error: 'newerVersion',
   });
 });

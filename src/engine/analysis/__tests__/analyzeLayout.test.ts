@@ -1,20 +1,28 @@
-import {createShot} from '../../notation/grids';
+import {createShot} from '../../notation/cueAction';
 import {getRoute} from '../../notation/route';
 import {simulateShot} from '../../physics/simulateShot';
-import {isLegalShot} from '../../rules/fouls';
-import {getRouteContacts, hasKiss, isScoringShot} from '../../rules/scoring';
+import {createTableProfile} from '../../physics/tableProfile';
+import {findFoul} from '../../rules/fouls';
+import {getRouteContacts, findKiss, isScoringShot} from '../../rules/scoring';
+import {describeInstruction, isScoring} from '../../skill/describeInstruction';
 import {getStartingBalls} from '../../table/startingSpots';
 import {TABLE_SIZES} from '../../table/types';
 import {analyzeLayout} from '../analyzeLayout';
-import {createRequest, generateRequests, getTargets} from './analysisFixtures';
+import {isSeedPath} from '../types';
+import {
+  createLayoutRequest,
+  createRequest,
+  generateRequests,
+  getTargets,
+} from './analysisFixtures';
 
 function analyzeOpening(game, tableSize, handicap) {
   const balls = getStartingBalls(game, tableSize);
-  return analyzeLayout({layout: {game, tableSize, balls}, handicap});
+  return analyzeLayout(createLayoutRequest({game, tableSize, balls}, handicap));
 }
 
-describe.each(generateRequests(5, 3))('generated layout %#', request => {
-  const {layout} = request;
+describe.each(generateRequests(5, 4))('generated layout %#', request => {
+  const {layout, profile} = request;
   let paths;
   beforeAll(() => {
     paths = analyzeLayout(request).paths;
@@ -23,10 +31,10 @@ describe.each(generateRequests(5, 3))('generated layout %#', request => {
   test('every path scores on replay, legally and without a kiss', () => {
     expect(paths.length).toBeGreaterThan(0);
     for (const path of paths) {
-      const {contacts} = simulateShot(layout, path.shot);
+      const {contacts} = simulateShot(layout, path.shot, profile);
       expect(isScoringShot(layout.game, contacts)).toBe(true);
-      expect(isLegalShot(layout, path.shot, contacts)).toBe(true);
-      expect(hasKiss(layout.game, contacts)).toBe(false);
+      expect(findFoul(layout, path.shot, contacts)).toBeUndefined();
+      expect(findKiss(layout, contacts)).toBeUndefined();
       expect(path.contacts).toEqual(getRouteContacts(layout.game, contacts));
     }
   });
@@ -38,7 +46,7 @@ describe.each(generateRequests(5, 3))('generated layout %#', request => {
   });
 
   test('ranks run from 1 and no estimate is 0 or 1', () => {
-    paths.forEach(({rank, successEst}, index) => {
+    paths.forEach(({rank, rating: {successEst}}, index) => {
       expect(rank).toBe(index + 1);
       expect(successEst).toBeGreaterThan(0);
       expect(successEst).toBeLessThan(1);
@@ -56,7 +64,7 @@ describe.each(generateRequests(5, 3))('generated layout %#', request => {
         ],
         [...cushionsBefore, ...cushionsAfter].slice(0, 3),
         path.cushions.length >= 5,
-        layout.game === '4ball' && path.stroke,
+        layout.game === '4ball' && path.shotPattern,
       ].join();
     });
     expect(new Set(routes).size).toBe(paths.length);
@@ -91,29 +99,15 @@ describe.each(TABLE_SIZES)('the opening on the %s table', tableSize => {
 });
 
 test('a natural 4-Ball carom leads, played softly and without side spin', () => {
-  const request = createRequest(
-    '4ball',
-    'small',
-    [600, 600],
-    [1100, 600],
-    [300, 150],
-    [1350, 800],
-  );
+  const request = createRequest('small', '600,600 1100,600 300,150 1350,800');
   const [best] = analyzeLayout(request).paths;
   expect(getTargets(best)).toEqual(['obj1', 'red2']);
-  expect(best).toMatchObject({tipX: 0, difficultyBand: 'suited'});
+  expect(best).toMatchObject({tipX: 0, rating: {difficultyBand: 'suited'}});
   expect(best.speed).toBeLessThanOrEqual(2);
 });
 
 test('a draw on the route of the natural carom is marked as its variant', () => {
-  const request = createRequest(
-    '4ball',
-    'small',
-    [800, 600],
-    [1100, 600],
-    [300, 150],
-    [1300, 800],
-  );
+  const request = createRequest('small', '800,600 1100,600 300,150 1300,800');
   const [best, ...others] = analyzeLayout(request).paths;
   const draw = others.find(
     path =>
@@ -126,55 +120,38 @@ test('a draw on the route of the natural carom is marked as its variant', () => 
 });
 
 test('a stronger player gets another order and higher estimates', () => {
-  const {layout} = createRequest(
-    '3cushion',
-    'large',
-    [900, 400],
-    [2000, 900],
-    [500, 1100],
-  );
+  const request = createRequest('large', '900,400 2000,900 500,1100');
   const [beginner, expert] = [10, 40].map(handicap =>
-    analyzeLayout({layout, handicap}).paths.slice(0, 5),
+    analyzeLayout({...request, handicap}).paths.slice(0, 5),
   );
   expect(expert.map(path => path.routeKey)).not.toEqual(
     beginner.map(path => path.routeKey),
   );
-  expect(expert[0].successEst).toBeGreaterThan(beginner[0].successEst + 0.15);
+  expect(expert[0].rating.successEst).toBeGreaterThan(
+    beginner[0].rating.successEst + 0.15,
+  );
 });
 
 describe('a safety', () => {
   test("touches one red and not the opponent's ball, which guards the other", () => {
-    const request = createRequest(
-      '4ball',
-      'small',
-      [110, 35],
-      [196, 51],
-      [145, 117],
-      [2234, 1092],
-    );
-    const {safetyPath} = analyzeLayout(request);
-    const {contacts} = simulateShot(request.layout, safetyPath.shot);
-    expect(safetyPath).toMatchObject({rank: 0, shotPattern: 'safety'});
-    expect(isLegalShot(request.layout, safetyPath.shot, contacts)).toBe(true);
+    const request = createRequest('small', '110,35 196,51 145,117 2234,1092');
+    const {safety, isChanceLow} = analyzeLayout(request);
+    expect(isChanceLow).toBe(true);
+    expect(getTargets(safety)).not.toContain('obj2');
     expect(
-      ['obj1', 'red2'].filter(id => getTargets(safetyPath).includes(id)),
+      ['obj1', 'red2'].filter(id => getTargets(safety).includes(id)),
     ).toHaveLength(1);
   });
 
   test('is not offered beside a likely path', () => {
-    expect(analyzeOpening('3cushion', 'medium', 20).safetyPath).toBeUndefined();
+    expect(analyzeOpening('3cushion', 'medium', 20).safety).toBeUndefined();
   });
 
   test('is absent, like any path, when every direction is a foul', () => {
-    const request = createRequest(
-      '3cushion',
-      'large',
-      [30.75, 30.75],
-      [74.5, 74.5],
-      [2000, 700],
-    );
+    const request = createRequest('large', '30.75,30.75 74.5,74.5 2000,700');
     expect(analyzeLayout(request)).toEqual({
       paths: [],
+      isChanceLow: true,
       simulationCount: expect.any(Number),
     });
   });
@@ -182,47 +159,44 @@ describe('a safety', () => {
 
 describe('a seed shot', () => {
   const request = createRequest(
-    '3cushion',
     'medium',
-    [700.4, 300.4],
-    [1020.6, 520.6],
-    [1900.4, 1000.5],
+    '700.4,300.4 1020.6,520.6 1900.4,1000.5',
   );
 
-  test("lists the sender's route and stroke after the balls are rounded", () => {
-    const {routeKey, tipX, tipY, speed, shot} = analyzeLayout(request).paths[3];
-    const balls = request.layout.balls.map(({id, x, y}) => ({
-      id,
-      x: Math.round(x),
-      y: Math.round(y),
-    }));
-    const result = analyzeLayout({
-      layout: {...request.layout, balls},
-      handicap: 8,
-      seedShot: shot,
+  test("is listed with its own instruction, whatever the player's handicap", () => {
+    const seed = analyzeLayout(request).paths[9];
+    const {paths} = analyzeLayout({...request, handicap: 8, seed});
+    expect(paths.find(isSeedPath)).toMatchObject({
+      shot: seed.shot,
+      isRefined: true,
     });
-    expect(result.seedRouteKey).toBe(routeKey);
-    expect(result.paths.find(path => path.routeKey === routeKey)).toMatchObject(
-      {tipX, tipY, speed},
+  });
+
+  test('from another table is listed by its route, with an instruction that scores on this one', () => {
+    const profile = createTableProfile(request.layout, {
+      cushionRestitution: 0.83,
+      cushionFriction: 0.26,
+    });
+    const seed = analyzeLayout({...request, profile}).paths.find(
+      path =>
+        !isScoring(describeInstruction(request.layout, request.profile, path)),
     );
+    const path = analyzeLayout({...request, seed}).paths.find(isSeedPath);
+    expect(path.profile).toEqual(request.profile);
+    expect(getTargets(path).slice(0, 4)).toEqual(getTargets(seed).slice(0, 4));
   });
 
   test('that does not score changes no path', () => {
-    const seedShot = createShot(180, {tipX: 0, tipY: 0, speed: 1});
-    const result = analyzeLayout({...request, seedShot});
-    expect(result.seedRouteKey).toBeUndefined();
-    expect(result.paths).toEqual(analyzeLayout(request).paths);
+    const aim = {kind: 'rail', cushion: 'left', points: 10};
+    const seed = {aim, tipX: 0, tipY: 0, speed: 1, profile: request.profile};
+    expect(analyzeLayout({...request, seed}).paths).toEqual(
+      analyzeLayout(request).paths,
+    );
   });
 });
 
-test('an invalid request is refused with its cause', () => {
-  const overlapping = createRequest(
-    '3cushion',
-    'large',
-    [500, 500],
-    [510, 500],
-    [900, 900],
-  );
+test('an invalid request throws with its cause', () => {
+  const overlapping = createRequest('large', '500,500 510,500 900,900');
   expect(() => analyzeLayout(overlapping)).toThrow(/obj1/);
   expect(() => analyzeOpening('3cushion', 'large', NaN)).toThrow(
     'handicap is NaN',

@@ -62,7 +62,7 @@ describe('runAnalysis', () => {
       return runAnalysisTask(task);
     }
     const outcome = await runAnalysis(
-      request,
+      createAnalysis(request),
       {threadCount: 3, runTask},
       IDLE_CALLBACKS,
     );
@@ -77,7 +77,7 @@ describe('runAnalysis', () => {
       return runAnalysisTask(task);
     }
     const {result, isPartial} = await runAnalysis(
-      request,
+      createAnalysis(request),
       {threadCount: 2, runTask},
       {
         onProgress(_progress, getResult) {
@@ -93,7 +93,11 @@ describe('runAnalysis', () => {
   test('rejects when a thread fails', async () => {
     const runTask = () => Promise.reject(new Error('thread crashed'));
     await expect(
-      runAnalysis(request, {threadCount: 2, runTask}, IDLE_CALLBACKS),
+      runAnalysis(
+        createAnalysis(request),
+        {threadCount: 2, runTask},
+        IDLE_CALLBACKS,
+      ),
     ).rejects.toThrow('thread crashed');
   });
 });

@@ -3,12 +3,12 @@ import {
   getCueTargets,
   LENGTH,
   WIDTH,
+  simulateStandardShot,
 } from '../../physics/__tests__/physicsFixtures';
-import {simulateShot} from '../../physics/simulateShot';
 import {DIAMOND_OFFSET, getCushionKind} from '../../table/dimensions';
 import {getDiamondNumbers, getDiamondPoints} from '../diamondNumbers';
 import {ARRIVAL_SCALE, FIRST_RAIL_SCALE, readScale} from '../diamondScales';
-import {createShot} from '../grids';
+import {createShot} from '../cueAction';
 
 const DIAMOND = LENGTH / 8;
 
@@ -53,7 +53,7 @@ function playLine(start, firstRail, {mirrorX = false, mirrorY = false} = {}) {
       speed: 2.5,
     },
   );
-  return {layout, orient, simulation: simulateShot(layout, shot)};
+  return {layout, orient, simulation: simulateStandardShot(layout, shot)};
 }
 
 /** Start, first rail, and the fourth cushion in diamonds from the corner: long positive, short negative. */

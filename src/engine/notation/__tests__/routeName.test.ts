@@ -2,21 +2,33 @@ import {getRoute} from '../route';
 import {getRouteName} from '../routeName';
 
 function nameRoute(targets, hit = {}) {
-  return getRouteName(getRoute(targets.split(' ')), {
-    side: 'left',
-    thickness: 0.5,
-    stroke: 'smooth',
-    ...hit,
-  });
+  return getRouteName(
+    targets.includes('red2') ? '4ball' : '3cushion',
+    getRoute(targets.split(' ')),
+    {
+      side: 'left',
+      thickness: 0.5,
+      stroke: 'smooth',
+      ...hit,
+    },
+  );
 }
 
 const RIGHT = {side: 'right'};
 const DRAW = {stroke: 'draw'};
-const FOLLOW = {stroke: 'follow'};
+const FOLLOW = {stroke: 'follow', isFollowThrough: true};
 
 test.each([
   ['top right bottom obj1 obj2', {}, 'threeRailBank', 'bank'],
-  ['top right bottom left top obj2 obj1', {}, 'threeRailBank', 'bank'],
+  ['top right bottom left top obj2 obj1', {}, 'fiveRailBank', 'bank'],
+  ['top right top obj1 obj2', {}, 'doubleRailBank', 'bank'],
+  [
+    'obj1 top bottom right obj2',
+    {hasReverseSpin: true},
+    'reverse',
+    'crossTable',
+  ],
+  ['obj1 top red2', {isFollowThrough: true}, 'followShot', 'follow'],
   ['top right obj1 bottom obj2', {}, 'twoRailBank', 'bank'],
   ['top obj1 top right obj2', {}, 'ticky', 'bank'],
   ['top obj1 right bottom obj2', DRAW, 'oneRailBank', 'bank'],

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import {getUnitVector} from '../../table/geometry';
 import {runEventLoop} from '../eventLoop';
 import {createRestingBall, startSegment, strikeBall} from '../motion';
-import {simulateShot} from '../simulateShot';
 import {
   arbitraryNumber,
   arbitraryShot,
@@ -12,8 +11,9 @@ import {
   expectPhysicalMotion,
   getStatesAtTime,
   LENGTH,
-  PARAMETERS,
+  PROFILE,
   RADIUS,
+  simulateStandardShot,
 } from './physicsFixtures';
 
 const DIAMETER = 2 * RADIUS;
@@ -25,7 +25,7 @@ describe('a graze is a contact and a near miss is none', () => {
     [771.49, 'obj1'],
     [771.51, 'right'],
   ])('past a ball at y = %d', (y, expectedTarget) => {
-    const {contacts} = simulateShot(
+    const {contacts} = simulateStandardShot(
       createLayout([500, 710], [1500, y]),
       createTestShot(0, 6),
     );
@@ -46,9 +46,9 @@ describe('a graze is a contact and a near miss is none', () => {
           [1420, 710],
           [1420 + x * distance - y * offset, 710 + y * distance + x * offset],
         );
-        expect(simulateShot(layout, shot).contacts[0].target === 'obj1').toBe(
-          clearance < 0,
-        );
+        expect(
+          simulateStandardShot(layout, shot).contacts[0].target === 'obj1',
+        ).toBe(clearance < 0);
       },
     );
   });
@@ -61,7 +61,7 @@ describe.each([
 ])('a hit on a pair of balls %s ends without overlap', (_name, farX, y) => {
   function expectResolvedCluster(gap, shot, distance = 500) {
     const nearX = farX - DIAMETER - gap;
-    const simulation = simulateShot(
+    const simulation = simulateStandardShot(
       createLayout([nearX - distance, y], [nearX, y], [farX, y]),
       shot,
     );
@@ -100,11 +100,11 @@ describe('a rolling ball catches a slower one ahead of it', () => {
     ].map(([x, speed], index) => {
       const ball = createRestingBall({x, y: 710}, index);
       strikeBall(ball, createTestShot(0, speed, 0, ROLLING_TIP_OFFSET), RADIUS);
-      startSegment(ball, PARAMETERS);
+      startSegment(ball, PROFILE);
       return ball;
     });
     let catchTime;
-    runEventLoop(balls, PARAMETERS, {
+    runEventLoop(balls, PROFILE, {
       onBallContact({startTime}) {
         catchTime = startTime;
         return true;
@@ -139,7 +139,7 @@ describe('a rolling ball catches a slower one ahead of it', () => {
 
 describe('a simultaneous hit on two balls moves both', () => {
   function expectBothToMove(shot) {
-    const simulation = simulateShot(
+    const simulation = simulateStandardShot(
       createLayout([500, 710], [1000, 679.25], [1000, 740.75]),
       shot,
     );
@@ -167,13 +167,13 @@ describe('a simultaneous hit on two balls moves both', () => {
 
 test('a strike 0.4 R above centre rolls from the start', () => {
   assertProperty([arbitraryShot()], shot => {
-    const {motions} = simulateShot(createLayout([1420, 710]), {
+    const {motions} = simulateStandardShot(createLayout([1420, 710]), {
       ...shot,
       tipOffsetY: ROLLING_TIP_OFFSET,
     });
     const [{accelerationX, accelerationY}] = motions[0].segments;
     expect(Math.hypot(accelerationX, accelerationY)).toBeLessThan(
-      PARAMETERS.fastRollingDeceleration + 1e-6,
+      PROFILE.fastRollingDeceleration + 1e-6,
     );
   });
 });

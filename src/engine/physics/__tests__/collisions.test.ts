@@ -3,12 +3,12 @@ import {getUnitVector} from '../../table/geometry';
 import {TABLE_SIZES} from '../../table/types';
 import {resolveBallCollision} from '../ballCollision';
 import {resolveCushionCollision} from '../cushionCollision';
-import {getPhysicsParameters} from '../parameters';
+import {createTableProfile} from '../tableProfile';
 import {
   arbitraryNumber,
   assertProperty,
   getKineticEnergy,
-  PARAMETERS,
+  PROFILE,
   RADIUS,
 } from './physicsFixtures';
 
@@ -21,15 +21,15 @@ function createBall({x = 0, angle = 0, speed = 0, spins = [0, 0, 0]}) {
   return {x, y: 0, velocityX, velocityY, spinX, spinY, spinZ};
 }
 
-function hitCushion(approach, parameters = PARAMETERS) {
+function hitCushion(approach, profile = PROFILE) {
   const ball = createBall(approach);
-  resolveCushionCollision(ball, 1, 0, parameters);
+  resolveCushionCollision(ball, 1, 0, profile);
   return [ball];
 }
 
-function hitBall(approach, parameters = PARAMETERS) {
+function hitBall(approach, profile = PROFILE) {
   const balls = [createBall(approach), createBall({x: 2 * RADIUS})];
-  resolveBallCollision(...balls, parameters);
+  resolveBallCollision(...balls, profile);
   return balls;
 }
 
@@ -59,7 +59,10 @@ describe.each([
       [arbitraryApproach, fc.constantFrom(...TABLE_SIZES)],
       (approach, tableSize) =>
         getKineticEnergy(
-          ...collide(approach, getPhysicsParameters('3cushion', tableSize)),
+          ...collide(
+            approach,
+            createTableProfile({game: '3cushion', tableSize}),
+          ),
         ) <= getKineticEnergy(createBall(approach)),
       5000,
     );

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
 import {getRouteContacts, isScoringShot} from '../../rules/scoring';
 import {isCushionName} from '../../table/dimensions';
-import {simulateShot} from '../simulateShot';
 import {
   arbitraryNumber,
   arbitraryShot,
@@ -14,6 +13,7 @@ import {
   getStatesAtTime,
   LENGTH,
   WIDTH,
+  simulateStandardShot,
 } from './physicsFixtures';
 
 const arbitraryLayout = fc.constantFrom(
@@ -24,13 +24,13 @@ const arbitraryLayout = fc.constantFrom(
 
 test('any shot on any layout ends at rest without overlap', () => {
   assertProperty([arbitraryLayout, arbitraryShot()], (layout, shot) =>
-    expectPhysicalMotion(simulateShot(layout, shot)),
+    expectPhysicalMotion(simulateStandardShot(layout, shot)),
   );
 });
 
 test('total kinetic energy never rises during a shot', () => {
   assertProperty([arbitraryLayout, arbitraryShot()], (layout, shot) => {
-    const simulation = simulateShot(layout, shot);
+    const simulation = simulateStandardShot(layout, shot);
     const times = [
       0,
       ...simulation.contacts.flatMap(({t}) => [t - 1e-6, t]),
@@ -61,8 +61,8 @@ describe.each([
   const mirrorPoint = point => ({...point, [axis]: extent - point[axis]});
 
   function expectMirroredResult(layout, shot) {
-    const original = simulateShot(layout, shot);
-    const mirrored = simulateShot(
+    const original = simulateStandardShot(layout, shot);
+    const mirrored = simulateStandardShot(
       {...layout, balls: layout.balls.map(mirrorPoint)},
       {
         ...shot,
@@ -103,7 +103,7 @@ describe.each([
 
 describe('after a round trip through JSON', () => {
   const replayFromJson = (layout, shot) =>
-    simulateShot(...JSON.parse(JSON.stringify([layout, shot])));
+    simulateStandardShot(...JSON.parse(JSON.stringify([layout, shot])));
 
   test('a five-cushion point still scores with the same contacts', () => {
     const layout = createLayout([710, 527.5], [2130, 710], [710, 710]);
@@ -112,7 +112,7 @@ describe('after a round trip through JSON', () => {
     ).find(candidate => {
       const route = getRouteContacts(
         layout.game,
-        simulateShot(layout, candidate).contacts,
+        simulateStandardShot(layout, candidate).contacts,
       );
       return (
         isScoringShot(layout.game, route) &&
@@ -120,7 +120,7 @@ describe('after a round trip through JSON', () => {
       );
     });
     const {contacts} = replayFromJson(layout, shot);
-    expect(contacts).toEqual(simulateShot(layout, shot).contacts);
+    expect(contacts).toEqual(simulateStandardShot(layout, shot).contacts);
     expect(isScoringShot(layout.game, contacts)).toBe(true);
   });
 
@@ -130,7 +130,7 @@ describe('after a round trip through JSON', () => {
       (layout, shot) => {
         const reversed = {...layout, balls: [...layout.balls].reverse()};
         expect(replayFromJson(reversed, shot).contacts).toEqual(
-          simulateShot(layout, shot).contacts,
+          simulateStandardShot(layout, shot).contacts,
         );
       },
     );

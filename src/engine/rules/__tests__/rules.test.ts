@@ -9,11 +9,11 @@ import {
 import {isCushionName} from '../../table/dimensions';
 import {getStartingBalls} from '../../table/startingSpots';
 import {CUSHION_NAMES, GAMES} from '../../table/types';
-import {isLegalShot} from '../fouls';
+import {findFoul} from '../fouls';
 import {
   findScoringContactIndex,
   getRouteContacts,
-  hasKiss,
+  findKiss,
   isScoringShot,
 } from '../scoring';
 
@@ -80,12 +80,29 @@ test.each([
   ['4ball', 'obj1 obj1>red2 red2', true],
   ['4ball', 'obj1 red2 obj1>red2', false],
 ])('%s: %s has a kiss: %s', (game, contacts, expected) => {
-  expect(hasKiss(game, parseContacts(contacts))).toBe(expected);
+  const layout = {game, balls: getStartingBalls(game, 'large')};
+  expect(Boolean(findKiss(layout, parseContacts(contacts)))).toBe(expected);
 });
+
+test.each([
+  [4 * RADIUS, 'obj1 obj1>obj2 top right bottom obj2', false],
+  [4 * RADIUS + 1, 'obj1 obj1>obj2 top right bottom obj2', true],
+  [4 * RADIUS, 'obj1 top obj1 right bottom obj2', true],
+])(
+  'with the object balls %d mm apart, %s has a kiss: %s',
+  (distance, contacts, expected) => {
+    const layout = createLayout(
+      [500, 500],
+      [1000, 700],
+      [1000 + distance, 700],
+    );
+    expect(Boolean(findKiss(layout, parseContacts(contacts)))).toBe(expected);
+  },
+);
 
 describe('fouls', () => {
   const isLegal = (layout, contacts, direction = 0) =>
-    isLegalShot(layout, createTestShot(direction, 2), parseContacts(contacts));
+    !findFoul(layout, createTestShot(direction, 2), parseContacts(contacts));
 
   describe.each(GAMES)('the %s opening', game => {
     const createOpening = (moveX = x => x) => ({

@@ -51,7 +51,7 @@ test('the phone entry opens a link after onboarding and analyses its layout', as
     balls: getStartingBalls('3cushion', 'large'),
   };
   Linking.getInitialURL.mockResolvedValue(
-    getAppLink(encodeShareCode({layout})),
+    getAppLink(encodeShareCode({layout, language: 'en'})),
   );
   renderRegisteredApp();
 

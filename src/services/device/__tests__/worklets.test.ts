@@ -1,5 +1,6 @@
 import {createWorkletRuntime} from 'react-native-worklets';
-import {analyzeLayout, runAnalysis} from '@/engine';
+import {analyzeLayout, createAnalysis, runAnalysis} from '@/engine';
+import {createTableProfile} from '@/engine/physics/tableProfile';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {detectBalls as detectionWorklet} from '@/generated/detectBalls';
 import {runAnalysisTask as analysisWorklet} from '@/generated/runAnalysisTask';
@@ -13,7 +14,8 @@ jest.setTimeout(120_000);
 
 function createOpeningRequest(game, handicap) {
   const balls = getStartingBalls(game, 'large');
-  return {layout: {game, tableSize: 'large', balls}, handicap};
+  const layout = {game, tableSize: 'large', balls};
+  return {layout, profile: createTableProfile(layout), handicap};
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -35,7 +37,7 @@ test.each([
     const request = createOpeningRequest(game, handicap);
     const threads = createAnalysisThreads();
 
-    const {result} = await runAnalysis(request, threads, {
+    const {result} = await runAnalysis(createAnalysis(request), threads, {
       onProgress: () => {},
       isStopped: () => false,
     });

@@ -1,0 +1,81 @@
+import {getShownRisks, type Path} from '@/engine';
+import {
+  createInstruction,
+  mirrorInstruction,
+} from '@/engine/notation/instruction';
+import {DIFFICULTY_BANDS} from '@/engine/skill/difficulty';
+import {mirrorLayout, type Mirror} from '@/engine/table/mirror';
+import {GAMES, type TableLayout} from '@/engine/table/types';
+import {
+  getLayouts,
+  getTopPaths,
+  type EvaluationOptions,
+} from './evaluationInputs';
+import {formatFraction} from './format';
+
+const MIRRORS: Mirror[] = [
+  {x: true, y: false},
+  {x: false, y: true},
+  {x: true, y: true},
+];
+
+function getPercentage({rating}: Path): number {
+  return Math.round(100 * rating.successEst);
+}
+
+function showsReason(upper: Path, lower: Path): boolean {
+  return (
+    DIFFICULTY_BANDS.indexOf(upper.rating.difficultyBand) <
+      DIFFICULTY_BANDS.indexOf(lower.rating.difficultyBand) ||
+    (getShownRisks(lower.rating).includes('foul') &&
+      lower.rating.foulProbability > upper.rating.foulProbability) ||
+    (upper.nextShotNote !== undefined &&
+      upper.nextShotNote !== lower.nextShotNote &&
+      upper.rating.nextShotSuccess > lower.rating.nextShotSuccess)
+  );
+}
+
+/** Whether a row stands above one that is more than 3 points likelier, with no reason on either. */
+export function hasUnexplainedOrder(paths: Path[]): boolean {
+  return paths.some((upper, index) =>
+    paths
+      .slice(index + 1)
+      .some(
+        lower =>
+          getPercentage(lower) > getPercentage(upper) + 3 &&
+          !showsReason(upper, lower),
+      ),
+  );
+}
+
+export function hasMirroredAdvice(
+  layout: TableLayout,
+  mirror: Mirror,
+): boolean {
+  const expected = getTopPaths(layout).map(path =>
+    mirrorInstruction(path, mirror),
+  );
+  const actual = getTopPaths(mirrorLayout(layout, mirror)).map(path =>
+    createInstruction(path.aim, path),
+  );
+  return JSON.stringify(actual) === JSON.stringify(expected);
+}
+
+export async function evaluateOrder(options: EvaluationOptions): Promise<void> {
+  for (const game of GAMES) {
+    const layouts = await getLayouts(options, game, 200);
+    const topPaths = layouts.map(layout => getTopPaths(layout));
+    const mirrorResults = layouts.map((layout, index) =>
+      hasMirroredAdvice(layout, MIRRORS[index % MIRRORS.length]),
+    );
+    console.log(
+      `Top fives with an unexplained order, ${game}: ${formatFraction(topPaths, hasUnexplainedOrder)}`,
+    );
+    console.log(
+      `Top fives with a variant, ${game}: ${formatFraction(topPaths, paths => paths.some(path => path.variantOfRank))}`,
+    );
+    console.log(
+      `Mirrored layouts with other advice, ${game}: ${formatFraction(mirrorResults, isMirrored => !isMirrored)}`,
+    );
+  }
+}

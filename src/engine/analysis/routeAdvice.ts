@@ -1,0 +1,188 @@
+import {
+  getInstructedShot,
+  mirrorInstruction,
+  type Instruction,
+} from '../notation/instruction';
+import type {SuccessPrior} from '../ranking/attemptTally';
+import {
+  findBestChoice,
+  findFirstChoice,
+  getPredictedPrior,
+} from '../ranking/chooseInstruction';
+import type {PlayerContext} from '../ranking/playerContext';
+import type {RatedPath} from '../ranking/rankPaths';
+import {createRating} from '../ranking/rating';
+import {getNextShotNote} from '../ranking/reasons';
+import {createCandidates, type Candidate} from '../search/candidates';
+import {getCleanRoute} from '../search/cleanPoint';
+import {findNearestScoring} from '../search/nearestScoring';
+import {createSearchContext} from '../search/searchContext';
+import {
+  describeInstruction,
+  isScoring,
+  type ScoringShot,
+} from '../skill/describeInstruction';
+import {getErrorSampleSets, type ErrorSample} from '../skill/errorSamples';
+import {
+  getErrorScale,
+  getRouteClass,
+  type RouteClass,
+} from '../skill/executionErrors';
+import {SEED_ROUTE_KEY, type Seed} from './types';
+
+export const S = {screen: 16, mid: 40};
+
+/** One route's instruction on the requested layout. */
+export interface RouteInstruction extends Instruction {
+  routeKey: string;
+}
+
+function getRouteErrorScale(
+  {layout, handicap}: PlayerContext,
+  routeClass?: RouteClass,
+): number {
+  return getErrorScale(layout.game, handicap, routeClass);
+}
+
+/** Replays the instruction on the requested layout. Undefined unless it scores there. */
+function createRatedPath(
+  context: PlayerContext,
+  route: RouteInstruction,
+  samples: readonly ErrorSample[],
+  getPrior?: (scoringShot: ScoringShot) => SuccessPrior,
+): RatedPath | undefined {
+  const {requestedLayout, profile, handicap} = context;
+  context.simulationCount++;
+  const describedShot = describeInstruction(requestedLayout, profile, route);
+  if (!isScoring(describedShot)) {
+    return undefined;
+  }
+  const rating = createRating(
+    context,
+    describedShot,
+    samples,
+    getPrior?.(describedShot),
+  );
+  const nextShotNote = getNextShotNote(requestedLayout.game, handicap, rating);
+  return Object.assign(
+    describedShot,
+    {routeKey: route.routeKey, rating, isRefined: false},
+    nextShotNote && {nextShotNote},
+  );
+}
+
+/** The route's first printable instruction, with a predicted success. */
+export function listRoute(
+  context: PlayerContext,
+  candidates: Candidate[],
+): RatedPath | undefined {
+  const choice = findFirstChoice(context, candidates);
+  return (
+    choice &&
+    createRatedPath(
+      context,
+      {
+        ...mirrorInstruction(choice.instruction, context.mirror),
+        routeKey: choice.candidate.routeKey,
+      },
+      [],
+      scoringShot =>
+        getPredictedPrior(
+          context,
+          choice,
+          getRouteErrorScale(context, getRouteClass(scoringShot)),
+        ),
+    )
+  );
+}
+
+/** Corrects a predicted success with a few attempts, which show kisses and fouls. */
+export function screenRoute(
+  context: PlayerContext,
+  route: RouteInstruction,
+  prior: SuccessPrior,
+): RatedPath | undefined {
+  const {selection} = getErrorSampleSets(context.profile);
+  return createRatedPath(
+    context,
+    route,
+    selection.slice(0, S.screen),
+    () => prior,
+  );
+}
+
+/** The route's best instruction for this player, with a first estimate. */
+export function optimizeRoute(
+  context: PlayerContext,
+  candidates: Candidate[],
+  routeClass?: RouteClass,
+): RatedPath | undefined {
+  const choice = findBestChoice(
+    context,
+    candidates,
+    getRouteErrorScale(context, routeClass),
+  );
+  return (
+    choice &&
+    createRatedPath(
+      context,
+      {
+        ...mirrorInstruction(choice.instruction, context.mirror),
+        routeKey: choice.candidate.routeKey,
+      },
+      getErrorSampleSets(context.profile).estimation.slice(0, S.mid),
+    )
+  );
+}
+
+export function estimateRoute(
+  context: PlayerContext,
+  route: RouteInstruction,
+): RatedPath | undefined {
+  const path = createRatedPath(
+    context,
+    route,
+    getErrorSampleSets(context.profile).estimation,
+  );
+  return path && Object.assign(path, {isRefined: true});
+}
+
+/** The seed itself where it scores on this table, and otherwise the best instruction for its route. */
+export function adoptSeed(
+  context: PlayerContext,
+  seed: Seed,
+): RatedPath | undefined {
+  const {layout, mirror, handicap} = context;
+  const estimateSeed = (instruction?: Instruction) =>
+    instruction &&
+    estimateRoute(context, {...instruction, routeKey: SEED_ROUTE_KEY});
+  const instruction = mirrorInstruction(seed, mirror);
+  const shot = getInstructedShot(layout, instruction);
+  const route = getCleanRoute(createSearchContext(layout, seed.profile), shot);
+  if (JSON.stringify(seed.profile) === JSON.stringify(context.profile)) {
+    return estimateSeed(seed);
+  }
+  const nearest = route && findNearestScoring(context, instruction, route);
+  if (!nearest) {
+    return undefined;
+  }
+  const candidates = createCandidates(
+    context,
+    handicap,
+    nearest.hit,
+    nearest.instruction,
+    [nearest.window],
+    () => true,
+  );
+  const nearestInstruction = mirrorInstruction(nearest.instruction, mirror);
+  const routeClass = getRouteClass(
+    describeInstruction(
+      context.requestedLayout,
+      context.profile,
+      nearestInstruction,
+    ),
+  );
+  return estimateSeed(
+    optimizeRoute(context, candidates, routeClass) ?? nearestInstruction,
+  );
+}

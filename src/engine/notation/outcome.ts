@@ -1,0 +1,138 @@
+import type {Contact, Shot, ShotSimulation} from '../physics/types';
+import {findFoul, type FoulKind} from '../rules/fouls';
+import {
+  findKiss,
+  findScoringContactIndex,
+  OBJECT_BALL_IDS,
+  REQUIRED_CUSHION_COUNT,
+} from '../rules/scoring';
+import {BALL_RADIUS, isCushionName} from '../table/dimensions';
+import {
+  CUSHION_NORMALS,
+  getBall,
+  getCrossProduct,
+  getDotProduct,
+} from '../table/geometry';
+import type {Point, TableLayout} from '../table/types';
+import {findClosestPass, type Pass} from './closestPass';
+
+/** Why a real cue cannot play a shot. */
+export type CueFault = 'unreachable' | 'doubleHit';
+
+export type OutcomeKind =
+  | 'scored'
+  | FoulKind
+  | CueFault
+  | 'noBallHit'
+  | 'tooFewCushions'
+  | 'kiss'
+  | 'tooSlow'
+  /** Passes the second ball further along the last cushion, or less far. */
+  | 'long'
+  | 'short'
+  /** Passes the second ball with no cushion since the first. */
+  | 'wide';
+
+/** Why a shot scores or fails, with the place and time at which that is decided. */
+export interface Outcome extends Point {
+  kind: OutcomeKind;
+  time: number;
+  /** The smallest gap between the cue ball and the second ball. */
+  missDistanceMm?: number;
+}
+
+/** A miss by more than this before a kiss is not what decided the shot. */
+const NEAR_MISS_MM = 250;
+/** A ball that stops with its target within this slope of its line has run out of speed. */
+const ON_LINE_SLOPE = 0.4;
+
+function createOutcome(
+  kind: OutcomeKind,
+  {x, y, t}: Omit<Contact, 'ballId' | 'target'>,
+): Outcome {
+  return {kind, x, y, time: t};
+}
+
+function getPassKind(
+  {direction, targetOffset, previousContact: {target}, isAtRest}: Pass,
+  diameter: number,
+): OutcomeKind {
+  const tolerance =
+    diameter * Math.hypot(direction.x, direction.y) +
+    ON_LINE_SLOPE * getDotProduct(direction, targetOffset);
+  if (
+    isAtRest &&
+    Math.abs(getCrossProduct(direction, targetOffset)) < tolerance
+  ) {
+    return 'tooSlow';
+  }
+  if (!isCushionName(target)) {
+    return 'wide';
+  }
+  // A long ball passes between its target and the cushion that it left.
+  return getCrossProduct(direction, targetOffset) *
+    getCrossProduct(direction, CUSHION_NORMALS[target]) <
+    0
+    ? 'long'
+    : 'short';
+}
+
+function getMissOutcome(
+  layout: TableLayout,
+  simulation: ShotSimulation,
+): Outcome {
+  const {game} = layout;
+  const {contacts, finalBalls, duration} = simulation;
+  const rest = {...getBall(finalBalls, 'cue'), t: duration};
+  const firstHit = contacts.find(({target}) => !isCushionName(target));
+  if (!firstHit) {
+    return createOutcome('noBallHit', rest);
+  }
+  const targetId = OBJECT_BALL_IDS[game].find(id => id !== firstHit.target)!;
+  const kiss = findKiss(layout, contacts);
+  const secondHit = contacts.find(
+    ({ballId, target}) => ballId === 'cue' && target === targetId,
+  );
+  if (secondHit) {
+    return createOutcome(kiss ? 'kiss' : 'tooFewCushions', kiss ?? secondHit);
+  }
+  const pass = findClosestPass(
+    simulation,
+    targetId,
+    firstHit.t,
+    REQUIRED_CUSHION_COUNT[game],
+  );
+  if (!pass) {
+    return createOutcome(kiss ? 'kiss' : 'tooSlow', kiss ?? rest);
+  }
+  const diameter = 2 * BALL_RADIUS[game];
+  const {x, y, time, targetOffset} = pass;
+  const missDistanceMm = Math.max(
+    0,
+    Math.hypot(targetOffset.x, targetOffset.y) - diameter,
+  );
+  return kiss && (kiss.t <= time || missDistanceMm > NEAR_MISS_MM)
+    ? createOutcome('kiss', kiss)
+    : {kind: getPassKind(pass, diameter), x, y, time, missDistanceMm};
+}
+
+/** What the balls do. Whether a cue can play the shot is not judged here. */
+export function getOutcome(
+  layout: TableLayout,
+  shot: Shot,
+  simulation: ShotSimulation,
+): Outcome {
+  const {contacts} = simulation;
+  const foul = findFoul(layout, shot, contacts);
+  if (foul) {
+    return createOutcome(
+      foul.kind,
+      foul.contact ?? {...getBall(layout.balls, 'cue'), t: 0},
+    );
+  }
+  const scoringContact =
+    contacts[findScoringContactIndex(layout.game, contacts)];
+  return scoringContact
+    ? createOutcome('scored', scoringContact)
+    : getMissOutcome(layout, simulation);
+}

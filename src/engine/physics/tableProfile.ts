@@ -1,0 +1,28 @@
+import {BALL_RADIUS, TABLE_DIMENSIONS} from '../table/dimensions';
+import type {TableLayout} from '../table/types';
+import {STANDARD_CONSTANTS, type TableConstants} from './tableConstants';
+
+/** All that a simulation needs to know about one table and its balls. */
+export interface TableProfile extends TableConstants {
+  readonly tableLength: number;
+  readonly tableWidth: number;
+  readonly ballRadius: number;
+  /** Whether the constants were measured on the player's table, which makes them more certain. */
+  readonly isCalibrated: boolean;
+}
+
+/** The standard table of a size, with `measuredConstants` in place of its own. */
+export function createTableProfile(
+  {game, tableSize}: Pick<TableLayout, 'game' | 'tableSize'>,
+  measuredConstants: Partial<TableConstants> = {},
+): TableProfile {
+  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  return {
+    ...STANDARD_CONSTANTS[tableSize],
+    ...measuredConstants,
+    tableLength: length,
+    tableWidth: width,
+    ballRadius: BALL_RADIUS[game],
+    isCalibrated: Object.keys(measuredConstants).length > 0,
+  };
+}

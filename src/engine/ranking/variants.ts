@@ -1,0 +1,85 @@
+import type {ScoringShot} from '../skill/describeInstruction';
+import {getDistance} from '../table/dimensions';
+import {getTurnDegrees, projectOntoSegment} from '../table/geometry';
+import type {Point} from '../table/types';
+
+/** Two hits on one ball that differ by more are different shots, such as a thin hit and a follow. */
+const MAX_OFFSET_DIFFERENCE = 8;
+const MAX_TURN_DEGREES = 20;
+
+/** How far apart two lines may run and still be one line: off the same hit, and otherwise. */
+const SAME_HIT_TOLERANCE_MM = 260;
+const OTHER_HIT_TOLERANCE_MM = 160;
+/** A short line is told apart at a smaller distance. */
+const MAX_TOLERANCE_FRACTION = {sameHit: 0.3, otherHit: 0.08};
+/** An extra lap can follow the first one's line. */
+const MAX_LENGTH_DIFFERENCE_MM = 900;
+
+/** A shot with the cue ball's line up to the point. */
+export interface DrawnShot {
+  shot: ScoringShot;
+  line: Point[];
+  length: number;
+}
+
+export function createDrawnShot(cueBall: Point, shot: ScoringShot): DrawnShot {
+  const line = [cueBall, ...shot.contacts].map(({x, y}) => ({x, y}));
+  const length = shot.contacts.reduce(
+    (sum, contact, index) => sum + getDistance(line[index], contact),
+    0,
+  );
+  return {shot, line, length};
+}
+
+function isNearLine(
+  points: Point[],
+  line: Point[],
+  tolerance: number,
+): boolean {
+  return points.every(
+    (point, pointIndex) =>
+      pointIndex === 0 ||
+      line.some(
+        (end, index) =>
+          index > 0 &&
+          getDistance(point, projectOntoSegment(point, line[index - 1], end)) <
+            tolerance,
+      ),
+  );
+}
+
+/** Whether a player would take the two for one shot. */
+export function areVariants(first: DrawnShot, second: DrawnShot): boolean {
+  if (Math.abs(first.length - second.length) > MAX_LENGTH_DIFFERENCE_MM) {
+    return false;
+  }
+  const firstAim = first.shot.aim;
+  const secondAim = second.shot.aim;
+  const isSameBall =
+    firstAim.kind === 'ball' &&
+    secondAim.kind === 'ball' &&
+    firstAim.ballId === secondAim.ballId;
+  const isAimSimilar = isSameBall
+    ? Math.abs(firstAim.offset - secondAim.offset) <= MAX_OFFSET_DIFFERENCE
+    : Math.abs(
+        getTurnDegrees(
+          first.shot.shot.directionDegrees,
+          second.shot.shot.directionDegrees,
+        ),
+      ) <= MAX_TURN_DEGREES;
+  if (!isAimSimilar) {
+    return false;
+  }
+  const length = Math.min(first.length, second.length);
+  const tolerance =
+    isSameBall || (firstAim.kind === 'rail' && secondAim.kind === 'rail')
+      ? Math.min(SAME_HIT_TOLERANCE_MM, MAX_TOLERANCE_FRACTION.sameHit * length)
+      : Math.min(
+          OTHER_HIT_TOLERANCE_MM,
+          MAX_TOLERANCE_FRACTION.otherHit * length,
+        );
+  return (
+    isNearLine(first.line, second.line, tolerance) &&
+    isNearLine(second.line, first.line, tolerance)
+  );
+}

@@ -1,0 +1,93 @@
+import {findNearestBallAim} from '../notation/ballAim';
+import {
+  createInstruction,
+  getAimDirection,
+  type Aim,
+  type Instruction,
+} from '../notation/instruction';
+import {COARSE_STEP_POINTS, findNearestRailAim} from '../notation/railAim';
+import {getTurnDegrees} from '../table/geometry';
+import {BALL_IDS, type TableLayout} from '../table/types';
+import {getBestDirection, type Candidate} from './candidates';
+import {scoresAsPrinted} from './cleanPoint';
+import type {FirstHit} from './firstHits';
+import type {SearchContext} from './searchContext';
+
+/** Further positions in a window to try, since a kiss or a third ball may block only part of it. */
+const WINDOW_FRACTIONS = [0.3, 0.7, 0.06, 0.94];
+
+/** A window is interpolated, so an aim up to this fraction of its width outside it may score. */
+const WINDOW_MARGIN_FRACTION = 0.15;
+
+/** The aim step for `hit` that is nearest to a direction. */
+export function findNearestStep(
+  layout: TableLayout,
+  {firstBallIndex, leadingCushionCount}: FirstHit,
+  directionDegrees: number,
+): Aim {
+  return leadingCushionCount > 0
+    ? findNearestRailAim(layout, directionDegrees)
+    : findNearestBallAim(layout, BALL_IDS[firstBallIndex], directionDegrees);
+}
+
+/** The direction of `aim`, in the same turn as the candidate's window. */
+export function getWindowDirection(
+  layout: TableLayout,
+  {start}: Candidate,
+  aim: Aim,
+): number {
+  return start + getTurnDegrees(start, getAimDirection(layout, aim));
+}
+
+/** The most central aim step of the candidate's window that scores as printed. */
+export function findPrintableInstruction(
+  context: SearchContext,
+  candidate: Candidate,
+): Instruction | undefined {
+  const {layout} = context;
+  const {start, end} = candidate;
+  const width = end - start;
+  const triedDirections: number[] = [];
+
+  function tryAim(aim: Aim, center: number, radius: number) {
+    const direction = getWindowDirection(layout, candidate, aim);
+    if (
+      Math.abs(direction - center) > radius ||
+      triedDirections.includes(direction)
+    ) {
+      return undefined;
+    }
+    triedDirections.push(direction);
+    const instruction = createInstruction(aim, candidate);
+    return scoresAsPrinted(context, instruction, candidate.route)
+      ? instruction
+      : undefined;
+  }
+
+  const tryDirection = (direction: number) =>
+    tryAim(
+      findNearestStep(layout, candidate, direction),
+      start + width / 2,
+      width * (0.5 + WINDOW_MARGIN_FRACTION),
+    );
+
+  const bestDirection = getBestDirection(candidate);
+  let instruction =
+    candidate.leadingCushionCount > 0
+      ? tryAim(
+          findNearestRailAim(layout, bestDirection, COARSE_STEP_POINTS),
+          bestDirection,
+          width / 4,
+        )
+      : undefined;
+  instruction ??= tryDirection(bestDirection);
+  // A window that holds no step near its best direction holds none.
+  for (
+    let index = 0;
+    triedDirections.length > 0 && index < WINDOW_FRACTIONS.length;
+    index++
+  ) {
+    instruction ??= tryDirection(start + WINDOW_FRACTIONS[index] * width);
+  }
+  return instruction;
+}

@@ -1,0 +1,38 @@
+/** The free parameters of the advice. `npm run fit:advice` estimates those of the first group. */
+export const MODEL_PARAMETERS = {
+  /** The factor on the execution errors of a 3-Cushion 20 on an outside angle. */
+  errorScale: 0.68,
+  /** The errors fall with this power of the handicap. */
+  errorScaleExponent: 0.75,
+  /** Further factors on the errors, for routes that players know less well. */
+  routeErrorFactors: {
+    sideAngle: 1,
+    insideAngle: 1.2,
+    biasAngle: 1.1,
+    twiceAround: 1,
+    bank: 1.5,
+    rare: 2,
+  },
+
+  /** Relative standard deviations of a table's constants about its profile's. */
+  tableDeviations: {
+    cushionRestitution: 0.015,
+    cushionFriction: 0.07,
+    slidingFriction: 0.07,
+    ballFriction: 0.15,
+    rollingDeceleration: 0.08,
+  },
+  /** The factor on those deviations once the table is calibrated. */
+  calibratedDeviationFactor: 0.5,
+  /** The factor on the errors of a shot with a raised cue. */
+  raisedCueErrorFactor: 1.6,
+  /** The factor on a path's score in each difficulty band. */
+  bandFactors: {suited: 1, stretch: 0.85, hard: 0.7},
+  /** The fraction of success that one unit must gain to be advised, among one route's cue actions. */
+  effortCosts: {
+    speedLevel: {'3cushion': 0.04, '4ball': 0.08},
+    sideTip: 0.04,
+    lowTip: 0.08,
+    extremeTip: 0.2,
+  },
+};

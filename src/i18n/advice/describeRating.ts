@@ -1,0 +1,50 @@
+import {
+  getShownRisks,
+  LONG_SHOT_SUCCESS,
+  type Safety,
+  type ShotRating,
+} from '@/engine';
+import type {Translate} from '../translator';
+import {describeDiamondCount} from './describeCueAction';
+
+/** A probability as a whole percentage. An estimate never claims 0% or 100%. */
+export function formatEstimate(probability: number): string {
+  const percentage = Math.round(probability * 100);
+  return percentage < 1 ? '<1%' : `${Math.min(percentage, 99)}%`;
+}
+
+/** How the technique compares with the player's handicap. An unlikely shot never suits. */
+export function describeDifficulty(
+  t: Translate,
+  {successEst, difficultyBand}: ShotRating,
+): string {
+  const isLongShot =
+    difficultyBand === 'suited' && successEst < LONG_SHOT_SUCCESS;
+  return t(`advice.band.${isLongShot ? 'longShot' : difficultyBand}`);
+}
+
+export function describeChances(t: Translate, rating: ShotRating): string {
+  return `${t('advice.success', {estimate: formatEstimate(rating.successEst)})} · ${describeDifficulty(t, rating)}`;
+}
+
+export function describeRisks(t: Translate, rating: ShotRating): string[] {
+  return getShownRisks(rating).map(risk =>
+    t(`advice.risk.${risk}`, {
+      estimate: formatEstimate(rating[`${risk}Probability`]),
+    }),
+  );
+}
+
+/** How often a safety is legal, and what it leaves. */
+export function describeSafety(
+  t: Translate,
+  {legalProbability, opponentDistanceMm, profile}: Safety,
+): string {
+  return t('advice.safetyNote', {
+    estimate: formatEstimate(legalProbability),
+    distance: describeDiamondCount(
+      t,
+      (8 * opponentDistanceMm) / profile.tableLength,
+    ),
+  });
+}
