@@ -12,6 +12,7 @@ import {MenuScreen} from '@/screens/menu/MenuScreen';
 import {MoreGamesScreen} from '@/screens/more-games/MoreGamesScreen';
 import {MyLayoutsScreen} from '@/screens/my-layouts/MyLayoutsScreen';
 import {MyPracticeScreen} from '@/screens/my-practice/MyPracticeScreen';
+import {MyTableScreen} from '@/screens/my-table/MyTableScreen';
 import {OnboardingScreen} from '@/screens/onboarding/OnboardingScreen';
 import {PathDetailScreen} from '@/screens/path-detail/PathDetailScreen';
 import {PhotoScreen} from '@/screens/photo/PhotoScreen';
@@ -55,6 +56,7 @@ export function RootNavigator() {
             <Stack.Screen name="MyPractice" component={MyPracticeScreen} />
             <Stack.Screen name="MyLayouts" component={MyLayoutsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="MyTable" component={MyTableScreen} />
             <Stack.Screen name="MoreGames" component={MoreGamesScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>

@@ -20,9 +20,12 @@ export const tableProfilesSlice = createSlice({
       state,
       tableSize: TableSize,
     ): TableProfileRecord | undefined => state[tableSize],
+    selectIsTableCalibrated: (state, tableSize: TableSize) =>
+      tableSize in state,
   },
 });
 
 export const {tableProfileSaved, tableProfileReset} =
   tableProfilesSlice.actions;
-export const {selectTableProfileRecord} = tableProfilesSlice.selectors;
+export const {selectTableProfileRecord, selectIsTableCalibrated} =
+  tableProfilesSlice.selectors;

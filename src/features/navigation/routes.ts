@@ -6,6 +6,7 @@ import type {
 import type {LayoutOrigin, PlayerLayout} from '@/domain/layout';
 import type {SharedShot} from '@/domain/share/shotCode';
 import type {Path, Safety, Seed} from '@/engine';
+import type {TableSize} from '@/engine/table/types';
 
 interface LayoutParams {
   layout: PlayerLayout;
@@ -29,6 +30,7 @@ export type RouteParams = {
   MyLayouts: undefined;
   FindHandicap: undefined;
   Settings: undefined;
+  MyTable: {tableSize: TableSize};
   MoreGames: undefined;
   About: undefined;
 };

@@ -4,6 +4,7 @@ import {daily} from './daily';
 import {drills} from './drills';
 import {handicap} from './handicap';
 import {layouts} from './layouts';
+import {myTable} from './myTable';
 import {photo} from './photo';
 import {playback} from './playback';
 import {practice} from './practice';
@@ -20,6 +21,7 @@ export const en = {
   drills,
   handicap,
   layouts,
+  myTable,
   photo,
   playback,
   practice,

@@ -5,6 +5,7 @@ import {daily} from './daily';
 import {drills} from './drills';
 import {handicap} from './handicap';
 import {layouts} from './layouts';
+import {myTable} from './myTable';
 import {photo} from './photo';
 import {playback} from './playback';
 import {practice} from './practice';
@@ -21,6 +22,7 @@ export const vi: typeof en = {
   drills,
   handicap,
   layouts,
+  myTable,
   photo,
   playback,
   practice,

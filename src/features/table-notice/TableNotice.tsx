@@ -1,0 +1,47 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet} from 'react-native';
+import {AppText} from '@/components/ui/AppText';
+import {Touchable} from '@/components/ui/Touchable';
+import {useAppSelector} from '@/data/hooks';
+import {selectIsTableCalibrated} from '@/data/table-profiles/tableProfilesSlice';
+import type {TableSize} from '@/engine/table/types';
+import {useTranslation} from '@/i18n/useTranslation';
+import {useTheme} from '@/theme/theme';
+import {useAppNavigation} from '../navigation/routes';
+
+/** States which table the estimates are simulated on, and opens the calibration of `tableSize`. */
+export function TableNotice({tableSize}: {tableSize: TableSize}) {
+  const t = useTranslation();
+  const {colors} = useTheme();
+  const navigation = useAppNavigation();
+  const status = useAppSelector(state =>
+    selectIsTableCalibrated(state, tableSize) ? 'calibrated' : 'standard',
+  );
+  return (
+    <Touchable
+      style={styles.notice}
+      onPress={() => navigation.navigate('MyTable', {tableSize})}>
+      <AppText
+        size="caption"
+        color="textSecondary"
+        centered
+        compact
+        style={styles.text}>
+        {t(`myTable.notice.${status}.message`)}{' '}
+        <AppText size="caption" bold compact>
+          {t(`myTable.notice.${status}.action`)}
+        </AppText>
+      </AppText>
+      <ChevronRight size={14} color={colors.text} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: {flexShrink: 1},
+});
