@@ -36,4 +36,9 @@ export {getCleanRoute} from './search/cleanPoint';
 export {NO_ROUTE, type RouteCode} from './search/routeCode';
 export {createSearchContext, type SearchContext} from './search/searchContext';
 export {findScoringWindow, type ScoringWindow} from './search/scoringWindow';
-export {correctShot, findRiskExample, rateShot} from './analysis/singleShot';
+export {
+  correctShot,
+  findRiskExample,
+  rateShot,
+  type RatedShot,
+} from './analysis/singleShot';

@@ -1,7 +1,8 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {PlayerLayout} from '@/domain/layout';
-import type {Path, Safety} from '@/engine';
+import type {RatedShot, Safety} from '@/engine';
+import type {DescribedShot} from '@/engine/skill/describeInstruction';
 import {describeDiamonds} from '@/i18n/advice/describeDiamonds';
 import {
   describeChances,
@@ -16,7 +17,7 @@ import {Card} from '../ui/Card';
 
 interface AdviceCardProps {
   layout: PlayerLayout;
-  path: Path | Safety;
+  path: DescribedShot | RatedShot | Safety;
   /** Further details, below the others. */
   children?: ReactNode;
 }
@@ -32,11 +33,13 @@ export const AdviceCard = memo(function AdviceCardComponent({
   return (
     <Card testID="advice" style={styles.card}>
       <AppText bold>{getInstructionText(t, layout, path)}</AppText>
-      <AppText size="small" color="textSecondary">
-        {'rating' in path
-          ? describeChances(t, path.rating)
-          : describeSafety(t, path)}
-      </AppText>
+      {('rating' in path || 'isSafety' in path) && (
+        <AppText size="small" color="textSecondary">
+          {'rating' in path
+            ? describeChances(t, path.rating)
+            : describeSafety(t, path)}
+        </AppText>
+      )}
       {risks.length > 0 && (
         <AppText size="small" color="warning">
           {risks.join(' · ')}

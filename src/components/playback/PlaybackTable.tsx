@@ -1,11 +1,13 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAnimatedReaction} from 'react-native-reanimated';
-import type {Orientation, Size} from '@/domain/diagram/geometry';
+import {RULER_PADDING_POINTS} from '@/domain/diagram/edgeRuler';
+import type {Orientation, Padding, Size} from '@/domain/diagram/geometry';
 import {followPoint} from '@/domain/diagram/zoom';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {describeRoute} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
+import {EdgeRuler} from '../diagram/EdgeRuler';
 import {MeasuredArea} from '../ui/MeasuredArea';
 import {useTableZoom} from '../zoom/useTableZoom';
 import {ZoomableTable, ZoomLayer} from '../zoom/ZoomableTable';
@@ -16,10 +18,18 @@ import {PathGuides} from './PathGuides';
 import {PathMarkers} from './PathMarkers';
 import type {PlaybackScene} from './usePlayback';
 
-/** Room for the numbers on the long rails. */
-export const PLAYBACK_PADDING: Record<Orientation, number> = {
-  upright: 14,
-  sideways: 9,
+/** Reserved for the numbers beside the rails. */
+export const PLAYBACK_PADDING: Record<Orientation, Padding> = {
+  upright: {
+    ...RULER_PADDING_POINTS,
+    right: RULER_PADDING_POINTS.left,
+    bottom: RULER_PADDING_POINTS.top,
+  },
+  sideways: {
+    ...RULER_PADDING_POINTS,
+    right: 14,
+    bottom: RULER_PADDING_POINTS.top,
+  },
 };
 
 interface PlaybackTableProps {
@@ -77,6 +87,7 @@ function SizedPlaybackTable({
         <LiveTrails scene={scene} />
         <MovingBalls scene={scene} />
       </ZoomLayer>
+      <EdgeRuler viewport={tableZoom.viewport} />
     </ZoomableTable>
   );
 }

@@ -33,6 +33,13 @@ import {
 import {getCanonicalImage} from '../table/mirror';
 import type {TableLayout} from '../table/types';
 
+/** A shot that can be practised. Every path is one. */
+export type RatedShot = ScoringShot & {
+  rating: ShotRating;
+  /** Absent for the player's own shot. */
+  routeKey?: string;
+};
+
 const UNPLAYABLE_OUTCOMES: OutcomeKind[] = [
   'unreachable',
   'doubleHit',

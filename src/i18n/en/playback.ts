@@ -9,6 +9,7 @@ export const playback = {
   contactProgress: 'Contact %{contact} of %{contactCount}',
   misses: 'Misses',
   practice: 'Practice this path',
+  tryMyself: 'Try it myself',
   spin: 'Live spin',
   roll: {
     follow: 'Follow',

@@ -11,6 +11,7 @@ export const playback: typeof en.playback = {
   contactProgress: '충돌 %{contactCount}번 중 %{contact}번째',
   misses: '빠지는 길',
   practice: '이 길 연습하기',
+  tryMyself: '직접 쳐 보기',
   spin: '현재 회전',
   roll: {
     follow: '밀림',

@@ -11,6 +11,7 @@ export const playback: typeof en.playback = {
   contactProgress: 'Lần chạm %{contact} trên %{contactCount}',
   misses: 'Khi trượt',
   practice: 'Tập đường bi này',
+  tryMyself: 'Tự đánh thử',
   spin: 'Độ xoáy',
   roll: {
     follow: 'Culê',

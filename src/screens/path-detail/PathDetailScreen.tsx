@@ -25,17 +25,18 @@ const MIN_FIXED_ACTIONS_HEIGHT = 660;
 
 export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
   const t = useTranslation();
-  const {layout, path} = params;
+  const {layout} = params;
   const {playback, missExplanation, toggleMisses, openPractice} =
     usePathDetailViewModel(params);
   const {scene} = playback;
   const drawnExplanation = useDeferredValue(missExplanation);
-  const isSafety = 'isSafety' in path;
+  const {path} = scene;
+  const rank = params.path && 'rank' in params.path && params.path.rank;
   const title = getPathTitle(t, path);
 
   const isShortScreen = useSafeAreaFrame().height < MIN_FIXED_ACTIONS_HEIGHT;
 
-  const actions = !isSafety && (
+  const actions = rank && (
     <View style={styles.actions}>
       <Button
         role="switch"
@@ -56,7 +57,7 @@ export function PathDetailScreen({route: {params}}: ScreenProps<'PathDetail'>) {
 
   return (
     <Screen
-      title={isSafety ? title : `${path.rank} · ${title}`}
+      title={rank ? `${rank} · ${title}` : title}
       rightAction={<ShareButton variant="icon" layout={layout} path={path} />}
       scrollable
       footer={

@@ -4,10 +4,22 @@ import {
   explainMisses,
   type MissExplanation,
 } from '@/domain/playback/missExplanation';
+import {createInitialInstruction} from '@/domain/adjust/initialInstruction';
+import {
+  describeInstruction,
+  isScoring,
+} from '@/engine/skill/describeInstruction';
+import {usePlayerRequest} from '@/features/analysis/usePlayerRequest';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 
 export function usePathDetailViewModel(params: RouteParams['PathDetail']) {
-  const {layout, path} = params;
+  const {layout} = params;
+  const {profile} = usePlayerRequest(layout);
+  const [path] = useState(
+    () =>
+      params.path ??
+      describeInstruction(layout, profile, createInitialInstruction(layout)),
+  );
   const navigation = useAppNavigation();
   /** Present while the misses are shown. */
   const [missExplanation, setMissExplanation] = useState<MissExplanation>();
@@ -16,11 +28,13 @@ export function usePathDetailViewModel(params: RouteParams['PathDetail']) {
     missExplanation,
     toggleMisses: () =>
       setMissExplanation(
-        missExplanation || 'isSafety' in path
+        missExplanation || !isScoring(path)
           ? undefined
           : explainMisses(layout, path),
       ),
     openPractice: () =>
-      'rating' in path && navigation.navigate('Practice', {...params, path}),
+      params.path &&
+      'rating' in params.path &&
+      navigation.navigate('Practice', {...params, path: params.path}),
   };
 }

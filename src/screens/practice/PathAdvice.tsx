@@ -7,12 +7,18 @@ import {BallPositionList} from '@/components/BallPositionList';
 import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {PlayButton} from '@/components/playback/PlayButton';
 import type {PlayerLayout} from '@/domain/layout';
-import type {Path} from '@/engine';
+import type {RatedShot} from '@/engine';
 import {useStyles} from './styles';
 import {useRewindingPlayback} from './useRewindingPlayback';
 
 /** The path to practise, with its animation, ball positions and instruction. */
-export function PathAdvice({layout, path}: {layout: PlayerLayout; path: Path}) {
+export function PathAdvice({
+  layout,
+  path,
+}: {
+  layout: PlayerLayout;
+  path: RatedShot;
+}) {
   const styles = useStyles();
   const {scene, status, togglePlay} = useRewindingPlayback(layout, path);
   return (
