@@ -87,11 +87,36 @@ test('a double tap opens or closes a sheet once, and does not open the advertise
   for (const [opener, action] of [
     ['Place balls', getButton(sheet, 'Cancel')],
     ['Save layout', getButton(sheet, 'Save')],
+    ['Handicap 15', getButton(sheet, 'Done')],
     ['3-Cushion', sheet.getByRole('radio').last()],
   ] as const) {
     await doubleTap(getButton(page, opener));
     await doubleTap(action);
     await expect(sheet).toHaveCount(0);
   }
+
+  await getButton(page, /^White ball/).press('Enter');
+  await doubleTap(getButton(page, 'Done'));
+  await expect(getButton(page, 'Analyse')).toBeVisible();
+  await expect(sheet).toHaveCount(0);
+  expect(context.pages()).toHaveLength(1);
+});
+
+test('a double tap advances onboarding by one step', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  for (const percentage of ['50', '75', '100']) {
+    await doubleTap(getButton(page, 'Next'));
+    await expect(page.getByRole('progressbar')).toHaveAttribute(
+      'aria-valuenow',
+      percentage,
+    );
+  }
+  await doubleTap(getButton(page, 'Place balls'), () =>
+    page.getByTestId('banner').getByRole('link').waitFor(),
+  );
+  await expect(getButton(page, 'Analyse')).toBeVisible();
   expect(context.pages()).toHaveLength(1);
 });
