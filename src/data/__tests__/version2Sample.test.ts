@@ -41,7 +41,7 @@ test('every record of the format 2 sample loads in order, at each launch', async
     }
     expect(selectLastDrillLevel(state, '3cushion')).toBe('intermediate');
     expect(selectSuccessCategories(state, '4ball')).toMatchObject([
-      {pathType: 'follow', subtotals: [{route: {shotPattern: 'followShot'}}]},
+      {pathType: 'follow', route: {shotPattern: 'followShot'}},
       {pathType: 'other', route: {shotPattern: 'thinHit'}},
     ]);
   }

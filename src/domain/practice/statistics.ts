@@ -19,7 +19,10 @@ export interface AttemptTotal {
   madeCount: number;
 }
 
-/** One bar of the chart. A subtotal without `route` holds the sessions that have no route name. */
+/**
+ * One bar of the chart. It has `route` if all its sessions share one, and otherwise `subtotals`, of
+ * which the one without `route` holds the sessions that have no route name.
+ */
 export interface SuccessCategory extends AttemptTotal {
   subtotals: AttemptTotal[];
 }
@@ -84,11 +87,8 @@ export function computeSuccessCategories(
   const categories: Record<string, SuccessCategory> = {};
   for (const total of sumByRoute(sessions).sort(compareBySuccess)) {
     const {pathType} = total;
-    if (pathType === 'other') {
-      categories[getTotalKey(total)] = {...total, subtotals: []};
-      continue;
-    }
-    const category = (categories[pathType] ??= {
+    const key = pathType === 'other' ? getTotalKey(total) : pathType;
+    const category = (categories[key] ??= {
       pathType,
       attemptCount: 0,
       madeCount: 0,
@@ -100,9 +100,9 @@ export function computeSuccessCategories(
   }
   return Object.values(categories)
     .map(category =>
-      category.subtotals.some(({route}) => route)
-        ? category
-        : {...category, subtotals: []},
+      category.subtotals.length === 1
+        ? {...category.subtotals[0], subtotals: []}
+        : category,
     )
     .sort(compareBySuccess);
 }

@@ -35,8 +35,7 @@ function isWeakestCandidate(
 
 /**
  * The route or category with the lowest success rate among those that have MIN_ATTEMPTS_FOR_WEAKEST
- * attempts, a miss, and another route or category whose rate is not lower. A route precedes its
- * category if their counts are equal.
+ * attempts, a miss, and another route or category whose rate is not lower.
  */
 export function findWeakest(
   categories: SuccessCategory[],

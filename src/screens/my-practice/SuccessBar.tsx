@@ -6,9 +6,9 @@ import {
   getSuccessPercentage,
   type AttemptTotal,
 } from '@/domain/practice/statistics';
-import {getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useStyles} from './styles';
+import {getCategoryTitle, getSubtotalTitle} from './totalTitles';
 
 interface SuccessBarProps {
   total: AttemptTotal;
@@ -26,14 +26,8 @@ export function SuccessBar({
 }: SuccessBarProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const {pathType, route, madeCount, attemptCount} = total;
-  const title = route
-    ? getPathTitle(t, route)
-    : t(
-        isSubtotal
-          ? 'practice.statistics.unnamedRoutes'
-          : `advice.type.${pathType}`,
-      );
+  const {madeCount, attemptCount} = total;
+  const title = (isSubtotal ? getSubtotalTitle : getCategoryTitle)(t, total);
   const percentage = `${getSuccessPercentage(total)}%` as const;
   return (
     <View style={styles.bar}>

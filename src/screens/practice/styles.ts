@@ -22,7 +22,10 @@ export const useStyles = createThemedStyles(({colors, lineWidth}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    paddingTop: SPACING.xxs,
     paddingLeft: SPACING.xxs,
+    borderTopWidth: lineWidth,
+    borderColor: colors.border,
   },
   row: {flexDirection: 'row', gap: SPACING.xs},
   outcome: {
