@@ -22,7 +22,7 @@ function useDeviceSetting<Value>(
   return value;
 }
 
-/** Provides the language and the theme, which follow the device live. */
+/** Provides the language and the theme, and updates them when the device settings change. */
 export function AppearanceProvider({children}: {children: ReactNode}) {
   const services = useServices();
   const languageTags = useDeviceSetting(

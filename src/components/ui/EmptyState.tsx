@@ -9,11 +9,11 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message?: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 
-/** Fills a screen that has nothing to show, or that failed. */
+/** The content of a screen in its empty or error state. */
 export function EmptyState({
   icon: Icon,
   title,

@@ -9,7 +9,7 @@ interface FigureRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Live figures in one card that is low enough for a screen's footer. */
+/** Labelled values in one card whose height fits a screen's footer. */
 export function FigureRow({figures, style}: FigureRowProps) {
   return (
     <Card style={[styles.row, style]}>

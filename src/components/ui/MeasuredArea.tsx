@@ -13,7 +13,7 @@ interface MeasuredAreaProps {
   children: (area: Size) => ReactNode;
 }
 
-/** Takes the free space, or the size that `style` gives, and renders content made for that size. */
+/** Fills the free space, or the size set by `style`, and passes the measured size to `children`. */
 export function MeasuredArea({
   style = styles.freeSpace,
   children,
@@ -21,10 +21,10 @@ export function MeasuredArea({
   const [area, setArea] = useState<Size | null>(null);
 
   function handleLayout({nativeEvent}: LayoutChangeEvent) {
-    // An Svg drops the fraction of its size.
+    // Svg truncates its size to integers.
     const width = Math.floor(nativeEvent.layout.width);
     const height = Math.floor(nativeEvent.layout.height);
-    // A screen that another one covers can measure zero; its content keeps its state.
+    // A covered screen can measure 0, which is ignored so that the content stays mounted.
     if (
       width > 0 &&
       height > 0 &&

@@ -21,7 +21,7 @@ export function Screen({
 }: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The frame answers the tap, and starts the transition, while the content is still rendering.
+  // The header is committed first, so that the transition starts while the content renders.
   const isContentReady = useDeferredValue(true, false);
   const content = isContentReady && children;
   const safeAreaPadding = {

@@ -22,7 +22,7 @@ import {useTapGuard} from './useTapGuard';
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Stops a stray tap outside the sheet from discarding typed text. */
+  /** Disables closing by a tap on the backdrop, which would discard typed text. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
 }
@@ -34,13 +34,13 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   useTapGuard();
-  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  // KeyboardAvoidingView does not detect a keyboard that was open before it mounted.
   useEffect(() => {
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
     }
   }, []);
-  // A sheet is above every screen, also one that an incoming link opens.
+  // A modal would otherwise cover the screen that an incoming link opens.
   useEffect(
     () => navigation.addListener('blur', onClose),
     [navigation, onClose],

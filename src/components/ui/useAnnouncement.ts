@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has a phone's screen reader speak `text` whenever it changes. iOS has no live regions. */
+/** Announces `text` to the screen reader whenever it changes. iOS has no live regions. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text) {

@@ -31,7 +31,7 @@ export const handicapGamesSlice = createSlice({
 
 export const {handicapGamesEntered} = handicapGamesSlice.actions;
 
-/** The remembered games of the given game. A merged recovery key can bring more than the form holds. */
+/** The last MAX_SCORE_COUNT records of `game`. There can be more after a late read is merged. */
 export const selectHandicapGames = createSelector(
   [handicapGamesSlice.selectSlice, (_, game: Game) => game],
   (records, game) =>

@@ -6,7 +6,7 @@ import {handicapChanged} from '../settings/settingsSlice';
 import type {AppThunk} from '../store';
 import {handicapGamesEntered} from './handicapGamesSlice';
 
-/** Remembers `scores` and sets the handicap of `game` from them. */
+/** Stores `scores` and sets the handicap of `game` from them. */
 export function saveHandicapGames(game: Game, scores: GameScore[]): AppThunk {
   return (dispatch, _, clock) => {
     const enteredAt = clock.getNow().toISOString();

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {MoreGame} from '@/domain/promotions';
 
-/** The last list that the backend gave. */
+/** The last list fetched from the backend. */
 export const moreGamesSlice = createSlice({
   name: 'moreGames',
   initialState: [] as MoreGame[],

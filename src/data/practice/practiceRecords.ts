@@ -32,7 +32,7 @@ export const sessionAttemptsSchema = z.object({
 });
 export type SessionAttempts = z.infer<typeof sessionAttemptsSchema>;
 
-/** The progress of the drill problem with this `id`. Its stars follow from `bestRun`. */
+/** The progress of the drill problem with this `id`. Its stars are derived from `bestRun`. */
 export const drillRecordSchema = z.object({
   id: z.string(),
   bestRun: z.int().min(1),
