@@ -99,4 +99,8 @@ test('My practice splits a path type into its routes, one game at a time, and op
   await pressButtons(page, 'Drills: Side angle');
   await expect(getButton(page, 'Next problem')).toBeVisible();
   await expect(getVisibleText(page, 'Side angle')).toBeVisible();
+
+  await startPractice(page);
+  await pressButtons(page, 'Made', 'End', 'Back', 'Back', 'Back');
+  await expectFigures(page, 'Shots today: 1');
 });

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {PlayerLayout} from '@/domain/layout';
-import {selectPlayedSessions} from '../practice/practiceSelectors';
+import {listRecords} from '../storage/recordType';
 import type {RootState} from '../store';
 import {roundLayout} from './savedLayout';
 
@@ -22,27 +22,27 @@ export const selectIdenticalLayout = createSelector(
   [selectLayouts, (_: RootState, layout: PlayerLayout) => layout],
   (layouts, layout) => {
     const roundedLayout = roundLayout(layout);
-    return Object.values(layouts).find(saved =>
-      isSameLayout(saved.layout, roundedLayout),
+    return listRecords(layouts).find(savedLayout =>
+      isSameLayout(savedLayout.layout, roundedLayout),
     );
   },
 );
 
-/** The last one saved comes first. */
+/** In reverse order of creation. */
 export const selectSavedLayouts = createSelector([selectLayouts], layouts =>
-  Object.values(layouts).reverse(),
+  [...listRecords(layouts)].reverse(),
 );
 
 /** By layout id. */
 export const selectAttemptCounts = createSelector(
-  [selectPlayedSessions],
-  sessions => {
+  [(state: RootState) => state.sessions, (state: RootState) => state.attempts],
+  (sessions, attempts) => {
     const counts = new Map<string, number>();
-    for (const {layoutId, groups} of sessions) {
-      for (const {outcomes} of groups) {
-        counts.set(layoutId, (counts.get(layoutId) ?? 0) + outcomes.length);
-      }
-    }
+    listRecords(sessions).forEach(({id, layoutId}) =>
+      attempts[id]?.groups.forEach(({outcomes}) =>
+        counts.set(layoutId, (counts.get(layoutId) ?? 0) + outcomes.length),
+      ),
+    );
     return counts;
   },
 );

@@ -1,6 +1,7 @@
 import type {LayoutOrigin} from '@/domain/layout';
 import {getLocalDateKey} from '@/domain/practice/dateKeys';
 import {isDailyLayoutCurrent} from '@/domain/practice/streaks';
+import {listRecords} from '../storage/recordType';
 import type {RootState} from '../store';
 import type {AttemptEffects} from './practiceActions';
 import type {PracticeSession} from './practiceRecords';
@@ -45,7 +46,7 @@ export function getRevertibleEffects(
   const effects = {...undoHistory[session.id]?.at(-1)};
   if (
     effects.savedLayout &&
-    Object.values(sessions).some(
+    listRecords(sessions).some(
       ({id, layoutId}) => id !== session.id && layoutId === session.layoutId,
     )
   ) {
@@ -53,7 +54,7 @@ export function getRevertibleEffects(
   }
   if (
     effects.practiceDate &&
-    Object.values(attempts).some(
+    listRecords(attempts).some(
       ({id, groups}) =>
         id !== session.id &&
         groups.some(({date}) => date === effects.practiceDate),

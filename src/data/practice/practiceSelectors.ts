@@ -9,6 +9,7 @@ import {
 import {countStreak} from '@/domain/practice/streaks';
 import type {Game} from '@/engine/table/types';
 import {en} from '@/i18n/en';
+import {listRecords} from '../storage/recordType';
 import type {RootState} from '../store';
 import type {PracticeSession} from './practiceRecords';
 
@@ -39,6 +40,10 @@ export const selectDrillProgress = createSelector(
       ]),
     ),
 );
+
+export function selectStarCount(state: RootState, problemId: string): number {
+  return selectDrillProgress(state)[problemId]?.stars ?? 0;
+}
 
 export function selectIsDailyPlayed(
   state: RootState,
@@ -74,7 +79,7 @@ function getRouteName({
 export const selectPlayedSessions = createSelector(
   [(state: RootState) => state.sessions, (state: RootState) => state.attempts],
   (sessions, attempts) =>
-    Object.values(sessions)
+    listRecords(sessions)
       .filter(({id}) => id in attempts)
       .map(session => ({
         layoutId: session.layoutId,

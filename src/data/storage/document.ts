@@ -22,7 +22,7 @@ export interface StoredDocument {
 
 export type DocumentError = 'corrupt' | 'newerVersion';
 
-export function serializeDocument(records: unknown[]): string {
+export function serializeDocument(records: readonly unknown[]): string {
   return JSON.stringify({version: FORMAT_VERSION, records});
 }
 

@@ -1,4 +1,4 @@
-import type {Action} from '@reduxjs/toolkit';
+import {weakMapMemoize, type Action} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 export interface StoredRecord {
@@ -7,12 +7,18 @@ export interface StoredRecord {
 
 export type RecordsById<Item> = Record<string, Item>;
 
+/** The records in insertion order. Memoized, because storage and selectors list the same slice at one tap. */
+export const listRecords = weakMapMemoize(
+  <Item>(recordsById: RecordsById<Item>): readonly Item[] =>
+    Object.values(recordsById),
+);
+
 /** How one slice of the state maps to the records of its storage keys. */
 export interface RecordType<State, Item extends StoredRecord> {
   schema: z.ZodType<Item>;
-  toRecords(state: State): Item[];
+  toRecords(state: State): readonly Item[];
   /** Uses defaults for the values that `records` lacks. */
-  toState(records: Item[]): State;
+  toState(records: readonly Item[]): State;
   /** Combines two records with the same id. The default returns `later`. */
   mergeRecords?(earlier: Item, later: Item): Item;
   /** The records that `action` sets explicitly. They override unread ones even if the state is unchanged. */
@@ -26,7 +32,7 @@ export function createKeyedRecordType<Item extends StoredRecord>(
 ): RecordType<RecordsById<Item>, Item> {
   return {
     schema,
-    toRecords: Object.values,
+    toRecords: listRecords,
     toState: records =>
       Object.fromEntries(records.map(record => [record.id, record])),
     mergeRecords,

@@ -9,7 +9,10 @@ function isEqualRecord(first: StoredRecord, second?: StoredRecord): boolean {
 }
 
 /** Returns both lists without their common prefix and suffix. Most actions change one record. */
-function trimCommonRecords(first: StoredRecord[], second: StoredRecord[]) {
+function trimCommonRecords(
+  first: readonly StoredRecord[],
+  second: readonly StoredRecord[],
+) {
   let startIndex = 0;
   let firstEndIndex = first.length;
   let secondEndIndex = second.length;
@@ -41,7 +44,7 @@ export function createSliceStorage<State>(
   const segmentList = createSegmentList(clock, recordType.mergeRecords);
   const defaultRecords = recordType.toRecords(recordType.toState([]));
   let encodedState: State | undefined;
-  let encodedRecords: StoredRecord[] = [];
+  let encodedRecords: readonly StoredRecord[] = [];
   /** The greatest key that is unread or unparsable; empty if there is none. */
   let lastUnreadKey = '';
 
@@ -54,7 +57,7 @@ export function createSliceStorage<State>(
     );
   }
 
-  function storeChangedRecords(records: StoredRecord[]) {
+  function storeChangedRecords(records: readonly StoredRecord[]) {
     const [previousRecords, nextRecords] = trimCommonRecords(
       encodedRecords,
       records,

@@ -1,10 +1,11 @@
 import {useEffect} from 'react';
 import {drillLevelSelected} from '@/data/drills/drillLevelsSlice';
-import {useAppDispatch, useAppSelector} from '@/data/hooks';
+import {useAppDispatch} from '@/data/hooks';
 import {selectDrillProgress} from '@/data/practice/practiceSelectors';
 import {findAdjacentProblem, getDrillProblem} from '@/domain/drills/course';
 import {useGridLayout} from '@/features/locked-table/useGridLayout';
 import type {ScreenProps} from '@/features/navigation/routes';
+import {useFocusedSelector} from '@/features/navigation/useFocusedSelector';
 
 export function useDrillProblemViewModel({
   navigation,
@@ -14,7 +15,7 @@ export function useDrillProblemViewModel({
   const {problemId} = route.params;
   const problem = getDrillProblem(problemId);
   const layout = useGridLayout(problem.points, problem.game);
-  const progress = useAppSelector(selectDrillProgress)[problemId];
+  const progress = useFocusedSelector(selectDrillProgress)[problemId];
 
   const {game, level} = problem;
   useEffect(() => {

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {MeasuredArea} from '@/components/ui/MeasuredArea';
 import {Screen} from '@/components/ui/Screen';
 import {useTranslation} from '@/i18n/useTranslation';
@@ -7,8 +8,9 @@ import {useDrillsViewModel} from './useDrillsViewModel';
 
 export function DrillsScreen() {
   const t = useTranslation();
-  const {game, levels, selectedLevel, selectLevel, problems, getStars} =
-    useDrillsViewModel();
+  const {game, levels, selectedLevel, selectLevel} = useDrillsViewModel();
+  // The tab responds to the tap before the thumbnails are rendered.
+  const gridLevel = useDeferredValue(selectedLevel);
   return (
     <Screen
       title={`${t('settings.menu.drills')} · ${t(`common.game.${game}`)}`}>
@@ -19,12 +21,11 @@ export function DrillsScreen() {
       />
       <MeasuredArea>
         {({width}) => (
-          // The key starts each level at the top.
+          // The key resets the scroll position.
           <ProblemGrid
-            key={selectedLevel}
-            label={t(`drills.level.${selectedLevel}`)}
-            problems={problems}
-            getStars={getStars}
+            key={gridLevel}
+            game={game}
+            level={gridLevel}
             width={width}
           />
         )}

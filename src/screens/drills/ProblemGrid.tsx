@@ -1,38 +1,40 @@
+import {memo} from 'react';
 import {FlatList, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
-import {groupIntoLessons} from '@/domain/drills/course';
-import type {DrillProblem} from '@/domain/drills/drillProblem';
+import {getLevelProblems, groupIntoLessons} from '@/domain/drills/course';
+import type {DrillLevel, DrillProblem} from '@/domain/drills/drillProblem';
+import type {Game} from '@/engine/table/types';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {ProblemTile} from './ProblemTile';
 import {COLUMN_GAP, useStyles} from './styles';
 
 const COLUMN_COUNT = 4;
-/** As many as a phone shows. The others are rendered after the first frame. */
+/** The rows visible on a phone. The others are rendered after the first frame. */
 const INITIAL_ROW_COUNT = 3;
 
 interface ProblemGridProps {
-  label: string;
-  problems: DrillProblem[];
-  getStars: (problemId: string) => number;
+  game: Game;
+  level: DrillLevel;
   width: number;
 }
 
 /** A level's problems, under the name of the pattern that each lesson teaches. */
-export function ProblemGrid({
-  label,
-  problems,
-  getStars,
+export const ProblemGrid = memo(function ProblemGridComponent({
+  game,
+  level,
   width,
 }: ProblemGridProps) {
   const t = useTranslation();
   const styles = useStyles();
+  const problems = getLevelProblems(game, level);
   const columnPitch = (width + COLUMN_GAP) / COLUMN_COUNT;
   const getSpanWidth = (columnCount: number) =>
     columnCount * columnPitch - COLUMN_GAP;
   const rows = Array.from(
     {length: Math.ceil(problems.length / COLUMN_COUNT)},
-    (_, row) => problems.slice(row * COLUMN_COUNT, (row + 1) * COLUMN_COUNT),
+    (_, rowIndex) =>
+      problems.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
   );
 
   const renderLesson = (lesson: DrillProblem[]) => (
@@ -49,7 +51,6 @@ export function ProblemGrid({
           <ProblemTile
             key={problem.id}
             problem={problem}
-            stars={getStars(problem.id)}
             width={getSpanWidth(1)}
           />
         ))}
@@ -60,7 +61,7 @@ export function ProblemGrid({
   return (
     <FlatList
       role="tabpanel"
-      aria-label={label}
+      aria-label={t(`drills.level.${level}`)}
       data={rows}
       keyExtractor={([{id}]) => id}
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -73,4 +74,4 @@ export function ProblemGrid({
       contentContainerStyle={styles.gridContent}
     />
   );
-}
+});

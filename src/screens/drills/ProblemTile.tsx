@@ -4,6 +4,8 @@ import {TableThumbnail} from '@/components/diagram/TableThumbnail';
 import {StarRating} from '@/components/StarRating';
 import {AppText} from '@/components/ui/AppText';
 import {Touchable} from '@/components/ui/Touchable';
+import {useAppSelector} from '@/data/hooks';
+import {selectStarCount} from '@/data/practice/practiceSelectors';
 import type {DrillProblem} from '@/domain/drills/drillProblem';
 import {STAR_RUNS} from '@/domain/practice/stars';
 import {getPathTitle} from '@/i18n/advice/describePath';
@@ -15,19 +17,18 @@ import {useStyles} from './styles';
 
 interface ProblemTileProps {
   problem: DrillProblem;
-  stars: number;
   width: number;
 }
 
 export const ProblemTile = memo(function ProblemTileComponent({
   problem,
-  stars,
   width,
 }: ProblemTileProps) {
   const t = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const layout = useGridLayout(problem.points, problem.game);
+  const stars = useAppSelector(state => selectStarCount(state, problem.id));
   const label = [
     t('drills.problem', {index: problem.index}),
     getPathTitle(t, problem),

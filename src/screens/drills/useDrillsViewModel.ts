@@ -20,13 +20,13 @@ export function useDrillsViewModel() {
   const {game} = useAppSelector(selectSettings);
   const lastLevel = useAppSelector(state => selectLastDrillLevel(state, game));
   const progress = useAppSelector(selectDrillProgress);
-  const getStars = (problemId: string) => progress[problemId]?.stars ?? 0;
+  const getStarCount = (problemId: string) => progress[problemId]?.stars ?? 0;
 
   const levels = DRILL_LEVELS.map((level): LevelProgress => {
     const problems = getLevelProblems(game, level);
     return {
       level,
-      stars: problems.reduce((sum, {id}) => sum + getStars(id), 0),
+      stars: problems.reduce((sum, {id}) => sum + getStarCount(id), 0),
       maxStars: problems.length * STAR_RUNS.length,
     };
   });
@@ -39,7 +39,5 @@ export function useDrillsViewModel() {
     selectedLevel,
     selectLevel: (level: DrillLevel) =>
       dispatch(drillLevelSelected({game, level})),
-    problems: getLevelProblems(game, selectedLevel),
-    getStars,
   };
 }

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useAppSelector} from '@/data/hooks';
 import {
   selectAttemptCountOnDate,
   selectDayStreak,
@@ -14,13 +13,14 @@ import {STAR_RUNS} from '@/domain/practice/stars';
 import {findTeachingProblems, findWeakest} from '@/domain/practice/weakest';
 import {useNow} from '@/features/clock/useNow';
 import {useAppNavigation} from '@/features/navigation/routes';
+import {useFocusedSelector} from '@/features/navigation/useFocusedSelector';
 
 export function useMyPracticeViewModel() {
   const navigation = useAppNavigation();
   const today = getLocalDateKey(useNow());
-  const settings = useAppSelector(selectSettings);
-  const sessions = useAppSelector(selectPlayedSessions);
-  const drillProgress = useAppSelector(selectDrillProgress);
+  const settings = useFocusedSelector(selectSettings);
+  const sessions = useFocusedSelector(selectPlayedSessions);
+  const drillProgress = useFocusedSelector(selectDrillProgress);
   const [game, selectGame] = useState(
     () =>
       (
@@ -29,7 +29,7 @@ export function useMyPracticeViewModel() {
         settings
       ).game,
   );
-  const categories = useAppSelector(state =>
+  const categories = useFocusedSelector(state =>
     selectSuccessCategories(state, game),
   );
 
@@ -42,10 +42,10 @@ export function useMyPracticeViewModel() {
 
   return {
     hasAttempts: sessions.length > 0,
-    todayAttemptCount: useAppSelector(state =>
+    todayAttemptCount: useFocusedSelector(state =>
       selectAttemptCountOnDate(state, today),
     ),
-    dayStreak: useAppSelector(state => selectDayStreak(state, today)),
+    dayStreak: useFocusedSelector(state => selectDayStreak(state, today)),
     game,
     selectGame,
     categories,

@@ -4,7 +4,7 @@ import {StarRating} from '@/components/StarRating';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {useAppSelector} from '@/data/hooks';
-import {selectDrillProgress} from '@/data/practice/practiceSelectors';
+import {selectStarCount} from '@/data/practice/practiceSelectors';
 import {findAdjacentProblem, getDrillProblem} from '@/domain/drills/course';
 import type {DrillProblem} from '@/domain/drills/drillProblem';
 import {STAR_RUNS} from '@/domain/practice/stars';
@@ -29,9 +29,7 @@ function NextDrillButton({problem}: {problem: DrillProblem}) {
 export function DrillProgressRow({problemId}: {problemId: string}) {
   const t = useTranslation();
   const styles = useStyles();
-  const starCount = useAppSelector(
-    state => selectDrillProgress(state)[problemId]?.stars ?? 0,
-  );
+  const starCount = useAppSelector(state => selectStarCount(state, problemId));
   const nextProblem = findAdjacentProblem(getDrillProblem(problemId), 1);
   const run: number | undefined = STAR_RUNS[starCount];
   const goal = starCount === 0 ? 'firstStar' : 'nextStar';
