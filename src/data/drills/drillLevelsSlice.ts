@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {DrillLevel} from '@/domain/drills/drillProblem';
 import type {Game} from '@/engine/table/types';
-import type {RecordsById} from '../storage/recordType';
+import type {RecordsById} from '../storage/recordsById';
 import type {DrillLevelRecord} from './drillLevelRecords';
 
 export const drillLevelsSlice = createSlice({

@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import {MAX_SCORE_COUNT} from '@/domain/handicap/gameScore';
 import type {Game} from '@/engine/table/types';
-import type {RecordsById} from '../storage/recordType';
+import type {RecordsById} from '../storage/recordsById';
 import type {HandicapGame} from './handicapGameRecords';
 
 export const handicapGamesSlice = createSlice({

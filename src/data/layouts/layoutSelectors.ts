@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {PlayerLayout} from '@/domain/layout';
-import {listRecords} from '../storage/recordType';
+import {listRecords} from '../storage/recordsById';
 import type {RootState} from '../store';
 import {roundLayout} from './savedLayout';
 

@@ -1,6 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {attemptLogged, attemptUndone} from '../practice/practiceActions';
-import type {RecordsById} from '../storage/recordType';
+import {
+  removeRecords,
+  upsertRecord,
+  type RecordsById,
+} from '../storage/recordsById';
 import type {PendingDeletion, SavedLayout} from './layoutRecords';
 
 export const layoutsSlice = createSlice({
@@ -8,29 +12,25 @@ export const layoutsSlice = createSlice({
   initialState: {} as RecordsById<SavedLayout>,
   reducers: {
     layoutSaved(state, {payload}: PayloadAction<SavedLayout>) {
-      state[payload.id] = payload;
+      return upsertRecord(state, payload);
     },
     /** Also removes the sessions and attempts of `sessionIds`. */
     layoutDeleted(
       state,
       {payload}: PayloadAction<PendingDeletion & {isPending: boolean}>,
     ) {
-      delete state[payload.id];
+      return removeRecords(state, [payload.id]);
     },
   },
   extraReducers: builder =>
     builder
       .addCase(attemptLogged, (state, {payload}) => {
         const {savedLayout} = payload.effects;
-        if (savedLayout) {
-          state[savedLayout.id] = savedLayout;
-        }
+        return savedLayout ? upsertRecord(state, savedLayout) : state;
       })
       .addCase(attemptUndone, (state, {payload}) => {
         const {savedLayout} = payload.effects;
-        if (savedLayout) {
-          delete state[savedLayout.id];
-        }
+        return savedLayout ? removeRecords(state, [savedLayout.id]) : state;
       }),
 });
 

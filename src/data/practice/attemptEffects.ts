@@ -1,7 +1,7 @@
 import type {LayoutOrigin} from '@/domain/layout';
 import {getLocalDateKey} from '@/domain/practice/dateKeys';
 import {isDailyLayoutCurrent} from '@/domain/practice/streaks';
-import {listRecords} from '../storage/recordType';
+import {listRecords} from '../storage/recordsById';
 import type {RootState} from '../store';
 import type {AttemptEffects} from './practiceActions';
 import type {PracticeSession} from './practiceRecords';

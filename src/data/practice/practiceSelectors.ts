@@ -9,7 +9,7 @@ import {
 import {countStreak} from '@/domain/practice/streaks';
 import type {Game} from '@/engine/table/types';
 import {en} from '@/i18n/en';
-import {listRecords} from '../storage/recordType';
+import {listRecords} from '../storage/recordsById';
 import type {RootState} from '../store';
 import type {PracticeSession} from './practiceRecords';
 

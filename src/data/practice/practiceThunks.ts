@@ -111,9 +111,12 @@ export function undoAttempt(sessionId: string): AppThunk {
 }
 
 export function endSession(sessionId: string): AppThunk {
-  return (dispatch, _, clock) => {
-    dispatch(
-      sessionEnded({id: sessionId, endedAt: clock.getNow().toISOString()}),
-    );
+  return (dispatch, getState, clock) => {
+    const session = getState().sessions[sessionId];
+    if (session) {
+      dispatch(
+        sessionEnded({...session, endedAt: clock.getNow().toISOString()}),
+      );
+    }
   };
 }

@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import type {RecordsById} from '../storage/recordType';
+import type {RecordsById} from '../storage/recordsById';
 import {attemptLogged, attemptUndone} from './practiceActions';
 import type {DateRecord, DrillRecord} from './practiceRecords';
 

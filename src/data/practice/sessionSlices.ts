@@ -1,41 +1,38 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {layoutDeleted} from '../layouts/layoutsSlice';
-import type {RecordsById} from '../storage/recordType';
+import {
+  removeRecords,
+  upsertRecord,
+  type RecordsById,
+  type StoredRecord,
+} from '../storage/recordsById';
 import {attemptLogged, attemptUndone} from './practiceActions';
 import type {PracticeSession, SessionAttempts} from './practiceRecords';
 
 const isSessionChange = isAnyOf(attemptLogged, attemptUndone);
 
-function removeLayoutSessions(
-  state: RecordsById<unknown>,
+function removeLayoutSessions<Item extends StoredRecord>(
+  state: RecordsById<Item>,
   {payload}: ReturnType<typeof layoutDeleted>,
 ) {
-  payload.sessionIds.forEach(sessionId => delete state[sessionId]);
+  return removeRecords(state, payload.sessionIds);
 }
 
 export const sessionsSlice = createSlice({
   name: 'sessions',
   initialState: {} as RecordsById<PracticeSession>,
   reducers: {
-    sessionEnded(
-      state,
-      {payload}: PayloadAction<{id: string; endedAt: string}>,
-    ) {
-      if (payload.id in state) {
-        state[payload.id].endedAt = payload.endedAt;
-      }
-    },
+    sessionEnded: (state, {payload}: PayloadAction<PracticeSession>) =>
+      upsertRecord(state, payload),
   },
   extraReducers: builder =>
     builder
       .addCase(layoutDeleted, removeLayoutSessions)
-      .addMatcher(isSessionChange, (state, {payload: {session, groups}}) => {
-        if (groups.length > 0) {
-          state[session.id] = session;
-        } else {
-          delete state[session.id];
-        }
-      }),
+      .addMatcher(isSessionChange, (state, {payload: {session, groups}}) =>
+        groups.length > 0
+          ? upsertRecord(state, session)
+          : removeRecords(state, [session.id]),
+      ),
 });
 
 export const attemptsSlice = createSlice({
@@ -45,13 +42,11 @@ export const attemptsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(layoutDeleted, removeLayoutSessions)
-      .addMatcher(isSessionChange, (state, {payload: {session, groups}}) => {
-        if (groups.length > 0) {
-          state[session.id] = {id: session.id, groups};
-        } else {
-          delete state[session.id];
-        }
-      }),
+      .addMatcher(isSessionChange, (state, {payload: {session, groups}}) =>
+        groups.length > 0
+          ? upsertRecord(state, {id: session.id, groups})
+          : removeRecords(state, [session.id]),
+      ),
 });
 
 export const {sessionEnded} = sessionsSlice.actions;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {stripKeySuffix} from './keys';
-import type {StoredRecord} from './recordType';
+import type {StoredRecord} from './recordsById';
 
 const FORMAT_VERSION = 2;
 
@@ -54,8 +54,7 @@ export function parseDocument(
   for (const record of envelope.data.records) {
     const result = recordSchema.safeParse(record);
     if (result.success) {
-      // Immer would otherwise traverse every loaded record at the slice's first change.
-      records.push(Object.freeze(result.data));
+      records.push(result.data);
     } else {
       invalidRecords.push(record);
     }

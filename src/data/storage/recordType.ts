@@ -1,17 +1,11 @@
-import {weakMapMemoize, type Action} from '@reduxjs/toolkit';
+import type {Action} from '@reduxjs/toolkit';
 import {z} from 'zod';
-
-export interface StoredRecord {
-  id: string;
-}
-
-export type RecordsById<Item> = Record<string, Item>;
-
-/** The records in insertion order. Memoized, because storage and selectors list the same slice at one tap. */
-export const listRecords = weakMapMemoize(
-  <Item>(recordsById: RecordsById<Item>): readonly Item[] =>
-    Object.values(recordsById),
-);
+import {
+  indexRecords,
+  listRecords,
+  type RecordsById,
+  type StoredRecord,
+} from './recordsById';
 
 /** How one slice of the state maps to the records of its storage keys. */
 export interface RecordType<State, Item extends StoredRecord> {
@@ -33,8 +27,7 @@ export function createKeyedRecordType<Item extends StoredRecord>(
   return {
     schema,
     toRecords: listRecords,
-    toState: records =>
-      Object.fromEntries(records.map(record => [record.id, record])),
+    toState: indexRecords,
     mergeRecords,
   };
 }

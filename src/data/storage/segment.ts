@@ -1,6 +1,6 @@
 import {serializeDocument, type StoredDocument} from './document';
 import {createSplitKey} from './keys';
-import type {StoredRecord} from './recordType';
+import type {StoredRecord} from './recordsById';
 
 /** A segment of this length accepts no new record, which bounds the cost of a write. */
 const CAPACITY_CHARACTERS = 50_000;

@@ -1,7 +1,7 @@
 import type {Clock} from '@/services/types';
 import {isRemovableEntry, type StoredDocument} from './document';
 import {createContinuationKey} from './keys';
-import type {StoredRecord} from './recordType';
+import type {StoredRecord} from './recordsById';
 import {
   appendRecord,
   createSegment,

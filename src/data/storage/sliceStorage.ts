@@ -1,7 +1,8 @@
 import type {Action} from '@reduxjs/toolkit';
 import type {Clock} from '@/services/types';
 import type {StoredDocument} from './document';
-import type {RecordType, StoredRecord} from './recordType';
+import type {StoredRecord} from './recordsById';
+import type {RecordType} from './recordType';
 import {createSegmentList} from './segmentList';
 
 function isEqualRecord(first: StoredRecord, second?: StoredRecord): boolean {

@@ -8,7 +8,8 @@ import {
 } from './document';
 import type {ReadResult} from './keyReader';
 import {createContinuationKey, getPrimaryKey, stripKeySuffix} from './keys';
-import type {RecordType, StoredRecord} from './recordType';
+import type {StoredRecord} from './recordsById';
+import type {RecordType} from './recordType';
 import {
   RECORD_TYPES,
   type StoredRecords,

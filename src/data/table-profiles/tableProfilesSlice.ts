@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {TableSize} from '@/engine/table/types';
-import type {RecordsById} from '../storage/recordType';
+import type {RecordsById} from '../storage/recordsById';
 import type {TableProfileRecord} from './tableProfileRecords';
 
 export const tableProfilesSlice = createSlice({

@@ -8,6 +8,7 @@ import {selectSettings} from '@/data/settings/settingsSlice';
 import {getLevelProblems} from '@/domain/drills/course';
 import {DRILL_LEVELS, type DrillLevel} from '@/domain/drills/drillProblem';
 import {STAR_RUNS} from '@/domain/practice/stars';
+import {useFocusedSelector} from '@/features/navigation/useFocusedSelector';
 
 export interface LevelProgress {
   level: DrillLevel;
@@ -19,7 +20,7 @@ export function useDrillsViewModel() {
   const dispatch = useAppDispatch();
   const {game} = useAppSelector(selectSettings);
   const lastLevel = useAppSelector(state => selectLastDrillLevel(state, game));
-  const progress = useAppSelector(selectDrillProgress);
+  const progress = useFocusedSelector(selectDrillProgress);
   const getStarCount = (problemId: string) => progress[problemId]?.stars ?? 0;
 
   const levels = DRILL_LEVELS.map((level): LevelProgress => {
