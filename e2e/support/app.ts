@@ -29,7 +29,7 @@ export async function openApp(
 /** Presses Analyse and waits for the final list. */
 export async function analyzeTable(page: Page) {
   await pressButtons(page, 'Analyse');
-  await page.getByRole('heading', {name: /scoring path/}).waitFor();
+  await getVisibleElement(page, 'results-toolbar').waitFor();
 }
 
 export function getPathRows(page: Page) {

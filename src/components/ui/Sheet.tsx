@@ -25,10 +25,18 @@ interface SheetProps {
   /** Disables closing by a tap on the backdrop, which would discard typed text. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
 }
 
 /** A modal panel at the bottom of the screen. It is open while it is mounted. */
-export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedInput,
+  children,
+  footer,
+}: SheetProps) {
   const t = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -77,6 +85,7 @@ export function Sheet({title, onClose, hasUnsavedInput, children}: SheetProps) {
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <TapShield />

@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type {LayoutOrigin, PlayerLayout} from '@/domain/layout';
 import type {SharedShot} from '@/domain/share/shotCode';
-import type {Path, RatedShot, Safety, Seed} from '@/engine';
+import type {Path, RatedShot, Safety} from '@/engine';
 import type {TableSize} from '@/engine/table/types';
 
 interface LayoutParams {
@@ -16,8 +16,8 @@ interface LayoutParams {
 export type RouteParams = {
   Onboarding: undefined;
   Table: undefined;
-  /** With `seed`, Results selects that shot's route or says that it no longer scores. */
-  Results: LayoutParams & {seed?: Seed};
+  /** With `seed`, Results selects that shot's route or states why it is not listed. */
+  Results: LayoutParams & {seed?: SharedShot};
   /** Without `path`, the player tries a shot with no answer shown. Previous and next step through `paths`. */
   PathDetail: LayoutParams & {path?: Path | Safety; paths?: Path[]};
   /** `path` is a ranked path, or the player's own shot. */

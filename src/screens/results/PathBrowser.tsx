@@ -1,93 +1,114 @@
-import {
-  startTransition,
-  useCallback,
-  useEffect,
-  useState,
-  type ReactNode,
-} from 'react';
-import {ScrollView} from 'react-native';
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {InstructionSummary} from '@/components/advice/InstructionSummary';
 import {PlaybackTable} from '@/components/playback/PlaybackTable';
-import {usePlayback} from '@/components/playback/usePlayback';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
-import type {PlayerLayout} from '@/domain/layout';
-import type {Path, Safety} from '@/engine';
+import {armTapGuard} from '@/components/ui/tapGuard';
+import {TableNotice} from '@/features/table-notice/TableNotice';
 import {useTranslation} from '@/i18n/useTranslation';
-import {PathRow} from './PathRow';
+import {useIsShortScreen} from '@/theme/useIsShortScreen';
+import type {PathGroup} from './pathGroups';
+import {getRowKey, type RowShot} from './pathList';
+import {PathRow, type PathRowProps} from './PathRow';
 import {useStyles} from './styles';
 import type {ResultsViewModel} from './useResultsViewModel';
+import {useRowPlayback} from './useRowPlayback';
 
 interface PathBrowserProps {
-  layout: PlayerLayout;
   viewModel: ResultsViewModel;
-  selectedPath: Path | Safety;
-  header: ReactNode;
+  selectedShot: RowShot;
+  notes: ReactNode;
+  status: ReactNode;
 }
 
-/** The ranked rows, under the table on which each one plays. */
+/** The selected shot's table and instruction, above the scrolling list of rows. */
 export function PathBrowser({
-  layout,
   viewModel,
-  selectedPath,
-  header,
+  selectedShot,
+  notes,
+  status,
 }: PathBrowserProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const {shownPaths, nextPageSize, playedPath, setPlayedPath} = viewModel;
-  const {safety} = viewModel.analysis.result;
-  // The table takes a played path at once, and the rest of the screen follows.
-  const [animatedPath, setAnimatedPath] = useState<Path | Safety>();
-  const {scene, status, togglePlay, replay} = usePlayback(
-    layout,
-    animatedPath ?? selectedPath,
-  );
+  const isShortScreen = useIsShortScreen();
+  const {layout, analysis, rankedGroups, nextPageSize} = viewModel;
+  const {safety, isChanceLow} = analysis.result;
+  const playback = useRowPlayback(layout, selectedShot, viewModel.selectRow);
+  const isSearching = analysis.status === 'searching';
 
-  const playPath = useCallback(
-    (path: Path | Safety) => {
-      scene.time.set(0);
-      setAnimatedPath(path);
-      startTransition(() => setPlayedPath(path));
-    },
-    [scene.time, setPlayedPath],
-  );
-  // The clock starts once the table has the new path, so that no frame of the old one plays.
-  useEffect(() => animatedPath && replay(), [animatedPath, replay]);
+  function renderRow(rowShot: RowShot, props?: Partial<PathRowProps>) {
+    const key = getRowKey(rowShot);
+    const isSelected = rowShot === selectedShot;
+    return (
+      <PathRow
+        key={key}
+        layout={layout}
+        rowShot={rowShot}
+        isStopped={['partial', 'failed'].includes(analysis.status)}
+        isSelected={isSelected}
+        isOpening={key === viewModel.openingKey}
+        playbackStatus={isSelected ? playback.status : 'paused'}
+        onPlay={isSelected ? playback.toggleSelectedRow : playback.playOtherRow}
+        onOpen={viewModel.openRow}
+        onToggleVariants={viewModel.toggleVariants}
+        {...props}
+      />
+    );
+  }
 
-  const renderRow = (path: Path | Safety) => (
-    <PathRow
-      key={'routeKey' in path ? path.routeKey : 'safety'}
-      layout={layout}
-      path={path}
-      isSelected={path === selectedPath}
-      playbackStatus={path === playedPath ? status : 'paused'}
-      onPlay={path === playedPath ? togglePlay : playPath}
-      onOpen={viewModel.openPath}
-      onPressChange={viewModel.setIsRowPressed}
-    />
+  function renderGroup({path, variants}: PathGroup) {
+    const isExpanded = viewModel.expandedKeys.includes(path.routeKey);
+    return [
+      renderRow(path, {variantCount: variants.length, isExpanded}),
+      ...(isExpanded
+        ? variants.map(variant => renderRow(variant, {isIndented: true}))
+        : []),
+    ];
+  }
+
+  const firstLongShot =
+    !isSearching &&
+    !isChanceLow &&
+    rankedGroups.find(({isPlayable}) => !isPlayable);
+  const longShotHeading = (
+    <AppText
+      key="longShots"
+      size="small"
+      color="textSecondary"
+      style={styles.sectionLabel}>
+      {t('results.longShots')}
+    </AppText>
   );
+  const tableNotice = <TableNotice tableSize={layout.tableSize} />;
 
   return (
-    <>
-      <PlaybackTable scene={scene} style={styles.table} />
-      <ScrollView contentContainerStyle={styles.list}>
-        {header}
-        {shownPaths.map(renderRow)}
-        {nextPageSize > 0 && (
-          <Button
-            label={t('results.showMore', {count: nextPageSize})}
-            onPress={viewModel.showNextPage}
-          />
-        )}
-        {safety && shownPaths.length > 0 && (
-          <AppText size="small" color="warning">
-            {t('results.unlikely')}
-          </AppText>
-        )}
-        {safety && renderRow(safety)}
-      </ScrollView>
-      <AppText size="caption" color="textSecondary" centered compact>
-        {t('results.notice')}
-      </AppText>
-    </>
+    <View style={styles.fill}>
+      <PlaybackTable scene={playback.scene} style={styles.table} />
+      <InstructionSummary layout={layout} shot={playback.scene.path} />
+      <View style={styles.listArea} {...viewModel.touchHandlers}>
+        <ScrollView contentContainerStyle={styles.list}>
+          {notes}
+          {viewModel.pinnedGroups.flatMap(renderGroup)}
+          {safety && renderRow(safety)}
+          {status}
+          {rankedGroups.flatMap(group => [
+            group === firstLongShot && longShotHeading,
+            ...renderGroup(group),
+          ])}
+          {nextPageSize > 0 && !isSearching && (
+            <Button
+              label={t('results.showMore', {count: nextPageSize})}
+              onPress={() => {
+                armTapGuard();
+                viewModel.showNextPage();
+              }}
+            />
+          )}
+          {isShortScreen && tableNotice}
+        </ScrollView>
+      </View>
+      {!isShortScreen && <View style={styles.footer}>{tableNotice}</View>}
+    </View>
   );
 }

@@ -1,58 +1,114 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {memo} from 'react';
+import {View} from 'react-native';
 import {PlayButton} from '@/components/playback/PlayButton';
 import type {Playback} from '@/components/playback/usePlayback';
+import {AppText} from '@/components/ui/AppText';
 import {Card, useCardStyles} from '@/components/ui/Card';
+import {armTapGuard} from '@/components/ui/tapGuard';
 import {Touchable} from '@/components/ui/Touchable';
-import type {Path, Safety} from '@/engine';
 import {describeRoute, getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
+import {useTheme} from '@/theme/theme';
+import {getRowKey} from './pathList';
 import {PathSummary, type PathSummaryProps} from './PathSummary';
 import {useStyles} from './styles';
 
-interface PathRowProps extends PathSummaryProps {
+interface VariantsButtonProps {
+  variantCount: number;
+  isExpanded?: boolean;
+  onPress: () => void;
+}
+
+function VariantsButton({
+  variantCount,
+  isExpanded,
+  onPress,
+}: VariantsButtonProps) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const Icon = isExpanded ? ChevronUp : ChevronDown;
+  return (
+    <Touchable
+      aria-label={t('results.variants', {count: variantCount})}
+      aria-expanded={isExpanded}
+      onPress={() => {
+        armTapGuard();
+        onPress();
+      }}
+      style={styles.variantsButton}>
+      <AppText size="small" color="textSecondary" bold compact>
+        +{variantCount}
+      </AppText>
+      <Icon size={16} color={colors.textSecondary} />
+    </Touchable>
+  );
+}
+
+export interface PathRowProps extends PathSummaryProps {
   isSelected: boolean;
+  /** Whether the row was tapped and its path has not opened yet. */
+  isOpening: boolean;
+  isIndented?: boolean;
+  isExpanded?: boolean;
+  variantCount?: number;
   playbackStatus: Playback['status'];
-  onOpen: (path: Path | Safety) => void;
-  onPlay: (path: Path | Safety) => void;
-  onPressChange?: (isPressed: boolean) => void;
+  onOpen: (rowKey: string) => void;
+  onPlay: (rowKey: string) => void;
+  onToggleVariants: (rowKey: string) => void;
 }
 
 export const PathRow = memo(function PathRowComponent({
-  layout,
-  path,
   isSelected,
+  isOpening,
+  isIndented,
+  isExpanded,
+  variantCount = 0,
   playbackStatus,
   onOpen,
   onPlay,
-  onPressChange,
+  onToggleVariants,
+  ...summaryProps
 }: PathRowProps) {
   const t = useTranslation();
   const styles = useStyles();
   const cardStyles = useCardStyles();
-  const pressProps = {
-    onPressIn: () => onPressChange?.(true),
-    onPressOut: () => onPressChange?.(false),
-  };
-  const route = describeRoute(t, layout, path);
+  const {layout, rowShot} = summaryProps;
+  const rowKey = getRowKey(rowShot);
+  const route = describeRoute(t, layout, rowShot);
   return (
     <Card
       role="group"
       aria-label={route}
       testID="path-row"
-      style={[styles.pathRow, isSelected && cardStyles.selected]}>
+      style={[
+        styles.pathRow,
+        isIndented && styles.indentedRow,
+        isSelected && cardStyles.selected,
+      ]}>
       <Touchable
         accessibilityHint={route}
-        {...pressProps}
-        onPress={() => onOpen(path)}
+        onPress={() => onOpen(rowKey)}
         style={[styles.row, styles.summary]}>
-        <PathSummary layout={layout} path={path} />
+        <PathSummary {...summaryProps} />
       </Touchable>
-      <PlayButton
-        status={playbackStatus}
-        accessibilityHint={getPathTitle(t, path)}
-        {...pressProps}
-        onPress={() => onPlay(path)}
-      />
+      <View>
+        <PlayButton
+          status={playbackStatus}
+          busy={isOpening && 'isRefined' in rowShot && !rowShot.isRefined}
+          accessibilityHint={getPathTitle(t, rowShot)}
+          onPress={() => onPlay(rowKey)}
+        />
+        {variantCount > 0 && (
+          <VariantsButton
+            variantCount={variantCount}
+            isExpanded={isExpanded}
+            onPress={() => onToggleVariants(rowKey)}
+          />
+        )}
+      </View>
     </Card>
   );
 });

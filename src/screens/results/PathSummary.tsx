@@ -1,96 +1,151 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {TableThumbnail} from '@/components/diagram/TableThumbnail';
-import {TrailLine} from '@/components/playback/TrailLine';
+import {ShotThumbnail} from '@/components/playback/ShotThumbnail';
 import {AppText} from '@/components/ui/AppText';
 import type {PlayerLayout} from '@/domain/layout';
-import {createShotPlayback} from '@/domain/playback/shotPlayback';
-import type {Path, Safety} from '@/engine';
+import type {Path} from '@/engine';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {
   describeDifficulty,
+  describeRisks,
   describeSafety,
   formatEstimate,
 } from '@/i18n/advice/describeRating';
 import {useTranslation} from '@/i18n/useTranslation';
+import {useIsShortScreen} from '@/theme/useIsShortScreen';
+import {describeFirstContact, describePathType} from './pathLabels';
+import type {RowShot} from './pathList';
 import {useStyles} from './styles';
 
-const THUMBNAIL_WIDTH = 88;
+const THUMBNAIL_WIDTH_POINTS = 100;
+const SHORT_SCREEN_THUMBNAIL_WIDTH_POINTS = 84;
+
+function PathCushions({path}: {path: Path}) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const typeName = describePathType(t, path);
+  const labels =
+    path.cushions.length > 0
+      ? path.cushions.map(kind => t(`advice.cushionInitial.${kind}`))
+      : [t('advice.noCushion')];
+  return (
+    <>
+      <View testID="path-cushions" style={styles.cushions}>
+        {labels.map((label, index) => (
+          <AppText
+            key={index}
+            size="caption"
+            bold
+            centered
+            compact
+            style={styles.cushion}>
+            {label}
+          </AppText>
+        ))}
+      </View>
+      {typeName && (
+        <AppText
+          testID="path-type"
+          size="caption"
+          color="textSecondary"
+          centered
+          compact>
+          {typeName}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** The parts of the score that determine a path's rank. */
+function PathRating({path: {rating, nextShotNote}}: {path: Path}) {
+  const t = useTranslation();
+  const styles = useStyles();
+  return (
+    <View testID="path-rating" style={styles.rating}>
+      <AppText size="small" color="textSecondary">
+        <AppText size="heading" bold>
+          {formatEstimate(rating.successEst)}
+        </AppText>{' '}
+        {describeDifficulty(t, rating)}
+      </AppText>
+      {describeRisks(t, rating).map(risk => (
+        <AppText key={risk} size="small" color="warning">
+          {risk}
+        </AppText>
+      ))}
+      {nextShotNote && (
+        <AppText size="small" color="success">
+          {t(`advice.nextShot.${nextShotNote}`)}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 export interface PathSummaryProps {
   layout: PlayerLayout;
-  path: Path | Safety;
+  rowShot: RowShot;
+  /** Whether the analysis ended early, which leaves an unrefined path without a rating. */
+  isStopped: boolean;
 }
 
 export const PathSummary = memo(function PathSummaryComponent({
   layout,
-  path,
+  rowShot,
+  isStopped,
 }: PathSummaryProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const {cueTrail, routeEndTime} = createShotPlayback(layout, path);
+  const width = useIsShortScreen()
+    ? SHORT_SCREEN_THUMBNAIL_WIDTH_POINTS
+    : THUMBNAIL_WIDTH_POINTS;
   const thumbnail = (
-    <TableThumbnail layout={layout} width={THUMBNAIL_WIDTH}>
-      <TrailLine
-        variant="thin"
-        trail={cueTrail}
-        cueColor={layout.cueColor}
-        endTime={routeEndTime}
-      />
-    </TableThumbnail>
+    <ShotThumbnail layout={layout} shot={rowShot} width={width} />
   );
-  if ('isSafety' in path) {
+  if ('isSafety' in rowShot) {
     return (
-      <>
-        {thumbnail}
-        <View style={styles.fill}>
-          <AppText bold>{getPathTitle(t, path)}</AppText>
-          <AppText size="small" color="textSecondary">
-            {describeSafety(t, path)}
+      <View style={styles.safety}>
+        <View style={styles.row}>
+          {thumbnail}
+          <AppText bold style={styles.fill}>
+            {getPathTitle(t, rowShot)}
           </AppText>
         </View>
-      </>
+        <AppText size="small" color="textSecondary">
+          {describeSafety(t, rowShot)}
+        </AppText>
+      </View>
     );
   }
   return (
     <>
-      {thumbnail}
+      <View style={[styles.thumbnailColumn, {width}]}>
+        {thumbnail}
+        <PathCushions path={rowShot} />
+      </View>
       <View style={styles.fill}>
-        <AppText bold>
-          <AppText bold color="accentText">
-            {path.rank}
-          </AppText>{' '}
-          {getPathTitle(t, path)}
+        <AppText testID="path-title" bold>
+          {!rowShot.variantOfRank && (
+            <AppText bold color="accentText">
+              {rowShot.rank}{' '}
+            </AppText>
+          )}
+          {getPathTitle(t, rowShot)}
         </AppText>
-        <View style={styles.details}>
-          <AppText testID="path-type" size="small" color="textSecondary">
-            {t(`advice.type.${path.type}`)}{' '}
+        <AppText testID="path-contact" size="small">
+          {describeFirstContact(t, layout, rowShot)}
+        </AppText>
+        {rowShot.isRefined ? (
+          <PathRating path={rowShot} />
+        ) : (
+          <AppText size="small" color="textSecondary" style={styles.unrated}>
+            {t(isStopped ? 'results.notRated' : 'results.rating')}
           </AppText>
-          <View testID="path-cushions" style={styles.details}>
-            {path.cushions.map((kind, index) => (
-              <AppText
-                key={index}
-                size="caption"
-                bold
-                centered
-                style={styles.cushion}>
-                {t(`advice.cushionInitial.${kind}`)}
-              </AppText>
-            ))}
-            {path.cushions.length === 0 && (
-              <AppText size="caption" bold style={styles.cushion}>
-                {t('advice.noCushion')}
-              </AppText>
-            )}
-          </View>
-        </View>
-        <AppText size="small" color="textSecondary">
-          <AppText bold>{formatEstimate(path.rating.successEst)}</AppText> ·{' '}
-          {describeDifficulty(t, path.rating)}
-        </AppText>
-        {path.variantOfRank !== undefined && (
+        )}
+        {rowShot.variantOfRank && (
           <AppText size="caption" color="textSecondary">
-            {t('results.variant', {rank: path.variantOfRank})}
+            {t('results.variant', {rank: rowShot.variantOfRank})}
           </AppText>
         )}
       </View>

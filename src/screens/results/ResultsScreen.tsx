@@ -1,54 +1,68 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Screen} from '@/components/ui/Screen';
-import {useTranslation} from '@/i18n/useTranslation';
+import {getTaughtSeed} from '@/domain/drills/course';
+import type {AnalysisRequest} from '@/engine';
+import {isScoring} from '@/engine/skill/describeInstruction';
+import {usePlayerRequest} from '@/features/analysis/usePlayerRequest';
 import type {RouteParams, ScreenProps} from '@/features/navigation/routes';
 import {ShareButton} from '@/features/share/ShareButton';
+import type {Translate} from '@/i18n/translator';
+import {useTranslation} from '@/i18n/useTranslation';
+import {AnalysisNotes} from './AnalysisNotes';
 import {AnalysisStatus} from './AnalysisStatus';
 import {PathBrowser} from './PathBrowser';
-import {WaitingTable} from './WaitingTable';
-import {useResultsViewModel} from './useResultsViewModel';
+import {
+  useResultsViewModel,
+  type ResultsViewModel,
+} from './useResultsViewModel';
+import {TablePlaceholder} from './TablePlaceholder';
 
-function Results({
-  params,
-  onRetry,
-}: {
+function getTitle(
+  t: Translate,
+  {analysis, playableCount}: ResultsViewModel,
+): string {
+  if (analysis.status === 'searching') {
+    return t('results.analysing');
+  }
+  return playableCount > 0
+    ? t('results.title', {count: playableCount})
+    : t('results.emptyTitle');
+}
+
+interface ResultsProps {
   params: RouteParams['Results'];
+  request: AnalysisRequest;
   onRetry: () => void;
-}) {
+}
+
+function Results({params, request, onRetry}: ResultsProps) {
   const t = useTranslation();
   const {layout} = params;
-  const viewModel = useResultsViewModel(params);
-  const {analysis, selectedPath} = viewModel;
-  const pathCount = analysis.result.paths.length;
-  const finishedTitle =
-    pathCount > 0
-      ? t('results.title', {count: pathCount})
-      : t('results.emptyTitle');
-  const status = (
-    <AnalysisStatus params={params} viewModel={viewModel} onRetry={onRetry} />
-  );
+  const viewModel = useResultsViewModel(params, request);
+  const {selectedShot} = viewModel;
+  const notes = <AnalysisNotes viewModel={viewModel} />;
+  const status = <AnalysisStatus viewModel={viewModel} onRetry={onRetry} />;
 
   return (
     <Screen
-      title={
-        analysis.status === 'running' ? t('results.analysing') : finishedTitle
-      }
-      scrollable={!selectedPath}
+      title={getTitle(t, viewModel)}
+      scrollable={!selectedShot}
       rightAction={
-        selectedPath && (
-          <ShareButton variant="icon" layout={layout} path={selectedPath} />
+        selectedShot && (
+          <ShareButton variant="icon" layout={layout} path={selectedShot} />
         )
       }>
-      {selectedPath ? (
+      {selectedShot ? (
         <PathBrowser
-          layout={layout}
           viewModel={viewModel}
-          selectedPath={selectedPath}
-          header={status}
+          selectedShot={selectedShot}
+          notes={notes}
+          status={status}
         />
       ) : (
         <>
-          <WaitingTable layout={layout} />
+          <TablePlaceholder layout={layout} />
+          {notes}
           {status}
         </>
       )}
@@ -57,12 +71,25 @@ function Results({
 }
 
 export function ResultsScreen({route: {params}}: ScreenProps<'Results'>) {
+  const {layout, origin, seed} = params;
   const [retryCount, setRetryCount] = useState(0);
-  // A new key discards all state, so that no result outlives its layout.
+  const playerRequest = usePlayerRequest(layout);
+  const request = useMemo(
+    () => ({
+      ...playerRequest,
+      seed:
+        seed && isScoring(seed)
+          ? seed
+          : getTaughtSeed(origin, layout.tableSize),
+    }),
+    [playerRequest, seed, origin, layout.tableSize],
+  );
+  // A new key discards all state, so that no result is shown for another layout, handicap or table.
   return (
     <Results
-      key={JSON.stringify([params, retryCount])}
+      key={JSON.stringify([request, retryCount])}
       params={params}
+      request={request}
       onRetry={() => setRetryCount(retryCount + 1)}
     />
   );

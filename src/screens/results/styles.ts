@@ -2,21 +2,20 @@ import {createThemedStyles} from '@/theme/theme';
 import {RADIUS, SPACING} from '@/theme/tokens';
 
 export const useStyles = createThemedStyles(({colors}) => ({
-  // The table's own padding reaches into the screen's margins.
-  table: {
-    aspectRatio: 1.78,
-    marginHorizontal: -SPACING.xs,
-    marginVertical: -SPACING.xxs,
-  },
+  table: {width: '100%', aspectRatio: 1.74},
+  listArea: {flex: 1, marginTop: SPACING.xxs},
   list: {gap: SPACING.xs},
-  // As tall as the Cancel button, so that the rows stay put when the analysis ends.
-  status: {
-    minHeight: 48,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xxs,
-  },
+  footer: {marginBottom: -SPACING.xs},
+  note: {paddingHorizontal: SPACING.xxs},
+  sectionLabel: {paddingHorizontal: SPACING.xxs, paddingTop: SPACING.xs},
+  // The height of the Cancel button, so that the rows do not move when the search ends.
+  status: {minHeight: 48, paddingLeft: SPACING.xxs},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   fill: {flex: 1},
+  chip: {flexGrow: 0, paddingHorizontal: SPACING.sm},
+  selectedControl: {backgroundColor: colors.accent},
+  filterField: {gap: SPACING.xxs},
+  filterOptions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs},
   pathRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -24,20 +23,38 @@ export const useStyles = createThemedStyles(({colors}) => ({
     padding: 0,
     paddingRight: SPACING.xs,
   },
-  summary: {flex: 1, padding: SPACING.xs},
-  details: {
-    flexShrink: 1,
+  indentedRow: {marginLeft: SPACING.md},
+  summary: {
+    flex: 1,
+    alignSelf: 'stretch',
+    padding: SPACING.xs,
+    paddingRight: SPACING.xxs,
+  },
+  variantsButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  safety: {flex: 1, gap: SPACING.xxs},
+  thumbnailColumn: {gap: 2},
+  cushions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
   },
   cushion: {
-    minWidth: 16,
+    minWidth: 14,
     overflow: 'hidden',
-    paddingHorizontal: 3,
-    paddingVertical: 1,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.sm / 2,
     backgroundColor: colors.tag,
   },
+  rating: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
+  unrated: {paddingVertical: 3},
 }));

@@ -1,69 +1,102 @@
-import {useEffect, useRef, useState} from 'react';
-import type {AnalysisResult, Seed} from '@/engine';
-import type {TableLayout} from '@/engine/table/types';
-import {useAnalyzer} from '@/features/analysis/useAnalyzer';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {
+  createAnalysis,
+  type AnalysisRequest,
+  type AnalysisResult,
+  type AnalysisThreads,
+  type PathSelector,
+} from '@/engine';
+import {analyzeWithTimeLimit} from '@/services/analyzeWithTimeLimit';
+import {useServices} from '@/services/ServicesContext';
 
-/** Limits how often rows are rendered, and reordered, while the analysis runs. */
+/** Limits how often rows are rendered, and reordered, during the search. */
 const UPDATE_INTERVAL_MILLISECONDS = 150;
 
 export interface AnalysisState {
-  status: 'running' | 'complete' | 'partial' | 'failed';
+  /** `refining` follows `complete`, while further paths are rated. */
+  status: 'searching' | 'refining' | 'complete' | 'partial' | 'failed';
   progress: number;
   result: AnalysisResult;
 }
 
 const INITIAL_STATE: AnalysisState = {
-  status: 'running',
+  status: 'searching',
   progress: 0,
   result: {paths: [], simulationCount: 0},
 };
 
-/** Runs one analysis for as long as the component is mounted. */
-export function useAnalysis(layout: TableLayout, seed?: Seed) {
-  const analyzeLayout = useAnalyzer();
+function startAnalysis(
+  request: AnalysisRequest,
+  threads: AnalysisThreads,
+  onChange: (changes: Partial<AnalysisState>) => void,
+) {
+  const analysis = createAnalysis(request);
+  const abortController = new AbortController();
+  let hasNewProgress = false;
+  const interval = setInterval(() => {
+    if (hasNewProgress) {
+      hasNewProgress = false;
+      onChange({
+        progress: analysis.getProgress(),
+        result: analysis.getResult(),
+      });
+    }
+  }, UPDATE_INTERVAL_MILLISECONDS);
+
+  function runPlannedTasks() {
+    analyzeWithTimeLimit(analysis, threads, {
+      signal: abortController.signal,
+      onProgress: () => (hasNewProgress = true),
+    })
+      .finally(() => clearInterval(interval))
+      .then(
+        ({result, isPartial}) =>
+          onChange({status: isPartial ? 'partial' : 'complete', result}),
+        () => onChange({status: 'failed'}),
+      );
+  }
+
+  runPlannedTasks();
+  return {
+    cancelAnalysis: () => abortController.abort(),
+    refinePaths(selectPaths: PathSelector) {
+      analysis.refinePaths(selectPaths);
+      onChange({status: 'refining'});
+      runPlannedTasks();
+    },
+  };
+}
+
+/**
+ * Runs one analysis while the component is mounted. `refinePaths` requires the status `complete`,
+ * because a stopped or failed analysis has tasks whose results were never submitted.
+ */
+export function useAnalysis(request: AnalysisRequest) {
+  const {analysisThreads} = useServices();
   const [state, setState] = useState(INITIAL_STATE);
-  const abortController = useRef<AbortController>(null);
+  const controls = useRef<ReturnType<typeof startAnalysis>>(null);
 
   useEffect(() => {
-    const controller = new AbortController();
-    abortController.current = controller;
     let isCurrent = true;
-    /** Set while there is progress that has not been shown. */
-    let publishProgress: (() => void) | null = null;
-    const interval = setInterval(() => {
-      publishProgress?.();
-      publishProgress = null;
-    }, UPDATE_INTERVAL_MILLISECONDS);
-
-    function finishAnalysis(finalState: AnalysisState) {
-      clearInterval(interval);
-      if (isCurrent) {
-        setState(finalState);
-      }
-    }
-
-    analyzeLayout(layout, {
-      seed,
-      signal: controller.signal,
-      onProgress(progress, getResult) {
-        publishProgress = () =>
-          setState({status: 'running', progress, result: getResult()});
-      },
-    }).then(
-      ({result, isPartial}) =>
-        finishAnalysis({
-          status: isPartial ? 'partial' : 'complete',
-          progress: 1,
-          result,
-        }),
-      () => finishAnalysis({...INITIAL_STATE, status: 'failed'}),
+    controls.current = startAnalysis(
+      request,
+      analysisThreads,
+      changes => isCurrent && setState(current => ({...current, ...changes})),
     );
-
+    const {cancelAnalysis} = controls.current;
     return () => {
       isCurrent = false;
-      controller.abort();
+      cancelAnalysis();
     };
-  }, [analyzeLayout, layout, seed]);
+  }, [analysisThreads, request]);
 
-  return {state, cancelAnalysis: () => abortController.current?.abort()};
+  const actions = useMemo(
+    () => ({
+      cancelAnalysis: () => controls.current?.cancelAnalysis(),
+      refinePaths: (selectPaths: PathSelector) =>
+        controls.current?.refinePaths(selectPaths),
+    }),
+    [],
+  );
+  return {state, ...actions};
 }

@@ -1,62 +1,125 @@
-import {startTransition, useCallback, useMemo, useState} from 'react';
-import {getTaughtSeed} from '@/domain/drills/course';
-import {isSeedPath, type Path, type Safety} from '@/engine';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import {useFrozenValue} from '@/components/ui/useFrozenValue';
+import {isSeedPath, type AnalysisRequest} from '@/engine';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
+import type {PathFilter} from './pathFilter';
+import {getGroupPaths, groupPaths, type PathGroup} from './pathGroups';
+import {
+  createPathList,
+  getRowKey,
+  INITIAL_LIST_OPTIONS,
+  ROWS_PER_PAGE,
+} from './pathList';
 import {useAnalysis} from './useAnalysis';
-
-const INITIAL_ROW_COUNT = 5;
-const ROWS_PER_PAGE = 10;
+import {useIsTouched} from './useIsTouched';
 
 export type ResultsViewModel = ReturnType<typeof useResultsViewModel>;
 
-export function useResultsViewModel({
-  layout,
-  origin,
-  seed,
-}: RouteParams['Results']) {
+export function useResultsViewModel(
+  params: RouteParams['Results'],
+  request: AnalysisRequest,
+) {
+  const {layout, origin} = params;
   const navigation = useAppNavigation();
-  const taughtSeed = useMemo(
-    () => getTaughtSeed(origin, layout.tableSize),
-    [origin, layout.tableSize],
-  );
-  const {state: latestAnalysis, cancelAnalysis} = useAnalysis(
-    layout,
-    seed ?? taughtSeed,
-  );
-  const [playedPath, setPlayedPath] = useState<Path | Safety>();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const {state, cancelAnalysis, refinePaths} = useAnalysis(request);
+  // Rows do not change during a touch, so a press acts on the path that its row showed.
+  const {isTouched, touchHandlers} = useIsTouched();
+  const analysis = useFrozenValue(state, isTouched);
+  const {status, result} = analysis;
+  const canRefine = status === 'complete' || status === 'refining';
 
-  // Rows do not change under a finger, so a press opens the path that its row showed.
-  const [isRowPressed, setIsRowPressed] = useState(false);
-  const [analysis, setAnalysis] = useState(latestAnalysis);
-  if (!isRowPressed && analysis !== latestAnalysis) {
-    setAnalysis(latestAnalysis);
-  }
-
-  const {paths, safety} = analysis.result;
-  /** The path that the user came for: a shared one, or the one that a drill teaches. */
-  const featuredPath = paths.find(isSeedPath);
-  const shownPaths = paths.filter(
-    (path, index) => index < rowCount || path === featuredPath,
+  const [listOptions, setListOptions] = useState(INITIAL_LIST_OPTIONS);
+  /** The key of the row that was tapped, until its path opens. */
+  const [openingKey, setOpeningKey] = useState<string>();
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const groups = useMemo(() => groupPaths(result.paths), [result.paths]);
+  const list = useMemo(
+    () => createPathList(layout.game, groups, listOptions),
+    [layout.game, groups, listOptions],
   );
 
+  useEffect(() => {
+    const selectPaths = (allGroups: PathGroup[]) => {
+      const {visiblePaths} = createPathList(
+        layout.game,
+        allGroups,
+        listOptions,
+      );
+      return allGroups
+        .flatMap(getGroupPaths)
+        .filter(
+          path => visiblePaths.includes(path) || path.routeKey === openingKey,
+        );
+    };
+    if (
+      state.status === 'complete' &&
+      selectPaths(groupPaths(state.result.paths)).some(path => !path.isRefined)
+    ) {
+      refinePaths(paths => selectPaths(groupPaths(paths)));
+    }
+  }, [state, layout.game, listOptions, openingKey, refinePaths]);
+
+  useEffect(() => {
+    if (!openingKey) {
+      return;
+    }
+    const path = [...groups.flatMap(getGroupPaths), result.safety].find(
+      shot => shot && getRowKey(shot) === openingKey,
+    );
+    if (canRefine && path && 'isRefined' in path && !path.isRefined) {
+      return;
+    }
+    setOpeningKey(undefined);
+    if (path && navigation.isFocused()) {
+      const paths = list.visiblePaths.filter(({isRefined}) => isRefined);
+      navigation.navigate('PathDetail', {layout, origin, path, paths});
+    }
+  }, [openingKey, canRefine, groups, result, list, navigation, layout, origin]);
+
+  const rowShots = [...list.visiblePaths, result.safety];
   return {
+    ...params,
+    ...list,
+    ...listOptions,
     analysis,
     cancelAnalysis,
-    featuredPath,
-    shownPaths,
-    nextPageSize: Math.min(paths.length - shownPaths.length, ROWS_PER_PAGE),
+    groups,
+    handicap: request.handicap,
+    selectedShot:
+      rowShots.find(shot => shot && getRowKey(shot) === selectedKey) ??
+      rowShots[0],
+    selectRow: setSelectedKey,
+    playableCount: groups.filter(({isPlayable}) => isPlayable).length,
+    seedPath: groups.map(({path}) => path).find(isSeedPath),
+    touchHandlers:
+      status === 'searching' || status === 'refining' ? touchHandlers : null,
+    openingKey,
+    openRow: setOpeningKey,
+    openOwnShot: () => navigation.navigate('PathDetail', {layout, origin}),
+    setFilter: (filter: PathFilter) =>
+      setListOptions({...INITIAL_LIST_OPTIONS, filter}),
     showNextPage: () =>
-      startTransition(() => setRowCount(rowCount + ROWS_PER_PAGE)),
-    selectedPath: playedPath ?? featuredPath ?? paths.at(0) ?? safety,
-    playedPath,
-    setPlayedPath,
-    setIsRowPressed:
-      analysis.status === 'running' ? setIsRowPressed : undefined,
-    openPath: useCallback(
-      (path: Path | Safety) =>
-        navigation.navigate('PathDetail', {layout, origin, path}),
-      [navigation, layout, origin],
+      startTransition(() =>
+        setListOptions({
+          ...listOptions,
+          rowCount: listOptions.rowCount + ROWS_PER_PAGE,
+        }),
+      ),
+    toggleVariants: useCallback(
+      (routeKey: string) =>
+        setListOptions(({expandedKeys, ...options}) => ({
+          ...options,
+          expandedKeys: expandedKeys.includes(routeKey)
+            ? expandedKeys.filter(key => key !== routeKey)
+            : [...expandedKeys, routeKey],
+        })),
+      [],
     ),
   };
 }
