@@ -65,7 +65,7 @@ async function measureRate(page: Page) {
 }
 
 // Reanimated's development build says so when it finds the setting.
-test.use({expectedConsoleProblem: /Reduced motion setting is enabled/});
+test.use({expectedConsoleError: /Reduced motion setting is enabled/});
 
 test('acceptance check 4: at 0.25× the balls move at a quarter speed and finish at the recorded positions', async ({
   page,

@@ -4,7 +4,7 @@ import {expect, test} from './support/test';
 
 // If another update is pending, React also reports the injected error as the cause of its own.
 test.use({
-  expectedConsoleProblem:
+  expectedConsoleError:
     /Injected render failure|error during concurrent rendering/,
 });
 

@@ -6,7 +6,7 @@ import {getAppLink} from '@/domain/share/shareLink';
 import {analyzeTable, openApp, openPath} from './support/app';
 import {getVisibleText, pressButtons} from './support/locators';
 import {readShareSheet} from './support/shareSheet';
-import {collectPageProblems, expect, test as baseTest} from './support/test';
+import {collectPageErrors, expect, test as baseTest} from './support/test';
 
 const THREE_CUSHION_LAYOUT = {
   game: '3cushion',
@@ -30,9 +30,9 @@ const FOUR_BALL_LAYOUT = {
 const test = baseTest.extend<{recipient: Page}>({
   async recipient({browser}, runTest) {
     const page = await browser.newPage();
-    const problems = collectPageProblems(page);
+    const errors = collectPageErrors(page);
     await runTest(page);
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
     await page.close();
   },
 });

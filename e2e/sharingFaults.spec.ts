@@ -20,7 +20,7 @@ const test = baseTest.extend({
   },
 });
 
-test.use({expectedConsoleProblem: /^Failed to load resource/});
+test.use({expectedConsoleError: /^Failed to load resource/});
 
 test('each fault of the backend shares the link alone', async ({
   page,

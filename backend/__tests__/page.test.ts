@@ -1,7 +1,10 @@
 import {appendChecksum} from '@/domain/share/base36';
 import {encodeShareCode} from '@/domain/share/shareCode';
 import {analyzeLayout} from '@/engine';
+import {createCalibratedProfile} from '@/engine/calibration/tableFactors';
 import {createTableProfile} from '@/engine/physics/tableProfile';
+import {describeInstruction} from '@/engine/skill/describeInstruction';
+import {getPathTitle} from '@/i18n/advice/describePath';
 import {getInstructionText} from '@/i18n/advice/instructionText';
 import {createTranslator} from '@/i18n/translator';
 import {LAYOUT, PAGE_PATH, UPLOAD_PATH} from './support';
@@ -31,13 +34,59 @@ test("shows the sender's path and advice, and references the uploaded preview", 
   const page = await agent.get(`/pages/${code}?fbclid=1`).expect(200);
 
   expect(getOpenGraphTags(page)).toMatchObject({
-    title: 'Outside angle · 3-Cushion · Large',
+    title: `${getPathTitle(createTranslator('en'), path)} · 3-Cushion · Large`,
     description: getInstructionText(createTranslator('en'), LAYOUT, path),
     url: `https://example.com/pages/${code}`,
     image: `https://example.com${UPLOAD_PATH}/${contentHash}.png`,
   });
   expect(page.text).toContain('<g id="shot">');
   expect(page.text).toContain(`href="caromline://layout/${code}"`);
+});
+
+/** The page of an own shot that hits no ball. */
+function getMissPath(language, factors?) {
+  const layout = {
+    ...LAYOUT,
+    balls: LAYOUT.balls.map(ball => ({...ball, x: ball.x + 9})),
+  };
+  const shot = describeInstruction(
+    layout,
+    createCalibratedProfile(layout, factors),
+    {
+      aim: {kind: 'rail', cushion: 'bottom', points: 30},
+      tipX: 0,
+      tipY: 0,
+      speed: 1,
+    },
+  );
+  return `/pages/${encodeShareCode({layout, language, shot})}`;
+}
+
+test.each([
+  ['', 'ko'],
+  ['de', 'ko'],
+  ['en-US', 'en'],
+])(
+  'with Accept-Language "%s", a Korean link has a Korean preview and a page in %s',
+  async (header, pageLanguage) => {
+    const page = await agent
+      .get(getMissPath('ko'))
+      .set('Accept-Language', header);
+    const getOutcome = language =>
+      createTranslator(language)('advice.outcome.noBallHit');
+    expect(getOpenGraphTags(page).title).toContain(getOutcome('ko'));
+    expect(page.text).toContain(`${getOutcome(pageLanguage)}</h1>`);
+  },
+);
+
+test("draws the shot on the sender's table, with cushion and edge numbers", async () => {
+  const {text: standard} = await agent.get(getMissPath('en'));
+  const {text: calibrated} = await agent.get(
+    getMissPath('en', {cushionRestitution: 0.968}),
+  );
+  const getLines = text => text.match(/<g id="shot">.*?<\/g>/)[0];
+  expect(getLines(calibrated)).not.toBe(getLines(standard));
+  expect(calibrated).toMatch(/label edgeNumber.*>80<.*label cushion.*>1</);
 });
 
 test('draws only the balls when the link has no shot', async () => {

@@ -19,10 +19,14 @@ export function createPageRoutes(
 
   // No route parameter: Express would reject a link to which a messenger has appended a bare `%`.
   router.get(/^\/pages(?:\/|$)/, (request, response) => {
-    const language = resolveLanguage(request.acceptsLanguages());
     const publicUrl = getPublicUrl(request, settings);
     const code = extractShareCode(request.path);
     const share = decodeShareCode(code);
+    const senderLanguage = 'error' in share ? '' : share.language;
+    const language = resolveLanguage([
+      ...request.acceptsLanguages(),
+      senderLanguage,
+    ]);
     response.vary('Accept-Language').set('Content-Language', language);
     if ('error' in share) {
       response

@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import {fitViewport, type Viewport} from '@/domain/diagram/geometry';
 import {getTableCircleData} from '@/domain/diagram/pathData';
 import {TABLE_COLORS} from '@/domain/diagram/tableColors';
@@ -11,10 +12,16 @@ import {
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
 import type {ShotPlayback} from '@/domain/playback/shotPlayback';
 import {getTrailData, type Trail} from '@/domain/playback/trail';
+import {
+  createDiagramLabels,
+  DIAGRAM_PADDING_POINTS,
+  type DiagramLabel,
+  type DiagramShot,
+} from '@/domain/share/diagramLabels';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import {TABLE_SIZES, type BallId, type TableSize} from '@/engine/table/types';
 
-const SIZE = {width: 400, height: 218};
+const SIZE_POINTS = {width: 400, height: 234};
 
 function renderShape(pathData: string, fill: string): string {
   return `<path d="${pathData}" fill="${fill}"/>`;
@@ -25,7 +32,12 @@ function renderLine(pathData: string, stroke: string, width: number): string {
 }
 
 function createSurface(tableSize: TableSize) {
-  const viewport = fitViewport(tableSize, 'sideways', SIZE);
+  const viewport = fitViewport(
+    tableSize,
+    'sideways',
+    SIZE_POINTS,
+    DIAGRAM_PADDING_POINTS,
+  );
   const markup = [
     renderShape(getRailData(viewport), TABLE_COLORS.rail),
     renderShape(getCushionData(viewport), TABLE_COLORS.cushion),
@@ -68,16 +80,25 @@ function renderShot(
   ].join('');
 }
 
-/** The table as SVG markup, with the shot's lines when `playback` is given. */
+function renderLabel({kind, text, x, y, width, height}: DiagramLabel): string {
+  return [
+    `<g class="label ${kind}" transform="translate(${x.toFixed(1)} ${y.toFixed(1)})">`,
+    `<rect x="${-width / 2}" y="${-height / 2}" width="${width}" height="${height}" rx="${height / 2}"/>`,
+    `<text y="4">${escapeHtml(text)}</text></g>`,
+  ].join('');
+}
+
+/** The table and its edge numbers as SVG markup, with the lines and numbers of `shot`. */
 export function renderDiagram(
   layout: PlayerLayout,
-  playback?: ShotPlayback,
+  shot?: DiagramShot,
 ): string {
   const {viewport, markup} = SURFACES[layout.tableSize];
   return [
-    `<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" fill="none" stroke-linejoin="round">`,
+    `<svg viewBox="0 0 ${SIZE_POINTS.width} ${SIZE_POINTS.height}" fill="none" stroke-linejoin="round">`,
     markup,
-    playback ? renderShot(layout, playback, viewport) : '',
+    shot ? renderShot(layout, shot.playback, viewport) : '',
+    ...createDiagramLabels(layout, viewport, shot).map(renderLabel),
     ...layout.balls.map(ball =>
       renderShape(
         getTableCircleData(ball, BALL_RADIUS[layout.game], viewport),

@@ -1,12 +1,11 @@
 import escapeHtml from 'escape-html';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import type {LinkError, SharedContent} from '@/domain/share/shareCode';
-import {getPathTitle} from '@/i18n/advice/describePath';
 import {getInstructionText} from '@/i18n/advice/instructionText';
 import {describePosition} from '@/i18n/describePosition';
 import {describeSetup} from '@/i18n/describeSetup';
-import type {Language} from '@/i18n/languages';
+import {createDiagramShot, getSharedShotTitle} from '@/i18n/describeSharedShot';
+import {resolveLanguage, type Language} from '@/i18n/languages';
 import {createTranslator, type Translate} from '@/i18n/translator';
 import {renderDiagram} from './renderDiagram';
 import {renderStoreLinks, type StoreUrls} from './renderStoreLinks';
@@ -66,23 +65,41 @@ function renderPositions(t: Translate, layout: PlayerLayout): string {
     .join('');
 }
 
+function describeContent(t: Translate, {layout, shot}: SharedContent) {
+  const setup = describeSetup(t, layout);
+  const [heading, description] = shot
+    ? [getSharedShotTitle(t, shot), getInstructionText(t, layout, shot)]
+    : [t('share.sharedLayout'), t('share.invitation')];
+  return {heading, setup, title: `${heading} · ${setup}`, description};
+}
+
+/** The Open Graph tags are in the sender's language, because a crawler's is not the reader's. */
 export function renderLayoutPage(
   language: Language,
-  {layout, shot}: SharedContent,
+  content: SharedContent,
   {pageUrl, appUrl, previewUrl, storeUrls}: PageUrls,
 ): string {
   const t = createTranslator(language);
-  const setup = describeSetup(t, layout);
-  const [heading, description] = shot
-    ? [getPathTitle(t, shot), getInstructionText(t, layout, shot)]
-    : [t('share.sharedLayout'), t('share.invitation')];
-  const title = `${heading} · ${setup}`;
+  const {layout, shot} = content;
+  const {heading, setup, title, description} = describeContent(t, content);
+  const preview = describeContent(
+    createTranslator(resolveLanguage([content.language, language])),
+    content,
+  );
+  const subtitle = shot?.profile.isCalibrated
+    ? `${setup} · ${t('share.senderTable')}`
+    : setup;
   return renderDocument(
     language,
-    {title, description, url: pageUrl, image: previewUrl},
+    {
+      title: preview.title,
+      description: preview.description,
+      url: pageUrl,
+      image: previewUrl,
+    },
     `
-<hgroup><h1>${escapeHtml(heading)}</h1><p>${escapeHtml(setup)}</p></hgroup>
-<div role="img" aria-label="${escapeHtml(title)}">${renderDiagram(layout, shot && createShotPlayback(layout, shot))}</div>
+<hgroup><h1>${escapeHtml(heading)}</h1><p>${escapeHtml(subtitle)}</p></hgroup>
+<div role="img" aria-label="${escapeHtml(title)}">${renderDiagram(layout, shot && createDiagramShot(t, layout, shot))}</div>
 <p class="card">${escapeHtml(description)}</p>
 <a href="${escapeHtml(appUrl)}">${escapeHtml(t('share.openInApp'))}</a>
 <small>${escapeHtml(t('share.appRequired'))}</small>

@@ -10,6 +10,7 @@ import type {AppServices} from '@/services/types';
 import {NORMAL_PALETTE} from '@/theme/palettes';
 import {AppearanceProvider} from './AppearanceProvider';
 import {CrashScreen} from './CrashScreen';
+import {LinkReceiver} from './IncomingLinks';
 import {RootNavigator} from './RootNavigator';
 import {StorageMessages} from './StorageMessages';
 
@@ -23,6 +24,7 @@ export function App({services}: {services: AppServices}) {
             <AppearanceProvider>
               <ToastProvider>
                 <StorageMessages />
+                <LinkReceiver />
                 {/* Inside the store, so that recovering from a crash keeps all state. */}
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <RootNavigator />

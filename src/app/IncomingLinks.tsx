@@ -1,37 +1,43 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Sheet} from '@/components/ui/Sheet';
-import {useAppSelector} from '@/data/hooks';
+import {useAppDispatch, useAppSelector} from '@/data/hooks';
+import {linkHandled, linkReceived} from '@/data/links/pendingLinkSlice';
 import {selectSettings} from '@/data/settings/settingsSlice';
-import {decodeShareCode, type DecodedShare} from '@/domain/share/shareCode';
-import {extractShareCode} from '@/domain/share/shareLink';
-import {useTranslation} from '@/i18n/useTranslation';
+import {decodeShareCode} from '@/domain/share/shareCode';
 import {useAppNavigation} from '@/features/navigation/routes';
+import {useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';
-import type {Links} from '@/services/types';
 
-/** A device keeps reporting the link that started the app; recovery from a crash must not reopen it. */
-const startedLinkServices = new WeakSet<Links>();
+/**
+ * Stores each link that starts or reaches the app. It must mount once per React root: a new Android
+ * activity reports its link only as the initial URL, and crash recovery must not read that URL again.
+ */
+export function LinkReceiver() {
+  const dispatch = useAppDispatch();
+  const {links} = useServices();
+  useEffect(() => {
+    const receiveUrl = (url: string) => dispatch(linkReceived(url));
+    links.getInitialUrl().then(
+      url => url && receiveUrl(url),
+      () => receiveUrl(''),
+    );
+    return links.subscribe(receiveUrl);
+  }, [dispatch, links]);
+  return null;
+}
 
-/** Shows the layout of a link that starts or reaches the app. On a fresh install it waits for onboarding. */
+/** Opens the pending link after onboarding, or shows its error. */
 export function IncomingLinks() {
   const t = useTranslation();
   const navigation = useAppNavigation();
-  const {links} = useServices();
+  const dispatch = useAppDispatch();
   const isOnboarded = useAppSelector(state => selectSettings(state).onboarded);
-  const [share, setShare] = useState<DecodedShare | null>(null);
-
-  useEffect(() => {
-    const receiveUrl = (url: string | null) =>
-      url && setShare(decodeShareCode(extractShareCode(url)));
-    if (!startedLinkServices.has(links)) {
-      startedLinkServices.add(links);
-      links
-        .getInitialUrl()
-        .then(receiveUrl, () => setShare({error: 'damaged'}));
-    }
-    return links.subscribe(receiveUrl);
-  }, [links]);
+  const code = useAppSelector(state => state.pendingLink);
+  const share = useMemo(
+    () => (code === null ? null : decodeShareCode(code)),
+    [code],
+  );
 
   useEffect(() => {
     if (isOnboarded && share && 'layout' in share) {
@@ -39,15 +45,17 @@ export function IncomingLinks() {
         layout: share.layout,
         shot: share.shot,
       });
-      setShare(null);
+      dispatch(linkHandled());
     }
-  }, [isOnboarded, navigation, share]);
+  }, [dispatch, isOnboarded, navigation, share]);
 
   if (!share || !('error' in share)) {
     return null;
   }
   return (
-    <Sheet title={t('share.linkError.title')} onClose={() => setShare(null)}>
+    <Sheet
+      title={t('share.linkError.title')}
+      onClose={() => dispatch(linkHandled())}>
       <AppText color="textSecondary">
         {t(`share.linkError.${share.error}`)}
       </AppText>

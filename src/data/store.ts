@@ -9,6 +9,7 @@ import type {Clock} from '@/services/types';
 import {drillLevelsSlice} from './drills/drillLevelsSlice';
 import {handicapGamesSlice} from './handicap/handicapGamesSlice';
 import {layoutsSlice, pendingDeletionsSlice} from './layouts/layoutsSlice';
+import {pendingLinkSlice} from './links/pendingLinkSlice';
 import {moreGamesSlice} from './more-games/moreGamesSlice';
 import {
   dailyRecordsSlice,
@@ -40,6 +41,7 @@ const reduceSlices = combineSlices(
   practiceDaysSlice,
   handicapGamesSlice,
   moreGamesSlice,
+  pendingLinkSlice,
   undoHistorySlice,
   storageStatusSlice,
   unparsableKeysSlice,

@@ -83,6 +83,35 @@ svg {
   display: block;
 }
 
+.label rect {
+  fill: #0a2a50;
+}
+
+.label text {
+  fill: #fff;
+  font-size: 11px;
+  font-weight: bold;
+  text-anchor: middle;
+}
+
+.firstRail rect,
+.arrival rect {
+  fill: #c91d24;
+}
+
+.aim rect,
+.edgeNumber rect {
+  fill: #000;
+}
+
+.aim text {
+  fill: #ffc53d;
+}
+
+.edgeNumber text {
+  fill: #9b9b9b;
+}
+
 .card {
   padding: 12px;
   border: 1px solid rgb(255 255 255 / 8%);

@@ -10,10 +10,12 @@ export function saveLayout({
   layout,
   source,
   name,
+  shareCode,
 }: {
   layout: PlayerLayout;
   source: TableSource;
   name?: string;
+  shareCode?: string;
 }): AppThunk {
   return (dispatch, getState, clock) => {
     const savedLayout =
@@ -23,6 +25,7 @@ export function saveLayout({
       layoutSaved({
         ...savedLayout,
         name: normalizeName(name ?? savedLayout.name),
+        ...(shareCode && {shareCode}),
       }),
     );
   };

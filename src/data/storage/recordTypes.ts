@@ -34,6 +34,7 @@ export const RECORD_TYPES = {
   practiceDays: createKeyedRecordType(dateRecordSchema),
   handicapGames: createKeyedRecordType(handicapGameSchema),
   moreGames: createSingleRecordType(moreGameSchema.array(), []),
+  pendingLink: createSingleRecordType(z.string().nullable(), null),
   unparsableKeys: createSingleRecordType(z.string().array(), []),
 };
 

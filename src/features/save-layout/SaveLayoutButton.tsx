@@ -7,11 +7,11 @@ import {selectIdenticalLayout} from '@/data/layouts/layoutSelectors';
 import {useTranslation} from '@/i18n/useTranslation';
 import {SaveLayoutSheet, type SaveLayoutProps} from './SaveLayoutSheet';
 
-export function SaveLayoutButton({layout, source}: SaveLayoutProps) {
+export function SaveLayoutButton(props: SaveLayoutProps) {
   const t = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const savedLayout = useAppSelector(state =>
-    selectIdenticalLayout(state, layout),
+    selectIdenticalLayout(state, props.layout),
   );
   return (
     <>
@@ -21,11 +21,7 @@ export function SaveLayoutButton({layout, source}: SaveLayoutProps) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <SaveLayoutSheet
-          layout={layout}
-          source={source}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <SaveLayoutSheet {...props} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

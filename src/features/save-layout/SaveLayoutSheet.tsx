@@ -9,11 +9,14 @@ import {LayoutNameSheet} from './LayoutNameSheet';
 export interface SaveLayoutProps {
   layout: PlayerLayout;
   source: TableSource;
+  /** Encodes the shot that is saved with the layout. */
+  shareCode?: string;
 }
 
 export function SaveLayoutSheet({
   layout,
   source,
+  shareCode,
   onClose,
 }: SaveLayoutProps & {onClose: () => void}) {
   const t = useTranslation();
@@ -28,7 +31,7 @@ export function SaveLayoutSheet({
       note={savedLayout && t('layouts.alreadySaved')}
       initialName={savedLayout?.name}
       onSave={name => {
-        dispatch(saveLayout({layout, source, name}));
+        dispatch(saveLayout({layout, source, name, shareCode}));
         showToast(t('layouts.saved'));
       }}
       onClose={onClose}

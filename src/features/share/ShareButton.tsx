@@ -1,26 +1,23 @@
 import Share2 from 'lucide-react-native/icons/share-2';
+import {useState} from 'react';
 import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
-import type {PlayerLayout} from '@/domain/layout';
-import type {SharedShot} from '@/domain/share/shotCode';
 import {useTranslation} from '@/i18n/useTranslation';
-import {useShareViewModel} from './useShareViewModel';
+import {ShareFormatSheet} from './ShareFormatSheet';
+import type {ShareSubject} from './useShareViewModel';
 
-interface ShareButtonProps {
+interface ShareButtonProps extends ShareSubject {
   variant: 'stacked' | 'icon';
-  layout: PlayerLayout;
-  /** Without it, the layout's best path is shared. */
-  path?: SharedShot;
 }
 
-export function ShareButton({variant, ...content}: ShareButtonProps) {
+/** Shares the subject that its props describe at the time of the press. */
+export function ShareButton({variant, ...subject}: ShareButtonProps) {
   const t = useTranslation();
-  const {isSharing, startShare, hiddenPicture} = useShareViewModel(content);
+  const [sharedSubject, setSharedSubject] = useState<ShareSubject | null>(null);
   const buttonProps = {
     icon: Share2,
     label: t('common.share'),
-    busy: isSharing,
-    onPress: startShare,
+    onPress: () => setSharedSubject(subject),
   };
   return (
     <>
@@ -29,7 +26,12 @@ export function ShareButton({variant, ...content}: ShareButtonProps) {
       ) : (
         <Button variant="stacked" {...buttonProps} />
       )}
-      {hiddenPicture}
+      {sharedSubject && (
+        <ShareFormatSheet
+          subject={sharedSubject}
+          onClose={() => setSharedSubject(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,85 +1,60 @@
 import type {Ref} from 'react';
-import Svg, {Circle, Rect} from 'react-native-svg';
-import {PictureBall} from '@/components/advice/PictureCard';
+import Svg, {G, Rect} from 'react-native-svg';
+import {InstructionGlyph} from '@/components/advice/InstructionGlyph';
 import {LayoutBalls} from '@/components/diagram/Ball';
 import {DiagramCanvas} from '@/components/diagram/DiagramCanvas';
 import {TableSurface} from '@/components/diagram/TableSurface';
 import {PathOverlay} from '@/components/playback/PathOverlay';
-import {fitViewport, type Viewport} from '@/domain/diagram/geometry';
+import {fitViewport} from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
-import {createMarkers} from '@/domain/playback/markers';
-import {createShotPlayback} from '@/domain/playback/shotPlayback';
+import {
+  createDiagramLabels,
+  DIAGRAM_PADDING_POINTS,
+} from '@/domain/share/diagramLabels';
 import type {SharedShot} from '@/domain/share/shotCode';
-import {getRailLabels} from '@/i18n/advice/describeDiamonds';
-import {getPathTitle} from '@/i18n/advice/describePath';
 import {getInstructionParts} from '@/i18n/advice/instructionText';
 import {describeSetup} from '@/i18n/describeSetup';
+import {createDiagramShot, getSharedShotTitle} from '@/i18n/describeSharedShot';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
-import {FONT_SIZE, SPACING} from '@/theme/tokens';
-import {PictureMarker, PictureText} from './pictureLabels';
+import {FONT_SIZE} from '@/theme/tokens';
+import {PictureLabel, PictureParagraphs, PictureText} from './pictureLabels';
 
-/** The table is centred, so that a messenger's wide crop of the picture shows just the table. */
-export const PICTURE_SIZE = {width: 480, height: 384};
+/** The table is centred, so that a messenger's wide crop of the picture shows only the table. */
+export const PICTURE_SIZE_POINTS = {width: 480, height: 432};
 
-const MARGIN = SPACING.sm;
-const TIP_BALL = {x: 34, y: 350, radius: 22};
-const ADVICE_LEFT = 66;
-const BASELINES = {title: 34, setup: 55, hit: 345, stroke: 365};
+const TITLE_BOX_POINTS = {left: 18, top: 16, width: 444, height: 32};
+const SETUP_BASELINE_POINTS = 66;
+const GLYPH_BOX_POINTS = {left: 18, top: 366, width: 68, height: 48};
+const INSTRUCTION_BOX_POINTS = {left: 96, top: 353, width: 372, height: 74};
 
-interface PathAdviceProps {
+export interface PictureContent {
   layout: PlayerLayout;
-  path: SharedShot;
-  viewport: Viewport;
+  shot?: SharedShot;
 }
 
-function PathAdvice({layout, path, viewport}: PathAdviceProps) {
+function PictureInstruction({layout, shot}: Required<PictureContent>) {
   const t = useTranslation();
-  const {colors} = useTheme();
-  const playback = createShotPlayback(layout, path);
-  const markers = createMarkers(
-    layout,
-    playback,
-    path.aim,
-    getRailLabels(t, path),
-    viewport,
-  );
-  const [hit, ...strokeParts] = getInstructionParts(t, layout, path);
-  const {x, y, radius} = TIP_BALL;
+  const [hit, ...strokeParts] = getInstructionParts(t, layout, shot);
+  const {left, top} = GLYPH_BOX_POINTS;
   return (
     <>
-      <PathOverlay layout={layout} playback={playback} />
-      {markers
-        .filter(({kind}) => kind !== 'point')
-        .map((marker, index) => (
-          <PictureMarker key={index} marker={marker} viewport={viewport} />
-        ))}
-      <PictureBall color={layout.cueColor} cx={x} cy={y} r={radius} />
-      <Circle
-        cx={x + path.shot.tipOffsetX * radius}
-        cy={y - path.shot.tipOffsetY * radius}
-        r={radius / 6}
-        fill={colors.accent}
+      <G transform={`translate(${left} ${top})`}>
+        <InstructionGlyph layout={layout} shot={shot} size={GLYPH_BOX_POINTS} />
+      </G>
+      <PictureParagraphs
+        paragraphs={[hit, strokeParts.join('\u00a0· ')]}
+        box={INSTRUCTION_BOX_POINTS}
+        maxFontSize={FONT_SIZE.body}
       />
-      <PictureText x={ADVICE_LEFT} y={BASELINES.hit}>
-        {hit}
-      </PictureText>
-      <PictureText x={ADVICE_LEFT} y={BASELINES.stroke}>
-        {strokeParts.join(' · ')}
-      </PictureText>
     </>
   );
 }
 
-export interface PictureContent {
-  layout: PlayerLayout;
-  path?: SharedShot;
-}
-
-/** The picture that is shared: the table, with the path and how to play it. */
+/** The shared picture: the table with the shot's route, title and instruction. */
 export function SharePicture({
   layout,
-  path,
+  shot,
   ref,
 }: PictureContent & {ref: Ref<Svg>}) {
   const t = useTranslation();
@@ -87,33 +62,45 @@ export function SharePicture({
   const viewport = fitViewport(
     layout.tableSize,
     'sideways',
-    PICTURE_SIZE,
-    MARGIN,
+    PICTURE_SIZE_POINTS,
+    DIAGRAM_PADDING_POINTS,
   );
+  const diagramShot = shot && createDiagramShot(t, layout, shot);
   return (
-    <DiagramCanvas ref={ref} size={PICTURE_SIZE} viewport={viewport}>
-      <Rect {...PICTURE_SIZE} fill={colors.background} />
+    <DiagramCanvas ref={ref} size={PICTURE_SIZE_POINTS} viewport={viewport}>
+      <Rect {...PICTURE_SIZE_POINTS} fill={colors.background} />
+      <PictureParagraphs
+        paragraphs={[
+          shot ? getSharedShotTitle(t, shot) : t('share.invitation'),
+        ]}
+        box={TITLE_BOX_POINTS}
+        maxFontSize={FONT_SIZE.title}
+      />
       <PictureText
-        bold
-        x={MARGIN}
-        y={BASELINES.title}
-        fontSize={FONT_SIZE.title}>
-        {path ? getPathTitle(t, path) : t('share.invitation')}
-      </PictureText>
-      <PictureText x={MARGIN} y={BASELINES.setup} fill={colors.textSecondary}>
+        x={TITLE_BOX_POINTS.left}
+        y={SETUP_BASELINE_POINTS}
+        fill={colors.textSecondary}>
         {describeSetup(t, layout)}
       </PictureText>
       <PictureText
         bold
-        x={PICTURE_SIZE.width - MARGIN}
-        y={BASELINES.setup}
+        x={TITLE_BOX_POINTS.left + TITLE_BOX_POINTS.width}
+        y={SETUP_BASELINE_POINTS}
         textAnchor="end"
         fill={colors.accentText}>
         {t('common.appName')}
       </PictureText>
       <TableSurface />
-      {path && <PathAdvice layout={layout} path={path} viewport={viewport} />}
+      {diagramShot && (
+        <PathOverlay layout={layout} playback={diagramShot.playback} />
+      )}
+      {createDiagramLabels(layout, viewport, diagramShot).map(
+        (label, index) => (
+          <PictureLabel key={index} {...label} />
+        ),
+      )}
       <LayoutBalls layout={layout} />
+      {shot && <PictureInstruction layout={layout} shot={shot} />}
     </DiagramCanvas>
   );
 }

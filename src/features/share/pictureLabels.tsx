@@ -1,8 +1,12 @@
 import {G, Rect, Text, type TextProps} from 'react-native-svg';
-import {toScreenPoint, type Viewport} from '@/domain/diagram/geometry';
-import type {Marker} from '@/domain/playback/markers';
+import type {Size} from '@/domain/diagram/geometry';
+import type {DiagramLabel} from '@/domain/share/diagramLabels';
 import {useTheme} from '@/theme/theme';
 import {FONT_SIZE} from '@/theme/tokens';
+import {fitText, LINE_HEIGHT_EM} from './fitText';
+
+/** From the vertical centre of a line to its baseline. */
+const BASELINE_OFFSET_EM = 0.35;
 
 export function PictureText({
   bold,
@@ -12,25 +16,55 @@ export function PictureText({
   return (
     <Text
       fill={colors.text}
-      // A browser draws an exported SVG without the page's fonts.
+      // A browser renders an exported SVG without the page's fonts.
       fontFamily={`${bold ? fonts.bold : fonts.regular}, sans-serif`}
+      // iOS ignores the face in a PostScript name, and selects the family's nearest weight.
+      fontWeight={bold ? '800' : '500'}
       fontSize={FONT_SIZE.small}
       {...textProps}
     />
   );
 }
 
-export function PictureMarker({
-  marker,
-  viewport,
-}: {
-  marker: Marker;
-  viewport: Viewport;
-}) {
+interface PictureParagraphsProps {
+  /** The first is bold. */
+  paragraphs: string[];
+  box: Size & {left: number; top: number};
+  maxFontSize: number;
+}
+
+/** Text that is wrapped, scaled down and vertically centred to fit `box`. */
+export function PictureParagraphs({
+  paragraphs,
+  box,
+  maxFontSize,
+}: PictureParagraphsProps) {
+  const {fontSize, lines} = fitText(paragraphs, box, maxFontSize);
+  const centerY = box.top + box.height / 2 + BASELINE_OFFSET_EM * fontSize;
+  return lines.map(({text, paragraphIndex}, index) => (
+    <PictureText
+      key={index}
+      bold={paragraphIndex === 0}
+      x={box.left}
+      y={centerY + (index - (lines.length - 1) / 2) * LINE_HEIGHT_EM * fontSize}
+      fontSize={fontSize}>
+      {text}
+    </PictureText>
+  ));
+}
+
+export function PictureLabel({kind, text, x, y, width, height}: DiagramLabel) {
   const {colors} = useTheme();
-  const {x, y} = toScreenPoint(marker.position, viewport);
-  const {width, height} = marker.size;
-  const isOnRail = marker.kind === 'firstRail' || marker.kind === 'arrival';
+  const colorsByKind: Partial<Record<typeof kind, [string, string]>> = {
+    edgeNumber: [colors.background, colors.textSecondary],
+    aim: [colors.background, colors.warning],
+    firstRail: [colors.accent, colors.text],
+    arrival: [colors.accent, colors.text],
+  };
+  const [fill, textFill] = colorsByKind[kind] ?? [
+    colors.table.marker,
+    colors.text,
+  ];
   return (
     <G>
       <Rect
@@ -39,16 +73,16 @@ export function PictureMarker({
         width={width}
         height={height}
         rx={height / 2}
-        fill={isOnRail ? colors.accent : colors.table.marker}
+        fill={fill}
       />
       <PictureText
         bold
         x={x}
-        y={y + FONT_SIZE.caption / 3}
+        y={y + BASELINE_OFFSET_EM * FONT_SIZE.caption}
         fontSize={FONT_SIZE.caption}
-        fill={marker.kind === 'aim' ? colors.warning : colors.text}
+        fill={textFill}
         textAnchor="middle">
-        {marker.text}
+        {text}
       </PictureText>
     </G>
   );

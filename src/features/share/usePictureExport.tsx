@@ -2,16 +2,20 @@ import {useRef, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import type Svg from 'react-native-svg';
 import {ThemeContext, useTheme, type Theme} from '@/theme/theme';
-import {PICTURE_SIZE, SharePicture, type PictureContent} from './SharePicture';
+import {
+  PICTURE_SIZE_POINTS,
+  SharePicture,
+  type PictureContent,
+} from './SharePicture';
 
 /** `toDataURL` has no error callback. */
 const EXPORT_TIMEOUT_MILLISECONDS = 5000;
 
 /** iOS needs the view's own size and applies the screen's scale; the others scale to a size in pixels. */
 const EXPORT_SCALE = Platform.OS === 'ios' ? 1 : 2.5;
-const EXPORT_SIZE = {
-  width: PICTURE_SIZE.width * EXPORT_SCALE,
-  height: PICTURE_SIZE.height * EXPORT_SCALE,
+const EXPORT_SIZE_PIXELS = {
+  width: PICTURE_SIZE_POINTS.width * EXPORT_SCALE,
+  height: PICTURE_SIZE_POINTS.height * EXPORT_SCALE,
 };
 
 /** The cloth's gradient is dithered, which makes the PNG five times larger. */
@@ -33,8 +37,8 @@ function HiddenPicture({content, onExported}: ExportRequest) {
     <View
       aria-hidden
       style={styles.hidden}
-      onLayout={() => svg.current?.toDataURL(onExported, EXPORT_SIZE)}>
-      <View style={PICTURE_SIZE}>
+      onLayout={() => svg.current?.toDataURL(onExported, EXPORT_SIZE_PIXELS)}>
+      <View style={PICTURE_SIZE_POINTS}>
         <ThemeContext value={flattenCloth(theme)}>
           <SharePicture ref={svg} {...content} />
         </ThemeContext>
@@ -60,7 +64,9 @@ export function usePictureExport() {
     clearTimeout(timeout);
     setRequest(null);
     if (!pngBase64) {
-      throw new Error('toDataURL returned no data');
+      throw new Error(
+        `toDataURL returned no data within ${EXPORT_TIMEOUT_MILLISECONDS} ms`,
+      );
     }
     return pngBase64;
   }

@@ -1,66 +1,97 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useToast} from '@/components/ui/Toast';
+import {getTaughtSeed} from '@/domain/drills/course';
+import type {LayoutOrigin, PlayerLayout} from '@/domain/layout';
+import type {SharedShot} from '@/domain/share/shotCode';
+import {isSeedPath} from '@/engine';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
 import {useServices} from '@/services/ServicesContext';
 import {useAnalyzer} from '../analysis/useAnalyzer';
-import {composeShare} from './composeShare';
-import type {PictureContent} from './SharePicture';
+import {composeShare, type ShareFormat} from './composeShare';
 import {usePictureExport} from './usePictureExport';
 
-export function useShareViewModel({layout, path}: PictureContent) {
+export interface ShareSubject {
+  layout: PlayerLayout;
+  /** The default is the taught path of a drill `origin`, and otherwise the best path. */
+  path?: SharedShot;
+  origin?: LayoutOrigin;
+}
+
+/** Shares `subject` once. Unmounting cancels a share that has not reached the system's share sheet. */
+export function useShareViewModel(
+  {layout, path, origin}: ShareSubject,
+  onFinished: () => void,
+) {
   const t = useTranslation();
   const language = useLanguage();
   const showToast = useToast();
   const services = useServices();
   const analyzeLayout = useAnalyzer();
   const {exportPicture, hiddenPicture} = usePictureExport();
-  const [isSharing, setIsSharing] = useState(false);
-  const abortController = useRef<AbortController>(null);
+  const [pendingFormat, setPendingFormat] = useState<ShareFormat>();
+  const shotRequest = useRef<Promise<SharedShot | undefined>>(undefined);
+  const phase = useRef<'idle' | 'composing' | 'ended'>('idle');
 
-  // Leaving the screen drops the share, so that no sheet opens over another screen.
-  useFocusEffect(useCallback(() => () => abortController.current?.abort(), []));
+  // The analysis runs while the user chooses a format.
+  useEffect(() => {
+    const controller = new AbortController();
+    shotRequest.current = path
+      ? Promise.resolve(path)
+      : analyzeLayout(layout, {
+          seed: origin && getTaughtSeed(origin, layout.tableSize),
+          signal: controller.signal,
+        }).then(
+          ({result: {paths, safety}}) =>
+            paths.find(isSeedPath) ?? paths.at(0) ?? safety,
+          // A layout can be shared without a shot.
+          () => undefined,
+        );
+    return () => controller.abort();
+  }, [analyzeLayout, layout, origin, path]);
 
-  function findBestPath(signal: AbortSignal) {
-    return analyzeLayout(layout, {signal}).then(
-      ({result}) => result.paths.at(0) ?? result.safety,
-      // The layout is worth sharing without a path too.
-      () => undefined,
-    );
-  }
+  useEffect(
+    () => () => {
+      if (phase.current === 'composing') {
+        phase.current = 'ended';
+        showToast(t('share.cancelled'));
+      }
+    },
+    [showToast, t],
+  );
 
-  async function shareLayout(signal: AbortSignal) {
-    const content = {layout, path: path ?? (await findBestPath(signal))};
-    if (signal.aborted) {
+  async function sendShare(format: ShareFormat) {
+    const shot = await shotRequest.current;
+    const share =
+      phase.current === 'composing' &&
+      (await composeShare(
+        services,
+        {layout, language, shot},
+        format,
+        exportPicture,
+      ));
+    if (!share || phase.current !== 'composing') {
       return;
     }
-    const share = await composeShare(
-      services,
-      content,
-      language,
-      exportPicture,
-    );
-    if (signal.aborted) {
-      return;
+    phase.current = 'ended';
+    try {
+      await services.shareSheet.shareContent(share);
+      if (format === 'pictureAndLink' && !share.pngBase64) {
+        showToast(t('share.pictureFailed'));
+      }
+    } catch {
+      showToast(t('share.failed'));
     }
-    if (!share.pngBase64) {
-      showToast(t('share.linkOnly'));
-    }
-    await services.shareSheet.shareContent(share);
+    // Not earlier: iOS cannot present its share sheet from a modal that is being dismissed.
+    onFinished();
   }
 
-  async function startShare() {
-    if (abortController.current) {
-      return;
+  function startShare(format: ShareFormat) {
+    if (phase.current === 'idle') {
+      phase.current = 'composing';
+      setPendingFormat(format);
+      sendShare(format);
     }
-    abortController.current = new AbortController();
-    setIsSharing(true);
-    await shareLayout(abortController.current.signal).catch(() =>
-      showToast(t('share.failed')),
-    );
-    abortController.current = null;
-    setIsSharing(false);
   }
 
-  return {isSharing, startShare, hiddenPicture};
+  return {pendingFormat, startShare, hiddenPicture};
 }

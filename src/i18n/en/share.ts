@@ -1,11 +1,27 @@
 export const share = {
   failed: "Couldn't share. Try again.",
-  linkOnly: "Couldn't send the picture. Sharing the link only.",
+  pictureAndLink: {
+    title: 'Picture and link',
+    description: 'Shows the shot at a glance',
+  },
+  linkOnly: {
+    title: 'Link only',
+    description: 'For chats that drop the link beside a picture',
+  },
+  preparing: 'Preparing…',
+  cancelled: 'Sharing cancelled.',
+  pictureFailed: "Couldn't attach the picture, only the link.",
   sharedLayout: 'Shared layout',
   invitation: 'How would you play this layout?',
   senderPath: "Sender's path %{rank}: %{title}",
   cueBall: '%{ball} (cue ball)',
-  openHint: 'Opening it replaces the balls on your table.',
+  senderTable: "On the sender's table",
+  endPractice: {
+    title: 'End your practice?',
+    message:
+      'Opening this layout ends the session and its run. Your attempts are kept.',
+    action: 'End and open',
+  },
   openInApp: 'Open in Caromline',
   appRequired: 'The button works on a phone that has Caromline.',
   getApp: 'Get the app: %{store}',

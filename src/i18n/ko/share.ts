@@ -2,12 +2,25 @@ import type {en} from '../en';
 
 export const share: typeof en.share = {
   failed: '공유하지 못했어요. 다시 시도해 주세요.',
-  linkOnly: '그림을 보낼 수 없어 링크만 공유해요.',
+  pictureAndLink: {title: '그림과 링크', description: '샷이 한눈에 보여요'},
+  linkOnly: {
+    title: '링크만',
+    description: '그림을 붙이면 링크가 빠지는 메신저에 좋아요',
+  },
+  preparing: '준비 중…',
+  cancelled: '공유를 취소했어요.',
+  pictureFailed: '그림은 붙이지 못하고 링크만 넣었어요.',
   sharedLayout: '공유받은 배치',
   invitation: '이 배치, 어떻게 치시겠어요?',
   senderPath: '보낸 사람의 %{rank}순위 길: %{title}',
   cueBall: '%{ball}(수구)',
-  openHint: '열면 지금 당구대의 공 배치가 바뀌어요.',
+  senderTable: '보낸 사람의 당구대 기준',
+  endPractice: {
+    title: '연습을 끝낼까요?',
+    message:
+      '이 배치를 열면 지금 연습과 연속 성공이 끝나요. 기록은 그대로 남아요.',
+    action: '끝내고 열기',
+  },
   openInApp: 'Caromline에서 열기',
   appRequired: 'Caromline이 설치된 휴대폰에서 열 수 있어요.',
   getApp: '%{store}에서 앱 받기',

@@ -2,12 +2,28 @@ import type {en} from '../en';
 
 export const share: typeof en.share = {
   failed: 'Không chia sẻ được. Hãy thử lại.',
-  linkOnly: 'Không gửi được hình. Chỉ chia sẻ liên kết.',
+  pictureAndLink: {
+    title: 'Hình và liên kết',
+    description: 'Nhìn là thấy ngay cú đánh',
+  },
+  linkOnly: {
+    title: 'Chỉ liên kết',
+    description: 'Cho ứng dụng chat bỏ liên kết khi có hình',
+  },
+  preparing: 'Đang chuẩn bị…',
+  cancelled: 'Đã hủy chia sẻ.',
+  pictureFailed: 'Không đính kèm được hình, chỉ có liên kết.',
   sharedLayout: 'Thế bi được chia sẻ',
   invitation: 'Bạn sẽ đánh thế bi này ra sao?',
   senderPath: 'Đường bi số %{rank} của người gửi: %{title}',
   cueBall: '%{ball} (bi chủ)',
-  openHint: 'Khi mở, các bi trên bàn của bạn sẽ được thay thế.',
+  senderTable: 'Trên bàn của người gửi',
+  endPractice: {
+    title: 'Kết thúc buổi tập?',
+    message:
+      'Mở thế bi này sẽ kết thúc buổi tập và chuỗi hiện tại. Các lượt đã đánh vẫn được giữ.',
+    action: 'Kết thúc và mở',
+  },
   openInApp: 'Mở trong Caromline',
   appRequired: 'Nút này dùng được trên điện thoại đã cài Caromline.',
   getApp: 'Tải ứng dụng trên %{store}',

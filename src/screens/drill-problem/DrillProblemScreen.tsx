@@ -23,7 +23,13 @@ export function DrillProblemScreen(props: ScreenProps<'DrillProblem'>) {
   return (
     <Screen
       title={`${t(`drills.level.${problem.level}`)} ${problem.index}`}
-      rightAction={<ShareButton variant="icon" layout={layout} />}
+      rightAction={
+        <ShareButton
+          variant="icon"
+          layout={layout}
+          origin={{source: 'drill', problemId: problem.id}}
+        />
+      }
       footer={
         <View style={styles.row}>
           <IconButton

@@ -8,6 +8,7 @@ import {
 import {deleteLayout, renameLayout} from '@/data/layouts/layoutThunks';
 import {layoutOpened} from '@/data/table/tableSlice';
 import {useAppNavigation} from '@/features/navigation/routes';
+import {decodeSavedShot} from './decodeSavedShot';
 
 export function useMyLayoutsViewModel() {
   const navigation = useAppNavigation();
@@ -22,9 +23,15 @@ export function useMyLayoutsViewModel() {
   );
 
   const openLayout = useCallback(
-    ({layout, source, name}: SavedLayout) => {
-      dispatch(layoutOpened({layout, source, name}));
-      navigation.popTo('Table');
+    (savedLayout: SavedLayout) => {
+      const {layout, source, name} = savedLayout;
+      const shot = decodeSavedShot(savedLayout);
+      if (shot) {
+        navigation.navigate('SharedLayout', {layout, shot});
+      } else {
+        dispatch(layoutOpened({layout, source, name}));
+        navigation.popTo('Table');
+      }
     },
     [dispatch, navigation],
   );

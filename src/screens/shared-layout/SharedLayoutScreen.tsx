@@ -4,64 +4,77 @@ import {TableEditor} from '@/components/table-editor/TableEditor';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Card, useCardStyles} from '@/components/ui/Card';
+import {ConfirmSheet} from '@/components/ui/ConfirmSheet';
 import {Screen} from '@/components/ui/Screen';
-import {getLayoutHash} from '@/domain/share/layoutCode';
-import {getPathTitle} from '@/i18n/advice/describePath';
-import {describeSetup} from '@/i18n/describeSetup';
-import {useTranslation} from '@/i18n/useTranslation';
-import {SaveLayoutSheet} from '@/features/save-layout/SaveLayoutSheet';
 import type {ScreenProps} from '@/features/navigation/routes';
+import {SaveLayoutSheet} from '@/features/save-layout/SaveLayoutSheet';
+import {describeSetup} from '@/i18n/describeSetup';
+import {getSharedShotTitle} from '@/i18n/describeSharedShot';
+import {useTranslation} from '@/i18n/useTranslation';
+import {SharedShotPlayer} from './SharedShotPlayer';
 import {styles} from './styles';
 import {useSharedLayoutViewModel} from './useSharedLayoutViewModel';
 
 export function SharedLayoutScreen({route}: ScreenProps<'SharedLayout'>) {
   const t = useTranslation();
   const cardStyles = useCardStyles();
-  const {layout, shot} = route.params;
-  const {isSaving, setIsSaving, openLayout} = useSharedLayoutViewModel(
-    route.params,
-  );
+  const viewModel = useSharedLayoutViewModel(route.params);
+  const {layout, shot, shareCode, openSheet, setOpenSheet} = viewModel;
+  const title = shot && getSharedShotTitle(t, shot);
+  const details = [
+    describeSetup(t, layout),
+    t('share.cueBall', {ball: t(`common.ball.${layout.cueColor}`)}),
+    ...(shot?.profile.isCalibrated ? [t('share.senderTable')] : []),
+  ];
 
   return (
     <Screen title={t('share.sharedLayout')}>
       <Card style={[cardStyles.selected, styles.banner]}>
-        <AppText size="small" bold compact>
-          {describeSetup(t, layout)} ·{' '}
-          {t('share.cueBall', {ball: t(`common.ball.${layout.cueColor}`)})}
-        </AppText>
-        {shot?.rank !== undefined && (
-          <AppText size="small" compact>
-            {t('share.senderPath', {
-              rank: shot.rank,
-              title: getPathTitle(t, shot),
-            })}
+        {title && (
+          <AppText bold compact>
+            {shot.rank
+              ? t('share.senderPath', {rank: shot.rank, title})
+              : title}
           </AppText>
         )}
+        <AppText size="small" compact>
+          {details.join(' · ')}
+        </AppText>
       </Card>
-      {/* The key resets the zoom when another link arrives. */}
-      <TableEditor key={getLayoutHash(layout)} layout={layout} />
-      <AppText size="caption" color="textSecondary" centered compact>
-        {t('share.openHint')}
-      </AppText>
-      <View style={styles.actions}>
+      {/* The key resets the zoom and the playback when another link arrives. */}
+      {shot ? (
+        <SharedShotPlayer key={shareCode} layout={layout} shot={shot} />
+      ) : (
+        <TableEditor key={shareCode} layout={layout} />
+      )}
+      <View style={styles.row}>
         <Button
           icon={Bookmark}
           label={t('common.save')}
-          onPress={() => setIsSaving(true)}
-          style={styles.save}
+          onPress={() => setOpenSheet('save')}
         />
         <Button
           variant="primary"
           label={t('common.open')}
-          onPress={openLayout}
-          style={styles.open}
+          onPress={viewModel.requestOpen}
+          style={styles.fill}
         />
       </View>
-      {isSaving && (
+      {openSheet === 'save' && (
         <SaveLayoutSheet
           layout={layout}
           source="shared"
-          onClose={() => setIsSaving(false)}
+          shareCode={shot && shareCode}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'endPractice' && (
+        <ConfirmSheet
+          title={t('share.endPractice.title')}
+          message={t('share.endPractice.message')}
+          confirmLabel={t('share.endPractice.action')}
+          onConfirm={viewModel.openLayout}
+          onCancel={() => setOpenSheet(null)}
         />
       )}
     </Screen>

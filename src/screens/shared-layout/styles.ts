@@ -3,7 +3,6 @@ import {SPACING} from '@/theme/tokens';
 
 export const styles = StyleSheet.create({
   banner: {gap: 0, paddingVertical: SPACING.xs},
-  actions: {flexDirection: 'row', gap: SPACING.xs},
-  save: {flex: 1},
-  open: {flex: 2},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  fill: {flex: 1},
 });

@@ -1,22 +1,27 @@
 import {useState} from 'react';
-import {useAppDispatch} from '@/data/hooks';
+import {useFrozenValue} from '@/components/ui/useFrozenValue';
+import {useAppDispatch, useAppSelector} from '@/data/hooks';
+import {selectIdenticalLayout} from '@/data/layouts/layoutSelectors';
 import {layoutOpened} from '@/data/table/tableSlice';
+import {encodeShareCode} from '@/domain/share/shareCode';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
+import {useLanguage} from '@/i18n/useTranslation';
 
-export function useSharedLayoutViewModel({
-  layout,
-  shot,
-}: RouteParams['SharedLayout']) {
+export function useSharedLayoutViewModel(params: RouteParams['SharedLayout']) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const [isSaving, setIsSaving] = useState(false);
+  const language = useLanguage();
+  const [openSheet, setOpenSheet] = useState<'save' | 'endPractice' | null>(
+    null,
+  );
+  // A link that arrives while a sheet is open is shown after the sheet closes.
+  const {layout, shot} = useFrozenValue(params, openSheet !== null);
+  const name = useAppSelector(
+    state => selectIdenticalLayout(state, layout)?.name,
+  );
 
   function openLayout() {
-    // The second press of a double tap arrives after the screen has lost focus.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    dispatch(layoutOpened({layout, source: 'shared'}));
+    dispatch(layoutOpened({layout, source: 'shared', name}));
     navigation.popTo('Table');
     if (shot) {
       navigation.navigate('Results', {
@@ -27,5 +32,21 @@ export function useSharedLayoutViewModel({
     }
   }
 
-  return {isSaving, setIsSaving, openLayout};
+  function requestOpen() {
+    if (navigation.getState().routes.some(route => route.name === 'Practice')) {
+      setOpenSheet('endPractice');
+    } else {
+      openLayout();
+    }
+  }
+
+  return {
+    layout,
+    shot,
+    shareCode: encodeShareCode({layout, language, shot}),
+    openSheet,
+    setOpenSheet,
+    requestOpen,
+    openLayout,
+  };
 }
