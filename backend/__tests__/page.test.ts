@@ -47,7 +47,7 @@ test("shows the sender's path and advice, and references the uploaded preview", 
 function getMissPath(language, factors?) {
   const layout = {
     ...LAYOUT,
-    balls: LAYOUT.balls.map(ball => ({...ball, x: ball.x + 9})),
+    balls: LAYOUT.balls.map(ball => ({...ball, x: ball.x + 300})),
   };
   const shot = describeInstruction(
     layout,
