@@ -9,6 +9,7 @@ Reads one JSON request per line from standard input and writes one JSON response
   simulate                      play a shot on a layout
   analyze [--runtime hermes]    list the scoring paths of a layout
   rate                          judge a shot for a player, and correct a miss
+  calibrate                     list the test shots, or fit a table to their marked points
   detect                        find the balls in a photo
 
 See docs/engine-command.md.`;
@@ -27,6 +28,8 @@ async function loadHandler(
       return (await import('./analyze')).createHermesAnalyzeHandler();
     case 'rate on node':
       return (await import('./rate')).handleRateRequest;
+    case 'calibrate on node':
+      return (await import('./calibrate')).handleCalibrateRequest;
     case 'detect on node':
       return (await import('./detect')).handleDetectRequest;
     default:

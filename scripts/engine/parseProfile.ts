@@ -8,7 +8,7 @@ import type {TableLayout} from '@/engine/table/types';
 import {parseRequest} from './parseRequest';
 
 /** Wider than any real table. Outside them a ball gains energy or does not come to rest. */
-const CONSTANT_RANGES: Record<keyof TableConstants, [number, number]> = {
+export const CONSTANT_RANGES: Record<keyof TableConstants, [number, number]> = {
   slidingFriction: [0.03, 1],
   rollingDeceleration: [10, 1000],
   fastRollingDeceleration: [10, 1000],
@@ -23,8 +23,8 @@ const CONSTANT_RANGES: Record<keyof TableConstants, [number, number]> = {
   cushionFriction: [0, 1],
   cushionFrictionLoss: [0, 1],
   cushionCrossFrictionRatio: [0, 2],
-  cushionGrip: [0, 1.5],
-  cushionGripGain: [0, 0.8],
+  cushionGrip: [0, 1.3],
+  cushionGripGain: [0, 0.7],
   cushionElevationSine: [0, 0.5],
   cushionLeverRatio: [0.5, 1],
   cushionRollLoss: [0, 1],

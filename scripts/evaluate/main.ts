@@ -4,6 +4,7 @@ import {parseRequest} from '../engine/parseRequest';
 import {runCommand} from '../../dev/runCommand';
 import type {EvaluationOptions} from './evaluationInputs';
 import {evaluateHandicaps} from './handicaps';
+import {evaluateMyTable} from './myTable';
 import {evaluateOrder} from './order';
 import {evaluatePhotos} from './photos';
 import {evaluatePlayableRoutes} from './playableRoutes';
@@ -24,6 +25,7 @@ const METRICS: Record<
   handicaps: evaluateHandicaps,
   'success-estimates': evaluateSuccessEstimates,
   'table-sizes': evaluateTableSizes,
+  'my-table': evaluateMyTable,
   replay: evaluatePrintedAdvice,
   order: evaluateOrder,
   'position-play': evaluatePositionPlay,

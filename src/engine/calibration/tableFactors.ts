@@ -1,5 +1,6 @@
 import {STANDARD_CONSTANTS} from '../physics/tableConstants';
 import {createTableProfile, type TableProfile} from '../physics/tableProfile';
+import {clampValue} from '../table/clampValue';
 import type {TableLayout, TableSize} from '../table/types';
 
 /** The constants that a calibration scales. Links hold the factors in this order. */
@@ -8,7 +9,6 @@ export const TABLE_FACTOR_NAMES = [
   'cushionFriction',
   'cushionGrip',
   'slidingFriction',
-  'sideSpinDrag',
 ] as const;
 export type TableFactorName = (typeof TABLE_FACTOR_NAMES)[number];
 
@@ -19,15 +19,14 @@ export type TableFactors = Partial<Record<TableFactorName, number>>;
 export const TABLE_FACTOR_RANGES: Record<TableFactorName, [number, number]> = {
   cushionRestitution: [0.85, 1.08],
   cushionFriction: [0.5, 1.5],
-  cushionGrip: [0.7, 1.25],
+  cushionGrip: [0.7, 1.3],
   slidingFriction: [0.6, 1.6],
-  sideSpinDrag: [0.3, 2.5],
 };
 
 /** Factors are whole steps, so that a link carries them exactly. */
 export const TABLE_FACTOR_STEP_COUNT = 500;
 
-/** Without `factors`, the standard table. */
+/** Without `factors`, the standard table. A factor outside its range is clamped to it. */
 export function createCalibratedProfile(
   setup: Pick<TableLayout, 'game' | 'tableSize'>,
   factors?: TableFactors,
@@ -39,7 +38,8 @@ export function createCalibratedProfile(
       Object.fromEntries(
         TABLE_FACTOR_NAMES.map(name => [
           name,
-          constants[name] * (factors[name] ?? 1),
+          constants[name] *
+            clampValue(factors[name] ?? 1, ...TABLE_FACTOR_RANGES[name]),
         ]),
       ),
   );
