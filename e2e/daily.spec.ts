@@ -74,7 +74,9 @@ test('a first attempt after UTC midnight does not count for the expired layout, 
 
   await page.clock.setFixedTime('2027-01-08T00:00:59.500Z');
   await expect(getVisibleText(page, /^A new daily layout/)).toBeVisible();
-  await pressButtons(page, 'Missed', 'Open');
+  await pressButtons(page, 'Missed', 'End', 'Back');
+  await expect(getVisibleText(page, /^A new daily layout/)).toBeVisible();
+  await pressButtons(page, 'Open');
   await expect(getBallPositions(page)).toHaveText(
     JANUARY_8_POSITIONS.slice(0, 3),
   );

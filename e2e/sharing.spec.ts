@@ -1,11 +1,20 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
+import {getTaughtSeed} from '@/domain/drills/course';
 import {appendChecksum} from '@/domain/share/base36';
-import {encodeShareCode} from '@/domain/share/shareCode';
-import {getAppLink} from '@/domain/share/shareLink';
-import {analyzeTable, openApp, openPath} from './support/app';
-import {getVisibleText, pressButtons} from './support/locators';
-import {readShareSheet} from './support/shareSheet';
+import {decodeShareCode, encodeShareCode} from '@/domain/share/shareCode';
+import {extractShareCode, getAppLink} from '@/domain/share/shareLink';
+import {createTableProfile} from '@/engine/physics/tableProfile';
+import {analyzeTable, getPathRows, openApp} from './support/app';
+import {
+  getButton,
+  getVisibleElement,
+  getVisibleText,
+  pressButtons,
+} from './support/locators';
+import {expectFigures, startPractice} from './support/practice';
+import {shareLayout} from './support/shareSheet';
+import {getCenter} from './support/table';
 import {collectPageErrors, expect, test as baseTest} from './support/test';
 
 const THREE_CUSHION_LAYOUT = {
@@ -44,6 +53,14 @@ async function readBalls(page: Page) {
   return balls.evaluateAll(elements => elements.map(ball => ball.ariaLabel));
 }
 
+function getInstruction(page: Page) {
+  return getVisibleElement(page, 'instruction-summary');
+}
+
+function createLink(layout, shot?) {
+  return getAppLink(encodeShareCode({layout, language: 'en', shot}));
+}
+
 function sendLinkToRunningApp(page: Page, link: string) {
   return page.evaluate(hash => (location.hash = hash), link);
 }
@@ -56,16 +73,18 @@ test('acceptance check 10: offline, a link alone is shared, and it opens the sam
   const senderBalls = await readBalls(page);
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
-  await pressButtons(page, 'Share');
-  const {link, png} = await readShareSheet(page);
+  const {link, png} = await shareLayout(page);
   expect(png).toBeNull();
   expect(link).toMatch(/^http:\S+\/pages\/[0-9a-z]+$/);
 
-  // The second device is a fresh install, so the link waits for onboarding.
+  // The second device is a fresh install, so the link is pending through onboarding and a restart.
   await recipient.goto(`/#${link}/?fbclid=IwAR0.`);
+  await pressButtons(recipient, 'Next');
+  await recipient.reload();
   await pressButtons(recipient, 'Next', 'Next', 'Next', 'Place balls');
   await expect(getVisibleText(recipient, 'Shared layout')).toBeVisible();
   await expect(getVisibleText(recipient, /^Sender's path 1: /)).toBeVisible();
+  await pressButtons(recipient, 'Open', 'Back');
   expect(await readBalls(recipient)).toEqual(senderBalls);
 });
 
@@ -76,12 +95,18 @@ test("online, the picture is shared too, and the link's page leads to the sender
   await openApp(page, {layout: THREE_CUSHION_LAYOUT});
   const senderBalls = await readBalls(page);
   await analyzeTable(page);
-  await openPath(page, 1);
-  const heading = await page.getByRole('heading').first().innerText();
-  const pathTitle = heading.replace('2 · ', '');
-  await pressButtons(page, 'Share');
-  const {link, png} = await readShareSheet(page);
-  expect(await sharp(png).metadata()).toMatchObject({width: 1200, height: 960});
+  const secondRow = getPathRows(page).nth(1);
+  await pressButtons(secondRow, 'Play');
+  await getButton(secondRow, 'Pause').waitFor();
+  const pathTitle = (
+    await secondRow.getByTestId('path-title').innerText()
+  ).replace('2 ', '');
+  const instruction = await getInstruction(page).textContent();
+  const {link, png} = await shareLayout(page);
+  expect(await sharp(png).metadata()).toMatchObject({
+    width: 1200,
+    height: 1080,
+  });
   const [red, , blue] = (await sharp(png).stats()).channels;
   expect(blue.mean).toBeGreaterThan(red.mean + 30);
 
@@ -101,25 +126,32 @@ test("online, the picture is shared too, and the link's page leads to the sender
   await expect(
     getVisibleText(recipient, `Sender's path 2: ${pathTitle}`),
   ).toBeVisible();
+  await expect(getInstruction(recipient)).toHaveText(instruction);
+  const cueBall = getVisibleElement(recipient, 'ball-cue');
+  const startPosition = await getCenter(cueBall);
+  await pressButtons(recipient, 'Play');
+  await expect.poll(() => getCenter(cueBall)).not.toEqual(startPosition);
+
   await pressButtons(recipient, 'Open');
   await expect(
-    getVisibleText(recipient, /^The shared path is number \d+/),
+    getVisibleText(recipient, /^The shared path is number\s\d+/),
   ).toBeVisible();
+  await expect(getInstruction(recipient)).toHaveText(instruction);
   await pressButtons(recipient, 'Back');
   expect(await readBalls(recipient)).toEqual(senderBalls);
 });
 
-test('a link to the running app leaves the table alone until Open is pressed', async ({
+test('a link to the running app does not change the table until Open is pressed', async ({
   page,
 }) => {
   await openApp(page, {url: '/?backend=none'});
   const ownBalls = await readBalls(page);
-  const link = getAppLink(encodeShareCode({layout: FOUR_BALL_LAYOUT}));
+  const link = createLink(FOUR_BALL_LAYOUT);
 
   for (const [badLink, message] of [
     [link.slice(0, -3), 'incomplete or was changed'],
-    [link.replace('layout/17', 'layout/16'), 'incomplete or was changed'],
-    [getAppLink(appendChecksum('2future')), 'newer version of Caromline'],
+    [link.replace('layout/27', 'layout/26'), 'incomplete or was changed'],
+    [getAppLink(appendChecksum('3future')), 'newer version of Caromline'],
   ]) {
     await sendLinkToRunningApp(page, badLink);
     await expect(page.getByRole('dialog')).toContainText(message);
@@ -141,10 +173,63 @@ test('a link to the running app leaves the table alone until Open is pressed', a
   expect(await readBalls(page)).toEqual(sharedBalls);
 
   await test.step('a build with no backend shares the picture and a caromline:// link', async () => {
-    await pressButtons(page, 'Share');
-    expect(await readShareSheet(page)).toEqual({
+    expect(await shareLayout(page)).toEqual({
       link: expect.stringContaining(link.slice(0, -6)),
       png: expect.any(Buffer),
     });
   });
+});
+
+test('a shot that misses is named and saved, also when another link arrives during Save', async ({
+  page,
+}) => {
+  await openApp(page);
+  const miss = {
+    aim: {kind: 'rail', cushion: 'bottom', points: 20},
+    tipX: 0,
+    tipY: 0,
+    speed: 0.5,
+    profile: createTableProfile(FOUR_BALL_LAYOUT),
+  };
+  await sendLinkToRunningApp(page, createLink(FOUR_BALL_LAYOUT, miss));
+  const instruction = await getInstruction(page).textContent();
+  await pressButtons(page, 'Save');
+  await page.getByRole('textbox').fill('Too soft');
+  await sendLinkToRunningApp(page, createLink(THREE_CUSHION_LAYOUT));
+  await pressButtons(page.getByRole('dialog'), 'Save');
+  await expect(getVisibleText(page, /^3-Cushion · Medium/)).toBeVisible();
+
+  await page.reload();
+  await pressButtons(page, 'Menu', 'My layouts', /^Too soft/);
+  await expect(getInstruction(page)).toHaveText(instruction);
+  await expect(getVisibleText(page, 'Own shot · Hits no ball')).toBeVisible();
+  await pressButtons(page, 'Open');
+  await expect(
+    getVisibleText(page, /makes no point.*Hits no ball/),
+  ).toBeVisible();
+});
+
+test('a drill shares its taught path, and opening a link during practice requires confirmation', async ({
+  page,
+}) => {
+  await openApp(page, {settings: {game: '4ball'}});
+  await pressButtons(page, 'Menu', 'Drills', /^Problem 10,/);
+  const {link, png} = await shareLayout(page, 'Link only');
+  expect(png).toBeNull();
+  expect(decodeShareCode(extractShareCode(link)).shot).toMatchObject({
+    ...getTaughtSeed(
+      {source: 'drill', problemId: '4ball-beginner-10'},
+      'large',
+    ),
+    shotPattern: 'followShot',
+  });
+
+  await startPractice(page);
+  await pressButtons(page, 'Made');
+  await sendLinkToRunningApp(page, link);
+  await pressButtons(page, 'Open', 'Cancel', 'Back', 'Made');
+  await expectFigures(page, 'Attempts: 2');
+  await sendLinkToRunningApp(page, link);
+  await pressButtons(page, 'Open', 'End and open');
+  await expect(getPathRows(page).first()).toContainText('Follow shot');
 });

@@ -22,7 +22,7 @@ const test = baseTest.extend({
 
 test.use({expectedConsoleError: /^Failed to load resource/});
 
-test('each fault of the backend shares the link alone', async ({
+test('a failed upload shares only the link, and closing the sheet cancels a slow one', async ({
   page,
   server,
 }) => {
@@ -40,20 +40,32 @@ test('each fault of the backend shares the link alone', async ({
     await test.step(fault, async () => {
       server.state.fault = fault;
       const upload = page.waitForRequest(request => request.method() === 'PUT');
-      await pressButtons(page, 'Share');
+      await pressButtons(page, 'Share', 'Picture and link');
       await upload;
       if (fault === 'delay') {
         await page.clock.fastForward(8000);
       }
       const {link, png} = await readShareSheet(page);
-      const {path, contentHash} = decodeShareCode(extractShareCode(link));
-      expect(path.rank).toBe(1);
+      const {shot, contentHash} = decodeShareCode(extractShareCode(link));
+      expect(shot.rank).toBe(1);
       expect([png, contentHash].map(Boolean)).toEqual(
         Array(2).fill(fault === 'none'),
       );
     });
   }
   await expect(getVisibleText(page, /Couldn't share/)).toBeHidden();
+
+  server.state.fault = 'delay';
+  const upload = page.waitForRequest(request => request.method() === 'PUT');
+  await pressButtons(page, 'Share', 'Picture and link');
+  await upload;
+  await pressButtons(page, 'Close');
+  await expect(getVisibleText(page, 'Sharing cancelled.')).toBeVisible();
+  const timedOutUpload = page.waitForEvent('requestfailed');
+  await page.clock.fastForward(8000);
+  await timedOutUpload;
+  await pressButtons(page, 'Back');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('More games shows the list, else the cached one, else Unavailable', async ({
@@ -78,9 +90,9 @@ test('More games shows the list, else the cached one, else Unavailable', async (
 
   server.state.fault = 'fail';
   await page.reload();
-  const refusal = page.waitForResponse(/more-games/);
+  const errorResponse = page.waitForResponse(/more-games/);
   await pressButtons(page, 'Menu', 'More games');
-  await refusal;
+  await errorResponse;
   await expect(page.getByRole('link')).toHaveText(gameNames);
 
   const openedUrls = [];

@@ -49,6 +49,10 @@ export function createScreenSequence(page: Page, t: Translate): ScreenStep[] {
     createStep('Save sheet', 'layouts.save'),
     createReturnStep('Save', 'common.save'),
     createStep('Results', 'common.analyse', RESULTS_SHOWN),
+    createStep('Filter sheet', 'results.filter.title'),
+    close,
+    createStep('Share sheet', 'common.share'),
+    close,
     createStep(
       'Path detail',
       getPathRows(page).getByRole('button').first(),

@@ -1,7 +1,12 @@
 import type {Page} from '@playwright/test';
 import {pressButtons} from './locators';
 
-/** Waits for the browser's share sheet, reads what was shared and dismisses it. */
+/** Shares in `format`, and returns the content of the browser's share sheet after closing it. */
+export async function shareLayout(page: Page, format = 'Picture and link') {
+  await pressButtons(page, 'Share', format);
+  return readShareSheet(page);
+}
+
 export async function readShareSheet(page: Page) {
   const sheet = page.getByRole('dialog', {name: 'Share sheet'});
   const link = await sheet.getByRole('link').innerText();

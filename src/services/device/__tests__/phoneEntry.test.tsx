@@ -23,6 +23,7 @@ function renderRegisteredApp() {
   );
   const PhoneApp = getComponent();
   render(<PhoneApp />);
+  return PhoneApp;
 }
 
 async function pressButtons(...names) {
@@ -53,7 +54,7 @@ test('the phone entry opens a link after onboarding and analyses its layout', as
   Linking.getInitialURL.mockResolvedValue(
     getAppLink(encodeShareCode({layout, language: 'en'})),
   );
-  renderRegisteredApp();
+  const PhoneApp = renderRegisteredApp();
 
   await pressButtons('Next', 'Next', 'Next', 'Place balls', 'Open');
   await screen.findByRole('button', {name: 'Analyse'});
@@ -61,12 +62,17 @@ test('the phone entry opens a link after onboarding and analyses its layout', as
   expect(screen.getByTestId('ball-cue')).toBeOnTheScreen();
 
   await pressButtons('Analyse');
-  await screen.findByText(/^\d+ scoring paths$/);
+  await screen.findByText(/^\d+ scoring paths?$/);
   measureAreas();
   expect(screen.getByTestId('route')).toBeOnTheScreen();
 
   expect(await createAsyncStorage('caromline').getAllKeys()).not.toHaveLength(
     0,
   );
+
+  // Android's Back unmounts the root and keeps the runtime. The next link is an initial URL again.
+  screen.unmount();
+  render(<PhoneApp />);
+  await screen.findByText('Shared layout');
   expect(consoleSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
 });
