@@ -38,6 +38,7 @@ export {createSearchContext, type SearchContext} from './search/searchContext';
 export {findScoringWindow, type ScoringWindow} from './search/scoringWindow';
 export {
   correctShot,
+  filterScoringInstructions,
   findRiskExample,
   rateShot,
   type RatedShot,

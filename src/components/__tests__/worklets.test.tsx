@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {RULER_PADDING_POINTS} from '@/domain/diagram/edgeRuler';
 import {
@@ -8,14 +8,19 @@ import {
   toTablePoint,
 } from '@/domain/diagram/geometry';
 import {createSamplePaths} from '@/domain/playback/__tests__/samplePaths';
+import {STROKE_SECONDS} from '@/domain/playback/cueStroke';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import {getDistance} from '@/engine/table/dimensions';
 import {ServicesContext} from '@/services/ServicesContext';
 import {createTheme, ThemeContext} from '@/theme/theme';
 import {LiveSpin} from '../advice/LiveSpin';
-import {PlaybackControls} from '../playback/PlaybackControls';
-import {PLAYBACK_PADDING, PlaybackTable} from '../playback/PlaybackTable';
+import {PlayButton} from '../playback/PlayButton';
+import {Scrubber} from '../playback/Scrubber';
+import {
+  PLAYBACK_PADDING_POINTS,
+  PlaybackTable,
+} from '../playback/PlaybackTable';
 import {PLAYBACK_RATES, usePlayback} from '../playback/usePlayback';
 import {TableEditor} from '../table-editor/TableEditor';
 import {ZoomSprite} from '../zoom/ZoomSprite';
@@ -23,7 +28,7 @@ import {transferToUiRuntime} from './uiRuntime';
 
 let mockAdvanceAnimation: (elapsedMilliseconds: number) => void;
 
-// Every hook runs its worklet as a phone would. Derived values and props are evaluated when read.
+// Every hook runs its worklet as a phone would. Derived values, props and styles are evaluated when read.
 jest.mock('react-native-reanimated', () => {
   const {useEffect, useState} = require('react');
   const reactions = new Set();
@@ -61,7 +66,9 @@ jest.mock('react-native-reanimated', () => {
         get: uiRuntime.transferToUiRuntime(worklet),
       }),
     useAnimatedProps: uiRuntime.transferToUiRuntime,
-    useAnimatedStyle: worklet => uiRuntime.transferToUiRuntime(worklet)(),
+    useAnimatedStyle: worklet => ({
+      evaluateStyle: uiRuntime.transferToUiRuntime(worklet),
+    }),
     useAnimatedReaction(...worklets) {
       const [prepare, react] = uiRuntime.transferToUiRuntime(worklets);
       useEffect(() => {
@@ -121,18 +128,31 @@ function renderInArea(element, isHighContrast = false) {
   }
 }
 
-/** Runs every animated-props worklet, and returns the results by test id. */
+function getAnimatedStyle(view) {
+  return StyleSheet.flatten(view.props.style)?.evaluateStyle?.();
+}
+
+/** Runs every style and props worklet, and returns the props by test id. */
 function drawFrame() {
   const entries = screen.UNSAFE_root.findAllByType('AnimatedComponent').map(
     ({props}) => [props.testID, props.animatedProps()],
   );
+  const styles = screen.UNSAFE_root.findAllByType('View')
+    .map(getAnimatedStyle)
+    .filter(Boolean);
   expect(JSON.stringify(entries)).not.toMatch(/NaN|Infinity|undefined/);
+  expect(JSON.stringify(styles)).not.toMatch(/NaN|null/);
   return Object.fromEntries(entries);
 }
 
-function getCircleCenter({d}: {d: string}) {
-  const [x, y] = d.match(/-?[\d.]+/g)!.map(Number);
-  return {x, y};
+function getBallCenter(ballId: string) {
+  const sprite = screen
+    .UNSAFE_getAllByType(ZoomSprite)
+    .find(node => node.findAllByProps({testID: `ball-${ballId}`}).length > 0)
+    .findByType('View');
+  const {width} = StyleSheet.flatten(sprite.props.style);
+  const [{translateX}, {translateY}] = getAnimatedStyle(sprite).transform;
+  return {x: translateX + width / 2, y: translateY + width / 2};
 }
 
 function Player({layout, path}) {
@@ -141,7 +161,13 @@ function Player({layout, path}) {
     <>
       <PlaybackTable scene={playback.scene} />
       <LiveSpin scene={playback.scene} />
-      <PlaybackControls playback={playback} />
+      <Scrubber playback={playback} />
+      <PlayButton status={playback.status} onPress={playback.togglePlay} />
+      {PLAYBACK_RATES.map(rate => (
+        <Text
+          key={rate}
+          onPress={() => playback.changeRate(rate)}>{`${rate}×`}</Text>
+      ))}
     </>
   );
 }
@@ -155,7 +181,7 @@ test('drawn balls are within 0.5 mm of the simulator at any time and speed', () 
       layout.tableSize,
       'upright',
       AREA,
-      PLAYBACK_PADDING.upright,
+      PLAYBACK_PADDING_POINTS,
     );
     renderInArea(<Player layout={layout} path={path} />, sampleIndex % 2 === 1);
     fireEvent.press(screen.getByText(`${rate}×`));
@@ -164,20 +190,17 @@ test('drawn balls are within 0.5 mm of the simulator at any time and speed', () 
     let elapsedMilliseconds = 0;
     for (
       let frameMilliseconds = 17;
-      (rate * elapsedMilliseconds) / 1000 < duration;
+      (rate * elapsedMilliseconds) / 1000 - STROKE_SECONDS < duration;
       frameMilliseconds *= 2
     ) {
       elapsedMilliseconds += frameMilliseconds;
       act(() => mockAdvanceAnimation(elapsedMilliseconds));
-      const frame = drawFrame();
+      drawFrame();
       for (const {ballId, segments} of motions) {
-        const drawnPosition = toTablePoint(
-          getCircleCenter(frame[`ball-${ballId}`]),
-          viewport,
-        );
+        const drawnPosition = toTablePoint(getBallCenter(ballId), viewport);
         const expectedPosition = getBallStateAtTime(
           segments,
-          (rate * elapsedMilliseconds) / 1000,
+          (rate * elapsedMilliseconds) / 1000 - STROKE_SECONDS,
         );
         expect(getDistance(drawnPosition, expectedPosition)).toBeLessThan(0.5);
       }
@@ -204,12 +227,9 @@ test('the scrubber seeks on the UI runtime', () => {
     layout.tableSize,
     'upright',
     AREA,
-    PLAYBACK_PADDING.upright,
+    PLAYBACK_PADDING_POINTS,
   );
-  const drawnPosition = toTablePoint(
-    getCircleCenter(drawFrame()['ball-cue']),
-    viewport,
-  );
+  const drawnPosition = toTablePoint(getBallCenter('cue'), viewport);
   expect(
     getDistance(
       drawnPosition,
@@ -227,30 +247,20 @@ test('dragging and pinching run on the UI runtime', () => {
     RULER_PADDING_POINTS,
   );
   const handleBallMoved = jest.fn();
-  const createEditor = () => (
+  renderInArea(
     <TableEditor
       layout={layout}
       unconfirmedBallIds={['cue']}
       onBallMoved={handleBallMoved}
-    />
+    />,
   );
-  renderInArea(createEditor());
-  // The mock evaluates animated styles at render time.
-  function getBallCenter() {
-    screen.rerender(createEditor());
-    const {width, transform} = StyleSheet.flatten(
-      screen.UNSAFE_getByType(ZoomSprite).findByType('View').props.style,
-    );
-    const {x, y} = getCircleCenter(drawFrame()['ball-cue']);
-    expect([x, y]).toEqual([width / 2, width / 2]);
-    return {x: x + transform[0].translateX, y: y + transform[1].translateY};
-  }
   const pan = transferToUiRuntime(usePanGesture.mock.lastCall[0]);
   const target = toScreenPoint({x: 1500, y: 400}, viewport);
 
   pan.onTouchesDown({allTouches: [toScreenPoint(layout.balls[0], viewport)]});
   pan.onTouchesMove({allTouches: [target]});
-  expect(getDistance(getBallCenter(), target)).toBeLessThan(0.01);
+  expect(getDistance(getBallCenter('cue'), target)).toBeLessThan(0.01);
+  drawFrame();
   pan.onDeactivate({canceled: false});
   expect(handleBallMoved).toHaveBeenCalledWith(
     {...layout, balls: [{id: 'cue', x: 1500, y: 400}]},
@@ -264,5 +274,5 @@ test('dragging and pinching run on the UI runtime', () => {
     }));
   pan.onTouchesDown({allTouches: getTouches(40)});
   pan.onTouchesMove({allTouches: getTouches(120)});
-  expect(getBallCenter().x).toBeCloseTo(target.x + 20, 1);
+  expect(getBallCenter('cue').x).toBeCloseTo(target.x + 20, 1);
 });

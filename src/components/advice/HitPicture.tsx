@@ -1,12 +1,16 @@
 import {Circle, Path, Rect} from 'react-native-svg';
-import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {getThickness} from '@/engine/notation/ballAim';
+import {getBallColor, type CueColor, type PlayerLayout} from '@/domain/layout';
+import {
+  getThickness,
+  THICKNESS_STEP_COUNT,
+  type BallAim,
+} from '@/engine/notation/ballAim';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
 import {describeAim} from '@/i18n/advice/describeAim';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {
-  PICTURE_RADIUS,
+  PICTURE_RADIUS_UNITS,
   PictureBall,
   PictureCard,
   type PictureOptions,
@@ -17,14 +21,14 @@ interface HitPictureProps extends PictureOptions {
   notation: DescribedShot;
 }
 
-function AimPicture({layout, notation, isCompact}: HitPictureProps) {
+function AimPicture({layout, notation, ...options}: HitPictureProps) {
   const t = useTranslation();
   const {colors} = useTheme();
   return (
     <PictureCard
       title={t('advice.picture.aim')}
       caption={describeAim(t, notation)}
-      isCompact={isCompact}>
+      {...options}>
       <Rect
         x={-40}
         y={-40}
@@ -56,49 +60,73 @@ function AimPicture({layout, notation, isCompact}: HitPictureProps) {
   );
 }
 
-/** The cue ball over the first ball as the shooter sees them, or the aim point of a cushion-first shot. */
-export function HitPicture({layout, notation, isCompact}: HitPictureProps) {
-  const t = useTranslation();
-  const {colors} = useTheme();
-  const {aim} = notation;
-  if (aim.kind === 'rail') {
-    return (
-      <AimPicture layout={layout} notation={notation} isCompact={isCompact} />
-    );
-  }
+interface OverlappingBallsProps {
+  cueColor: CueColor;
+  aim: BallAim;
+  objectBallX?: number;
+  radius?: number;
+}
 
-  const halfDistance = (1 - getThickness(aim)) * PICTURE_RADIUS;
-  const cueBallX = aim.offset > 0 ? -halfDistance : halfDistance;
+/** The cue ball in front of the object ball, as the shooter sees them at the contact. */
+export function OverlappingBalls({
+  cueColor,
+  aim,
+  objectBallX = 0,
+  radius = PICTURE_RADIUS_UNITS,
+}: OverlappingBallsProps) {
+  const {colors} = useTheme();
   return (
-    <PictureCard
-      title={t('advice.picture.hit')}
-      caption={describeAim(t, notation)}
-      box={{
-        width: 2 * (PICTURE_RADIUS + halfDistance),
-        height: 2 * PICTURE_RADIUS,
-      }}
-      isCompact={isCompact}>
+    <>
       <PictureBall
         testID="hit-object-ball"
-        color={getBallColor(aim.ballId, layout.cueColor)}
-        cx={-cueBallX}
+        color={getBallColor(aim.ballId, cueColor)}
+        cx={objectBallX}
+        r={radius}
       />
       <PictureBall
         testID="hit-cue-ball"
-        color={layout.cueColor}
-        cx={cueBallX}
+        color={cueColor}
+        cx={objectBallX - (2 * radius * aim.offset) / THICKNESS_STEP_COUNT}
+        r={radius}
         fillOpacity={0.82}
         stroke={colors.background}
         strokeWidth={1.5}
       />
       <Circle
-        cx={-cueBallX}
-        r={PICTURE_RADIUS}
+        cx={objectBallX}
+        r={radius}
         fill="none"
         stroke={colors.background}
         strokeOpacity={0.55}
         strokeWidth={1.5}
         strokeDasharray="4 4"
+      />
+    </>
+  );
+}
+
+/** The thickness of the hit, or the aim point of a cushion-first shot. */
+export function HitPicture({layout, notation, ...options}: HitPictureProps) {
+  const t = useTranslation();
+  const {aim} = notation;
+  if (aim.kind === 'rail') {
+    return <AimPicture layout={layout} notation={notation} {...options} />;
+  }
+
+  const halfDistance = (1 - getThickness(aim)) * PICTURE_RADIUS_UNITS;
+  return (
+    <PictureCard
+      title={t('advice.picture.hit')}
+      caption={describeAim(t, notation)}
+      box={{
+        width: 2 * (PICTURE_RADIUS_UNITS + halfDistance),
+        height: 2 * PICTURE_RADIUS_UNITS,
+      }}
+      {...options}>
+      <OverlappingBalls
+        cueColor={layout.cueColor}
+        aim={aim}
+        objectBallX={aim.offset > 0 ? halfDistance : -halfDistance}
       />
     </PictureCard>
   );

@@ -1,18 +1,20 @@
-import {StyleSheet, View} from 'react-native';
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
-import type {ReactNode} from 'react';
-import {getDotDirections} from '@/domain/playback/ballRotation';
+import {Circle, G} from 'react-native-svg';
+import {getBallAxes} from '@/domain/playback/ballRotation';
 import {
-  getRearDotsData,
+  getGreatCirclesData,
   getRelativeSpin,
   getRollName,
   getSideSpinName,
   getSpinArrowData,
+  NO_SPIN,
   ROLL_NAMES,
   SIDE_SPIN_NAMES,
 } from '@/domain/playback/spinShapes';
@@ -20,15 +22,21 @@ import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
+import {SPACING} from '@/theme/tokens';
 import {AnimatedPath} from '../diagram/Shape';
 import type {PlaybackScene} from '../playback/usePlayback';
 import {AppText} from '../ui/AppText';
-import {
-  PICTURE_RADIUS,
-  PictureBall,
-  PictureCard,
-  type PictureOptions,
-} from './PictureCard';
+import {PICTURE_RADIUS_UNITS, PictureCanvas} from './PictureCard';
+
+/** Leaves room for the outline's stroke. */
+const GLOBE_RADIUS_UNITS = PICTURE_RADIUS_UNITS - 2;
+
+const CAPTION_PROPS = {
+  size: 'caption',
+  centered: true,
+  allowFontScaling: false,
+  numberOfLines: 1,
+} as const;
 
 interface AlternativeProps {
   index: number;
@@ -49,90 +57,92 @@ function Alternative({index, shownIndex, children}: AlternativeProps) {
   );
 }
 
-/** The cue ball enlarged and seen from behind, turning with its real spin. */
-export function LiveSpin({
+interface LiveSpinProps {
+  scene: PlaybackScene;
+  /** Omits the line that names the side spin. */
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The cue ball's rotation as a wireframe globe seen from behind, which cannot be mistaken for the tip. */
+export const LiveSpin = memo(function LiveSpinComponent({
   scene: {layout, time, cueRotation},
   isCompact,
-}: PictureOptions & {scene: PlaybackScene}) {
+  style,
+}: LiveSpinProps) {
   const t = useTranslation();
-  const {colors} = useTheme();
-  const radius = BALL_RADIUS[layout.game];
+  const {colors, lineWidth} = useTheme();
+  const radiusMm = BALL_RADIUS[layout.game];
 
   const spin = useDerivedValue(() =>
-    getRelativeSpin(
-      getBallStateAtTime(cueRotation.segments, time.value),
-      radius,
-    ),
+    time.value > 0
+      ? getRelativeSpin(
+          getBallStateAtTime(cueRotation.segments, time.value),
+          radiusMm,
+        )
+      : NO_SPIN,
   );
   const rollIndex = useDerivedValue(() =>
     ROLL_NAMES.indexOf(getRollName(spin.value)),
   );
   const sideSpinIndex = useDerivedValue(() =>
-    SIDE_SPIN_NAMES.indexOf(getSideSpinName(spin.value)),
+    spin.value.speed > 0
+      ? SIDE_SPIN_NAMES.indexOf(getSideSpinName(spin.value))
+      : -1,
   );
-  const dotProps = useAnimatedProps(() => ({
-    d: getRearDotsData(
-      getDotDirections(cueRotation, time.value),
+  const globeProps = useAnimatedProps(() => ({
+    d: getGreatCirclesData(
+      getBallAxes(cueRotation, time.value),
       spin.value.heading,
-      PICTURE_RADIUS,
+      GLOBE_RADIUS_UNITS,
     ),
   }));
   const arrowProps = useAnimatedProps(() => ({
-    d: getSpinArrowData(spin.value, PICTURE_RADIUS),
+    d: getSpinArrowData(spin.value, GLOBE_RADIUS_UNITS),
   }));
 
-  const caption = (
-    <View>
+  return (
+    <View aria-hidden style={[styles.gauge, style]}>
+      <AppText {...CAPTION_PROPS} color="textSecondary">
+        {t('playback.spin')}
+      </AppText>
+      <PictureCanvas>
+        <G
+          fill="none"
+          stroke={colors.textSecondary}
+          strokeWidth={1.25 * lineWidth}>
+          <Circle r={GLOBE_RADIUS_UNITS} fill={colors.surfaceRaised} />
+          <AnimatedPath animatedProps={globeProps} />
+        </G>
+        <G
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={6}
+          strokeLinecap="round"
+          strokeLinejoin="round">
+          <AnimatedPath testID="spin-arrow" animatedProps={arrowProps} />
+        </G>
+      </PictureCanvas>
       <View>
         {ROLL_NAMES.map((name, index) => (
           <Alternative key={name} index={index} shownIndex={rollIndex}>
-            <AppText
-              size={isCompact ? 'caption' : 'small'}
-              bold
-              centered
-              compact
-              numberOfLines={1}>
-              {t(`playback.roll.${name}`)}
-            </AppText>
+            <AppText {...CAPTION_PROPS}>{t(`playback.roll.${name}`)}</AppText>
           </Alternative>
         ))}
       </View>
-      <View>
-        {SIDE_SPIN_NAMES.map((name, index) => (
-          <Alternative key={name} index={index} shownIndex={sideSpinIndex}>
-            <AppText
-              size="caption"
-              centered
-              allowFontScaling={false}
-              numberOfLines={1}>
-              {t(`playback.sideSpin.${name}`)}
-            </AppText>
-          </Alternative>
-        ))}
-      </View>
+      {!isCompact && (
+        <View>
+          {SIDE_SPIN_NAMES.map((name, index) => (
+            <Alternative key={name} index={index} shownIndex={sideSpinIndex}>
+              <AppText {...CAPTION_PROPS} color="textSecondary">
+                {t(`playback.sideSpin.${name}`)}
+              </AppText>
+            </Alternative>
+          ))}
+        </View>
+      )}
     </View>
   );
+});
 
-  return (
-    <PictureCard
-      title={t('playback.spin')}
-      caption={caption}
-      isCompact={isCompact}
-      flex={1.25}>
-      <PictureBall color={layout.cueColor} />
-      <AnimatedPath
-        animatedProps={dotProps}
-        fill={colors.table.balls[layout.cueColor].mark}
-      />
-      <AnimatedPath
-        testID="spin-arrow"
-        animatedProps={arrowProps}
-        fill="none"
-        stroke={colors.table.marker}
-        strokeWidth={5}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </PictureCard>
-  );
-}
+const styles = StyleSheet.create({gauge: {paddingTop: SPACING.xxs}});

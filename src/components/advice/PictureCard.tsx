@@ -1,17 +1,25 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useId, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import Svg, {Circle, type CircleProps} from 'react-native-svg';
 import type {Size} from '@/domain/diagram/geometry';
 import type {BallColor} from '@/engine/table/types';
-import {SPACING} from '@/theme/tokens';
+import {useTranslation} from '@/i18n/useTranslation';
+import {useTheme} from '@/theme/theme';
+import {FONT_SIZE, RADIUS, SPACING} from '@/theme/tokens';
 import {BallGradient} from '../diagram/Ball';
 import {AppText} from '../ui/AppText';
-import {Card} from '../ui/Card';
+import {useCardStyles} from '../ui/Card';
+import {Touchable} from '../ui/Touchable';
+import {AdviceText} from './AdviceText';
 
-/** The radius of a ball in a picture's units. */
-export const PICTURE_RADIUS = 40;
+/** The radius of a ball in a picture's view box. */
+export const PICTURE_RADIUS_UNITS = 40;
 
-const BALL_BOX = {width: 2 * PICTURE_RADIUS, height: 2 * PICTURE_RADIUS};
+const BALL_BOX_UNITS = {
+  width: 2 * PICTURE_RADIUS_UNITS,
+  height: 2 * PICTURE_RADIUS_UNITS,
+};
 
 export function PictureBall({
   color,
@@ -22,7 +30,7 @@ export function PictureBall({
     <>
       <BallGradient id={gradientId} color={color} />
       <Circle
-        r={PICTURE_RADIUS}
+        r={PICTURE_RADIUS_UNITS}
         fill={`url(#${gradientId})`}
         {...circleProps}
       />
@@ -30,58 +38,112 @@ export function PictureBall({
   );
 }
 
-export interface PictureOptions {
-  /** Leaves out the title where height is short. */
-  isCompact?: boolean;
-}
-
-interface PictureCardProps extends PictureOptions {
-  title: string;
-  caption: ReactNode;
+interface PictureCanvasProps {
   /** The picture's extent about its origin; by default one ball. */
   box?: Size;
-  /** The share of the space among sibling cards. */
-  flex?: number;
   children: ReactNode;
 }
 
-/** One piece of advice as a picture that scales to the space that the card is given. */
+/** Scales a picture to the free space of its parent. */
+export function PictureCanvas({
+  box: {width, height} = BALL_BOX_UNITS,
+  children,
+}: PictureCanvasProps) {
+  return (
+    <View style={styles.picture}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+        style={StyleSheet.absoluteFill}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+export interface PictureOptions {
+  isCaptionHidden?: boolean;
+  /** Makes the card a button that opens the value's control. */
+  onPress?: () => void;
+  isSelected?: boolean;
+  /** By default, sibling cards divide their row equally. */
+  style?: StyleProp<ViewStyle>;
+}
+
+interface PictureCardProps extends PictureOptions, PictureCanvasProps {
+  title: string;
+  caption: string;
+}
+
+/** One part of an instruction as a picture. Its text has a fixed size, since the sentence repeats it. */
 export function PictureCard({
   title,
   caption,
-  box: {width, height} = BALL_BOX,
-  flex = 1,
-  isCompact,
-  children,
+  isCaptionHidden,
+  onPress,
+  isSelected,
+  style = styles.equalSize,
+  ...canvasProps
 }: PictureCardProps) {
-  return (
-    <Card aria-hidden style={[styles.card, {flex}]}>
-      {!isCompact && (
-        <AppText size="caption" color="textSecondary" centered compact>
+  const t = useTranslation();
+  const {colors} = useTheme();
+  const cardStyles = useCardStyles();
+  const cardStyle = [
+    cardStyles.card,
+    isSelected && cardStyles.selected,
+    styles.card,
+    style,
+  ];
+  const content = (
+    <>
+      <View style={styles.titleRow}>
+        <AppText size="caption" color="textSecondary" allowFontScaling={false}>
           {title}
         </AppText>
-      )}
-      <View style={styles.picture}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-          style={StyleSheet.absoluteFill}>
-          {children}
-        </Svg>
+        {onPress && (
+          <SlidersHorizontal
+            size={FONT_SIZE.caption}
+            color={colors.accentText}
+          />
+        )}
       </View>
-      {typeof caption === 'string' ? (
-        <AppText size={isCompact ? 'caption' : 'small'} bold centered compact>
+      <PictureCanvas {...canvasProps} />
+      {!isCaptionHidden && (
+        <AdviceText size="caption" bold centered allowFontScaling={false}>
           {caption}
-        </AppText>
-      ) : (
-        caption
+        </AdviceText>
       )}
-    </Card>
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      aria-label={t('playback.adjust.open', {name: title, value: caption})}
+      aria-expanded={isSelected}
+      onPress={onPress}
+      style={cardStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View aria-hidden style={cardStyle}>
+      {content}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 2, padding: SPACING.xxs},
-  picture: {flex: 1, marginHorizontal: 2},
+  card: {
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADIUS.md,
+  },
+  equalSize: {flex: 1},
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
+  picture: {flexGrow: 1, marginHorizontal: SPACING.xxs, marginVertical: 1},
 });

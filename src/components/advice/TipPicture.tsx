@@ -5,7 +5,7 @@ import {describeTip} from '@/i18n/advice/describeCueAction';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {
-  PICTURE_RADIUS,
+  PICTURE_RADIUS_UNITS,
   PictureBall,
   PictureCard,
   type PictureOptions,
@@ -16,32 +16,48 @@ interface TipPictureProps extends PictureOptions {
   path: DescribedShot;
 }
 
-/** The contact point on the cue ball, to scale. The outer ring is the miscue limit. */
-export function TipPicture({cueColor, path, isCompact}: TipPictureProps) {
-  const t = useTranslation();
+/** The cue ball with a cross and a ring at each whole tip. The outer ring is the miscue limit. */
+export function TipTarget({
+  cueColor,
+  lineWidthUnits = 1,
+}: {
+  cueColor: CueColor;
+  lineWidthUnits?: number;
+}) {
   const {colors, lineWidth} = useTheme();
-  const {tipOffsetX, tipOffsetY} = path.shot;
   return (
-    <PictureCard
-      title={t('advice.picture.tip')}
-      caption={describeTip(t, path)}
-      isCompact={isCompact}>
+    <>
       <PictureBall color={cueColor} />
       <G
         fill="none"
         stroke={colors.background}
         strokeOpacity={0.35 * lineWidth}
-        strokeWidth={lineWidth}>
+        strokeWidth={lineWidthUnits * lineWidth}>
         <Path
-          d={`M${-PICTURE_RADIUS} 0H${PICTURE_RADIUS}M0 ${-PICTURE_RADIUS}V${PICTURE_RADIUS}`}
+          d={`M${-PICTURE_RADIUS_UNITS} 0H${PICTURE_RADIUS_UNITS}M0 ${-PICTURE_RADIUS_UNITS}V${PICTURE_RADIUS_UNITS}`}
         />
-        <Circle r={PICTURE_RADIUS / 2} />
-        <Circle r={PICTURE_RADIUS / 4} />
+        <Circle r={PICTURE_RADIUS_UNITS / 2} />
+        <Circle r={PICTURE_RADIUS_UNITS / 4} />
       </G>
+    </>
+  );
+}
+
+/** The contact point on the cue ball, to scale. */
+export function TipPicture({cueColor, path, ...options}: TipPictureProps) {
+  const t = useTranslation();
+  const {colors} = useTheme();
+  const {tipOffsetX, tipOffsetY} = path.shot;
+  return (
+    <PictureCard
+      {...options}
+      title={t('advice.picture.tip')}
+      caption={describeTip(t, path)}>
+      <TipTarget cueColor={cueColor} />
       <Circle
         testID="tip-dot"
-        cx={tipOffsetX * PICTURE_RADIUS}
-        cy={-tipOffsetY * PICTURE_RADIUS}
+        cx={tipOffsetX * PICTURE_RADIUS_UNITS}
+        cy={-tipOffsetY * PICTURE_RADIUS_UNITS}
         r={7}
         fill={colors.accent}
       />

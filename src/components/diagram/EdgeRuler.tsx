@@ -3,6 +3,7 @@ import {
   getRulerLabelCenter,
   RULER_LABEL_SIZE_POINTS,
   RULER_LABELS,
+  type RulerLabel,
 } from '@/domain/diagram/edgeRuler';
 import type {Viewport} from '@/domain/diagram/geometry';
 import {createThemedStyles} from '@/theme/theme';
@@ -11,19 +12,17 @@ import {AppText} from '../ui/AppText';
 import type {Animatable} from './animatable';
 import {PositionedView} from './PositionedView';
 
-/**
- * The edge numbers of a table in either orientation. Its parent view is the area of `viewport`.
- * With less padding than `RULER_PADDING_POINTS`, the numbers are drawn over the rails.
- */
-export const EdgeRuler = memo(function EdgeRulerComponent({
-  viewport,
-}: {
+interface RulerProps {
   viewport: Animatable<Viewport>;
-}) {
+}
+
+const EdgeNumber = memo(function EdgeNumberComponent({
+  viewport,
+  label,
+}: RulerProps & {label: RulerLabel}) {
   const styles = useStyles();
-  return RULER_LABELS.map((label, index) => (
+  return (
     <PositionedView<Viewport>
-      key={index}
       aria-hidden
       size={RULER_LABEL_SIZE_POINTS}
       input={viewport}
@@ -41,8 +40,25 @@ export const EdgeRuler = memo(function EdgeRulerComponent({
         {label.edgeNumber}
       </AppText>
     </PositionedView>
-  ));
+  );
 });
+
+/**
+ * The edge numbers of a table in either orientation. Its parent view is the area of `viewport`.
+ * With less padding than `RULER_PADDING_POINTS`, the numbers are drawn over the rails.
+ */
+export function EdgeRuler({
+  viewport,
+  labels = RULER_LABELS,
+}: RulerProps & {labels?: readonly RulerLabel[]}) {
+  return labels.map(label => (
+    <EdgeNumber
+      key={label.rail + label.edgeNumber}
+      viewport={viewport}
+      label={label}
+    />
+  ));
+}
 
 const useStyles = createThemedStyles(({colors}) => ({
   label: {borderRadius: RADIUS.sm, backgroundColor: colors.background},

@@ -1,40 +1,102 @@
-import {EMPTY_PATH_DATA, getTableLineData} from '@/domain/diagram/pathData';
-import {getBall, getUnitVector} from '@/engine/table/geometry';
-import {useTheme} from '@/theme/theme';
-import {Shape} from '../diagram/Shape';
+import {memo} from 'react';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {toScreenPoint} from '@/domain/diagram/geometry';
+import {
+  CUE_LENGTH_MM,
+  getCueOpacity,
+  getTipAdvanceMm,
+} from '@/domain/playback/cueStroke';
+import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {getBall} from '@/engine/table/geometry';
+import {createThemedStyles} from '@/theme/theme';
+import {readValue, type Animatable} from '../diagram/animatable';
+import type {TableZoom} from '../zoom/useTableZoom';
 import type {PlaybackScene} from './usePlayback';
 
-/** Millimetres behind the cue ball's centre and to the left of the aim line. */
-const OUTLINE = [
-  [55, 6],
-  [480, 10],
-  [480, -10],
-  [55, -6],
-];
+const SHAFT_WIDTH_MM = 13;
+const BUTT_WIDTH_MM = 19;
+/** At smaller scales the cue is drawn wider than it is. */
+const MIN_WIDTH_POINTS_PER_MM = 0.24;
 
-/** The cue along the aim line, until the strike. */
-export function CueStick({
-  scene: {layout, path, time},
-}: {
+interface CueStickProps {
   scene: PlaybackScene;
-}) {
-  const {colors} = useTheme();
-  const cueBall = getBall(layout.balls, 'cue');
-  const aim = getUnitVector(path.shot.directionDegrees);
-  const corners = OUTLINE.map(([behind, left]) => ({
-    x: cueBall.x - aim.x * behind - aim.y * left,
-    y: cueBall.y - aim.y * behind + aim.x * left,
-  }));
-  return (
-    <Shape<number>
-      input={time}
-      getPathData={(viewport, currentTime) => {
-        'worklet';
-        return currentTime === 0
-          ? getTableLineData(corners, viewport)
-          : EMPTY_PATH_DATA;
-      }}
-      fill={colors.table.cueStick}
-    />
-  );
+  tableZoom: TableZoom;
+  /** Defaults to the direction of the scene's shot. */
+  directionDegrees?: Animatable<number>;
 }
+
+/** The cue and its stroke, as views laid out at 1 pt per mm. */
+export const CueStick = memo(function CueStickComponent({
+  scene: {layout, path, time, cueStroke},
+  tableZoom: {viewport},
+  directionDegrees = path.shot.directionDegrees,
+}: CueStickProps) {
+  const styles = useStyles();
+  const {x, y} = getBall(layout.balls, 'cue');
+  const radiusMm = BALL_RADIUS[layout.game];
+  const strokeStyle = useAnimatedStyle(() => {
+    const opacity = getCueOpacity(time.value);
+    if (opacity === 0) {
+      return {opacity};
+    }
+    const {scale, orientation} = viewport.value;
+    const radians = (readValue(directionDegrees) * Math.PI) / 180;
+    const advanceMm =
+      getTipAdvanceMm(cueStroke, time.value) - radiusMm - CUE_LENGTH_MM / 2;
+    const center = toScreenPoint(
+      {
+        x: x + advanceMm * Math.cos(radians),
+        y: y + advanceMm * Math.sin(radians),
+      },
+      viewport.value,
+    );
+    const screenRadians =
+      -radians - (orientation === 'upright' ? Math.PI / 2 : 0);
+    return {
+      opacity,
+      transform: [
+        {translateX: center.x - CUE_LENGTH_MM / 2},
+        {translateY: center.y - BUTT_WIDTH_MM / 2},
+        {rotate: `${screenRadians.toFixed(5)}rad`},
+        {scaleX: scale},
+        {scaleY: Math.max(scale, MIN_WIDTH_POINTS_PER_MM)},
+      ],
+    };
+  });
+  return (
+    <Animated.View testID="cue-stick" style={[styles.cue, strokeStyle]}>
+      <View style={styles.butt} />
+      <View style={styles.shaft} />
+      <View testID="cue-tip" style={styles.ferrule} />
+    </Animated.View>
+  );
+});
+
+const useStyles = createThemedStyles(({colors}) => ({
+  cue: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: CUE_LENGTH_MM,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  butt: {
+    flex: 1,
+    height: BUTT_WIDTH_MM,
+    borderRadius: BUTT_WIDTH_MM / 2,
+    backgroundColor: colors.table.cueButt,
+  },
+  shaft: {
+    flex: 2,
+    height: SHAFT_WIDTH_MM,
+    backgroundColor: colors.table.cueStick,
+  },
+  ferrule: {
+    width: 2 * SHAFT_WIDTH_MM,
+    height: SHAFT_WIDTH_MM,
+    backgroundColor: colors.text,
+  },
+}));

@@ -15,16 +15,26 @@ interface MarkerLabelProps {
   marker: Marker;
   viewport: DerivedValue<Viewport>;
   time: DerivedValue<number>;
+  isHidden?: DerivedValue<boolean>;
 }
 
-/** A label that appears at its contact. Before the strike every label shows. */
-export function MarkerLabel({marker, viewport, time}: MarkerLabelProps) {
+/** A label that appears at its contact. At time 0 every label shows. */
+export function MarkerLabel({
+  marker,
+  viewport,
+  time,
+  isHidden,
+}: MarkerLabelProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {kind, text, size, time: appearanceTime} = marker;
   const isOnRail = kind === 'firstRail' || kind === 'arrival';
   const visibilityStyle = useAnimatedStyle(() => ({
-    opacity: time.value === 0 || time.value >= appearanceTime ? 1 : 0,
+    opacity:
+      !isHidden?.value &&
+      (time.value === 0 || Math.max(time.value, 0) >= appearanceTime)
+        ? 1
+        : 0,
   }));
   return (
     <TableLabel label={marker} viewport={viewport}>
@@ -45,7 +55,7 @@ export function MarkerLabel({marker, viewport, time}: MarkerLabelProps) {
         ) : (
           <AppText
             size={isOnRail && text.length < 3 ? 'small' : 'caption'}
-            color={kind === 'aim' ? 'warning' : 'text'}
+            color={kind === 'aim' || kind === 'note' ? 'warning' : 'text'}
             bold
             allowFontScaling={false}>
             {text}
@@ -68,6 +78,11 @@ const useStyles = createThemedStyles(({colors, isHighContrast}) => ({
   },
   cushion: {backgroundColor: colors.table.marker},
   aim: {backgroundColor: colors.background},
+  note: {
+    borderWidth: 1,
+    borderColor: colors.warning,
+    backgroundColor: colors.background,
+  },
   point: {backgroundColor: colors.success},
   rail: {borderRadius: RADIUS.sm, backgroundColor: colors.accent},
 }));

@@ -1,6 +1,7 @@
+import {memo} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
 import {getBallColor} from '@/domain/layout';
-import {getDotDirections} from '@/domain/playback/ballRotation';
+import {getBallAxes} from '@/domain/playback/ballRotation';
 import {getTopDotsData} from '@/domain/playback/spinShapes';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import type {BallMotion} from '@/engine/physics/types';
@@ -9,53 +10,60 @@ import type {Point} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
 import {Ball} from '../diagram/Ball';
 import {Shape} from '../diagram/Shape';
+import type {TableZoom} from '../zoom/useTableZoom';
+import {SPRITE_ORIGIN, ZoomSprite} from '../zoom/ZoomSprite';
 import type {PlaybackScene} from './usePlayback';
 
-function MovingBall({
-  scene: {layout, time},
-  motion: {ballId, segments},
-}: {
+const MemoizedBall = memo(Ball);
+
+interface MovingBallsProps {
   scene: PlaybackScene;
-  motion: BallMotion;
-}) {
+  tableZoom: TableZoom;
+}
+
+function MovingBall({
+  scene: {layout, time, cueRotation},
+  tableZoom,
+  motion: {ballId, segments},
+}: MovingBallsProps & {motion: BallMotion}) {
+  const {colors} = useTheme();
+  const color = getBallColor(ballId, layout.cueColor);
+  const radiusMm = BALL_RADIUS[layout.game];
   const position = useDerivedValue<Point>(() =>
     getBallStateAtTime(segments, time.value),
   );
   return (
-    <Ball
-      testID={`ball-${ballId}`}
-      color={getBallColor(ballId, layout.cueColor)}
-      radiusMm={BALL_RADIUS[layout.game]}
-      position={position}
-    />
+    <ZoomSprite tableZoom={tableZoom} position={position} radiusMm={radiusMm}>
+      <MemoizedBall
+        testID={`ball-${ballId}`}
+        color={color}
+        radiusMm={radiusMm}
+        position={SPRITE_ORIGIN}
+      />
+      {ballId === 'cue' && (
+        <Shape<number>
+          testID="cue-dots"
+          input={time}
+          getPathData={(viewport, currentTime) => {
+            'worklet';
+            return getTopDotsData(
+              getBallAxes(cueRotation, currentTime),
+              radiusMm,
+              viewport,
+            );
+          }}
+          fill={colors.table.balls[color].mark}
+        />
+      )}
+    </ZoomSprite>
   );
 }
 
-/** Every ball at the scene's time, and the dots that show the cue ball's spin. */
-export function MovingBalls({scene}: {scene: PlaybackScene}) {
-  const {colors} = useTheme();
-  const {layout, time, cueRotation} = scene;
-  const radius = BALL_RADIUS[layout.game];
-  return (
-    <>
-      {scene.simulation.motions.map(motion => (
-        <MovingBall key={motion.ballId} scene={scene} motion={motion} />
-      ))}
-      <Shape<number>
-        testID="cue-dots"
-        input={time}
-        getPathData={(viewport, currentTime) => {
-          'worklet';
-          const center = getBallStateAtTime(cueRotation.segments, currentTime);
-          return getTopDotsData(
-            getDotDirections(cueRotation, currentTime),
-            center,
-            radius,
-            viewport,
-          );
-        }}
-        fill={colors.table.balls[layout.cueColor].mark}
-      />
-    </>
-  );
-}
+/** Every ball at the scene's time. Dots show the cue ball's spin. */
+export const MovingBalls = memo(function MovingBallsComponent(
+  props: MovingBallsProps,
+) {
+  return props.scene.simulation.motions.map(motion => (
+    <MovingBall key={motion.ballId} {...props} motion={motion} />
+  ));
+});

@@ -1,6 +1,7 @@
 import {getTableCircleData} from '@/domain/diagram/pathData';
 import type {PlayerLayout} from '@/domain/layout';
 import type {ShotPlayback} from '@/domain/playback/shotPlayback';
+import type {Outcome} from '@/engine/notation/outcome';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import type {Game, Point} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
@@ -35,6 +36,29 @@ export function GhostBall({game, position, color, testID}: GhostBallProps) {
   );
 }
 
+/** Circles the ball at the position of a kiss, a foul or a miss. */
+export function FailureRing({game, outcome}: {game: Game; outcome: Outcome}) {
+  const {colors, lineWidth} = useTheme();
+  const radiusMm = BALL_RADIUS[game];
+  return (
+    outcome.kind !== 'noBallHit' && (
+      <Shape
+        testID="failure-ring"
+        getPathData={viewport => {
+          'worklet';
+          return getTableCircleData(
+            outcome,
+            radiusMm + 1 / viewport.scale,
+            viewport,
+          );
+        }}
+        stroke={colors.warning}
+        strokeWidth={1.75 * lineWidth}
+      />
+    )
+  );
+}
+
 interface PathOverlayProps {
   layout: PlayerLayout;
   playback: ShotPlayback;
@@ -42,6 +66,8 @@ interface PathOverlayProps {
   routeTime?: Animatable<number>;
   /** How far the object balls' trails are drawn; by default to the end of the route. */
   objectTime?: Animatable<number>;
+  /** Omits the marks of the first hit and of a failure. */
+  isConcealed?: boolean;
 }
 
 /** A shot's lines, and the ghost ball at its first hit, for a DiagramCanvas. */
@@ -50,6 +76,7 @@ export function PathOverlay({
   playback,
   routeTime = playback.routeEndTime,
   objectTime = playback.routeEndTime,
+  isConcealed,
 }: PathOverlayProps) {
   const {colors} = useTheme();
   const firstHit = playback.contacts.find(({kind}) => kind === 'ball');
@@ -71,7 +98,10 @@ export function PathOverlay({
         cueColor={cueColor}
         endTime={routeTime}
       />
-      {firstHit && (
+      {playback.failure && !isConcealed && (
+        <FailureRing game={game} outcome={playback.failure} />
+      )}
+      {firstHit && !isConcealed && (
         <GhostBall
           testID="ghost-ball"
           game={game}

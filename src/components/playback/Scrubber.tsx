@@ -1,3 +1,5 @@
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -13,12 +15,13 @@ import {
 } from '@/domain/playback/timeline';
 import {useTranslation} from '@/i18n/useTranslation';
 import {createThemedStyles} from '@/theme/theme';
-import {MIN_TOUCH_SIZE_POINTS, RADIUS, SPACING} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS, RADIUS} from '@/theme/tokens';
+import {IconButton} from '../ui/IconButton';
 import {MeasuredArea} from '../ui/MeasuredArea';
 import {ScrubberMarks} from './ScrubberMarks';
 import type {Playback} from './usePlayback';
 
-const THUMB_SIZE = 20;
+const THUMB_SIZE_POINTS = 20;
 const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 /** The contacts passed so far, for screen readers. It is not updated while the shot plays. */
@@ -39,18 +42,31 @@ function usePassedContactCount({
   return contactCount;
 }
 
-function SizedScrubber({playback, width}: {playback: Playback; width: number}) {
+interface ScrubberProps {
+  playback: Playback;
+  /** Omits the marks of the contacts. */
+  isConcealed?: boolean;
+}
+
+function SizedScrubber({
+  playback,
+  isConcealed,
+  width,
+}: ScrubberProps & {width: number}) {
   const t = useTranslation();
   const styles = useStyles();
   const {scene, pause, pauseAt} = playback;
   const {time} = scene;
   const {duration} = scene.simulation;
-  const trackWidth = width - THUMB_SIZE;
+  const trackWidth = width - THUMB_SIZE_POINTS;
   const passedCount = usePassedContactCount(playback);
 
   const seekToTouch = ({x}: {x: number}) => {
     'worklet';
-    time.value = getTimeAtFraction((x - THUMB_SIZE / 2) / trackWidth, duration);
+    time.value = getTimeAtFraction(
+      (x - THUMB_SIZE_POINTS / 2) / trackWidth,
+      duration,
+    );
   };
   const gesture = usePanGesture({
     minDistance: 1,
@@ -77,7 +93,8 @@ function SizedScrubber({playback, width}: {playback: Playback; width: number}) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('playback.timeline')}
         aria-valuemin={0}
         aria-valuemax={scene.contacts.length}
@@ -97,7 +114,9 @@ function SizedScrubber({playback, width}: {playback: Playback; width: number}) {
           <View style={styles.track}>
             <Animated.View style={[styles.elapsed, positionStyle]} />
           </View>
-          <ScrubberMarks scene={scene} trackWidth={trackWidth} />
+          {!isConcealed && (
+            <ScrubberMarks scene={scene} trackWidth={trackWidth} />
+          )}
           <Animated.View style={[styles.thumb, positionStyle]} />
         </View>
       </View>
@@ -105,19 +124,38 @@ function SizedScrubber({playback, width}: {playback: Playback; width: number}) {
   );
 }
 
-export function Scrubber({playback}: {playback: Playback}) {
+/** The shot's timeline, between the buttons that step through its contacts. */
+export function Scrubber(props: ScrubberProps) {
+  const t = useTranslation();
   const styles = useStyles();
+  const {stepToContact} = props.playback;
   return (
-    <MeasuredArea style={styles.area}>
-      {({width}) => <SizedScrubber playback={playback} width={width} />}
-    </MeasuredArea>
+    <View style={styles.row}>
+      <IconButton
+        icon={SkipBack}
+        label={t('playback.previousContact')}
+        onPress={() => stepToContact(-1)}
+      />
+      <MeasuredArea>
+        {({width}) => <SizedScrubber {...props} width={width} />}
+      </MeasuredArea>
+      <IconButton
+        icon={SkipForward}
+        label={t('playback.nextContact')}
+        onPress={() => stepToContact(1)}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  // The margin keeps the thumb out of the system's back-gesture zone.
-  area: {height: MIN_TOUCH_SIZE_POINTS, marginHorizontal: SPACING.md},
-  scrubber: {flex: 1, justifyContent: 'flex-end', padding: THUMB_SIZE / 2},
+  row: {flexDirection: 'row', height: MIN_TOUCH_SIZE_POINTS},
+  scrubber: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: THUMB_SIZE_POINTS / 2,
+    paddingBottom: 14,
+  },
   trackRow: {justifyContent: 'center', pointerEvents: 'none'},
   track: {
     height: 6,
@@ -128,9 +166,9 @@ const useStyles = createThemedStyles(({colors}) => ({
   elapsed: {flex: 1, left: '-100%', backgroundColor: colors.meter},
   thumb: {
     position: 'absolute',
-    left: -THUMB_SIZE / 2,
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    left: -THUMB_SIZE_POINTS / 2,
+    width: THUMB_SIZE_POINTS,
+    height: THUMB_SIZE_POINTS,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.text,
   },

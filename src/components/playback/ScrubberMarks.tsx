@@ -8,7 +8,7 @@ import {BallIcon} from '../diagram/BallIcon';
 import {AppText} from '../ui/AppText';
 import type {PlaybackScene} from './usePlayback';
 
-const LABEL_SIZE = 14;
+const LABEL_SIZE_POINTS = 14;
 
 /** A tick on the track for each contact; above it, the ball that was hit or the cushion's number. */
 export const ScrubberMarks = memo(function ScrubberMarksComponent({
@@ -23,10 +23,10 @@ export const ScrubberMarks = memo(function ScrubberMarksComponent({
   const positions = contacts.map(
     ({t}) => getTimelineFraction(t, simulation.duration) * trackWidth,
   );
-  const routeContacts = contacts.filter(({kind}) => kind !== 'afterPoint');
+  const routeContacts = contacts.filter(({kind}) => kind !== 'afterRoute');
   const labelPositions = spreadPositions(
     positions.slice(0, routeContacts.length),
-    LABEL_SIZE - 2,
+    LABEL_SIZE_POINTS - 2,
     trackWidth,
   );
   return (
@@ -37,7 +37,7 @@ export const ScrubberMarks = memo(function ScrubberMarksComponent({
           testID="contact-tick"
           style={[
             styles.tick,
-            kind === 'afterPoint' && styles.faintTick,
+            kind === 'afterRoute' && styles.faintTick,
             {left: positions[index]},
           ]}
         />
@@ -70,9 +70,9 @@ const useStyles = createThemedStyles(({colors}) => ({
   label: {
     position: 'absolute',
     bottom: 13,
-    width: LABEL_SIZE,
-    height: LABEL_SIZE,
-    marginLeft: -LABEL_SIZE / 2,
+    width: LABEL_SIZE_POINTS,
+    height: LABEL_SIZE_POINTS,
+    marginLeft: -LABEL_SIZE_POINTS / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -6,11 +6,25 @@ import type {Animatable} from '../diagram/animatable';
 import {Shape} from '../diagram/Shape';
 
 const LINE_STYLES = {
-  route: {width: 2, opacity: 1},
-  thin: {width: 1.25, opacity: 1},
-  quiet: {width: 1, opacity: 0.6},
-  faint: {width: 1, opacity: 0.32},
+  route: {widthPoints: 2, opacity: 1},
+  reference: {widthPoints: 3.5, opacity: 0.26},
+  thin: {widthPoints: 1.25, opacity: 1},
+  quiet: {widthPoints: 1, opacity: 0.6},
+  faint: {widthPoints: 1, opacity: 0.32},
 };
+
+/** `lineWidth` is the theme's multiplier. */
+export function getLineStyle(
+  variant: keyof typeof LINE_STYLES,
+  lineWidth: number,
+) {
+  'worklet';
+  const {widthPoints, opacity} = LINE_STYLES[variant];
+  return {
+    strokeWidth: widthPoints * lineWidth,
+    strokeOpacity: Math.min(opacity * lineWidth, 1),
+  };
+}
 
 interface TrailLineProps extends Pick<
   PathProps,
@@ -33,7 +47,6 @@ export function TrailLine({
   ...paint
 }: TrailLineProps) {
   const {colors, lineWidth} = useTheme();
-  const {width, opacity} = LINE_STYLES[variant];
   return (
     <Shape<number>
       input={endTime}
@@ -42,8 +55,7 @@ export function TrailLine({
         return getTrailData(trail, startTime, currentEndTime, viewport);
       }}
       stroke={colors.table.balls[getBallColor(trail.ballId, cueColor)].trail}
-      strokeWidth={width * lineWidth}
-      strokeOpacity={Math.min(opacity * lineWidth, 1)}
+      {...getLineStyle(variant, lineWidth)}
       {...paint}
     />
   );

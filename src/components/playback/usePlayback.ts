@@ -12,6 +12,7 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 import type {PlayerLayout} from '@/domain/layout';
 import {createBallRotation} from '@/domain/playback/ballRotation';
+import {createCueStroke, STROKE_SECONDS} from '@/domain/playback/cueStroke';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import {getAdjacentContactTime} from '@/domain/playback/timeline';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
@@ -19,11 +20,11 @@ import type {DescribedShot} from '@/engine/skill/describeInstruction';
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 
-/** Seconds. The clock is set running for longer than any shot, and stopped where the shot ends. */
-const CLOCK_SPAN = 600;
+/** Longer than any shot. A reaction stops the clock at the shot's duration. */
+const CLOCK_SPAN_SECONDS = 600;
 
 function useScene(layout: PlayerLayout, path: DescribedShot) {
-  /** Seconds since the strike. */
+  /** Seconds since the strike; negative during the stroke, and 0 before it. */
   const time = useSharedValue(0);
   return useMemo(() => {
     const shotPlayback = createShotPlayback(layout, path);
@@ -32,6 +33,7 @@ function useScene(layout: PlayerLayout, path: DescribedShot) {
       layout,
       path,
       time,
+      cueStroke: createCueStroke(path.shot, shotPlayback),
       cueRotation: createBallRotation(shotPlayback.cueTrail.segments),
     };
   }, [layout, path, time]);
@@ -56,8 +58,8 @@ export function usePlayback(layout: PlayerLayout, path: DescribedShot) {
     (startTime: number, clockRate: PlaybackRate) => {
       cancelAnimation(time);
       time.set(
-        withTiming(startTime + CLOCK_SPAN, {
-          duration: (1000 * CLOCK_SPAN) / clockRate,
+        withTiming(startTime + CLOCK_SPAN_SECONDS, {
+          duration: (1000 * CLOCK_SPAN_SECONDS) / clockRate,
           easing: Easing.linear,
           // The user asked for this motion.
           reduceMotion: ReduceMotion.Never,
@@ -85,9 +87,14 @@ export function usePlayback(layout: PlayerLayout, path: DescribedShot) {
   }, [time]);
 
   const replay = useCallback(() => {
-    time.set(0);
-    runClock(0, rate);
+    time.set(-STROKE_SECONDS);
+    runClock(-STROKE_SECONDS, rate);
   }, [time, runClock, rate]);
+
+  const rewind = useCallback(() => {
+    time.set(0);
+    setStatus('paused');
+  }, [time]);
 
   useFocusEffect(
     useCallback(() => {
@@ -114,7 +121,8 @@ export function usePlayback(layout: PlayerLayout, path: DescribedShot) {
     }
   }
 
-  const resume = () => runClock(time.get(), rate);
+  const resume = () =>
+    time.get() === 0 ? replay() : runClock(time.get(), rate);
 
   return {
     scene,
@@ -124,6 +132,7 @@ export function usePlayback(layout: PlayerLayout, path: DescribedShot) {
     pause,
     pauseAt,
     replay,
+    rewind,
     togglePlay: {playing: pause, paused: resume, finished: replay}[status],
     stepToContact: (direction: -1 | 1) =>
       pauseAt(getAdjacentContactTime(scene, time.get(), direction)),

@@ -18,6 +18,7 @@ export interface TableColors {
   grid: string;
   diamond: string;
   cueStick: string;
+  cueButt: string;
   /** The disc behind a cushion number. */
   marker: string;
   balls: Record<BallColor, BallShades>;
@@ -31,6 +32,7 @@ export const TABLE_COLORS: TableColors = {
   grid: 'rgba(255, 255, 255, 0.14)',
   diamond: '#F1E6CF',
   cueStick: '#D9B679',
+  cueButt: '#9A6633',
   marker: '#0A2A50',
   balls: {
     white: {

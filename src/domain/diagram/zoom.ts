@@ -12,9 +12,6 @@ import {
 
 export const MAX_ZOOM = 6;
 
-/** The fraction of the area, about its centre, in which a followed ball moves without panning. */
-const FOLLOW_ZONE_FRACTION = 0.3;
-
 const MINI_MAP_SHORT_SIDE_POINTS = 44;
 /** Between the mini-map's table and the right and bottom edges of the area. */
 export const MINI_MAP_MARGIN_POINTS = 4;
@@ -163,18 +160,19 @@ export function zoomToFitPoints(
   );
 }
 
-/** Pans by the minimum distance that keeps `tablePoint` in the follow zone. */
+/** Pans by the minimum distance that keeps `tablePoint` in the central `zoneFraction` of the area. */
 export function followPoint(
   frame: ZoomFrame,
   zoom: Zoom,
   tablePoint: Point,
+  zoneFraction: number,
 ): Zoom {
   'worklet';
   const {area} = frame.fitted;
   const marginBox = {
     ...toScreenPoint(tablePoint, getZoomedViewport(frame, zoom)),
-    width: (1 - FOLLOW_ZONE_FRACTION) * area.width,
-    height: (1 - FOLLOW_ZONE_FRACTION) * area.height,
+    width: (1 - zoneFraction) * area.width,
+    height: (1 - zoneFraction) * area.height,
   };
   return zoomAboutPoint(
     frame,

@@ -1,13 +1,13 @@
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import type {MotionSegment} from '@/engine/physics/types';
 
-/** Seconds. The spin axis turns little within this interval, so each is one rotation. */
-const MAX_KEYFRAME_INTERVAL = 0.05;
+/** The spin axis turns little within this interval, so each is one rotation. */
+const MAX_KEYFRAME_INTERVAL_SECONDS = 0.05;
 
-export type Vector3 = [x: number, y: number, z: number];
+type Vector3 = [x: number, y: number, z: number];
 
 /** The ball's three body axes in table coordinates. Its six dots lie on them. */
-type BallAxes = Vector3[];
+export type BallAxes = Vector3[];
 
 export interface BallRotation {
   segments: MotionSegment[];
@@ -59,7 +59,7 @@ export function createBallRotation(segments: MotionSegment[]): BallRotation {
   for (const {startTime} of segments) {
     let last = keyframes[keyframes.length - 1];
     while (last.t < startTime) {
-      const t = Math.min(last.t + MAX_KEYFRAME_INTERVAL, startTime);
+      const t = Math.min(last.t + MAX_KEYFRAME_INTERVAL_SECONDS, startTime);
       last = {t, axes: rotateAxes(last.axes, segments, last.t, t)};
       keyframes.push(last);
     }
@@ -67,21 +67,19 @@ export function createBallRotation(segments: MotionSegment[]): BallRotation {
   return {segments, keyframes};
 }
 
-/** Unit vectors from the ball's centre to its six dots. */
-export function getDotDirections(
+export function getBallAxes(
   {segments, keyframes}: BallRotation,
   time: number,
-): Vector3[] {
+): BallAxes {
   'worklet';
   let index = keyframes.length - 1;
   while (index > 0 && keyframes[index].t > time) {
     index--;
   }
-  const axes = rotateAxes(
+  return rotateAxes(
     keyframes[index].axes,
     segments,
     keyframes[index].t,
-    time,
+    Math.max(time, 0),
   );
-  return axes.concat(axes.map(([x, y, z]): Vector3 => [-x, -y, -z]));
 }

@@ -3,27 +3,66 @@ import type {Aim} from '@/engine/notation/instruction';
 import {getRailAimPoint} from '@/engine/notation/railAim';
 import type {TableLayout} from '@/engine/table/types';
 import {clampValue} from '@/engine/table/clampValue';
-import type {Viewport} from '../diagram/geometry';
+import {getDistance} from '@/engine/table/dimensions';
+import type {Size, Viewport} from '../diagram/geometry';
 import {positionLabels, type Label} from '../diagram/positionLabels';
 import type {ShotPlayback} from './shotPlayback';
 import {getTrailPoints} from './trail';
 
-const MARKER_SIZES = {
+const MARKER_SIZES_POINTS = {
   cushion: {width: 18, height: 18},
   point: {width: 20, height: 20},
-  aim: {width: 46, height: 18},
   firstRail: {width: 28, height: 20},
   arrival: {width: 28, height: 20},
+  // These two widths exclude the text.
+  aim: {width: 23, height: 18},
+  note: {width: 12, height: 18},
 };
 
+/** Upper bounds at the caption size. */
+const CHARACTER_WIDTHS_POINTS = {latin: 6.5, hangul: 11};
+/** A note is omitted within this distance of an earlier one that includes its text. */
+const NOTE_MERGE_DISTANCE_MM = 250;
+
 export interface Marker extends Label {
-  kind: keyof typeof MARKER_SIZES;
+  kind: keyof typeof MARKER_SIZES_POINTS;
   text: string;
   /** The shot time at which the marker appears. */
   time: number;
 }
 
 type MarkerRequest = Omit<Marker, 'size'>;
+
+/** A short text about a position on the table, such as that of a kiss. */
+export type TableNote = Omit<MarkerRequest, 'kind'>;
+
+function getMarkerSize({kind, text}: MarkerRequest): Size {
+  const {width, height} = MARKER_SIZES_POINTS[kind];
+  const textWidth = Array.from(text).reduce(
+    (sum, character) =>
+      sum +
+      CHARACTER_WIDTHS_POINTS[/[가-힣]/.test(character) ? 'hangul' : 'latin'],
+    0,
+  );
+  return {
+    width: kind === 'note' || kind === 'aim' ? width + textWidth : width,
+    height,
+  };
+}
+
+function getNoteRequests(notes: readonly TableNote[]): MarkerRequest[] {
+  return notes
+    .filter(
+      note =>
+        note ===
+        notes.find(
+          ({text, position}) =>
+            text.startsWith(note.text) &&
+            getDistance(position, note.position) < NOTE_MERGE_DISTANCE_MM,
+        ),
+    )
+    .map(note => ({...note, kind: 'note'}));
+}
 
 /** The text of each number that a shot has on the rails. */
 export type RailLabels = Partial<
@@ -47,7 +86,7 @@ function createRailMarkers(
     if (!text) {
       return [];
     }
-    const size = MARKER_SIZES[kind];
+    const size = MARKER_SIZES_POINTS[kind];
     const clearance =
       ((viewport.orientation === 'upright' ? size.width : size.height) / 2 +
         2) /
@@ -105,12 +144,16 @@ export function createMarkers(
   aim: Aim,
   labels: RailLabels,
   viewport: Viewport,
+  notes: readonly TableNote[] = [],
 ): Marker[] {
   const railMarkers = createRailMarkers(layout, playback, labels, viewport);
   const contactMarkers = positionLabels(
-    getMarkerRequests(layout, playback, aim, labels).map(request => ({
+    [
+      ...getNoteRequests(notes),
+      ...getMarkerRequests(layout, playback, aim, labels),
+    ].map(request => ({
       ...request,
-      size: MARKER_SIZES[request.kind],
+      size: getMarkerSize(request),
     })),
     {
       game: layout.game,
@@ -118,6 +161,7 @@ export function createMarkers(
         ...layout.balls,
         ...playback.simulation.finalBalls,
         ...playback.contacts,
+        ...notes.map(({position}) => position),
       ],
       fixedLabels: railMarkers,
       lines: [playback.cueTrail, ...playback.objectTrails].map(trail =>

@@ -1,55 +1,59 @@
-import {findScoringWindow, type ScoringWindow} from '@/engine';
-import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
+import {
+  findRiskExample,
+  findScoringWindow,
+  getShownRisks,
+  type PlayerRequest,
+  type RatedShot,
+  type Risk,
+  type ScoringWindow,
+} from '@/engine';
+import {createInstruction} from '@/engine/notation/instruction';
 import type {
   DescribedShot,
   ScoringShot,
 } from '@/engine/skill/describeInstruction';
 import type {TableLayout} from '@/engine/table/types';
-import {createShotPlayback} from './shotPlayback';
-import type {Trail} from './trail';
 
-/** Roughly how far a miss is drawn past the place where it is decided. */
-const OVERSHOOT_MM = 350;
-
-interface NearMiss {
+/** A way in which an attempt at a scoring shot fails. */
+export interface Miss {
   shot: DescribedShot;
-  /** Of the scoring window's end beyond which it lies. */
-  endIndex: number;
-  /** The cue ball's trail, which is drawn up to `endTime`. */
-  trail: Trail;
-  endTime: number;
+  /** The index of the scoring window's end beyond which it lies, or the risk that it shows. */
+  cause: number | Risk;
 }
 
-/** The range of aims that scores, and what happens just outside it on each side. */
-export interface MissExplanation {
-  scoringWindow: ScoringWindow;
-  misses: NearMiss[];
-}
-
-function createNearMiss(
-  layout: TableLayout,
-  shot: DescribedShot,
-  endIndex: number,
-): NearMiss {
-  const {cueTrail, simulation} = createShotPlayback(layout, shot);
-  const {time} = shot.outcome;
-  const {velocityX, velocityY} = getBallStateAtTime(cueTrail.segments, time);
-  const endTime = Math.min(
-    time + OVERSHOOT_MM / Math.hypot(velocityX, velocityY),
-    simulation.duration,
-  );
-  return {shot, endIndex, trail: cueTrail, endTime};
-}
-
+/** The range of aims that scores, and the miss just outside it on each side. */
 export function explainMisses(
   layout: TableLayout,
   scoringShot: ScoringShot,
-): MissExplanation {
+): {scoringWindow: ScoringWindow; misses: Miss[]} {
   const scoringWindow = findScoringWindow(layout, scoringShot);
   return {
     scoringWindow,
-    misses: scoringWindow.flatMap(({miss}, endIndex) =>
-      miss ? createNearMiss(layout, miss, endIndex) : [],
+    misses: scoringWindow.flatMap(({miss}, cause) =>
+      miss ? {shot: {...miss, diamonds: undefined}, cause} : [],
     ),
   };
+}
+
+/** For each risk that is shown, an attempt at the same instruction that ends in it. */
+export function findRiskMisses(
+  request: PlayerRequest,
+  ratedShot: RatedShot,
+): Miss[] {
+  const {aim, railScale, isCueRaised, rating} = ratedShot;
+  return getShownRisks(rating).flatMap(cause => {
+    const attempt = findRiskExample(request, ratedShot, cause);
+    return attempt
+      ? {
+          cause,
+          shot: {
+            ...attempt,
+            ...createInstruction(aim, ratedShot),
+            railScale,
+            isCueRaised,
+            diamonds: undefined,
+          },
+        }
+      : [];
+  });
 }

@@ -1,4 +1,5 @@
 import type {ShotDescription} from '@/engine/notation/describeShot';
+import type {Outcome} from '@/engine/notation/outcome';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import type {Contact, ShotSimulation} from '@/engine/physics/types';
@@ -8,9 +9,17 @@ import {CUSHION_NORMALS} from '@/engine/table/geometry';
 import type {Point, TableLayout} from '@/engine/table/types';
 import {createTrail, type Trail} from './trail';
 
+/** A failed shot is drawn about this far past the position where it is decided. */
+const OVERSHOOT_MM = 300;
+
+interface PlayedShot extends Pick<ShotDescription, 'shot' | 'profile'> {
+  outcome?: Outcome;
+  isSafety?: boolean;
+}
+
 /** One of the cue ball's contacts, with its part in the shot. */
 export interface PlaybackContact extends Contact {
-  kind: 'cushion' | 'ball' | 'point' | 'afterPoint';
+  kind: 'cushion' | 'ball' | 'point' | 'afterRoute';
   /** The cushions touched so far, this contact included. */
   cushionCount: number;
   /** Where the two surfaces meet. */
@@ -21,8 +30,9 @@ export interface PlaybackContact extends Contact {
 export interface ShotPlayback {
   simulation: ShotSimulation;
   contacts: PlaybackContact[];
-  /** The time of the scoring contact; the whole duration when the shot does not score. */
+  /** The time of the scoring contact, or shortly after `failure`; otherwise the whole duration. */
   routeEndTime: number;
+  failure?: Outcome;
   cueTrail: Trail;
   objectTrails: Trail[];
 }
@@ -43,23 +53,51 @@ function getTouchPoint(
   return {x: (x + other.x) / 2, y: (y + other.y) / 2};
 }
 
+/** A safety is not meant to score, so it does not fail. */
+export function isFailure({outcome, isSafety}: PlayedShot): boolean {
+  return !isSafety && outcome !== undefined && outcome.kind !== 'scored';
+}
+
+/** A fault of the cue or of the first contact does not shorten the route. */
+function getFailureEndTime(
+  {kind, time}: Outcome,
+  {segments}: Trail,
+): number | undefined {
+  if (time === 0 || kind === 'openingFoul') {
+    return undefined;
+  }
+  const {velocityX, velocityY} = getBallStateAtTime(segments, time);
+  return time + OVERSHOOT_MM / Math.hypot(velocityX, velocityY);
+}
+
 export function createShotPlayback(
   layout: TableLayout,
-  {shot, profile}: Pick<ShotDescription, 'shot' | 'profile'>,
+  playedShot: PlayedShot,
 ): ShotPlayback {
-  const simulation = simulateShot(layout, shot, profile);
+  const simulation = simulateShot(layout, playedShot.shot, playedShot.profile);
   const trails = simulation.motions.map(createTrail);
+  const cueTrail = trails.find(({ballId}) => ballId === 'cue')!;
+  const failure = isFailure(playedShot) ? playedShot.outcome : undefined;
   const scoringIndex = findScoringContactIndex(
     layout.game,
     simulation.contacts,
   );
+  const routeEndTime = Math.min(
+    (failure && getFailureEndTime(failure, cueTrail)) ??
+      simulation.contacts[scoringIndex]?.t ??
+      Infinity,
+    simulation.duration,
+  );
 
   function getContactKind(
-    {target}: Contact,
+    {t, target}: Contact,
     index: number,
   ): PlaybackContact['kind'] {
-    if (scoringIndex >= 0 && index >= scoringIndex) {
-      return index === scoringIndex ? 'point' : 'afterPoint';
+    if (t > routeEndTime || (scoringIndex >= 0 && index > scoringIndex)) {
+      return 'afterRoute';
+    }
+    if (index === scoringIndex && !failure) {
+      return 'point';
     }
     return isCushionName(target) ? 'cushion' : 'ball';
   }
@@ -82,8 +120,9 @@ export function createShotPlayback(
   return {
     simulation,
     contacts,
-    routeEndTime: simulation.contacts[scoringIndex]?.t ?? simulation.duration,
-    cueTrail: trails.find(({ballId}) => ballId === 'cue')!,
+    routeEndTime,
+    failure,
+    cueTrail,
     objectTrails: trails.filter(({ballId}) => ballId !== 'cue'),
   };
 }

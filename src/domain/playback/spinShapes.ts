@@ -3,24 +3,23 @@ import type {Point} from '@/engine/table/types';
 import type {Viewport} from '../diagram/geometry';
 import {
   EMPTY_PATH_DATA,
-  getCircleData,
   getLineData,
   getTableCircleData,
+  roundCoordinate,
 } from '../diagram/pathData';
-import type {Vector3} from './ballRotation';
+import type {BallAxes} from './ballRotation';
 
-// In ball radii. A dot shrinks towards the ball's outline and stays inside it.
-const DOT_RADIUS = 0.24;
-const DOT_DISTANCE = 0.84;
+// A dot shrinks towards the ball's outline and stays inside it.
+const DOT_RADIUS_BALL_RADII = 0.24;
+const DOT_DISTANCE_BALL_RADII = 0.84;
 
-/** The surface speed, in mm/s, at which the spin arrow has half of its greatest length. */
-const HALF_ARROW_SPEED = 600;
-/** The share of the ball's speed below which a spin is not named. */
+/** The surface speed at which the spin arrow has half of its greatest length. */
+const HALF_ARROW_MM_PER_SECOND = 600;
+/** The fraction of the ball's speed below which a spin is not named. */
 const NEGLIGIBLE_SPIN_RATIO = 0.15;
-/** Forward spin within this share of the speed is natural roll. */
-const ROLLING_TOLERANCE = 0.02;
-/** mm/s. */
-const RESTING_SPEED = 0.01;
+/** Forward spin within this fraction of the speed is natural roll. */
+const ROLLING_TOLERANCE_FRACTION = 0.02;
+const RESTING_MM_PER_SECOND = 0.01;
 
 /** A ball's motion as seen from behind it. Spins are surface speeds in mm/s. */
 export interface RelativeSpin {
@@ -33,14 +32,21 @@ export interface RelativeSpin {
   right: number;
 }
 
+export const NO_SPIN: RelativeSpin = {
+  heading: {x: 1, y: 0},
+  speed: 0,
+  follow: 0,
+  right: 0,
+};
+
 export function getRelativeSpin(
   {velocityX, velocityY, spinX, spinY, spinZ}: BallState,
   radius: number,
 ): RelativeSpin {
   'worklet';
   const speed = Math.hypot(velocityX, velocityY);
-  if (speed < RESTING_SPEED) {
-    return {heading: {x: 1, y: 0}, speed: 0, follow: 0, right: 0};
+  if (speed < RESTING_MM_PER_SECOND) {
+    return NO_SPIN;
   }
   const heading = {x: velocityX / speed, y: velocityY / speed};
   return {
@@ -52,10 +58,10 @@ export function getRelativeSpin(
 }
 
 export const ROLL_NAMES = [
-  'follow',
+  'topspin',
   'rolling',
-  'stun',
-  'draw',
+  'sliding',
+  'backspin',
   'resting',
 ] as const;
 
@@ -67,13 +73,13 @@ export function getRollName({
   if (speed === 0) {
     return 'resting';
   }
-  if (Math.abs(follow - speed) < ROLLING_TOLERANCE * speed) {
+  if (Math.abs(follow - speed) < ROLLING_TOLERANCE_FRACTION * speed) {
     return 'rolling';
   }
   if (Math.abs(follow) < NEGLIGIBLE_SPIN_RATIO * speed) {
-    return 'stun';
+    return 'sliding';
   }
-  return follow > 0 ? 'follow' : 'draw';
+  return follow > 0 ? 'topspin' : 'backspin';
 }
 
 export const SIDE_SPIN_NAMES = ['left', 'none', 'right'] as const;
@@ -89,50 +95,49 @@ export function getSideSpinName({
   return right > 0 ? 'right' : 'left';
 }
 
-/** The dots of a ball on the table, seen from above. */
+/** The visible dot of each axis, for a ball at the table's origin seen from above. */
 export function getTopDotsData(
-  dots: Vector3[],
-  center: Point,
-  radius: number,
+  axes: BallAxes,
+  radiusMm: number,
   viewport: Viewport,
 ): string {
   'worklet';
-  const distance = DOT_DISTANCE * radius;
-  return dots
-    .filter(dot => dot[2] > 0)
-    .map(([x, y, z]) =>
-      getTableCircleData(
-        {x: center.x + x * distance, y: center.y + y * distance},
-        DOT_RADIUS * radius * Math.sqrt(z),
-        viewport,
-      ),
-    )
-    .join('');
-}
-
-/** The dots of a ball of screen `radius` about the origin, seen from behind. */
-export function getRearDotsData(
-  dots: Vector3[],
-  heading: Point,
-  radius: number,
-): string {
-  'worklet';
-  const distance = DOT_DISTANCE * radius;
-  return dots
+  return axes
     .map(([x, y, z]) => {
-      const nearness = -(x * heading.x + y * heading.y);
-      const center = {
-        x: (x * heading.y - y * heading.x) * distance,
-        y: -z * distance,
-      };
-      return nearness > 0
-        ? getCircleData(center, (DOT_RADIUS / 2) * radius * Math.sqrt(nearness))
-        : '';
+      const distance = Math.sign(z) * DOT_DISTANCE_BALL_RADII * radiusMm;
+      return getTableCircleData(
+        {x: x * distance, y: y * distance},
+        DOT_RADIUS_BALL_RADII * radiusMm * Math.sqrt(Math.abs(z)),
+        viewport,
+      );
     })
     .join('');
 }
 
-/** An arrow from the origin the way the ball's rear surface moves: towards the tip position that gives this spin. */
+/** The near half of the great circle around each axis, for a ball of screen `radius` at the origin seen from behind. */
+export function getGreatCirclesData(
+  axes: BallAxes,
+  heading: Point,
+  radius: number,
+): string {
+  'worklet';
+  return axes
+    .map(([x, y, z]) => {
+      const depth = x * heading.x + y * heading.y;
+      // The ellipse's major axis is perpendicular to the projection of the ball's axis.
+      const angle = Math.atan2(-z, x * heading.y - y * heading.x) + Math.PI / 2;
+      const [endX, endY, minorRadius, degrees] = [
+        radius * Math.cos(angle),
+        radius * Math.sin(angle),
+        radius * Math.abs(depth),
+        (angle * 180) / Math.PI,
+      ].map(roundCoordinate);
+      return `M${-endX} ${-endY}A${radius} ${minorRadius} ${degrees} 0 ${depth > 0 ? 1 : 0} ${endX} ${endY}`;
+    })
+    .join('');
+}
+
+/** An arrow through the origin in the direction in which the ball's rear surface moves. */
 export function getSpinArrowData(
   {follow, right}: RelativeSpin,
   maxLength: number,
@@ -142,15 +147,16 @@ export function getSpinArrowData(
   if (surfaceSpeed === 0) {
     return EMPTY_PATH_DATA;
   }
-  const length = (maxLength * surfaceSpeed) / (surfaceSpeed + HALF_ARROW_SPEED);
-  const headSize = Math.min(length / 2, maxLength / 5);
+  const length =
+    (maxLength * surfaceSpeed) / (surfaceSpeed + HALF_ARROW_MM_PER_SECOND);
+  const headSize = Math.min(length, maxLength / 3);
   const getArrowPoint = (along: number, across: number) => ({
     x: (along * right + across * follow) / surfaceSpeed,
     y: (across * right - along * follow) / surfaceSpeed,
   });
   const tip = getArrowPoint(length, 0);
   return (
-    getLineData([getArrowPoint(0, 0), tip]) +
+    getLineData([getArrowPoint(-length, 0), tip]) +
     getLineData([
       getArrowPoint(length - headSize, headSize),
       tip,

@@ -1,8 +1,8 @@
 import {clampValue} from '@/engine/table/clampValue';
 import type {ShotPlayback} from './shotPlayback';
 
-/** Seconds within which two contacts are one stop for the step buttons. */
-const STEP_TOLERANCE = 1e-6;
+/** Contacts within this interval are one stop for the step buttons. */
+const STEP_TOLERANCE_SECONDS = 1e-6;
 
 /** The scrubber runs on the square root of time, since most contacts come early in a shot. */
 export function getTimelineFraction(time: number, duration: number): number {
@@ -23,7 +23,7 @@ export function getAdjacentContactTime(
 ): number {
   const times = contacts
     .map(({t}) => t)
-    .filter(t => (t - time) * direction > STEP_TOLERANCE);
+    .filter(t => (t - time) * direction > STEP_TOLERANCE_SECONDS);
   return direction > 0
     ? Math.min(simulation.duration, ...times)
     : Math.max(0, ...times);

@@ -5,8 +5,8 @@ import type {Point} from '@/engine/table/types';
 import type {Viewport} from '../diagram/geometry';
 import {EMPTY_PATH_DATA, getTableLineData} from '../diagram/pathData';
 
-/** Millimetres by which a drawn chord may leave the true curve. */
-const MAX_CHORD_ERROR = 0.25;
+/** The deviation of a drawn chord from the true curve. */
+const MAX_CHORD_ERROR_MM = 0.25;
 const STRAIGHTNESS_TOLERANCE = 1e-3;
 
 /** A ball's motion, with the vertices of the line that it leaves. */
@@ -27,7 +27,7 @@ function getChordCount(segment: MotionSegment, duration: number): number {
   const acceleration = Math.hypot(segment.accelerationX, segment.accelerationY);
   return isStraight
     ? 1
-    : Math.ceil(duration * Math.sqrt(acceleration / (8 * MAX_CHORD_ERROR)));
+    : Math.ceil(duration * Math.sqrt(acceleration / (8 * MAX_CHORD_ERROR_MM)));
 }
 
 export function createTrail({ballId, segments}: BallMotion): Trail {

@@ -3,8 +3,10 @@ import {describeShot, type ShotDescription} from '../notation/describeShot';
 import {
   createInstruction,
   findNearestAim,
+  getInstructedShot,
   mirrorInstruction,
   mirrorShot,
+  type Instruction,
 } from '../notation/instruction';
 import type {OutcomeKind} from '../notation/outcome';
 import type {TableProfile} from '../physics/tableProfile';
@@ -15,6 +17,7 @@ import {
 } from '../ranking/playerContext';
 import {createRating, getShotErrors, type ShotRating} from '../ranking/rating';
 import type {Risk} from '../ranking/reasons';
+import {FAILED, hasOpponentBallFoul, SCORED} from '../rules/scoring';
 import {getCleanRoute} from '../search/cleanPoint';
 import {findNearestScoring} from '../search/nearestScoring';
 import {NO_ROUTE} from '../search/routeCode';
@@ -90,6 +93,27 @@ export function correctShot(
       mirrorInstruction(nearest.instruction, image.mirror),
     );
   return correctedShot && isScoring(correctedShot) ? correctedShot : undefined;
+}
+
+/** Those of `instructions` whose outcome is `scored`. */
+export function filterScoringInstructions(
+  layout: TableLayout,
+  profile: TableProfile,
+  instructions: readonly Instruction[],
+): Instruction[] {
+  const context = createSearchContext(layout, profile);
+  const stopMask = hasOpponentBallFoul(layout.game) ? FAILED : FAILED | SCORED;
+  return instructions.filter(instruction => {
+    const shot = getInstructedShot(layout, instruction);
+    return (
+      context.isPlayable(shot) &&
+      context.evaluateShot(shot, profile, stopMask, Infinity).progress &
+        SCORED &&
+      // The evaluator does not apply the opening's rule on the first contact.
+      (context.isCushionFirstLegal ||
+        isScoring(describeInstruction(layout, profile, instruction)))
+    );
+  });
 }
 
 function getErrorSize({aim, speed, tipX, tipY}: ErrorSample): number {

@@ -57,28 +57,46 @@ export function describeStroke(
 }
 
 /** To the nearest half diamond, and at least that. */
+function roundDiamondCount(diamondCount: number): number {
+  return Math.max(1, Math.round(2 * diamondCount)) / 2;
+}
+
 export function describeDiamondCount(
   t: Translate,
   diamondCount: number,
 ): string {
-  return t('advice.diamondCount', {
-    count: Math.max(1, Math.round(2 * diamondCount)) / 2,
+  return t('advice.diamondCount', {count: roundDiamondCount(diamondCount)});
+}
+
+/** The printed distance that the cue ball would roll with its tip. Undefined from speed 1 up. */
+export function getSoftRollDiamonds(
+  layout: TableLayout,
+  describedShot: DescribedShot,
+): number | undefined {
+  return describedShot.speed < 1
+    ? roundDiamondCount(
+        getRollDiamonds(layout, describedShot.profile, describedShot),
+      )
+    : undefined;
+}
+
+export function describeRollDistance(
+  t: Translate,
+  diamondCount: number,
+): string {
+  return t('advice.rollDistance', {
+    distance: describeDiamondCount(t, diamondCount),
   });
 }
 
-/** The level or, below level 1, how far the cue ball would roll with that tip. */
+/** The level or, below level 1, the distance. */
 export function describeSpeed(
   t: Translate,
   layout: TableLayout,
   describedShot: DescribedShot,
 ): string {
-  const {speed, profile} = describedShot;
-  return speed >= 1
-    ? t('advice.speed', {speed})
-    : t('advice.rollDistance', {
-        distance: describeDiamondCount(
-          t,
-          getRollDiamonds(layout, profile, describedShot),
-        ),
-      });
+  const rollDiamonds = getSoftRollDiamonds(layout, describedShot);
+  return rollDiamonds
+    ? describeRollDistance(t, rollDiamonds)
+    : t('advice.speed', {speed: describedShot.speed});
 }

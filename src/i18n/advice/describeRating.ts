@@ -1,6 +1,7 @@
 import {
   getShownRisks,
   LONG_SHOT_SUCCESS,
+  type Risk,
   type Safety,
   type ShotRating,
 } from '@/engine';
@@ -27,12 +28,18 @@ export function describeChances(t: Translate, rating: ShotRating): string {
   return `${t('advice.success', {estimate: formatEstimate(rating.successEst)})} · ${describeDifficulty(t, rating)}`;
 }
 
+export function describeRisk(
+  t: Translate,
+  rating: ShotRating,
+  risk: Risk,
+): string {
+  return t(`advice.risk.${risk}`, {
+    estimate: formatEstimate(rating[`${risk}Probability`]),
+  });
+}
+
 export function describeRisks(t: Translate, rating: ShotRating): string[] {
-  return getShownRisks(rating).map(risk =>
-    t(`advice.risk.${risk}`, {
-      estimate: formatEstimate(rating[`${risk}Probability`]),
-    }),
-  );
+  return getShownRisks(rating).map(risk => describeRisk(t, rating, risk));
 }
 
 /** How often a safety is legal, and what it leaves. */

@@ -133,6 +133,23 @@ export const advice: typeof en.advice = {
     unreachable: '큐가 이 당점에 닿지 않아요',
     doubleHit: '파울, 투터치',
   },
+  note: {kiss: '키스', foul: '파울', gap: '%{centimeters}\u00a0cm'},
+  correction: {
+    summary: '바뀐 점: %{changes}',
+    notFound:
+      '이 샷 근처에는 득점하는 길이 없어요. 다른 공이나 면, 쿠션을 노려 보세요.',
+    stepCount: {one: '한\u00a0칸', other: '%{count}칸'},
+    thinner: '%{steps} 얇게',
+    thicker: '%{steps} 두껍게',
+    aimLeft: '%{steps} 왼쪽 겨냥',
+    aimRight: '%{steps} 오른쪽 겨냥',
+    tipHigher: '당점 %{steps} 위로',
+    tipLower: '당점 %{steps} 아래로',
+    tipLeft: '당점 %{steps} 왼쪽으로',
+    tipRight: '당점 %{steps} 오른쪽으로',
+    slower: '%{steps} 약하게',
+    faster: '%{steps} 세게',
+  },
   picture: {
     hit: '두께',
     aim: '겨냥점',
@@ -145,6 +162,7 @@ export const advice: typeof en.advice = {
     single: '득점 범위: %{aim} 하나뿐',
     thinner: '얇을 때',
     thicker: '두꺼울 때',
+    frequency: '확률\u00a0%{estimate}',
     missedAim: '%{aim}\u00a0겨냥',
   },
 };

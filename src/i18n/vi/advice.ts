@@ -133,6 +133,23 @@ export const advice: typeof en.advice = {
     unreachable: 'Cơ không tới được điểm chạm này',
     doubleHit: 'Lỗi, cơ chạm bi hai lần',
   },
+  note: {kiss: 'Đá\u00a0bi', foul: 'Lỗi', gap: '%{centimeters}\u00a0cm'},
+  correction: {
+    summary: 'Đã đổi: %{changes}',
+    notFound:
+      'Không có cú nào gần đây ăn điểm. Hãy thử bi, bên hoặc băng khác.',
+    stepCount: {one: 'một\u00a0nấc', other: '%{count}\u00a0nấc'},
+    thinner: 'mỏng hơn %{steps}',
+    thicker: 'dày hơn %{steps}',
+    aimLeft: 'ngắm sang trái %{steps}',
+    aimRight: 'ngắm sang phải %{steps}',
+    tipHigher: 'điểm chạm lên %{steps}',
+    tipLower: 'điểm chạm xuống %{steps}',
+    tipLeft: 'điểm chạm sang trái %{steps}',
+    tipRight: 'điểm chạm sang phải %{steps}',
+    slower: 'nhẹ hơn %{steps}',
+    faster: 'mạnh hơn %{steps}',
+  },
   picture: {
     hit: 'Độ dày',
     aim: 'Ngắm',
@@ -145,6 +162,7 @@ export const advice: typeof en.advice = {
     single: 'Chỉ ăn điểm ở\u00a0%{aim}',
     thinner: 'Mỏng quá',
     thicker: 'Dày quá',
+    frequency: '%{estimate} số lần',
     missedAim: 'Ngắm số\u00a0%{aim}',
   },
 };

@@ -1,3 +1,4 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import {View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -20,6 +21,7 @@ export function DailyScreen() {
     isPlayed,
     resetTime,
     isResetToday,
+    openTrial,
     openResults,
   } = useDailyViewModel();
   const time = formatTime(resetTime, language);
@@ -29,16 +31,25 @@ export function DailyScreen() {
       title={t('daily.title', {date: formatMonthDay(calendarDate, language)})}
       rightAction={<ShareButton variant="icon" layout={layout} />}
       footer={
-        <Button
-          variant="primary"
-          label={t('common.analyse')}
-          onPress={openResults}
-        />
+        <View style={styles.row}>
+          <Button
+            variant="stacked"
+            icon={Crosshair}
+            label={t('playback.tryMyself')}
+            onPress={openTrial}
+          />
+          <Button
+            variant="primary"
+            label={t('common.analyse')}
+            onPress={openResults}
+            style={styles.fill}
+          />
+        </View>
       }>
       <LockedTable layout={layout}>
-        <View style={styles.summary}>
+        <View style={styles.row}>
           <DailyStreak streak={streak} isPlayed={isPlayed} />
-          <View style={styles.status}>
+          <View style={styles.fill}>
             <AppText size="small" bold color={isPlayed ? 'success' : 'text'}>
               {t(isPlayed ? 'daily.played' : 'daily.notPlayed')}
             </AppText>

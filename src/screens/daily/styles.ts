@@ -2,8 +2,8 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '@/theme/tokens';
 
 export const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   streak: {alignItems: 'center'},
   streakValue: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs},
-  status: {flex: 1},
+  fill: {flex: 1},
 });

@@ -30,6 +30,11 @@ export function useDailyViewModel() {
     isPlayed: useAppSelector(state => selectIsDailyPlayed(state, date)),
     resetTime,
     isResetToday: isSameDay(resetTime, now),
+    openTrial: () =>
+      navigation.navigate('PathDetail', {
+        layout,
+        origin: {source: 'daily', date},
+      }),
     openResults: () =>
       navigation.navigate('Results', {layout, origin: {source: 'daily', date}}),
   };

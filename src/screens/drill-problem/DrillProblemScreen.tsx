@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import {View} from 'react-native';
 import {StarRating} from '@/components/StarRating';
 import {AppText} from '@/components/ui/AppText';
@@ -16,8 +17,15 @@ import {useDrillProblemViewModel} from './useDrillProblemViewModel';
 
 export function DrillProblemScreen(props: ScreenProps<'DrillProblem'>) {
   const t = useTranslation();
-  const {problem, layout, stars, openPrevious, openNext, openResults} =
-    useDrillProblemViewModel(props);
+  const {
+    problem,
+    layout,
+    stars,
+    openPrevious,
+    openNext,
+    openTrial,
+    openResults,
+  } = useDrillProblemViewModel(props);
   const hintName = problem.isTwiceAround ? 'twiceAround' : problem.shotPattern;
 
   return (
@@ -38,6 +46,12 @@ export function DrillProblemScreen(props: ScreenProps<'DrillProblem'>) {
             label={t('drills.previous')}
             disabled={!openPrevious}
             onPress={openPrevious}
+          />
+          <Button
+            variant="stacked"
+            icon={Crosshair}
+            label={t('playback.tryMyself')}
+            onPress={openTrial}
           />
           <Button
             variant="primary"

@@ -8,6 +8,7 @@ import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {PlayButton} from '@/components/playback/PlayButton';
 import type {PlayerLayout} from '@/domain/layout';
 import type {RatedShot} from '@/engine';
+import {getSoftRollDiamonds} from '@/i18n/advice/describeCueAction';
 import {useStyles} from './styles';
 import {useRewindingPlayback} from './useRewindingPlayback';
 
@@ -36,7 +37,10 @@ export function PathAdvice({
       <View style={styles.pictures}>
         <HitPicture layout={layout} notation={path} />
         <TipPicture cueColor={layout.cueColor} path={path} />
-        <SpeedMeter speed={path.speed} />
+        <SpeedMeter
+          speed={path.speed}
+          rollDiamonds={getSoftRollDiamonds(layout, path)}
+        />
       </View>
     </>
   );

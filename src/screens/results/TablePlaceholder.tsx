@@ -4,7 +4,7 @@ import {LayoutBalls} from '@/components/diagram/Ball';
 import {DiagramCanvas} from '@/components/diagram/DiagramCanvas';
 import {EdgeRuler} from '@/components/diagram/EdgeRuler';
 import {TableSurface} from '@/components/diagram/TableSurface';
-import {PLAYBACK_PADDING} from '@/components/playback/PlaybackTable';
+import {PLAYBACK_PADDING_POINTS} from '@/components/playback/PlaybackTable';
 import {MeasuredArea} from '@/components/ui/MeasuredArea';
 import {fitViewport} from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
@@ -21,7 +21,7 @@ export function TablePlaceholder({layout}: {layout: PlayerLayout}) {
             layout.tableSize,
             'sideways',
             area,
-            PLAYBACK_PADDING.sideways,
+            PLAYBACK_PADDING_POINTS,
           );
           return (
             <View style={area}>

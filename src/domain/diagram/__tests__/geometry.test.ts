@@ -131,7 +131,12 @@ describe('zoom', () => {
   test.each([{x: 31, y: 31}, {x: 2809, y: 1389}, tablePoint])(
     'follows a ball to %o',
     ball => {
-      const zoom = followPoint(frame, {...NO_ZOOM, factor: MAX_ZOOM}, ball);
+      const zoom = followPoint(
+        frame,
+        {...NO_ZOOM, factor: MAX_ZOOM},
+        ball,
+        0.3,
+      );
       const {x, y} = toScreenPoint(ball, getZoomedViewport(frame, zoom));
       expect(Math.min(x, y, area.width - x, area.height - y)).toBeGreaterThan(
         80,

@@ -1,0 +1,34 @@
+import {useSyncExternalStore} from 'react';
+import type {ShotRating} from '@/engine';
+import type {DescribedShot} from '@/engine/skill/describeInstruction';
+
+/** It has a rating once it is committed, if it scores. */
+export type EditedShot = DescribedShot & {rating?: ShotRating};
+
+/** Holds the shot during an adjustment, so that each step renders only its subscribers. */
+export function createDraftStore() {
+  let draft: EditedShot | undefined;
+  const listeners = new Set<() => void>();
+  return {
+    getDraft: () => draft,
+    setDraft(newDraft: EditedShot | undefined) {
+      draft = newDraft;
+      listeners.forEach(listener => listener());
+    },
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
+
+export type DraftStore = ReturnType<typeof createDraftStore>;
+
+export function useDraft({
+  subscribe,
+  getDraft,
+}: DraftStore): EditedShot | undefined {
+  return useSyncExternalStore(subscribe, getDraft);
+}

@@ -1,0 +1,66 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {View} from 'react-native';
+import {useTapGuard} from '@/components/ui/useTapGuard';
+import {useTranslation} from '@/i18n/useTranslation';
+import {ActionButton} from './ActionButton';
+import {useStyles} from './styles';
+import type {PathDetailViewModel} from './usePathDetailViewModel';
+
+/** Misses and Next shot, between the adjacent paths or, for an adjusted shot, beside Reset. */
+export function PathActions({viewModel}: {viewModel: PathDetailViewModel}) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const {
+    editor: {isEdited},
+    adjacentPaths,
+    scoringWindow,
+    isConcealed,
+  } = viewModel;
+  useTapGuard(isEdited);
+
+  function renderPathButton(direction: 'previous' | 'next') {
+    const path = adjacentPaths?.[direction];
+    return (
+      adjacentPaths &&
+      !isEdited && (
+        <ActionButton
+          aria-label={t(`playback.${direction}Path`)}
+          icon={direction === 'next' ? ChevronRight : ChevronLeft}
+          label={path && String(path.rank)}
+          onPress={path && (() => viewModel.selectPath(path))}
+          style={[
+            styles.pathButton,
+            direction === 'next' && styles.reversedRow,
+          ]}
+        />
+      )
+    );
+  }
+
+  return (
+    <View style={styles.buttonRow}>
+      {renderPathButton('previous')}
+      {isEdited && (
+        <ActionButton
+          label={t('playback.reset')}
+          onPress={viewModel.resetShot}
+          style={styles.fill}
+        />
+      )}
+      <ActionButton
+        role="switch"
+        aria-checked={Boolean(scoringWindow)}
+        label={t('playback.misses')}
+        onPress={viewModel.toggleMisses}
+        style={[styles.fill, scoringWindow && styles.selectedButton]}
+      />
+      <ActionButton
+        label={t('playback.nextShot')}
+        onPress={isConcealed ? undefined : viewModel.openNextShot}
+        style={styles.fill}
+      />
+      {renderPathButton('next')}
+    </View>
+  );
+}
