@@ -111,8 +111,8 @@ test("a drill's Practice reports an untaught path, rewinds after playback, and o
     .first()
     .click();
   await pressButtons(page, 'Practice this path', 'Made');
-  const notice = getVisibleText(page, /^This drill teaches another path/);
-  await expect(notice).toContainText('Outside angle');
+  const notice = getVisibleText(page, /^This is not the path/);
+  await expect(notice).toBeVisible();
 
   const getCueBallCenter = () => getCenter(getVisibleElement(page, 'ball-cue'));
   const startCenter = await getCueBallCenter();

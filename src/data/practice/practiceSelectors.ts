@@ -1,10 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
+import type {PatternName} from '@/domain/drills/drillProblem';
 import type {AttemptGroup} from '@/domain/practice/attempts';
 import {countStars} from '@/domain/practice/stars';
 import {
   computeSuccessCategories,
   countAttemptsOnDate,
-  type RouteName,
 } from '@/domain/practice/statistics';
 import {countStreak} from '@/domain/practice/streaks';
 import type {Game} from '@/engine/table/types';
@@ -66,12 +66,12 @@ export const selectDailyStreak = createStreakSelector('dailyRecords');
 export const selectDayStreak = createStreakSelector('practiceDays');
 
 /** Undefined if the session has no route name, or one that this release has no text for. */
-function getRouteName({
+function getPatternName({
   shotPattern,
   isTwiceAround = false,
-}: PracticeSession): RouteName | undefined {
+}: PracticeSession): PatternName | undefined {
   return shotPattern && shotPattern in en.advice.pattern
-    ? ({shotPattern, isTwiceAround} as RouteName)
+    ? ({shotPattern, isTwiceAround} as PatternName)
     : undefined;
 }
 
@@ -85,7 +85,7 @@ export const selectPlayedSessions = createSelector(
         layoutId: session.layoutId,
         game: session.game,
         pathType: session.pathType,
-        route: getRouteName(session),
+        route: getPatternName(session),
         groups: attempts[session.id].groups,
       })),
 );

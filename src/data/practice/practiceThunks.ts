@@ -6,7 +6,7 @@ import {
   summarizeRuns,
 } from '@/domain/practice/attempts';
 import {getLocalDateKey} from '@/domain/practice/dateKeys';
-import type {Path} from '@/engine';
+import type {RouteName} from '@/engine/notation/types';
 import type {SavedLayout} from '../layouts/layoutRecords';
 import {selectIdenticalLayout} from '../layouts/layoutSelectors';
 import {createSavedLayout} from '../layouts/savedLayout';
@@ -22,7 +22,7 @@ export interface SessionSetup {
   sessionId: string;
   layout: PlayerLayout;
   origin: LayoutOrigin;
-  path: Pick<Path, 'type' | 'shotPattern' | 'isTwiceAround'>;
+  path: RouteName;
 }
 
 /** `savedLayout` is set when the session needs a layout that is not saved yet. */

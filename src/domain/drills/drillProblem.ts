@@ -36,7 +36,7 @@ export interface DrillProblem {
   instructions: Record<TableSize, StoredInstruction>;
 }
 
-type PatternName = Pick<RouteName, 'shotPattern' | 'isTwiceAround'>;
+export type PatternName = Pick<RouteName, 'shotPattern' | 'isTwiceAround'>;
 
 /** Whether two problems or paths have the same title. */
 export function hasSamePattern(

@@ -1,20 +1,18 @@
-import type {Path} from '@/engine';
 import type {PathType} from '@/engine/notation/types';
+import type {PatternName} from '../drills/drillProblem';
 import {countMade, type AttemptGroup} from './attempts';
-
-export type RouteName = Pick<Path, 'shotPattern' | 'isTwiceAround'>;
 
 interface SessionOutcomes {
   pathType: PathType;
   /** Absent from a session of storage format 1. */
-  route?: RouteName;
+  route?: PatternName;
   groups: readonly AttemptGroup[];
 }
 
 /** The attempts of a path type or, with `route`, of one route of that type. */
 export interface AttemptTotal {
   pathType: PathType;
-  route?: RouteName;
+  route?: PatternName;
   attemptCount: number;
   madeCount: number;
 }

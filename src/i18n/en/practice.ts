@@ -14,7 +14,7 @@ export const practice = {
   allStars: 'All stars earned',
   nextDrill: 'Next drill',
   untaughtPath:
-    'This drill teaches another path: %{name}. Yours earns stars too.',
+    'This is not the path that the drill teaches, but it earns stars too.',
   statistics: {
     shotsToday: 'Shots today',
     dayStreak: 'Day streak',

@@ -15,7 +15,7 @@ export const practice: typeof en.practice = {
   nextStar: '%{run}번 연속 성공하면 다음 별을 받아요',
   allStars: '별을 모두 모았어요',
   nextDrill: '다음 문제',
-  untaughtPath: '이 문제에서 익힐 길(%{name})과 달라요. 이 길로도 별은 받아요.',
+  untaughtPath: '이 문제에서 익힐 길과 달라요. 이 길로도 별은 받아요.',
   statistics: {
     shotsToday: '오늘 친 횟수',
     dayStreak: '연속 연습 일수',

@@ -15,8 +15,7 @@ export const practice: typeof en.practice = {
   nextStar: 'Trúng %{run} lần liên tiếp để thêm sao',
   allStars: 'Đã đạt đủ sao',
   nextDrill: 'Bài tiếp',
-  untaughtPath:
-    'Bài này luyện đường bi khác: %{name}. Đường bi của bạn vẫn được tính sao.',
+  untaughtPath: 'Đây không phải đường bi của bài tập, nhưng vẫn được tính sao.',
   statistics: {
     shotsToday: 'Lần đánh hôm nay',
     dayStreak: 'Ngày tập liên tiếp',
