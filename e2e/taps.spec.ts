@@ -42,10 +42,10 @@ test('a double tap navigates once, starts playback, and logs or undoes one attem
 }) => {
   await openApp(page);
   await doubleTap(getButton(page, 'Analyse'));
-  await expect(getTitle(page)).toHaveText(/scoring paths/);
-  const secondRow = getPathRows(page).nth(1);
-  await doubleTap(getButton(secondRow, /^Play/));
-  await expect(getButton(secondRow, /^(Pause|Replay)/)).toBeVisible();
+  await expect(getTitle(page)).toHaveText(/scoring path/);
+  const pathRow = getPathRows(page).first();
+  await doubleTap(getButton(pathRow, /^Play/));
+  await expect(getButton(pathRow, /^(Pause|Replay)/)).toBeVisible();
   await doubleTap(getPathRows(page).getByRole('button').first());
   await doubleTap(getButton(page, 'Practice this path'));
   await expectFigures(page, 'Attempts: 0');
@@ -73,7 +73,7 @@ test('a double tap navigates once, starts playback, and logs or undoes one attem
 
   await doubleTap(getButton(page, 'End'));
   await doubleTap(getButton(page, 'Back'));
-  await expect(getTitle(page)).toHaveText(/scoring paths/);
+  await expect(getTitle(page)).toHaveText(/scoring path/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
