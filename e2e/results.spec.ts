@@ -177,6 +177,23 @@ test('a row played during the search leaves a listed path on the table', async (
   );
 });
 
+test('Next shot opens further Results, and Back returns to the unchanged list and Try it myself', async ({
+  page,
+}) => {
+  await openApp(page, {layout: BANK_LAYOUT});
+  await analyzeTable(page);
+  const routes = await getRouteLabels(page);
+  await openPath(page);
+  await pressButtons(page, 'Next shot');
+  await getVisibleElement(page, 'results-toolbar').waitFor();
+  expect(await getRouteLabels(page)).not.toEqual(routes);
+  await openPath(page);
+  await pressButtons(page, 'Back', 'Back', 'Back');
+  await expect.poll(() => getRouteLabels(page)).toEqual(routes);
+  await pressButtons(page, 'Try it myself');
+  await expect(page.getByRole('heading').first()).toHaveText('Try it myself');
+});
+
 test('Cancel keeps the rows found so far, and a failed thread offers Retry', async ({
   page,
 }) => {

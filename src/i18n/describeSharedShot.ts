@@ -3,7 +3,7 @@ import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import type {DiagramShot} from '@/domain/share/diagramLabels';
 import type {SharedShot} from '@/domain/share/shotCode';
 import {getRailLabels} from './advice/describeDiamonds';
-import {describeOutcome} from './advice/describeOutcome';
+import {describeOutcome, getOutcomeNotes} from './advice/describeOutcome';
 import {getPathTitle} from './advice/describePath';
 import type {Translate} from './translator';
 
@@ -19,9 +19,11 @@ export function createDiagramShot(
   layout: PlayerLayout,
   shot: SharedShot,
 ): DiagramShot {
+  const playback = createShotPlayback(layout, shot);
   return {
-    playback: createShotPlayback(layout, shot),
-    aim: shot.aim,
+    ...shot,
+    playback,
+    notes: getOutcomeNotes(t, playback.failure),
     railLabels: getRailLabels(t, shot),
   };
 }

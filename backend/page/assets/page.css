@@ -100,12 +100,22 @@ svg {
 }
 
 .aim rect,
+.aimScale rect,
+.systemScale rect,
+.note rect,
 .edgeNumber rect {
   fill: #000;
 }
 
-.aim text {
+.aim text,
+.aimScale text,
+.aimPoint rect,
+.note text {
   fill: #ffc53d;
+}
+
+.systemScale text {
+  fill: #ff6b6b;
 }
 
 .edgeNumber text {

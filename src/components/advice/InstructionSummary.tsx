@@ -7,7 +7,7 @@ import {getInstructionParts} from '@/i18n/advice/instructionText';
 import {useTranslation} from '@/i18n/useTranslation';
 import {COMPACT_FONT_SCALE, SPACING} from '@/theme/tokens';
 import {useIsShortScreen} from '@/theme/useIsShortScreen';
-import {AppText} from '../ui/AppText';
+import {AdviceText} from './AdviceText';
 import {InstructionGlyph} from './InstructionGlyph';
 
 /** `heightPoints` is that of two lines in each text size. */
@@ -59,14 +59,14 @@ export const InstructionSummary = memo(function InstructionSummaryComponent({
         <InstructionGlyph layout={layout} shot={shot} size={sizes.glyph} />
       </Svg>
       <View style={styles.text}>
-        <AppText size={sizes.hit} bold compact>
+        <AdviceText size={sizes.hit} bold compact>
           {hit}
-        </AppText>
+        </AdviceText>
         <View style={styles.strokeParts}>
           {strokeParts.map((part, index) => (
-            <AppText key={index} size={sizes.stroke} compact>
+            <AdviceText key={index} size={sizes.stroke} compact>
               {index < strokeParts.length - 1 ? `${part}\u00a0·` : part}
-            </AppText>
+            </AdviceText>
           ))}
         </View>
       </View>

@@ -8,7 +8,7 @@ export interface CoordinateFormat {
   stepsPerMm: number;
 }
 
-/** Fine enough that an instruction does the same on the decoded layout. */
+/** At this precision an instruction makes the same contacts on the decoded layout. */
 export const COORDINATE_FORMAT: CoordinateFormat = {width: 4, stepsPerMm: 500};
 
 /** Sent links hold an index into this list, so its order is fixed. */

@@ -9,8 +9,9 @@ import type {TableProfile} from '@/engine/physics/tableProfile';
 import type {TableLayout} from '@/engine/table/types';
 import {decodeIntegers, encodeInteger} from './base36';
 
-const FACTOR_WIDTH = 2;
-export const PROFILE_WIDTH = FACTOR_WIDTH * TABLE_FACTOR_NAMES.length;
+const FACTOR_DIGIT_COUNT = 2;
+export const PROFILE_DIGIT_COUNT =
+  FACTOR_DIGIT_COUNT * TABLE_FACTOR_NAMES.length;
 
 export function encodeProfile(
   {tableSize}: TableLayout,
@@ -21,7 +22,7 @@ export function encodeProfile(
       Math.round(
         TABLE_FACTOR_STEP_COUNT * getTableFactor(profile, tableSize, name),
       ),
-      FACTOR_WIDTH,
+      FACTOR_DIGIT_COUNT,
     ),
   ).join('');
 }
@@ -34,7 +35,7 @@ export function decodeProfile(
   if (!digits) {
     return createCalibratedProfile(layout);
   }
-  const factors = decodeIntegers(digits, FACTOR_WIDTH).map(
+  const factors = decodeIntegers(digits, FACTOR_DIGIT_COUNT).map(
     (stepCount, index) =>
       [TABLE_FACTOR_NAMES[index], stepCount / TABLE_FACTOR_STEP_COUNT] as const,
   );

@@ -9,7 +9,7 @@ import {
   getLayoutPattern,
   type CoordinateFormat,
 } from './layoutCode';
-import {decodeProfile, encodeProfile, PROFILE_WIDTH} from './profileCode';
+import {decodeProfile, encodeProfile, PROFILE_DIGIT_COUNT} from './profileCode';
 import {
   decodeShot,
   encodeShot,
@@ -46,7 +46,7 @@ const FORMATS = [
   ),
   createFormat(
     COORDINATE_FORMAT,
-    `([a-z]{2})(?:s(.{8})(?:t(.{${PROFILE_WIDTH}}))?)?`,
+    `([a-z]{2})(?:s(.{8})(?:t(.{${PROFILE_DIGIT_COUNT}}))?)?`,
     decodeShot,
   ),
 ];

@@ -24,7 +24,7 @@ import type {Game, TableLayout} from '@/engine/table/types';
 import type {PlayerLayout} from '../layout';
 import {decodeInteger, decodeIntegers, encodeInteger} from './base36';
 
-/** A ranked path, a safety or, with neither mark, a player's own shot. */
+/** A ranked path, a safety or, with neither `rank` nor `isSafety`, a player's own shot. */
 export interface SharedShot extends DescribedShot {
   /** For the sender's handicap. */
   rank?: number;

@@ -11,7 +11,7 @@ import {decodeCueAction, type ShotDecoder} from './shotCode';
 const DIRECTION_STEPS_PER_DEGREE = 1000;
 const SPEED_STEPS_PER_LEVEL = 2;
 
-/** Together they span what rounding to whole millimetres can take from a gap. */
+/** Their product is the largest reduction of a gap by rounding to whole millimetres. */
 const GAP_STEP_MM = 0.1;
 const MAX_GAP_STEP_COUNT = 15;
 

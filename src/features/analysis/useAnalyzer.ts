@@ -8,7 +8,7 @@ import {
 import {useServices} from '@/services/ServicesContext';
 import {useRequestFactory} from './usePlayerRequest';
 
-/** Returns a function that analyses a layout off the interface thread, for the user's handicap and table. */
+/** Returns a function that analyses a layout on the analysis threads, for the user's handicap and table. */
 export function useAnalyzer() {
   const {analysisThreads} = useServices();
   const createRequest = useRequestFactory();

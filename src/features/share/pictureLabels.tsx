@@ -57,6 +57,10 @@ export function PictureLabel({kind, text, x, y, width, height}: DiagramLabel) {
   const {colors} = useTheme();
   const colorsByKind: Partial<Record<typeof kind, [string, string]>> = {
     edgeNumber: [colors.background, colors.textSecondary],
+    aimScale: [colors.background, colors.warning],
+    systemScale: [colors.background, colors.accentText],
+    aimPoint: [colors.warning, colors.warning],
+    note: [colors.background, colors.warning],
     aim: [colors.background, colors.warning],
     firstRail: [colors.accent, colors.text],
     arrival: [colors.accent, colors.text],

@@ -17,7 +17,7 @@ export function AnalysisStatus({viewModel, onRetry}: AnalysisStatusProps) {
   const t = useTranslation();
   const styles = useStyles();
   const {status, progress, result} = viewModel.analysis;
-  if (status === 'complete' || status === 'refining') {
+  if (viewModel.isSearchComplete) {
     return <ListToolbar viewModel={viewModel} />;
   }
   if (status === 'searching') {

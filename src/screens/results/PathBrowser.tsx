@@ -5,12 +5,16 @@ import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {armTapGuard} from '@/components/ui/tapGuard';
+import {isOpeningLayout} from '@/engine/table/startingSpots';
+import {NewDailyLayoutNotice} from '@/features/daily/NewDailyLayoutNotice';
 import {TableNotice} from '@/features/table-notice/TableNotice';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useIsShortScreen} from '@/theme/useIsShortScreen';
+import {LowChanceNote} from './LowChanceNote';
 import type {PathGroup} from './pathGroups';
 import {getRowKey, type RowShot} from './pathList';
 import {PathRow, type PathRowProps} from './PathRow';
+import {SeedNote} from './SeedNote';
 import {useStyles} from './styles';
 import type {ResultsViewModel} from './useResultsViewModel';
 import {useRowPlayback} from './useRowPlayback';
@@ -18,7 +22,6 @@ import {useRowPlayback} from './useRowPlayback';
 interface PathBrowserProps {
   viewModel: ResultsViewModel;
   selectedShot: RowShot;
-  notes: ReactNode;
   status: ReactNode;
 }
 
@@ -26,7 +29,6 @@ interface PathBrowserProps {
 export function PathBrowser({
   viewModel,
   selectedShot,
-  notes,
   status,
 }: PathBrowserProps) {
   const t = useTranslation();
@@ -88,8 +90,10 @@ export function PathBrowser({
       <InstructionSummary layout={layout} shot={playback.scene.path} />
       <View style={styles.listArea} {...viewModel.touchHandlers}>
         <ScrollView contentContainerStyle={styles.list}>
-          {notes}
+          <NewDailyLayoutNotice origin={viewModel.origin} />
+          <SeedNote viewModel={viewModel} />
           {viewModel.pinnedGroups.flatMap(renderGroup)}
+          <LowChanceNote {...analysis} />
           {safety && renderRow(safety)}
           {status}
           {rankedGroups.flatMap(group => [
@@ -104,6 +108,11 @@ export function PathBrowser({
                 viewModel.showNextPage();
               }}
             />
+          )}
+          {isOpeningLayout(layout) && (
+            <AppText size="small" color="textSecondary" style={styles.note}>
+              {t('results.openingRule')}
+            </AppText>
           )}
           {isShortScreen && tableNotice}
         </ScrollView>

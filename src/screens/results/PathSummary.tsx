@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {View} from 'react-native';
+import {AdviceText} from '@/components/advice/AdviceText';
 import {ShotThumbnail} from '@/components/playback/ShotThumbnail';
 import {AppText} from '@/components/ui/AppText';
 import type {PlayerLayout} from '@/domain/layout';
@@ -133,9 +134,9 @@ export const PathSummary = memo(function PathSummaryComponent({
           )}
           {getPathTitle(t, rowShot)}
         </AppText>
-        <AppText testID="path-contact" size="small">
+        <AdviceText testID="path-contact" size="small">
           {describeFirstContact(t, layout, rowShot)}
-        </AppText>
+        </AdviceText>
         {rowShot.isRefined ? (
           <PathRating path={rowShot} />
         ) : (

@@ -8,8 +8,8 @@ import type {RouteParams, ScreenProps} from '@/features/navigation/routes';
 import {ShareButton} from '@/features/share/ShareButton';
 import type {Translate} from '@/i18n/translator';
 import {useTranslation} from '@/i18n/useTranslation';
-import {AnalysisNotes} from './AnalysisNotes';
 import {AnalysisStatus} from './AnalysisStatus';
+import {LowChanceNote} from './LowChanceNote';
 import {PathBrowser} from './PathBrowser';
 import {
   useResultsViewModel,
@@ -40,7 +40,6 @@ function Results({params, request, onRetry}: ResultsProps) {
   const {layout} = params;
   const viewModel = useResultsViewModel(params, request);
   const {selectedShot} = viewModel;
-  const notes = <AnalysisNotes viewModel={viewModel} />;
   const status = <AnalysisStatus viewModel={viewModel} onRetry={onRetry} />;
 
   return (
@@ -56,13 +55,13 @@ function Results({params, request, onRetry}: ResultsProps) {
         <PathBrowser
           viewModel={viewModel}
           selectedShot={selectedShot}
-          notes={notes}
+
           status={status}
         />
       ) : (
         <>
           <TablePlaceholder layout={layout} />
-          {notes}
+          <LowChanceNote {...viewModel.analysis} />
           {status}
         </>
       )}

@@ -2,11 +2,12 @@ import {
   startTransition,
   useCallback,
   useEffect,
+  useEffectEvent,
   useMemo,
   useState,
 } from 'react';
 import {useFrozenValue} from '@/components/ui/useFrozenValue';
-import {isSeedPath, type AnalysisRequest} from '@/engine';
+import {isSeedPath, rateShot, type AnalysisRequest} from '@/engine';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 import type {PathFilter} from './pathFilter';
 import {getGroupPaths, groupPaths, type PathGroup} from './pathGroups';
@@ -32,7 +33,7 @@ export function useResultsViewModel(
   const {isTouched, touchHandlers} = useIsTouched();
   const analysis = useFrozenValue(state, isTouched);
   const {status, result} = analysis;
-  const canRefine = status === 'complete' || status === 'refining';
+  const isSearchComplete = status === 'complete' || status === 'refining';
 
   const [listOptions, setListOptions] = useState(INITIAL_LIST_OPTIONS);
   /** The key of the row that was tapped, until its path opens. */
@@ -65,22 +66,31 @@ export function useResultsViewModel(
     }
   }, [state, layout.game, listOptions, openingKey, refinePaths]);
 
-  useEffect(() => {
+  const openTappedRow = useEffectEvent(() => {
     if (!openingKey) {
       return;
     }
     const path = [...groups.flatMap(getGroupPaths), result.safety].find(
       shot => shot && getRowKey(shot) === openingKey,
     );
-    if (canRefine && path && 'isRefined' in path && !path.isRefined) {
+    const isUnrefined = path && 'isRefined' in path && !path.isRefined;
+    if (isUnrefined && isSearchComplete) {
       return;
     }
     setOpeningKey(undefined);
     if (path && navigation.isFocused()) {
-      const paths = list.visiblePaths.filter(({isRefined}) => isRefined);
-      navigation.navigate('PathDetail', {layout, origin, path, paths});
+      navigation.navigate('PathDetail', {
+        layout,
+        origin,
+        // An incomplete search cannot refine the path, so the row's own instruction is rated.
+        path: isUnrefined
+          ? {...path, rating: rateShot(request, path), nextShotNote: undefined}
+          : path,
+        paths: list.visiblePaths.filter(({isRefined}) => isRefined),
+      });
     }
-  }, [openingKey, canRefine, groups, result, list, navigation, layout, origin]);
+  });
+  useEffect(() => openTappedRow(), [openingKey, analysis]);
 
   const rowShots = [...list.visiblePaths, result.safety];
   return {
@@ -88,6 +98,7 @@ export function useResultsViewModel(
     ...list,
     ...listOptions,
     analysis,
+    isSearchComplete,
     cancelAnalysis,
     groups,
     handicap: request.handicap,
@@ -102,8 +113,10 @@ export function useResultsViewModel(
     openingKey,
     openRow: setOpeningKey,
     openOwnShot: () => navigation.navigate('PathDetail', {layout, origin}),
-    setFilter: (filter: PathFilter) =>
-      setListOptions({...INITIAL_LIST_OPTIONS, filter}),
+    setFilter(filter: PathFilter) {
+      setListOptions({...INITIAL_LIST_OPTIONS, filter});
+      setSelectedKey(undefined);
+    },
     showNextPage: () =>
       startTransition(() =>
         setListOptions({

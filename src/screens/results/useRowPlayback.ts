@@ -18,7 +18,7 @@ export function useRowPlayback(
   if (getShotKey(sceneShot) !== getShotKey(selectedShot)) {
     setSceneShot(selectedShot);
   }
-  const {scene, status, togglePlay, replay, pauseAt} = usePlayback(
+  const {scene, status, togglePlay, replay, rewind} = usePlayback(
     layout,
     sceneShot,
   );
@@ -28,7 +28,7 @@ export function useRowPlayback(
     if (requestedKey.current === getRowKey(sceneShot)) {
       replay();
     } else {
-      pauseAt(0);
+      rewind();
     }
     requestedKey.current = null;
   });

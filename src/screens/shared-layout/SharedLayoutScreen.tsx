@@ -27,39 +27,53 @@ export function SharedLayoutScreen({route}: ScreenProps<'SharedLayout'>) {
     ...(shot?.profile.isCalibrated ? [t('share.senderTable')] : []),
   ];
 
+  const banner = (
+    <Card style={[cardStyles.selected, styles.banner]}>
+      {title && (
+        <AppText bold compact>
+          {shot.rank ? t('share.senderPath', {rank: shot.rank, title}) : title}
+        </AppText>
+      )}
+      <AppText size="small" compact>
+        {details.join(' · ')}
+      </AppText>
+    </Card>
+  );
+  const actions = (
+    <>
+      <Button
+        icon={Bookmark}
+        label={t('common.save')}
+        onPress={() => setOpenSheet('save')}
+      />
+      <Button
+        variant="primary"
+        label={t('common.open')}
+        onPress={viewModel.requestOpen}
+        style={styles.fill}
+      />
+    </>
+  );
+
   return (
     <Screen title={t('share.sharedLayout')}>
-      <Card style={[cardStyles.selected, styles.banner]}>
-        {title && (
-          <AppText bold compact>
-            {shot.rank
-              ? t('share.senderPath', {rank: shot.rank, title})
-              : title}
-          </AppText>
-        )}
-        <AppText size="small" compact>
-          {details.join(' · ')}
-        </AppText>
-      </Card>
       {/* The key resets the zoom and the playback when another link arrives. */}
       {shot ? (
-        <SharedShotPlayer key={shareCode} layout={layout} shot={shot} />
+        <SharedShotPlayer
+          key={shareCode}
+          layout={layout}
+          shot={shot}
+          banner={banner}
+          actions={actions}
+        />
       ) : (
-        <TableEditor key={shareCode} layout={layout} />
+        <>
+          {banner}
+          <TableEditor key={shareCode} layout={layout} />
+          <View style={styles.row}>{actions}</View>
+        </>
       )}
-      <View style={styles.row}>
-        <Button
-          icon={Bookmark}
-          label={t('common.save')}
-          onPress={() => setOpenSheet('save')}
-        />
-        <Button
-          variant="primary"
-          label={t('common.open')}
-          onPress={viewModel.requestOpen}
-          style={styles.fill}
-        />
-      </View>
+
       {openSheet === 'save' && (
         <SaveLayoutSheet
           layout={layout}

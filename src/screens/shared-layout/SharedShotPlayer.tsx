@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
 import {InstructionSummary} from '@/components/advice/InstructionSummary';
 import {PlaybackTable} from '@/components/playback/PlaybackTable';
 import {PlayButton} from '@/components/playback/PlayButton';
@@ -6,20 +7,33 @@ import {usePlayback} from '@/components/playback/usePlayback';
 import type {RouteParams} from '@/features/navigation/routes';
 import {styles} from './styles';
 
+interface SharedShotPlayerProps extends Required<RouteParams['SharedLayout']> {
+  banner: ReactNode;
+  /** The buttons beside Play. */
+  actions: ReactNode;
+}
+
 /** The shot as it runs on the sender's table, with its instruction. */
 export function SharedShotPlayer({
   layout,
   shot,
-}: Required<RouteParams['SharedLayout']>) {
+  banner,
+  actions,
+}: SharedShotPlayerProps) {
   const {scene, status, togglePlay} = usePlayback(layout, shot);
   return (
     <>
-      <PlaybackTable scene={scene} />
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        {banner}
+        <PlaybackTable scene={scene} style={styles.table} />
+        <InstructionSummary layout={layout} shot={shot} />
+      </ScrollView>
       <View style={styles.row}>
-        <View style={styles.fill}>
-          <InstructionSummary layout={layout} shot={shot} />
-        </View>
         <PlayButton status={status} onPress={togglePlay} />
+        {actions}
       </View>
     </>
   );
