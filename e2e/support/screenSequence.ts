@@ -91,6 +91,10 @@ export function createScreenSequence(page: Page, t: Translate): ScreenStep[] {
     createStep('Find my handicap', 'settings.menu.findHandicap'),
     back,
     createStep('Settings', 'settings.menu.settings'),
+    createStep('My table', getButton(page, RegExp(t('myTable.title')))),
+    createStep('Test shot', 'myTable.introduction.start', TABLE_SHOWN),
+    createStep('Markers', 'myTable.mark', TABLE_SHOWN),
+    createReturnStep('Close My table', 'common.close'),
     back,
     createStep(
       'More games',

@@ -20,6 +20,8 @@ export interface TableComparison {
 const MIN_SPIN_CHANGE = 0.05;
 const MIN_REBOUND_CHANGE = 0.02;
 
+/** Players judge a table by where the 50 − 30 line meets its fourth cushion. */
+export const REFERENCE_CONTACT_INDEX = 3;
 /** The cue ball's position on the line from the start diamond to the aimed one. */
 const REFERENCE_START_FRACTION = 0.15;
 
@@ -80,11 +82,11 @@ export function compareWithStandardTable(
   const {layout, shot} = createReferenceLine(setup);
   const points = getCushionPoints(layout, shot, profile);
   // On a very slow table the ball stops before the fourth cushion.
-  const index = Math.min(3, points.length - 1);
-  // The ball goes round the table clockwise.
+  const index = Math.min(REFERENCE_CONTACT_INDEX, points.length - 1);
+  // A long line ends on the short cushion, which is counter-clockwise from the corner.
   const lengthMm = getPerimeterOffset(
-    points[index],
     getCushionPoints(layout, shot, standardProfile)[index],
+    points[index],
     profile,
   );
   return {

@@ -14,8 +14,8 @@ export function TableNotice({tableSize}: {tableSize: TableSize}) {
   const t = useTranslation();
   const {colors} = useTheme();
   const navigation = useAppNavigation();
-  const status = useAppSelector(state =>
-    selectIsTableCalibrated(state, tableSize) ? 'calibrated' : 'standard',
+  const isCalibrated = useAppSelector(state =>
+    selectIsTableCalibrated(state, tableSize),
   );
   return (
     <Touchable
@@ -27,9 +27,9 @@ export function TableNotice({tableSize}: {tableSize: TableSize}) {
         centered
         compact
         style={styles.text}>
-        {t(`myTable.notice.${status}.message`)}{' '}
+        {t('myTable.notice.message')}{' '}
         <AppText size="caption" bold compact>
-          {t(`myTable.notice.${status}.action`)}
+          {t(isCalibrated ? 'myTable.notice.calibrated' : 'myTable.title')}
         </AppText>
       </AppText>
       <ChevronRight size={14} color={colors.text} />

@@ -1,6 +1,7 @@
 import Languages from 'lucide-react-native/icons/languages';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
+import {ListRow} from '@/components/ui/ListRow';
 import {Screen} from '@/components/ui/Screen';
 import {Section} from '@/components/ui/Section';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
@@ -14,13 +15,20 @@ import {
   TableSizeField,
 } from '@/features/settings-fields/settingFields';
 import {useOpenDeviceSettings} from '@/features/external-links/useOpenDeviceSettings';
+import {useTableStatusText} from '@/features/table-notice/useTableStatusText';
 import {useSettingsViewModel} from './useSettingsViewModel';
 
 export function SettingsScreen() {
   const t = useTranslation();
-  const {settings, changeSettings, handicapDraft, saveTypedHandicap} =
-    useSettingsViewModel();
+  const {
+    settings,
+    changeSettings,
+    handicapDraft,
+    saveTypedHandicap,
+    openMyTable,
+  } = useSettingsViewModel();
   const openDeviceSettings = useOpenDeviceSettings();
+  const tableStatusText = useTableStatusText(settings.tableSize);
   useTapGuard(handicapDraft.hasUnsavedHandicap);
   return (
     <Screen title={t('settings.menu.settings')} scrollable>
@@ -43,6 +51,11 @@ export function SettingsScreen() {
       </Section>
       <Section title={t('settings.tableSize')}>
         <TableSizeField setup={settings} onChange={changeSettings} />
+        <ListRow
+          title={t('myTable.title')}
+          description={tableStatusText}
+          onPress={openMyTable}
+        />
       </Section>
       <Section title={t('settings.highContrast')}>
         <SegmentedControl

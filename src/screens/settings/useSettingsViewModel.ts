@@ -6,12 +6,14 @@ import {
   settingsChanged,
   type SettingsChanges,
 } from '@/data/settings/settingsSlice';
+import {useAppNavigation} from '@/features/navigation/routes';
 import {useHandicapDraft} from '@/features/settings-fields/useHandicapDraft';
 import {useTranslation} from '@/i18n/useTranslation';
 
 export function useSettingsViewModel() {
   const t = useTranslation();
   const showToast = useToast();
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const handicapDraft = useHandicapDraft(settings.game);
@@ -20,6 +22,8 @@ export function useSettingsViewModel() {
     settings,
     changeSettings: (changes: SettingsChanges) =>
       dispatch(settingsChanged(changes)),
+    openMyTable: () =>
+      navigation.navigate('MyTable', {tableSize: settings.tableSize}),
     handicapDraft,
     saveTypedHandicap() {
       const handicap = handicapDraft.saveDraft();

@@ -12,7 +12,7 @@ import type {TableViewModel} from './useTableViewModel';
 
 /** The game, table size and handicap, each with the sheet that changes it. */
 export function SetupChips({
-  viewModel: {layout, openedLayout, handicap, changeSetup},
+  viewModel: {layout, openedLayout, handicap, isCalibrated, changeSetup},
 }: {
   viewModel: TableViewModel;
 }) {
@@ -21,6 +21,7 @@ export function SetupChips({
     'game' | 'tableSize' | 'handicap' | null
   >(null);
   const closeSheet = () => setOpenSheet(null);
+  const tableSize = t(`common.tableSize.${layout.tableSize}`);
   const SetupField = openSheet === 'game' ? GameField : TableSizeField;
 
   return (
@@ -30,7 +31,9 @@ export function SetupChips({
         onPress={() => setOpenSheet('game')}
       />
       <Chip
-        label={t(`common.tableSize.${layout.tableSize}`)}
+        label={
+          isCalibrated ? t('myTable.calibratedSize', {tableSize}) : tableSize
+        }
         onPress={() => setOpenSheet('tableSize')}
       />
       <Chip

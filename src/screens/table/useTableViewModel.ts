@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {selectSettings, settingsChanged} from '@/data/settings/settingsSlice';
+import {selectIsTableCalibrated} from '@/data/table-profiles/tableProfilesSlice';
 import {selectDisplayedTable} from '@/data/table/selectDisplayedTable';
 import {
   ballMoved,
@@ -26,6 +27,9 @@ export function useTableViewModel() {
   return {
     ...table,
     handicap: useAppSelector(selectSettings).handicaps[layout.game],
+    isCalibrated: useAppSelector(state =>
+      selectIsTableCalibrated(state, layout.tableSize),
+    ),
     isResetPending,
     setIsResetPending,
     resetBalls() {

@@ -1,7 +1,12 @@
 import {describeInstruction} from '../../skill/describeInstruction';
+import {getCushionKind} from '../../table/dimensions';
 import {GAMES, TABLE_SIZES} from '../../table/types';
-import {compareWithStandardTable} from '../compareTables';
-import {getCushionAxis, getPerimeterOffset} from '../cushionPoints';
+import {compareWithStandardTable, createReferenceLine} from '../compareTables';
+import {
+  getCushionAxis,
+  getCushionPoints,
+  getPerimeterOffset,
+} from '../cushionPoints';
 import {fitTable} from '../fitTable';
 import {
   createCalibratedProfile,
@@ -145,17 +150,29 @@ test.each([0, 1, 2, 3])(
   },
 );
 
-test('a table whose cushions grip less runs short and takes less spin', () => {
-  const comparison = compareWithStandardTable(
-    SETUP,
-    createCalibratedProfile(SETUP, {
-      cushionGrip: 0.75,
-      cushionFriction: 0.8,
-      cushionRestitution: 1.04,
-    }),
-  );
-  expect(comparison).toMatchObject({spinSign: -1, reboundSign: 1});
-  expect(comparison.lengthQuarterCount).toBeLessThan(0);
+test.each([
+  [
+    'slick, slow cushions',
+    {cushionGrip: 0.85, cushionFriction: 0.8, cushionRestitution: 0.96},
+    1,
+  ],
+  [
+    'gripping, lively cushions',
+    {cushionGrip: 1.2, cushionFriction: 1.2, cushionRestitution: 1.03},
+    -1,
+  ],
+])('describes %s', (_, factors, lengthSign) => {
+  const profile = createCalibratedProfile(SETUP, factors);
+  const comparison = compareWithStandardTable(SETUP, profile);
+  expect(comparison).toMatchObject({
+    spinSign: -lengthSign,
+    reboundSign: -lengthSign,
+  });
+  expect(Math.sign(comparison.lengthQuarterCount)).toBe(lengthSign);
+  // Players call the 50 − 30 line long when its fourth cushion is the short one.
+  const {layout, shot} = createReferenceLine(SETUP);
+  const {cushion} = getCushionPoints(layout, shot, profile)[3];
+  expect(getCushionKind(cushion)).toBe(lengthSign > 0 ? 'short' : 'long');
 });
 
 test('stored factors are clamped to their ranges, and unknown ones are ignored', () => {
