@@ -5,6 +5,7 @@ import {runCommand} from '../../dev/runCommand';
 import type {EvaluationOptions} from './evaluationInputs';
 import {evaluateHandicaps} from './handicaps';
 import {evaluateMyTable} from './myTable';
+import {evaluateMyTableRoutes} from './myTableRoutes';
 import {evaluateOrder} from './order';
 import {evaluatePhotos} from './photos';
 import {evaluatePlayableRoutes} from './playableRoutes';
@@ -26,6 +27,7 @@ const METRICS: Record<
   'success-estimates': evaluateSuccessEstimates,
   'table-sizes': evaluateTableSizes,
   'my-table': evaluateMyTable,
+  'my-table-routes': evaluateMyTableRoutes,
   replay: evaluatePrintedAdvice,
   order: evaluateOrder,
   'position-play': evaluatePositionPlay,
