@@ -162,6 +162,9 @@ export function createMarkers(
         ...playback.simulation.finalBalls,
         ...playback.contacts,
         ...notes.map(({position}) => position),
+        ...(aim.kind === 'rail'
+          ? [getRailAimPoint(layout.tableSize, aim)]
+          : []),
       ],
       fixedLabels: railMarkers,
       lines: [playback.cueTrail, ...playback.objectTrails].map(trail =>

@@ -94,7 +94,7 @@ export const PathRow = memo(function PathRowComponent({
         style={[styles.row, styles.summary]}>
         <PathSummary {...summaryProps} />
       </Touchable>
-      <View>
+      <View style={variantCount > 0 && styles.stackedButtons}>
         <PlayButton
           status={playbackStatus}
           busy={isOpening && 'isRefined' in rowShot && !rowShot.isRefined}

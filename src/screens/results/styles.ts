@@ -30,6 +30,7 @@ export const useStyles = createThemedStyles(({colors}) => ({
     padding: SPACING.xs,
     paddingRight: SPACING.xxs,
   },
+  stackedButtons: {paddingTop: SPACING.xs},
   variantsButton: {
     flexDirection: 'row',
     alignItems: 'center',
