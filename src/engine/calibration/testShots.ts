@@ -1,4 +1,5 @@
 import {getInstructedShot, type Instruction} from '../notation/instruction';
+import type {RailAim} from '../notation/railAim';
 import type {TableProfile} from '../physics/tableProfile';
 import type {Shot} from '../physics/types';
 import {TABLE_DIMENSIONS} from '../table/dimensions';
@@ -9,7 +10,7 @@ import {getCushionPoints, type CushionPoint} from './cushionPoints';
 interface TestShotDefinition {
   name: 'plainBank' | 'straightAcross' | 'shortAngle' | 'aroundTable';
   start: EdgeNumbers;
-  instruction: Instruction;
+  instruction: Instruction & {aim: RailAim};
   /** The indices of the cushion contacts that the player marks. */
   markedIndices: number[];
 }

@@ -9,6 +9,7 @@ import {
   createTestShots,
   getExpectedPoints,
 } from '@/engine/calibration/testShots';
+import {getPlainScale} from '@/engine/notation/railScale';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import {describeInstruction} from '@/engine/skill/describeInstruction';
 import {useTranslation} from '@/i18n/useTranslation';
@@ -26,7 +27,12 @@ function describeTestShots(setup: TableSetup) {
     return {
       ...testShot,
       layout,
-      path: describeInstruction(layout, profile, testShot.instruction),
+      path: {
+        ...describeInstruction(layout, profile, testShot.instruction),
+        // The ball and the markers use edge numbers, which five-and-half scales would replace.
+        diamonds: undefined,
+        railScale: getPlainScale(layout, testShot.instruction.aim),
+      },
       expectedPoints: getExpectedPoints(testShot, profile),
     };
   });
