@@ -57,7 +57,7 @@ test('renaming a layout keeps its share code', async () => {
 test('a table profile is saved and reset for its own size only', async () => {
   const profile = {
     id: 'large',
-    factors: {rollingFriction: 0.9},
+    factors: {slidingFriction: 0.9},
     calibratedAt: '2027-01-08T12:00:00.000Z',
   };
   store.dispatch(tableProfileSaved(profile));
