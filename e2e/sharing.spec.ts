@@ -214,7 +214,7 @@ test('a drill shares its taught path, and opening a link during practice require
 }) => {
   await openApp(page, {settings: {game: '4ball'}});
   await pressButtons(page, 'Menu', 'Drills', /^Problem 10,/);
-  const {link, png} = await shareLayout(page, 'Link only');
+  const {link, png} = await shareLayout(page, /^Link only/);
   expect(png).toBeNull();
   expect(decodeShareCode(extractShareCode(link)).shot).toMatchObject({
     ...getTaughtSeed(

@@ -40,7 +40,7 @@ test('a failed upload shares only the link, and closing the sheet cancels a slow
     await test.step(fault, async () => {
       server.state.fault = fault;
       const upload = page.waitForRequest(request => request.method() === 'PUT');
-      await pressButtons(page, 'Share', 'Picture and link');
+      await pressButtons(page, 'Share', /^Picture and link/);
       await upload;
       if (fault === 'delay') {
         await page.clock.fastForward(8000);
@@ -57,7 +57,7 @@ test('a failed upload shares only the link, and closing the sheet cancels a slow
 
   server.state.fault = 'delay';
   const upload = page.waitForRequest(request => request.method() === 'PUT');
-  await pressButtons(page, 'Share', 'Picture and link');
+  await pressButtons(page, 'Share', /^Picture and link/);
   await upload;
   await pressButtons(page, 'Close');
   await expect(getVisibleText(page, 'Sharing cancelled.')).toBeVisible();

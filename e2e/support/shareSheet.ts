@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {pressButtons} from './locators';
 
 /** Shares in `format`, and returns the content of the browser's share sheet after closing it. */
-export async function shareLayout(page: Page, format = 'Picture and link') {
+export async function shareLayout(page: Page, format = /^Picture and link/) {
   await pressButtons(page, 'Share', format);
   return readShareSheet(page);
 }

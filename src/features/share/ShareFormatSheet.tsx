@@ -35,8 +35,6 @@ export function ShareFormatSheet({subject, onClose}: ShareFormatSheetProps) {
         return (
           <ListRow
             key={format}
-            aria-label={title}
-            accessibilityHint={description}
             aria-busy={isPending}
             disabled={pendingFormat && !isPending}
             title={title}

@@ -30,7 +30,7 @@ export const results: typeof en.results = {
   rating: '확률 계산 중…',
   notRated: '확률 계산 전',
   longShots: '확률 낮은 길',
-  variants: {one: '변형 1개', other: '변형 %{count}개'},
+  variants: {one: '변형 +1', other: '변형 +%{count}'},
   variant: '%{rank}번 길의 변형',
   showMore: '%{count}개 더 보기',
   filter: {
