@@ -2,6 +2,7 @@ import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {parseRequest} from '../engine/parseRequest';
 import {runCommand} from '../../dev/runCommand';
+import {evaluateCorrections} from './corrections';
 import type {EvaluationOptions} from './evaluationInputs';
 import {evaluateHandicaps} from './handicaps';
 import {evaluateMyTable} from './myTable';
@@ -29,6 +30,7 @@ const METRICS: Record<
   'my-table': evaluateMyTable,
   'my-table-routes': evaluateMyTableRoutes,
   replay: evaluatePrintedAdvice,
+  corrections: evaluateCorrections,
   order: evaluateOrder,
   'position-play': evaluatePositionPlay,
   photos: ({dataDirectory}) => evaluatePhotos(dataDirectory),

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
+import {countTableLengths} from '@/domain/adjust/tableLengths';
 import type {PlayerLayout} from '@/domain/layout';
 import {describeOutcome} from '@/i18n/advice/describeOutcome';
 import {formatEstimate} from '@/i18n/advice/describeRating';
@@ -48,11 +49,28 @@ function describeResult(t: Translate, {outcome, rating}: EditedShot): string {
     : text;
 }
 
-function getHintName(controlName: ControlName, {aim, tipX}: EditedShot) {
-  if (controlName !== 'hit') {
-    return controlName;
+/** One line that explains the unit of a control. */
+function describeUnit(
+  t: Translate,
+  layout: PlayerLayout,
+  controlName: ControlName,
+  {aim, tipX, speed, profile}: EditedShot,
+): string {
+  if (controlName === 'speed') {
+    return speed < 1
+      ? t('playback.hint.softSpeed')
+      : t('playback.hint.speed', {
+          speed,
+          count: countTableLengths(layout, profile, speed),
+        });
   }
-  return aim.kind === 'rail' ? 'aim' : tipX === 0 ? 'hit' : 'hitWithSide';
+  if (controlName === 'tip') {
+    return t('playback.hint.tip');
+  }
+  if (aim.kind === 'rail') {
+    return t('playback.hint.aim');
+  }
+  return t(tipX === 0 ? 'playback.hint.hit' : 'playback.hint.hitWithSide');
 }
 
 function OutcomeLine({
@@ -113,7 +131,7 @@ function ActiveControl({
           bold={Boolean(correction)}
           centered
           compact>
-          {correction || t(`playback.hint.${getHintName(controlName, shot)}`)}
+          {correction || describeUnit(t, layout, controlName, shot)}
         </AdviceText>
       </View>
     </>

@@ -15,9 +15,9 @@ export interface Pass extends Point {
   direction: Point;
   /** From the cue ball to the other ball. */
   targetOffset: Point;
-  /** The cue ball's last contact before the pass. */
-  previousContact: Contact;
-  /** Whether the cue ball stops there. */
+  /** What the cue ball has touched before the pass, latest first. */
+  previousTargets: Contact['target'][];
+  /** Whether the cue ball stops there, before it has passed the other ball. */
   isAtRest: boolean;
 }
 
@@ -66,7 +66,10 @@ export function findClosestPass(
           times[index - 1] + point.fraction * (times[index] - times[index - 1]),
         direction: getOffset(positions[index - 1], positions[index]),
         targetOffset: getOffset(point, target),
-        previousContact: cueContacts[contactCount - 1],
+        previousTargets: cueContacts
+          .slice(0, contactCount)
+          .map(contact => contact.target)
+          .reverse(),
         isAtRest: index === times.length - 1 && point.fraction === 1,
       };
     }

@@ -6,12 +6,11 @@ import {
   OBJECT_BALL_IDS,
   REQUIRED_CUSHION_COUNT,
 } from '../rules/scoring';
-import {BALL_RADIUS, isCushionName} from '../table/dimensions';
+import {BALL_RADIUS, getCushionKind, isCushionName} from '../table/dimensions';
 import {
   CUSHION_NORMALS,
   getBall,
   getCrossProduct,
-  getDotProduct,
 } from '../table/geometry';
 import type {Point, TableLayout} from '../table/types';
 import {findClosestPass, type Pass} from './closestPass';
@@ -27,13 +26,13 @@ export type OutcomeKind =
   | 'tooFewCushions'
   | 'kiss'
   | 'tooSlow'
-  /** Passes the second ball further along the last cushion, or less far. */
+  /** Passes the second ball on a line that is too flat to the cushions, or too steep. */
   | 'long'
   | 'short'
   /** Passes the second ball with no cushion since the first. */
   | 'wide';
 
-/** Why a shot scores or fails, with the place and time at which that is decided. */
+/** Why a shot scores or fails, with the position and time at which that is decided. */
 export interface Outcome extends Point {
   kind: OutcomeKind;
   time: number;
@@ -43,8 +42,6 @@ export interface Outcome extends Point {
 
 /** A miss by more than this before a kiss is not what decided the shot. */
 const NEAR_MISS_MM = 250;
-/** A ball that stops with its target within this slope of its line has run out of speed. */
-const ON_LINE_SLOPE = 0.4;
 
 function createOutcome(
   kind: OutcomeKind,
@@ -53,28 +50,30 @@ function createOutcome(
   return {kind, x, y, time: t};
 }
 
-function getPassKind(
-  {direction, targetOffset, previousContact: {target}, isAtRest}: Pass,
-  diameter: number,
-): OutcomeKind {
-  const tolerance =
-    diameter * Math.hypot(direction.x, direction.y) +
-    ON_LINE_SLOPE * getDotProduct(direction, targetOffset);
-  if (
-    isAtRest &&
-    Math.abs(getCrossProduct(direction, targetOffset)) < tolerance
-  ) {
+function getPassKind({
+  direction,
+  targetOffset,
+  previousTargets,
+  isAtRest,
+}: Pass): OutcomeKind {
+  const [lastTarget, secondLastTarget] = previousTargets;
+  if (isAtRest) {
     return 'tooSlow';
   }
-  if (!isCushionName(target)) {
+  if (!isCushionName(lastTarget)) {
     return 'wide';
   }
-  // A long ball passes between its target and the cushion that it left.
-  return getCrossProduct(direction, targetOffset) *
-    getCrossProduct(direction, CUSHION_NORMALS[target]) <
-    0
-    ? 'long'
-    : 'short';
+  const isOnCushionSide =
+    getCrossProduct(direction, targetOffset) *
+      getCrossProduct(direction, CUSHION_NORMALS[lastTarget]) <
+    0;
+  // A long ball passes between its target and the cushion that it left. After a long cushion it
+  // reaches the short one earlier, and so passes on the other side.
+  const isReversed =
+    getCushionKind(lastTarget) === 'short' &&
+    isCushionName(secondLastTarget) &&
+    getCushionKind(secondLastTarget) === 'long';
+  return isOnCushionSide === isReversed ? 'short' : 'long';
 }
 
 function getMissOutcome(
@@ -89,7 +88,14 @@ function getMissOutcome(
     return createOutcome('noBallHit', rest);
   }
   const targetId = OBJECT_BALL_IDS[game].find(id => id !== firstHit.target)!;
-  const kiss = findKiss(layout, contacts);
+  // A contact that moves neither the cue ball nor its target does not cause the miss.
+  const kiss = findKiss(
+    layout,
+    contacts.filter(
+      ({ballId, target}) =>
+        ballId === 'cue' || ballId === targetId || target === targetId,
+    ),
+  );
   const secondHit = contacts.find(
     ({ballId, target}) => ballId === 'cue' && target === targetId,
   );
@@ -113,7 +119,7 @@ function getMissOutcome(
   );
   return kiss && (kiss.t <= time || missDistanceMm > NEAR_MISS_MM)
     ? createOutcome('kiss', kiss)
-    : {kind: getPassKind(pass, diameter), x, y, time, missDistanceMm};
+    : {kind: getPassKind(pass), x, y, time, missDistanceMm};
 }
 
 /** What the balls do. Whether a cue can play the shot is not judged here. */

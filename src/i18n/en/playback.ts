@@ -36,8 +36,13 @@ export const playback = {
       'Thickness is how much of the ball you cover. With side spin it is the contact to achieve, not the aim.',
     aim: 'Sight through the diamonds at the yellow numbers. Drag on the table to aim anywhere.',
     tip: "One tip is a quarter of the way from the ball's centre to its edge. Beyond 2\u00a0tips the cue slips.",
-    speed:
-      'Speeds 1, 2 and 3 send a centre hit about that many table lengths. Speed\u00a02 is the lag.',
+    speed: {
+      one: 'Speed\u00a0%{speed} sends a centre hit about one table length.',
+      other:
+        'Speed\u00a0%{speed} sends a centre hit about %{count}\u00a0table lengths.',
+    },
+    softSpeed:
+      'Below speed\u00a01, it is how far the cue ball would roll with nothing in its way.',
   },
   spin: 'Live spin',
   roll: {

@@ -38,8 +38,13 @@ export const playback: typeof en.playback = {
       'Độ dày là phần bi bị bi chủ che. Khi có ép phê, đó là độ dày cần chạm, không phải điểm ngắm.',
     aim: 'Ngắm qua nút theo các số màu vàng. Kéo trên bàn để ngắm chỗ khác.',
     tip: 'Một tip bằng 1/6 khoảng từ tâm tới mép bi. Quá 3\u00a0tip thì trượt cơ.',
-    speed:
-      'Lực 1, 2 và 3 đưa bi đánh giữa đi khoảng 1, 2 và 3 lần chiều dài bàn.',
+    speed: {
+      one: 'Lực\u00a0%{speed} đưa bi đánh giữa đi khoảng một chiều dài bàn.',
+      other:
+        'Lực\u00a0%{speed} đưa bi đánh giữa đi khoảng %{count}\u00a0lần chiều dài bàn.',
+    },
+    softSpeed:
+      'Dưới lực\u00a01, lực tính theo quãng bi chủ lăn khi không bị cản.',
   },
   spin: 'Độ xoáy',
   roll: {
