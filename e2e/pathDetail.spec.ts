@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {STROKE_SECONDS} from '@/domain/playback/cueStroke';
 import {analyzeLayout} from '@/engine';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {createTableProfile} from '@/engine/physics/tableProfile';
@@ -57,6 +58,12 @@ async function findDrawnTime(page: Page) {
   return errors.indexOf(smallestError) / 10_000;
 }
 
+async function skipStroke(page: Page, rate: number) {
+  await runFrames(page, 2);
+  await page.clock.fastForward((1000 * STROKE_SECONDS) / rate);
+  await runFrames(page, 3);
+}
+
 /** Seconds of the shot that are played per second. */
 async function measureRate(page: Page) {
   const startTime = await findDrawnTime(page);
@@ -73,7 +80,7 @@ test('acceptance check 4: at 0.25× the balls move at a quarter speed and finish
   await openOpeningPath(page);
   await page.getByRole('radio', {name: '0.25×'}).click();
   await pressButtons(page, 'Play');
-  await runFrames(page, 5);
+  await skipStroke(page, 0.25);
   expect(await measureRate(page)).toBeCloseTo(0.25, 2);
 
   const timeBeforeChange = await findDrawnTime(page);
@@ -108,28 +115,44 @@ test('acceptance check 9: a long-short-long path shows its five-and-half numbers
   );
 
   const cloth = await getClothBox(page);
-  expect((await getBox(firstRailMarker)).right).toBeLessThan(cloth.left);
-  expect((await getBox(arrivalMarker)).left).toBeGreaterThan(cloth.right);
+  const [leftMarker, rightMarker] =
+    path.contacts[1].target === 'top'
+      ? [firstRailMarker, arrivalMarker]
+      : [arrivalMarker, firstRailMarker];
+  expect((await getBox(leftMarker)).right).toBeLessThan(cloth.left);
+  expect((await getBox(rightMarker)).left).toBeGreaterThan(cloth.right);
 });
 
-test("left side and right spin are the shooter's left and right", async ({
+test("the side and the spin are drawn on the shooter's left and right", async ({
   page,
 }) => {
   await openOpeningPath(page);
-  await expect(getVisibleElement(page, 'advice')).toContainText(
-    /left side · upper [\d.]+ tips?, right/,
+  const advice = getVisibleElement(page, 'advice');
+  await expect(advice).toContainText(`${path.side} side`);
+  await expect(advice).toContainText(
+    `${path.tipX > 0 ? 'right' : 'left'} ${Math.abs(path.tipX)} tip`,
   );
+  await pressButtons(page, 'Next contact');
+  await runFrames(page, 3);
   const getX = async (testId: string) =>
     (await getCenter(getVisibleElement(page, testId))).x;
   // The opening is played up the screen, so the shooter's left is the screen's left.
-  expect(await getX('ghost-ball')).toBeLessThan(await getX('ball-obj1'));
-  expect(await getX('hit-cue-ball')).toBeLessThan(
+  const sideSign = path.side === 'left' ? -1 : 1;
+  expect(
+    Math.sign((await getX('ghost-ball')) - (await getX('ball-obj1'))),
+  ).toBe(sideSign);
+  expect(
+    Math.sign((await getX('close-up-cue')) - (await getX('close-up-obj1'))),
+  ).toBe(sideSign);
+  const [cueBallX, objectBallX] = [
+    await getX('hit-cue-ball'),
     await getX('hit-object-ball'),
-  );
-  const pictureCenterX =
-    ((await getX('hit-cue-ball')) + (await getX('hit-object-ball'))) / 2;
-  expect(await getX('tip-dot')).toBeGreaterThan(pictureCenterX + 1);
-  expect(await getX('spin-arrow')).toBeGreaterThan(pictureCenterX + 1);
+  ];
+  expect(Math.sign(cueBallX - objectBallX)).toBe(sideSign);
+  expect(
+    ((await getX('tip-dot')) - (cueBallX + objectBallX) / 2) *
+      Math.sign(path.tipX),
+  ).toBeGreaterThan(1);
 });
 
 test('the step buttons, the scrubber, a zoomed view and the misses explain the shot', async ({
@@ -137,7 +160,9 @@ test('the step buttons, the scrubber, a zoomed view and the misses explain the s
 }) => {
   await openOpeningPath(page);
   const cushionMarkers = getVisibleElement(page, 'marker-cushion');
-  await expect(cushionMarkers).toHaveText(['1', '2', '3']);
+  await expect(cushionMarkers).toHaveText(
+    path.cushions.map((_, index) => String(index + 1)),
+  );
 
   await pressButtons(
     page,
@@ -152,13 +177,16 @@ test('the step buttons, the scrubber, a zoomed view and the misses explain the s
   ).toBeLessThan(0.5);
   await expect(cushionMarkers.nth(0)).toHaveCSS('opacity', '1');
   await expect(cushionMarkers.nth(1)).toHaveCSS('opacity', '0');
-  await expect(getVisibleElement(page, 'flash-cushion')).toBeVisible();
+  await expect(getVisibleElement(page, 'flash-cushion').first()).toHaveCSS(
+    'opacity',
+    '1',
+  );
 
-  await page.getByRole('switch', {name: 'Misses'}).click();
+  await page.getByRole('switch', {name: 'Misses', exact: true}).click();
   await runFrames(page, 3);
   await expect(getVisibleElement(page, 'miss-path')).toHaveCount(2);
-  await expect(getVisibleElement(page, 'advice')).toContainText(
-    /Scores from \d+\/\d+ to \d+\/\d+/,
+  await expect(getVisibleElement(page, 'misses')).toContainText(
+    /Scores from\s\d.+ to\s\d/,
   );
 
   await getVisibleElement(page, 'table').hover();
@@ -190,7 +218,7 @@ test('under reduced motion Play plays without flashes, and pauses in the backgro
   await page.emulateMedia({reducedMotion: 'reduce'});
   await openOpeningPath(page);
   await pressButtons(page, 'Play');
-  await runFrames(page, 5);
+  await skipStroke(page, 1);
   expect(await measureRate(page)).toBeCloseTo(1, 2);
   await expect(page.getByTestId(/^flash-/)).toHaveCount(0);
 

@@ -1,6 +1,7 @@
 import {useLayoutEffect, useMemo, useRef, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
 import type {Size} from '@/domain/diagram/geometry';
 import {getOffset} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
@@ -28,24 +29,36 @@ export function DragSurface({size, children, ...handlers}: DragSurfaceProps) {
     let start = {x: 0, y: 0};
     let isTap = true;
     let updateDrag: ((offset: Point) => void) | undefined;
+    const handleBegin = (point: Point) => {
+      start = point;
+      isTap = true;
+      updateDrag = handlersRef.current.beginDrag(start);
+    };
+    const handleUpdate = (point: Point) => {
+      isTap = false;
+      updateDrag?.(getOffset(start, point));
+    };
+    const handleFinalize = () => {
+      if (isTap) {
+        handlersRef.current.onTap(start);
+      }
+      handlersRef.current.onRelease();
+    };
+    const forwardUpdate = ({x, y}: Point) => {
+      'worklet';
+      scheduleOnRN(handleUpdate, {x, y});
+    };
     return {
-      // Each step runs the simulator, which is not on the UI thread.
-      disableReanimated: true,
       minDistance: MIN_DRAG_DISTANCE_POINTS,
-      onBegin({x, y}: Point) {
-        start = {x, y};
-        isTap = true;
-        updateDrag = handlersRef.current.beginDrag(start);
+      onBegin: ({x, y}: Point) => {
+        'worklet';
+        scheduleOnRN(handleBegin, {x, y});
       },
-      onUpdate(point: Point) {
-        isTap = false;
-        updateDrag?.(getOffset(start, point));
-      },
-      onFinalize() {
-        if (isTap) {
-          handlersRef.current.onTap(start);
-        }
-        handlersRef.current.onRelease();
+      onActivate: forwardUpdate,
+      onUpdate: forwardUpdate,
+      onFinalize: () => {
+        'worklet';
+        scheduleOnRN(handleFinalize);
       },
     };
   }, []);

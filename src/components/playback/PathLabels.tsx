@@ -86,8 +86,9 @@ const PositionedLabels = memo(function PositionedLabelsComponent({
           ),
     [isConcealed, layout, scene, path, t, layoutViewport, notes],
   );
-  const systemRails =
-    path.diamonds && !isConcealed ? getSystemRails(layout, simulation) : [];
+  const systemRails = markers.some(({kind}) => kind === 'arrival')
+    ? getSystemRails(layout, simulation)
+    : [];
   const {rulerLabels, scaleLabels} = createRailNumbers(
     layout,
     aimedRail ? [aimedRail, ...systemRails] : systemRails,
@@ -108,9 +109,8 @@ const PositionedLabels = memo(function PositionedLabelsComponent({
             size="caption"
             color={label.role === 'aim' ? 'warning' : 'accentText'}
             bold
-            centered
             allowFontScaling={false}
-            style={styles.scaleNumber}>
+            style={label.value >= 100 && styles.threeDigits}>
             {label.value}
           </AppText>
         </TableLabel>
@@ -133,7 +133,7 @@ export function PathLabels(props: PathLabelsProps) {
   return <PositionedLabels {...useDeferredValue(props)} />;
 }
 
-// Wider than its label, so that three digits do not wrap.
+// Condensed, so that 100 fits the width of a label.
 const styles = StyleSheet.create({
-  scaleNumber: {width: 24, letterSpacing: -0.4},
+  threeDigits: {fontSize: 10, letterSpacing: -0.6},
 });

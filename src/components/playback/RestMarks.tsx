@@ -22,7 +22,8 @@ export function RestMarks({
         return getTableCircleData(ball, radiusMm, viewport);
       }}
       stroke={colors.table.balls[getBallColor(ball.id, layout.cueColor)].trail}
-      strokeWidth={1.5 * lineWidth}
+      strokeWidth={1.25 * lineWidth}
+      strokeOpacity={0.85}
       strokeLinecap="butt"
       strokeDasharray="2 1.5"
     />

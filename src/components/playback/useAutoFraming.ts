@@ -14,13 +14,15 @@ interface FramingOptions {
   isEnabled: boolean;
   /** During an adjustment, the view changes only when the route leaves an automatic zoom. */
   isAdjusting: boolean;
+  /** False for a shot that plays at once, since following the ball would cancel the animation. */
+  isAnimated: boolean;
 }
 
 /** Zooms to a compact shot and follows its cue ball. Returns the shot's zoom and route. */
 export function useAutoFraming(
   scene: PlaybackScene,
   tableZoom: TableZoom,
-  {isEnabled, isAdjusting}: FramingOptions,
+  {isEnabled, isAdjusting, isAnimated}: FramingOptions,
 ) {
   const {frame, zoom} = tableZoom;
   const framing = useMemo(() => {
@@ -42,10 +44,14 @@ export function useAutoFraming(
       !(isManual || arePointsVisible(frame, currentZoom, framing.routePoints))
     ) {
       appliedZoom.set(framing.zoom);
-      animateZoom(zoom, framing.zoom);
+      if (isAnimated && scene.time.get() === 0) {
+        animateZoom(zoom, framing.zoom);
+      } else {
+        zoom.set(framing.zoom);
+      }
     }
   });
-  useEffect(() => applyFraming(), [framing]);
+  useEffect(() => applyFraming(), [framing, isAdjusting]);
   useCueBallFollowing(scene, tableZoom, appliedZoom);
   return framing;
 }

@@ -13,9 +13,9 @@ import type {ShotPlayback} from './shotPlayback';
 import type {Trail} from './trail';
 
 /** The side of the square that a close-up shows. */
-export const CLOSE_UP_SPAN_BALL_RADII = 9.5;
+export const CLOSE_UP_SPAN_BALL_RADII = 8.4;
 /** A ball is held once it is this far from its position at the contact, so that it stays in view. */
-const MAX_TRAVEL_BALL_RADII = 2.5;
+const MAX_TRAVEL_BALL_RADII = 2.1;
 const TIME_STEP_RATIO = 1.05;
 const FIRST_TIME_STEP_SECONDS = 0.005;
 const ARC_POINT_COUNT = 25;

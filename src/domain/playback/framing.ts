@@ -22,6 +22,7 @@ import {
   getZoomedViewport,
   NO_ZOOM,
   panIntoView,
+  panZoom,
   zoomToFitPoints,
   type Zoom,
   type ZoomFrame,
@@ -31,7 +32,12 @@ import {getTrailPoints} from './trail';
 
 /** A smaller enlargement does not justify hiding the rest of the table. */
 const MIN_FRAMING_ZOOM = 1.5;
-const MAX_FRAMING_ZOOM = 3;
+/** Keeps the balls smaller than they are in the close-up. */
+const MAX_FRAMING_ZOOM = 2.2;
+/** Of the area's longer side. The route is moved off centre to clear space for the close-up. */
+const FRAMING_OFFSET_FRACTIONS = [0, -0.2, 0.2];
+/** Of the area's shorter side. */
+const INSET_SIZE_FRACTION = 0.48;
 const ZOOM_STEP_RATIO = 0.9;
 /** Kept around each framed point, for its ball and its label. */
 const FRAMING_MARGIN_POINTS = 28;
@@ -91,80 +97,99 @@ export function arePointsVisible(
   );
 }
 
-function findFramingZoom(
+/** The square on the visible table that covers the fewest of `points`, with their count. */
+export function findInsetBox(
   frame: ZoomFrame,
+  zoom: Zoom,
   points: readonly Point[],
-): Zoom | undefined {
+): Box & {coveredCount: number} {
+  const viewport = getZoomedViewport(frame, zoom);
+  const {width, height} = viewport.area;
+  const side = Math.round(INSET_SIZE_FRACTION * Math.min(width, height));
+  const table = getTableBox(viewport, TABLE_BORDER_MM / 2);
+  const {left, top, right, bottom} = toInsets(frame.padding);
+  const getCenters = (
+    center: number,
+    extent: number,
+    min: number,
+    max: number,
+  ) => {
+    const first = Math.max(center - extent / 2, min) + side / 2;
+    const last = Math.min(center + extent / 2, max) - side / 2;
+    return [0, 1, 0.25, 0.75, 0.5].map(
+      fraction => first + fraction * (last - first),
+    );
+  };
+  const pointBoxes = points.map(point =>
+    getPointBox(point, viewport, FRAMING_MARGIN_POINTS),
+  );
+  return getCenters(table.x, table.width, left, width - right)
+    .flatMap(x =>
+      getCenters(table.y, table.height, top, height - bottom).map(y => ({
+        x,
+        y,
+        width: side,
+        height: side,
+      })),
+    )
+    .map(box => ({
+      ...box,
+      coveredCount:
+        zoom.factor > 1 && doBoxesOverlap(box, getMiniMapBox(viewport))
+          ? Infinity
+          : pointBoxes.filter(other => doBoxesOverlap(box, other)).length,
+    }))
+    .reduce((best, box) => (box.coveredCount < best.coveredCount ? box : best));
+}
+
+/** The zooms that show all of `points`, largest first. */
+function getFramingZooms(frame: ZoomFrame, points: readonly Point[]): Zoom[] {
+  const {area, orientation} = frame.fitted;
   const tightZoom = zoomToFitPoints(frame, points, TABLE_BORDER_MM);
   const center = toTablePoint(
-    getAreaBox(frame.fitted.area),
+    getAreaBox(area),
     getZoomedViewport(frame, tightZoom),
   );
+  const zooms: Zoom[] = [];
   for (
     let factor = Math.min(tightZoom.factor, MAX_FRAMING_ZOOM);
     factor >= MIN_FRAMING_ZOOM;
     factor *= ZOOM_STEP_RATIO
   ) {
-    const zoom = points.reduce(
-      (pannedZoom, point) =>
-        panIntoView(frame, pannedZoom, point, FRAMING_MARGIN_POINTS),
-      centerOnPoint(frame, factor, center),
-    );
-    if (arePointsVisible(frame, zoom, points)) {
-      return zoom;
+    for (const fraction of FRAMING_OFFSET_FRACTIONS) {
+      const offset =
+        orientation === 'upright'
+          ? {x: 0, y: fraction * area.height}
+          : {x: fraction * area.width, y: 0};
+      zooms.push(
+        points.reduce(
+          (zoom, point) =>
+            panIntoView(frame, zoom, point, FRAMING_MARGIN_POINTS),
+          panZoom(frame, centerOnPoint(frame, factor, center), offset),
+        ),
+      );
     }
   }
-  return undefined;
+  return zooms.filter(zoom => arePointsVisible(frame, zoom, points));
 }
 
-/** The zoom that frames a compact route, with `optionalPoints` if they fit too; otherwise `NO_ZOOM`. */
+/**
+ * The zoom that frames a compact route, or else `NO_ZOOM`. If possible it leaves space for the inset,
+ * and shows `optionalPoints` too.
+ */
 export function frameRoute(
   frame: ZoomFrame,
   routePoints: readonly Point[],
   optionalPoints: readonly Point[],
 ): Zoom {
+  const zooms = [[...routePoints, ...optionalPoints], routePoints].flatMap(
+    points => getFramingZooms(frame, points),
+  );
   return (
-    findFramingZoom(frame, [...routePoints, ...optionalPoints]) ??
-    findFramingZoom(frame, routePoints) ??
+    zooms.find(
+      zoom => findInsetBox(frame, zoom, routePoints).coveredCount === 0,
+    ) ??
+    zooms[0] ??
     NO_ZOOM
   );
-}
-
-/** The square on the visible cloth that covers none of `keyPoints` if possible, and the fewest `routePoints`. */
-export function findInsetBox(
-  frame: ZoomFrame,
-  zoom: Zoom,
-  sidePoints: number,
-  routePoints: readonly Point[],
-  keyPoints: readonly Point[],
-): Box {
-  const viewport = getZoomedViewport(frame, zoom);
-  const cloth = getTableBox(viewport, 0);
-  const {left, top, right, bottom} = toInsets(frame.padding);
-  const getCenters = (start: number, end: number) =>
-    [0, 1, 0.25, 0.75, 0.5].map(
-      fraction =>
-        start + sidePoints / 2 + fraction * (end - start - sidePoints),
-    );
-  const boxes = getCenters(
-    Math.max(cloth.x - cloth.width / 2, left),
-    Math.min(cloth.x + cloth.width / 2, viewport.area.width - right),
-  ).flatMap(x =>
-    getCenters(
-      Math.max(cloth.y - cloth.height / 2, top),
-      Math.min(cloth.y + cloth.height / 2, viewport.area.height - bottom),
-    ).map(y => ({x, y, width: sidePoints, height: sidePoints})),
-  );
-  const routeBoxes = routePoints.map(point => getPointBox(point, viewport, 0));
-  const keyBoxes = keyPoints
-    .map(point => getPointBox(point, viewport, FRAMING_MARGIN_POINTS / 2))
-    .concat(zoom.factor > 1 ? getMiniMapBox(viewport) : []);
-  const costs = boxes.map(box => {
-    const countCovered = (others: Box[]) =>
-      others.filter(other => doBoxesOverlap(box, other)).length;
-    return (
-      countCovered(keyBoxes) * routeBoxes.length + countCovered(routeBoxes)
-    );
-  });
-  return boxes[costs.indexOf(Math.min(...costs))];
 }

@@ -1,7 +1,8 @@
 import {getDiamondPoints} from '@/engine/notation/diamondNumbers';
 import type {Aim} from '@/engine/notation/instruction';
 import {getRailAimPoint} from '@/engine/notation/railAim';
-import type {TableLayout} from '@/engine/table/types';
+import type {Point, TableLayout} from '@/engine/table/types';
+import {clampToTable} from '@/engine/table/clampToTable';
 import {clampValue} from '@/engine/table/clampValue';
 import {getDistance} from '@/engine/table/dimensions';
 import type {Size, Viewport} from '../diagram/geometry';
@@ -108,10 +109,10 @@ function createRailMarkers(
 
 /** Each request's `position` is the point that it labels. */
 function getMarkerRequests(
-  {tableSize}: TableLayout,
   {contacts}: ShotPlayback,
-  aim: Aim,
+  aimPoint: Point | undefined,
   labels: RailLabels,
+  {table, scale}: Viewport,
 ): MarkerRequest[] {
   const contactRequests = contacts.flatMap(
     ({kind, cushionCount, touchPoint, t}) =>
@@ -124,13 +125,18 @@ function getMarkerRequests(
           }
         : [],
   );
-  return aim.kind === 'rail' && labels.aim
+  return aimPoint && labels.aim
     ? [
         ...contactRequests,
         {
           kind: 'aim',
           text: labels.aim,
-          position: getRailAimPoint(tableSize, aim),
+          // On the cloth, where it hides no number of the rail's scale.
+          position: clampToTable(
+            aimPoint,
+            MARKER_SIZES_POINTS.aim.height / 2 / scale,
+            table,
+          ),
           time: 0,
         },
       ]
@@ -147,10 +153,12 @@ export function createMarkers(
   notes: readonly TableNote[] = [],
 ): Marker[] {
   const railMarkers = createRailMarkers(layout, playback, labels, viewport);
+  const aimPoint =
+    aim.kind === 'rail' ? getRailAimPoint(layout.tableSize, aim) : undefined;
   const contactMarkers = positionLabels(
     [
       ...getNoteRequests(notes),
-      ...getMarkerRequests(layout, playback, aim, labels),
+      ...getMarkerRequests(playback, aimPoint, labels, viewport),
     ].map(request => ({
       ...request,
       size: getMarkerSize(request),
@@ -161,6 +169,7 @@ export function createMarkers(
         ...layout.balls,
         ...playback.simulation.finalBalls,
         ...playback.contacts,
+        ...(aimPoint ? [aimPoint] : []),
         ...notes.map(({position}) => position),
         ...(aim.kind === 'rail'
           ? [getRailAimPoint(layout.tableSize, aim)]

@@ -7,11 +7,7 @@ import {
   REQUIRED_CUSHION_COUNT,
 } from '../rules/scoring';
 import {BALL_RADIUS, getCushionKind, isCushionName} from '../table/dimensions';
-import {
-  CUSHION_NORMALS,
-  getBall,
-  getCrossProduct,
-} from '../table/geometry';
+import {CUSHION_NORMALS, getBall, getCrossProduct} from '../table/geometry';
 import type {Point, TableLayout} from '../table/types';
 import {findClosestPass, type Pass} from './closestPass';
 

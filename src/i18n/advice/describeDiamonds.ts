@@ -55,6 +55,10 @@ export function getRailLabels(
       diamonds && aim.kind === 'ball'
         ? formatDiamondNumber(t, diamonds, 'firstRail')
         : undefined,
-    arrival: diamonds && formatDiamondNumber(t, diamonds, 'arrival'),
+    // A plain scale may be on the arrival's rail.
+    arrival:
+      diamonds && railScale?.isFiveAndHalf !== false
+        ? formatDiamondNumber(t, diamonds, 'arrival')
+        : undefined,
   };
 }

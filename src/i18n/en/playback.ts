@@ -42,7 +42,7 @@ export const playback = {
         'Speed\u00a0%{speed} sends a centre hit about %{count}\u00a0table lengths.',
     },
     softSpeed:
-      'Below speed\u00a01, it is how far the cue ball would roll with nothing in its way.',
+      'Below speed\u00a01, this is how far a free cue ball would roll.',
   },
   spin: 'Live spin',
   roll: {

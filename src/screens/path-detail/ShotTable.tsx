@@ -36,9 +36,6 @@ import {MissLines} from './Misses';
 import {useStyles} from './styles';
 import type {PathDetailViewModel} from './usePathDetailViewModel';
 
-/** Of the table area's shorter side. */
-const CLOSE_UP_SIZE_FRACTION = 0.46;
-
 /** True in slow motion and while the shot is paused part-way, as it is after scrubbing or stepping. */
 function useIsCloseUpShown({scene: {time}, status, rate}: Playback): boolean {
   const [hasStarted, setHasStarted] = useState(false);
@@ -92,7 +89,8 @@ export function ShotTable({
   const tableZoom = usePlaybackZoom(layout.tableSize, area);
   const framing = useAutoFraming(scene, tableZoom, {
     isEnabled: !isTrial,
-    isAdjusting: Boolean(controlName || playedMiss),
+    isAdjusting: Boolean(controlName),
+    isAnimated: !playedMiss,
   });
   const touchHandlers = useCueDrag(scene, tableZoom, {
     isAiming: controlName === 'hit',
@@ -166,18 +164,16 @@ export function ShotTable({
     ],
   );
 
-  const isCloseUpShown = useIsCloseUpShown(playback) && !isConcealed;
+  const isCloseUpShown =
+    useIsCloseUpShown(playback) && !isConcealed && !controlName;
   const closeUpBox = useMemo(
     () =>
       isCloseUpShown &&
-      findInsetBox(
-        tableZoom.frame,
-        framing.zoom,
-        Math.round(CLOSE_UP_SIZE_FRACTION * Math.min(area.width, area.height)),
-        framing.routePoints,
-        layout.balls,
-      ),
-    [isCloseUpShown, tableZoom, framing, area, layout],
+      findInsetBox(tableZoom.frame, framing.zoom, [
+        ...framing.routePoints,
+        ...layout.balls,
+      ]),
+    [isCloseUpShown, tableZoom, framing, layout],
   );
 
   const layerProps = {scene, tableZoom};
@@ -185,7 +181,14 @@ export function ShotTable({
     <ZoomableTable
       layout={layout}
       tableZoom={tableZoom}
-      touchHandlers={touchHandlers}>
+      touchHandlers={touchHandlers}
+      overlay={
+        closeUpBox && (
+          <Animated.View style={[styles.tableLayer, sceneStyle]}>
+            <ContactCloseUp {...layerProps} box={closeUpBox} />
+          </Animated.View>
+        )
+      }>
       {!isConcealed && <RouteDescription scene={scene} />}
       <Animated.View style={[styles.tableLayer, sceneStyle]}>
         {trailLayer}
@@ -206,11 +209,6 @@ export function ShotTable({
       />
       <ContactFlashes {...layerProps} />
       <MovingBalls {...layerProps} />
-      {closeUpBox && (
-        <Animated.View style={[styles.tableLayer, sceneStyle]}>
-          <ContactCloseUp {...layerProps} box={closeUpBox} />
-        </Animated.View>
-      )}
     </ZoomableTable>
   );
 }

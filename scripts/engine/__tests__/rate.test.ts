@@ -1,0 +1,62 @@
+import {createAim, getInstructedShot} from '@/engine/notation/instruction';
+import {getStartingBalls} from '@/engine/table/startingSpots';
+import {handleRateRequest} from '../rate';
+import {handleSimulateRequest} from '../simulate';
+
+const LAYOUT = {
+  game: '3cushion',
+  tableSize: 'large',
+  balls: getStartingBalls('3cushion', 'large'),
+};
+
+function rateOffset(offset, fields) {
+  const shot = getInstructedShot(LAYOUT, {
+    aim: createAim('obj1', offset),
+    tipX: 1,
+    tipY: 1.5,
+    speed: 4,
+  });
+  return handleRateRequest({...LAYOUT, handicap: 20, shot, ...fields});
+}
+
+test('a scoring shot has an estimate that rises with the handicap, and no correction', () => {
+  const [beginner, expert] = [10, 40].map(handicap =>
+    rateOffset(12, {handicap}),
+  );
+  expect(beginner).toMatchObject({
+    scored: true,
+    outcome: 'Scores',
+    correctedPath: undefined,
+  });
+  expect(expert.successEst).toBeGreaterThan(beginner.successEst + 0.1);
+});
+
+test('a miss is named in the requested language, and its correction scores off the same ball and side', () => {
+  const {scored, outcome, successEst, correctedPath} = rateOffset(8);
+  expect(scored).toBe(false);
+  expect(outcome).toMatch(/^Misses long by\s\d+\scm$/);
+  expect(rateOffset(8, {language: 'ko'}).outcome).toContain('길게');
+  expect(correctedPath).toMatchObject({firstBallId: 'obj1', side: 'left'});
+  expect(correctedPath.successEst).toBeGreaterThan(successEst);
+  expect(
+    handleSimulateRequest({...LAYOUT, shot: correctedPath.shot}).scored,
+  ).toBe(true);
+});
+
+test('a tip that the cue cannot reach has no success', () => {
+  const balls = [{id: 'cue', x: 1000, y: 31}, ...LAYOUT.balls.slice(1)];
+  const shot = {
+    directionDegrees: 80,
+    speedMetersPerSecond: 2,
+    tipOffsetX: 0,
+    tipOffsetY: -0.5,
+  };
+  expect(rateOffset(0, {balls, shot})).toMatchObject({
+    outcomeKind: 'unreachable',
+    successEst: 0,
+  });
+});
+
+test.each(['shot', 'handicap'])('rejects a request without %s', field => {
+  expect(() => rateOffset(12, {[field]: undefined})).toThrow(field);
+});
