@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {analyzeLayout, type AnalysisResult, type Path} from '@/engine';
+import {
+  analyzeLayout,
+  TOP_PATH_COUNT,
+  type AnalysisResult,
+  type Path,
+} from '@/engine';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Game, TableLayout} from '@/engine/table/types';
 import {generateLayouts} from '../benchmark/generateLayouts';
@@ -60,5 +65,7 @@ export function getAnalysis(
 
 /** The paths that Results shows before "Show more". */
 export function getTopPaths(layout: TableLayout, handicap?: number): Path[] {
-  return getAnalysis(layout, handicap).paths.slice(0, 5);
+  return getAnalysis(layout, handicap)
+    .paths.slice(0, TOP_PATH_COUNT)
+    .filter(path => !path.variantOfRank);
 }

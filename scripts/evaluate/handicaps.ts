@@ -9,7 +9,7 @@ import {
 import {formatPercent, formatFraction} from './format';
 
 /** A weak, an average and a strong player. */
-const COMPARED_HANDICAPS: Record<Game, number[]> = {
+export const COMPARED_HANDICAPS: Record<Game, number[]> = {
   '3cushion': [10, 20, 40],
   '4ball': [100, 200, 400],
 };

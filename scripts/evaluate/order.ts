@@ -4,6 +4,8 @@ import {
   mirrorInstruction,
 } from '@/engine/notation/instruction';
 import {DIFFICULTY_BANDS} from '@/engine/skill/difficulty';
+import {getDistance} from '@/engine/table/dimensions';
+import {getTurnDegrees} from '@/engine/table/geometry';
 import {mirrorLayout, type Mirror} from '@/engine/table/mirror';
 import {GAMES, type TableLayout} from '@/engine/table/types';
 import {
@@ -18,6 +20,9 @@ const MIRRORS: Mirror[] = [
   {x: false, y: true},
   {x: true, y: true},
 ];
+
+const SAME_AIM_DEGREES = 15;
+const SAME_CONTACT_MM = 200;
 
 function getPercentage({rating}: Path): number {
   return Math.round(100 * rating.successEst);
@@ -48,6 +53,29 @@ export function hasUnexplainedOrder(paths: Path[]): boolean {
   );
 }
 
+function isSameShot(first: Path, second: Path): boolean {
+  return (
+    first.side === second.side &&
+    first.firstBallId === second.firstBallId &&
+    Math.abs(first.thickness - second.thickness) < 1 / 4 &&
+    Math.abs(
+      getTurnDegrees(first.shot.directionDegrees, second.shot.directionDegrees),
+    ) < SAME_AIM_DEGREES &&
+    first.contacts.length === second.contacts.length &&
+    first.contacts.every(
+      (contact, index) =>
+        getDistance(contact, second.contacts[index]) < SAME_CONTACT_MM,
+    )
+  );
+}
+
+/** Whether two rows have a similar hit on the same side of one ball, and make each contact in nearly the same place. */
+export function hasRepeatedShot(paths: Path[]): boolean {
+  return paths.some((first, index) =>
+    paths.slice(index + 1).some(second => isSameShot(first, second)),
+  );
+}
+
 export function hasMirroredAdvice(
   layout: TableLayout,
   mirror: Mirror,
@@ -72,7 +100,7 @@ export async function evaluateOrder(options: EvaluationOptions): Promise<void> {
       `Top fives with an unexplained order, ${game}: ${formatFraction(topPaths, hasUnexplainedOrder)}`,
     );
     console.log(
-      `Top fives with a variant, ${game}: ${formatFraction(topPaths, paths => paths.some(path => path.variantOfRank))}`,
+      `Top fives with a variant, ${game}: ${formatFraction(topPaths, hasRepeatedShot)}`,
     );
     console.log(
       `Mirrored layouts with other advice, ${game}: ${formatFraction(mirrorResults, isMirrored => !isMirrored)}`,

@@ -9,8 +9,9 @@ import {createNormalSampler} from '../benchmark/samplers';
 import {playReferenceAttempts} from '../evaluate/referencePlayer';
 
 const SEED = 1;
-const INNING_COUNT = 700;
-const SHOTS_PER_INNING = 3;
+const OPEN_INNING_COUNT = 350;
+const MIXED_INNING_COUNT = 250;
+const SHOTS_PER_INNING = 4;
 const HELD_OUT_FRACTION = 0.2;
 const HANDICAPS: Record<Game, number[]> = {
   '3cushion': [10, 20, 30, 45],
@@ -26,31 +27,33 @@ interface Example {
 /** Analyses random layouts and those that their points leave. */
 function createExamples(game: Game): Example[] {
   const drawNormal = createNormalSampler(SEED);
-  return generateLayouts(game, INNING_COUNT, SEED).flatMap(
-    (firstLayout, index) => {
-      const handicap = HANDICAPS[game][index % HANDICAPS[game].length];
-      const profile = createTableProfile(firstLayout);
-      const examples = [];
-      for (
-        let layout = firstLayout;
-        layout && examples.length < SHOTS_PER_INNING;
-      ) {
-        const path = analyzeLayout({layout, profile, handicap}).paths.at(0);
-        examples.push({
-          features: getLayoutFeatures(
-            layout.balls,
-            profile,
-            getAverageForHandicap(game, handicap),
-          ),
-          success: path?.rating.successEst ?? 0,
-        });
-        [layout] = path
-          ? playReferenceAttempts(layout, path.shot, 20, drawNormal)
-          : [];
-      }
-      return examples;
-    },
-  );
+  const firstLayouts = [
+    ...generateLayouts(game, OPEN_INNING_COUNT, SEED, {kind: 'open'}),
+    ...generateLayouts(game, MIXED_INNING_COUNT, SEED + 1),
+  ];
+  return firstLayouts.flatMap((firstLayout, index) => {
+    const handicap = HANDICAPS[game][index % HANDICAPS[game].length];
+    const profile = createTableProfile(firstLayout);
+    const examples = [];
+    for (
+      let layout = firstLayout;
+      layout && examples.length < SHOTS_PER_INNING;
+    ) {
+      const path = analyzeLayout({layout, profile, handicap}).paths.at(0);
+      examples.push({
+        features: getLayoutFeatures(
+          layout.balls,
+          profile,
+          getAverageForHandicap(game, handicap),
+        ),
+        success: path?.rating.successEst ?? 0,
+      });
+      [layout] = path
+        ? playReferenceAttempts(layout, path.shot, 20, drawNormal)
+        : [];
+    }
+    return examples;
+  });
 }
 
 function predictSuccess(

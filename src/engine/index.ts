@@ -1,5 +1,5 @@
 /** The public interface of `search`, `ranking` and `analysis`, whose files are private to the engine. */
-export {analyzeLayout} from './analysis/analyzeLayout';
+export {analyzeLayout, completeAnalysis} from './analysis/analyzeLayout';
 export {createAnalysis, type Analysis} from './analysis/createAnalysis';
 export {
   runAnalysis,

@@ -8,6 +8,7 @@ import {
   findBestChoice,
   findFirstChoice,
   getPredictedPrior,
+  type SearchDepth,
 } from '../ranking/chooseInstruction';
 import type {PlayerContext} from '../ranking/playerContext';
 import type {RatedPath} from '../ranking/rankPaths';
@@ -16,6 +17,7 @@ import {getNextShotNote} from '../ranking/reasons';
 import {createCandidates, type Candidate} from '../search/candidates';
 import {getCleanRoute} from '../search/cleanPoint';
 import {findNearestScoring} from '../search/nearestScoring';
+import type {Choice} from '../search/printableInstruction';
 import {createSearchContext} from '../search/searchContext';
 import {
   describeInstruction,
@@ -30,7 +32,7 @@ import {
 } from '../skill/executionErrors';
 import {SEED_ROUTE_KEY, type Seed} from './types';
 
-export const S = {screen: 16, mid: 40};
+const SCREENING_SAMPLE_COUNT = 16;
 
 /** One route's instruction on the requested layout. */
 export interface RouteInstruction extends Instruction {
@@ -51,7 +53,7 @@ function createRatedPath(
   samples: readonly ErrorSample[],
   getPrior?: (scoringShot: ScoringShot) => SuccessPrior,
 ): RatedPath | undefined {
-  const {requestedLayout, profile, handicap} = context;
+  const {requestedLayout, profile} = context;
   context.simulationCount++;
   const describedShot = describeInstruction(requestedLayout, profile, route);
   if (!isScoring(describedShot)) {
@@ -63,12 +65,21 @@ function createRatedPath(
     samples,
     getPrior?.(describedShot),
   );
-  const nextShotNote = getNextShotNote(requestedLayout.game, handicap, rating);
-  return Object.assign(
-    describedShot,
-    {routeKey: route.routeKey, rating, isRefined: false},
-    nextShotNote && {nextShotNote},
-  );
+  return Object.assign(describedShot, {
+    routeKey: route.routeKey,
+    rating,
+    isRefined: false,
+  });
+}
+
+function getChosenRoute(
+  {mirror}: PlayerContext,
+  {instruction, candidate}: Choice,
+): RouteInstruction {
+  return {
+    ...mirrorInstruction(instruction, mirror),
+    routeKey: candidate.routeKey,
+  };
 }
 
 /** The route's first printable instruction, with a predicted success. */
@@ -79,19 +90,12 @@ export function listRoute(
   const choice = findFirstChoice(context, candidates);
   return (
     choice &&
-    createRatedPath(
-      context,
-      {
-        ...mirrorInstruction(choice.instruction, context.mirror),
-        routeKey: choice.candidate.routeKey,
-      },
-      [],
-      scoringShot =>
-        getPredictedPrior(
-          context,
-          choice,
-          getRouteErrorScale(context, getRouteClass(scoringShot)),
-        ),
+    createRatedPath(context, getChosenRoute(context, choice), [], scoringShot =>
+      getPredictedPrior(
+        context,
+        choice,
+        getRouteErrorScale(context, getRouteClass(scoringShot)),
+      ),
     )
   );
 }
@@ -106,45 +110,48 @@ export function screenRoute(
   return createRatedPath(
     context,
     route,
-    selection.slice(0, S.screen),
+    selection.slice(0, SCREENING_SAMPLE_COUNT),
     () => prior,
   );
 }
 
-/** The route's best instruction for this player, with a first estimate. */
+/** The route's best instruction for this player, with the optimistic rates for which it was chosen. */
 export function optimizeRoute(
   context: PlayerContext,
   candidates: Candidate[],
+  depth: SearchDepth,
   routeClass?: RouteClass,
 ): RatedPath | undefined {
   const choice = findBestChoice(
     context,
     candidates,
     getRouteErrorScale(context, routeClass),
+    depth,
   );
-  return (
-    choice &&
-    createRatedPath(
-      context,
-      {
-        ...mirrorInstruction(choice.instruction, context.mirror),
-        routeKey: choice.candidate.routeKey,
-      },
-      getErrorSampleSets(context.profile).estimation.slice(0, S.mid),
-    )
-  );
+  const path =
+    choice && createRatedPath(context, getChosenRoute(context, choice), []);
+  if (path) {
+    Object.assign(path.rating, choice.tally.getRates());
+  }
+  return path;
 }
 
 export function estimateRoute(
   context: PlayerContext,
   route: RouteInstruction,
 ): RatedPath | undefined {
+  const {layout, profile, handicap} = context;
   const path = createRatedPath(
     context,
     route,
-    getErrorSampleSets(context.profile).estimation,
+    getErrorSampleSets(profile).estimation,
   );
-  return path && Object.assign(path, {isRefined: true});
+  const nextShotNote =
+    path && getNextShotNote(layout.game, handicap, path.rating);
+  return (
+    path &&
+    Object.assign(path, {isRefined: true}, nextShotNote && {nextShotNote})
+  );
 }
 
 /** The seed itself where it scores on this table, and otherwise the best instruction for its route. */
@@ -183,6 +190,7 @@ export function adoptSeed(
     ),
   );
   return estimateSeed(
-    optimizeRoute(context, candidates, routeClass) ?? nearestInstruction,
+    optimizeRoute(context, candidates, 'thorough', routeClass) ??
+      nearestInstruction,
   );
 }

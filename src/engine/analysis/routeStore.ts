@@ -63,11 +63,8 @@ export function createRouteStore({
       !current ||
       (current.isPreview && score > current.score)
     ) {
-      const {line, length} = createDrawnShot(cueBall, path);
       entries.set(routeKey, {
-        shot: path,
-        line,
-        length,
+        ...createDrawnShot(cueBall, path),
         score,
         isPinned: isSeedPath(path),
         isPreview,

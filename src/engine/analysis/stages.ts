@@ -1,5 +1,5 @@
 import {createInstruction} from '../notation/instruction';
-import {T} from '../ranking/chooseInstruction';
+import {PREDICTION_SAMPLE_COUNT} from '../ranking/chooseInstruction';
 import type {RatedPath} from '../ranking/rankPaths';
 import {LONG_SHOT_SUCCESS} from '../ranking/reasons';
 import {SAFETY_CUE_ACTION_GROUPS} from '../ranking/safety';
@@ -24,7 +24,9 @@ const BALL_FIRST_SWEEPS_PER_TASK = 6;
 const ROUTES_PER_TASK = 8;
 const CANDIDATES_PER_ROUTE = 16;
 
-export const G = {screened: 16, optimized: 8};
+const SCREENED_ROUTE_COUNT = 16;
+/** A route with at least this fraction of the best success may come first, and is searched thoroughly. */
+const CONTENDER_FRACTION = 0.6;
 /** The paths that Results shows first. */
 export const TOP_PATH_COUNT = 5;
 
@@ -131,10 +133,15 @@ export function createPlanner(store: RouteStore) {
       ({routeKey}) => !optimizedKeys.has(routeKey),
     );
     newPaths.forEach(({routeKey}) => optimizedKeys.add(routeKey));
+    const bestSuccess = Math.max(...paths.map(({rating}) => rating.successEst));
     // Optimizing can change the order, so the costly estimates wait until it is done.
     return newPaths.length > 0
       ? newPaths.map(path => ({
           kind: 'optimize',
+          depth:
+            path.rating.successEst >= CONTENDER_FRACTION * bestSuccess
+              ? 'thorough'
+              : 'brief',
           routeClass: getRouteClass(path),
           candidates: store
             .getCandidates(path.routeKey)
@@ -169,11 +176,14 @@ export function createPlanner(store: RouteStore) {
     }
     yield* planSearch(store, getSweepPasses(layout));
     const screenedRoutes = store
-      .getBestPaths(G.screened)
+      .getBestPaths(SCREENED_ROUTE_COUNT)
       .filter(({isRefined}) => !isRefined)
       .map(path => ({
         ...getRouteInstruction(path),
-        prior: {rate: path.rating.successEst, sampleCount: T.prior},
+        prior: {
+          rate: path.rating.successEst,
+          sampleCount: PREDICTION_SAMPLE_COUNT,
+        },
       }));
     yield {
       steps: splitIntoChunks(screenedRoutes, ROUTES_PER_TASK / 2).map(
@@ -182,7 +192,7 @@ export function createPlanner(store: RouteStore) {
       endProgress: 0.65,
     };
     yield {
-      steps: takeRefinementSteps(store.getBestPaths(G.optimized)),
+      steps: takeRefinementSteps(store.getBestPaths(TOP_PATH_COUNT)),
       endProgress: 0.9,
     };
     yield* planRefinement(paths => paths.slice(0, TOP_PATH_COUNT));

@@ -1,6 +1,7 @@
 import type {CueAction} from '../notation/cueAction';
 import type {Instruction} from '../notation/instruction';
 import type {SuccessPrior} from '../ranking/attemptTally';
+import type {SearchDepth} from '../ranking/chooseInstruction';
 import {
   createPlayerContext,
   type PlayerContext,
@@ -31,7 +32,12 @@ export type TaskStep =
   | {kind: 'sweep'; sweeps: Sweep[]; precision: number; hasPreview: boolean}
   | {kind: 'list'; routes: Candidate[][]}
   | {kind: 'screen'; routes: (RouteInstruction & {prior: SuccessPrior})[]}
-  | {kind: 'optimize'; candidates: Candidate[]; routeClass?: RouteClass}
+  | {
+      kind: 'optimize';
+      candidates: Candidate[];
+      depth: SearchDepth;
+      routeClass?: RouteClass;
+    }
   | {kind: 'estimate'; route: RouteInstruction}
   | {kind: 'seed'; seed: Seed}
   | {kind: 'findSafety'; cueAction: CueAction}
@@ -94,7 +100,7 @@ function runStep(context: PlayerContext, step: TaskStep): TaskOutput {
       );
     case 'optimize':
       return createPathOutput(
-        optimizeRoute(context, step.candidates, step.routeClass),
+        optimizeRoute(context, step.candidates, step.depth, step.routeClass),
       );
     case 'estimate':
       return createPathOutput(estimateRoute(context, step.route));

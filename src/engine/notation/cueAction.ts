@@ -103,6 +103,11 @@ export function countCueActionSteps(from: CueAction, to: CueAction): CueAction {
   };
 }
 
+/** A multiple of 0.5 that is distinct for every cue action. */
+export function getCueActionKey({tipX, tipY, speed}: CueAction): number {
+  return 800 * speed + 20 * tipX + tipY;
+}
+
 /** The cue actions one step away in side, height or speed. */
 export function getAdjacentCueActions(
   game: Game,

@@ -17,12 +17,13 @@ export function createTableProfile(
   measuredConstants: Partial<TableConstants> = {},
 ): TableProfile {
   const {length, width} = TABLE_DIMENSIONS[tableSize];
+  // A leading spread would give each profile its own hidden class, which slows the physics on V8.
   return {
-    ...STANDARD_CONSTANTS[tableSize],
-    ...measuredConstants,
     tableLength: length,
     tableWidth: width,
     ballRadius: BALL_RADIUS[game],
     isCalibrated: Object.keys(measuredConstants).length > 0,
+    ...STANDARD_CONSTANTS[tableSize],
+    ...measuredConstants,
   };
 }

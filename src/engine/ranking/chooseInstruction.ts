@@ -1,14 +1,17 @@
-import {getAdjacentCueActions, type CueAction} from '../notation/cueAction';
-import {getInstructedShot, type Instruction} from '../notation/instruction';
+import {getAdjacentCueActions, getCueActionKey} from '../notation/cueAction';
+import {getInstructedShot} from '../notation/instruction';
 import {findAdjacentCandidates} from '../search/adjacentCandidates';
+import {getWindowDirection} from '../search/aimSteps';
 import {compareCandidates, type Candidate} from '../search/candidates';
 import {predictSuccess} from '../search/predictSuccess';
 import {
   findPrintableInstruction,
-  getWindowDirection,
+  type Choice,
 } from '../search/printableInstruction';
+import {descendToStep} from '../search/stepDescent';
 import {getErrorSampleSets} from '../skill/errorSamples';
 import {getExecutionErrors} from '../skill/executionErrors';
+import {clampValue} from '../table/clampValue';
 import {
   createAttemptTally,
   type AttemptTally,
@@ -17,32 +20,32 @@ import {
 import type {PlayerContext} from './playerContext';
 import {getExpectedPoints} from './score';
 
-export const T = {
-  initial: 5,
-  climbs: 2,
-  per: 2,
-  fin: 3,
-  screen: 14,
-  prior: 8,
-  expand: 2,
-  total: 56,
-  minPriority: 0.02,
-};
+/** How many attempts a predicted success is worth. */
+export const PREDICTION_SAMPLE_COUNT = 12;
 
-/** An instruction that scores as printed, with the candidate that it came from. */
-export interface Choice {
-  candidate: Candidate;
-  instruction: Instruction;
-}
+/** Every trial is played `firstSampleCount` times, and the best few up to `totalSampleCount`. */
+const SEARCH_BUDGETS = {
+  thorough: {
+    initialTrialCount: 6,
+    climbCount: 5,
+    topTrialCount: 4,
+    firstSampleCount: 12,
+    totalSampleCount: 56,
+  },
+  brief: {
+    initialTrialCount: 3,
+    climbCount: 1,
+    topTrialCount: 2,
+    firstSampleCount: 10,
+    totalSampleCount: 32,
+  },
+};
+export type SearchDepth = keyof typeof SEARCH_BUDGETS;
+const TRIALS_PER_CLIMB = 2;
 
 interface Trial extends Choice {
   tally: AttemptTally;
   value: number;
-}
-
-/** Distinct for every cue action. */
-function getCueActionKey({tipX, tipY, speed}: CueAction): number {
-  return 800 * speed + 20 * tipX + tipY;
 }
 
 export function getPredictedPrior(
@@ -54,9 +57,13 @@ export function getPredictedPrior(
     rate: predictSuccess(
       candidate.errorModel,
       errorScale,
-      getWindowDirection(layout, candidate, instruction.aim),
+      clampValue(
+        getWindowDirection(layout, candidate, instruction.aim),
+        candidate.start,
+        candidate.end,
+      ),
     ),
-    sampleCount: T.prior,
+    sampleCount: PREDICTION_SAMPLE_COUNT,
   };
 }
 
@@ -97,16 +104,10 @@ function createCandidateQueue(context: PlayerContext, candidates: Candidate[]) {
     return choices;
   }
 
-  /** A window can lie between two aim steps, and a neighbouring cue action moves it. */
   function takeFirstChoices(count: number): Choice[] {
-    let choices = takeChoices(count);
-    for (const origin of candidates.slice(0, T.expand)) {
-      if (choices.length === 0 && origin.priority > T.minPriority) {
-        addNeighbors(origin);
-        choices = takeChoices(count);
-      }
-    }
-    return choices;
+    const choices = takeChoices(count);
+    const choice = choices.length === 0 && descendToStep(context, candidates);
+    return choice ? [choice] : choices;
   }
 
   return {addNeighbors, takeChoices, takeFirstChoices};
@@ -125,7 +126,9 @@ export function findBestChoice(
   context: PlayerContext,
   candidates: Candidate[],
   errorScale: number,
-): Choice | undefined {
+  depth: SearchDepth,
+): Trial | undefined {
+  const budget = SEARCH_BUDGETS[depth];
   const {layout, handicap} = context;
   const {selection} = getErrorSampleSets(context.profile);
   const queue = createCandidateQueue(context, candidates);
@@ -155,23 +158,31 @@ export function findBestChoice(
         getExecutionErrors(errorScale, shot, choice.candidate),
         getPredictedPrior(context, choice, errorScale),
       );
-      trials.push(sampleTrial({...choice, tally, value: 0}, 0, T.screen));
+      trials.push(
+        sampleTrial({...choice, tally, value: 0}, 0, budget.firstSampleCount),
+      );
     }
     trials.sort(compareTrials);
   }
 
-  addTrials(queue.takeFirstChoices(T.initial));
+  addTrials(queue.takeFirstChoices(budget.initialTrialCount));
   const origins: Candidate[] = [];
-  for (let step = 0; step < Math.min(T.climbs, trials.length); step++) {
+  for (
+    let step = 0;
+    step < Math.min(budget.climbCount, trials.length);
+    step++
+  ) {
     const {candidate} = trials.find(
       trial => !origins.includes(trial.candidate),
     )!;
     origins.push(candidate);
     queue.addNeighbors(candidate);
-    addTrials(queue.takeChoices(T.per));
+    addTrials(queue.takeChoices(TRIALS_PER_CLIMB));
   }
   return trials
-    .slice(0, T.fin)
-    .map(trial => sampleTrial(trial, T.screen, T.total))
+    .slice(0, budget.topTrialCount)
+    .map(trial =>
+      sampleTrial(trial, budget.firstSampleCount, budget.totalSampleCount),
+    )
     .sort(compareTrials)[0];
 }

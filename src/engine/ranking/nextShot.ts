@@ -10,6 +10,9 @@ const {exp, log, min} = Math;
 /** The three balls of a 4-Ball point are gathered when no two are further apart than this. */
 const GATHERED_MM = 500;
 
+/** Of the turn at the centre of a ball that a rolling half-ball hit makes. */
+const NATURAL_TURN_COSINE = 0.72;
+
 /** The cue ball, the nearer and the farther object ball. `balls` are in the order of BALL_IDS. */
 function getScoringBalls(balls: readonly Point[]): Point[] {
   const cueBall = balls[0];
@@ -58,6 +61,7 @@ export function getLayoutFeatures(
       nearDistance * nearDistance -
       separation * separation) /
     (2 * nearDistance * separation);
+  const naturalTurnError = turnCosine - NATURAL_TURN_COSINE;
   const targetSize = (2 * ballRadius) / separation;
   const alignment = exp(8 * (turnCosine - 1));
   const features = [
@@ -68,9 +72,14 @@ export function getLayoutFeatures(
     log(farDistance / 500),
     logNear * logNear,
     logNear * logSeparation,
+    logSeparation * logSeparation,
+    exp(-separation / 250 - nearDistance / 400),
     targetSize,
     turnCosine,
     turnCosine * turnCosine,
+    turnCosine * turnCosine * turnCosine,
+    exp(-45 * naturalTurnError * naturalTurnError),
+    exp(-11 * turnCosine * turnCosine) * logNear,
     turnCosine * logNear,
     turnCosine * logSeparation,
     alignment,
@@ -81,6 +90,11 @@ export function getLayoutFeatures(
     getCushionNearness(near, 200),
     getCushionNearness(far, 40),
     getCushionNearness(far, 200),
+    getEndGap(cueBall) / tableWidth,
+    getEndGap(near) / tableWidth,
+    getEndGap(far) / tableWidth,
+    getSideGap(near) / tableWidth,
+    getSideGap(far) / tableWidth,
     getCornerNearness(near),
     getCornerNearness(far),
   ];

@@ -16,7 +16,7 @@ const UNEXPLAINED_SUCCESS_MARGIN = 0.03;
 
 /** By how much a next shot must be likelier than the player's usual shot to be called good. */
 const GOOD_NEXT_SHOT_MARGIN: Record<Game, number> = {
-  '3cushion': 0.04,
+  '3cushion': 0.05,
   '4ball': 0.1,
 };
 const BETTER_NEXT_SHOT_MARGIN = 0.05;

@@ -11,7 +11,7 @@ import {findFoul} from '../rules/fouls';
 import {isScoringShot} from '../rules/scoring';
 import {divideRange} from '../search/aimRange';
 import {findBankHits, getDirectHits} from '../search/firstHits';
-import {findNearestStep} from '../search/printableInstruction';
+import {findNearestStep} from '../search/aimSteps';
 import {
   describeInstruction,
   type DescribedShot,

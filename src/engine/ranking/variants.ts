@@ -1,5 +1,6 @@
+import type {Contact} from '../physics/types';
 import type {ScoringShot} from '../skill/describeInstruction';
-import {getDistance} from '../table/dimensions';
+import {getDistance, isCushionName} from '../table/dimensions';
 import {getTurnDegrees, projectOntoSegment} from '../table/geometry';
 import type {Point} from '../table/types';
 
@@ -9,17 +10,43 @@ const MAX_TURN_DEGREES = 20;
 
 /** How far apart two lines may run and still be one line: off the same hit, and otherwise. */
 const SAME_HIT_TOLERANCE_MM = 260;
-const OTHER_HIT_TOLERANCE_MM = 160;
+const OTHER_HIT_TOLERANCE_MM = 120;
 /** A short line is told apart at a smaller distance. */
 const MAX_TOLERANCE_FRACTION = {sameHit: 0.3, otherHit: 0.08};
 /** An extra lap can follow the first one's line. */
 const MAX_LENGTH_DIFFERENCE_MM = 900;
+const CORNER_SPAN_MM = 400;
 
 /** A shot with the cue ball's line up to the point. */
 export interface DrawnShot {
   shot: ScoringShot;
   line: Point[];
   length: number;
+}
+
+/** Whether the contacts agree, with a corner's two cushions in either order. */
+function haveSameContacts(first: Contact[], second: Contact[]): boolean {
+  const isCornerPair = (
+    contacts: Contact[],
+    index: number,
+    otherIndex: number,
+  ) =>
+    isCushionName(contacts[index].target) &&
+    isCushionName(contacts[otherIndex].target) &&
+    getDistance(contacts[index], contacts[otherIndex]) < CORNER_SPAN_MM;
+  return (
+    first.length === second.length &&
+    first.every(
+      ({target}, index) =>
+        target === second[index].target ||
+        [index - 1, index + 1].some(
+          otherIndex =>
+            target === second[otherIndex]?.target &&
+            isCornerPair(first, index, otherIndex) &&
+            isCornerPair(second, index, otherIndex),
+        ),
+    )
+  );
 }
 
 export function createDrawnShot(cueBall: Point, shot: ScoringShot): DrawnShot {
@@ -69,6 +96,9 @@ export function areVariants(first: DrawnShot, second: DrawnShot): boolean {
       ) <= MAX_TURN_DEGREES;
   if (!isAimSimilar) {
     return false;
+  }
+  if (haveSameContacts(first.shot.contacts, second.shot.contacts)) {
+    return true;
   }
   const length = Math.min(first.length, second.length);
   const tolerance =

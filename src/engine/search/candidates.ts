@@ -13,6 +13,7 @@ import {getTechniqueWeight} from '../skill/effort';
 import {getErrorScale, getExecutionErrors} from '../skill/executionErrors';
 import {clampValue} from '../table/clampValue';
 import {getDistance} from '../table/dimensions';
+import {findNearestStep, getWindowDirection} from './aimSteps';
 import {mergeWindows, scanAims, type AimWindow} from './aimWindows';
 import {EXTRA_CUSHION_COUNT} from './cleanPoint';
 import type {FirstHit} from './firstHits';
@@ -33,11 +34,11 @@ export interface Candidate extends TechniqueFeatures, FirstHit {
   errorModel: ErrorModel;
   /** See `getTechniqueWeight`. */
   weight: number;
-  /** The predicted success at the best aim, times `weight`. */
+  /** The predicted success at the best aim step, times `weight`. */
   priority: number;
 }
 
-function createTracePlan(
+export function createTracePlan(
   {layout, objectBallIndices}: SearchContext,
   {firstBallIndex, leadingCushionCount}: FirstHit,
   maxCushionCount: number,
@@ -181,7 +182,13 @@ export function createCandidates(
       predictSuccess(
         candidate.errorModel,
         errorScale,
-        getBestDirection(candidate),
+        isBank
+          ? getBestDirection(candidate)
+          : getWindowDirection(
+              layout,
+              candidate,
+              findNearestStep(layout, hit, getBestDirection(candidate)),
+            ),
       );
     return candidate;
   });

@@ -13,7 +13,7 @@ export interface FirstHit extends AimRange {
 }
 
 const FULL_CIRCLE: AimRange = {start: 0, end: 360};
-const BANK_STEP_DEGREES = 6;
+const BANK_STEP_DEGREES = 9;
 const MIN_BANK_STEP_DEGREES = 0.8;
 
 export function getDirectHit(

@@ -20,7 +20,7 @@ import type {AimRange} from './aimRange';
 import type {AimWindow} from './aimWindows';
 import {scoresAsPrinted} from './cleanPoint';
 import {findBankHits, getDirectHits, type FirstHit} from './firstHits';
-import {findNearestStep} from './printableInstruction';
+import {findNearestStep} from './aimSteps';
 import type {RouteCode} from './routeCode';
 import type {SearchContext} from './searchContext';
 import {sweepAcrossBall} from './sweep';

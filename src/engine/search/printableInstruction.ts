@@ -1,43 +1,25 @@
-import {findNearestBallAim} from '../notation/ballAim';
 import {
   createInstruction,
-  getAimDirection,
   type Aim,
   type Instruction,
 } from '../notation/instruction';
 import {COARSE_STEP_POINTS, findNearestRailAim} from '../notation/railAim';
-import {getTurnDegrees} from '../table/geometry';
-import {BALL_IDS, type TableLayout} from '../table/types';
+import {findNearestStep, getWindowDirection} from './aimSteps';
 import {getBestDirection, type Candidate} from './candidates';
 import {scoresAsPrinted} from './cleanPoint';
-import type {FirstHit} from './firstHits';
 import type {SearchContext} from './searchContext';
+
+/** An instruction that scores as printed, with the candidate that it came from. */
+export interface Choice {
+  candidate: Candidate;
+  instruction: Instruction;
+}
 
 /** Further positions in a window to try, since a kiss or a third ball may block only part of it. */
 const WINDOW_FRACTIONS = [0.3, 0.7, 0.06, 0.94];
 
 /** A window is interpolated, so an aim up to this fraction of its width outside it may score. */
 const WINDOW_MARGIN_FRACTION = 0.15;
-
-/** The aim step for `hit` that is nearest to a direction. */
-export function findNearestStep(
-  layout: TableLayout,
-  {firstBallIndex, leadingCushionCount}: FirstHit,
-  directionDegrees: number,
-): Aim {
-  return leadingCushionCount > 0
-    ? findNearestRailAim(layout, directionDegrees)
-    : findNearestBallAim(layout, BALL_IDS[firstBallIndex], directionDegrees);
-}
-
-/** The direction of `aim`, in the same turn as the candidate's window. */
-export function getWindowDirection(
-  layout: TableLayout,
-  {start}: Candidate,
-  aim: Aim,
-): number {
-  return start + getTurnDegrees(start, getAimDirection(layout, aim));
-}
 
 /** The most central aim step of the candidate's window that scores as printed. */
 export function findPrintableInstruction(

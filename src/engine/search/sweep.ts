@@ -12,6 +12,8 @@ import type {SearchContext} from './searchContext';
 export interface Sweep extends CueAction {
   /** The most cushions before the first ball; 0 aims at the balls themselves. */
   maxLeadingCushionCount: number;
+  /** Limits the distance to the ball aimed at or, for banks, between the object balls. */
+  maxDistanceMm?: number;
 }
 
 interface Resolution {
@@ -27,9 +29,11 @@ const DIRECT_RESOLUTION: Resolution = {
 };
 const BANK_RESOLUTION: Resolution = {minWindowDegrees: 0.15, intervalCount: 5};
 const DEGREES_PER_EXTRA_INTERVAL = 3;
-const MAX_INTERVAL_COUNT = 24;
+const MAX_INTERVAL_COUNT = 32;
 /** Halving stops at this many intervals across the ball, or at about the narrowest window. */
-const MAX_SUBDIVISION_COUNT = 130;
+const MAX_SUBDIVISION_COUNT = 200;
+/** Aims at adjacent object balls are simulated with no halving, so they are this much denser. */
+const SIMULATED_DENSITY = 2;
 
 /** Just under a half turn, so that the outermost aims still touch the ball. */
 const CUT_ANGLE_SPAN_RADIANS = 3.08;
@@ -59,16 +63,34 @@ function getAimsAcrossPair(
   );
 }
 
-/** The further apart the object balls are, the smaller the part of the first that scores from a bank. */
-function getMinBallWidthDegrees({
-  objectBallIndices,
-  positions,
-}: SearchContext): number {
-  const [first, second] = objectBallIndices;
-  return Math.min(
-    1,
-    0.5 + getDistance(positions[first], positions[second]) / 1000,
-  );
+function findSweepHits(
+  context: SearchContext,
+  sweep: Sweep,
+  precision: number,
+): FirstHit[] {
+  const {
+    positions,
+    objectBallIndices: [first, second],
+  } = context;
+  const {maxLeadingCushionCount, maxDistanceMm = Infinity} = sweep;
+  if (maxLeadingCushionCount === 0) {
+    return getDirectHits(context).filter(
+      ({firstBallIndex}) =>
+        getDistance(positions[0], positions[firstBallIndex]) <
+        precision * maxDistanceMm,
+    );
+  }
+  const separation = getDistance(positions[first], positions[second]);
+  // The further apart the object balls are, the smaller the part of the first that scores from a bank.
+  const minBallWidthDegrees = Math.min(1, 0.5 + separation / 1000);
+  return separation < precision * maxDistanceMm
+    ? findBankHits(
+        context,
+        createShot(0, sweep),
+        maxLeadingCushionCount,
+        minBallWidthDegrees / precision,
+      )
+    : [];
 }
 
 function getResolution({leadingCushionCount}: FirstHit): Resolution {
@@ -94,6 +116,9 @@ export function sweepAcrossBall(
   const width = hit.end - hit.start;
   const intervalCount =
     precision *
+    (context.hasAdjacentObjectBalls && hit.leadingCushionCount === 0
+      ? SIMULATED_DENSITY
+      : 1) *
     Math.min(
       MAX_INTERVAL_COUNT,
       resolution.intervalCount + Math.round(width / DEGREES_PER_EXTRA_INTERVAL),
@@ -127,18 +152,8 @@ export function runSweep(
   sweep: Sweep,
   precision: number,
 ): Candidate[] {
-  const {maxLeadingCushionCount} = sweep;
   const shot = createShot(0, sweep);
-  const hits =
-    maxLeadingCushionCount > 0
-      ? findBankHits(
-          context,
-          shot,
-          maxLeadingCushionCount,
-          getMinBallWidthDegrees(context) / precision,
-        )
-      : getDirectHits(context);
-  return hits.flatMap(hit =>
+  return findSweepHits(context, sweep, precision).flatMap(hit =>
     createCandidates(
       context,
       handicap,

@@ -10,15 +10,10 @@ import {getElevationDegrees, type Obstacle} from './cueClearance';
 const MAX_LEVEL_ELEVATION_DEGREES = 20;
 const MAX_ELEVATION_DEGREES = 50;
 
-/** The tip meets the cue ball again when all three limits of a row are passed. */
-const DOUBLE_HIT_LIMITS = [
-  {minGapMm: 10, maxThickness: 1 / 3, maxMetersPerSecond: 0},
-  {
-    minGapMm: 40,
-    maxThickness: 1 / 2,
-    maxMetersPerSecond: getSpeedMetersPerSecond(2),
-  },
-];
+/** The tip meets the cue ball again after a thick hit at a close gap, or a thick and firm one at a near gap. */
+const CLOSE_GAP_MM = 10;
+const NEAR_GAP_MM = 40;
+const MAX_SOFT_METERS_PER_SECOND = getSpeedMetersPerSecond(2);
 const THICKNESS_TOLERANCE = 1e-6;
 
 function isDoubleHit(
@@ -27,6 +22,17 @@ function isDoubleHit(
   shot: Shot,
 ): boolean {
   const contactDistance = (ballId ? 2 : 1) * BALL_RADIUS[game];
+  const gap = distance - contactDistance;
+  const maxThickness =
+    gap <= CLOSE_GAP_MM
+      ? 1 / 3
+      : gap <= NEAR_GAP_MM &&
+          shot.speedMetersPerSecond > MAX_SOFT_METERS_PER_SECOND
+        ? 1 / 2
+        : 1;
+  if (maxThickness === 1) {
+    return false;
+  }
   const aim = getUnitVector(shot.directionDegrees);
   // A cushion counts as a ball that is met at the same angle to its normal.
   const cutSine =
@@ -34,12 +40,7 @@ function isDoubleHit(
     (ballId ? distance / contactDistance : 1);
   return (
     getDotProduct(aim, direction) > 0 &&
-    DOUBLE_HIT_LIMITS.some(
-      limits =>
-        distance - contactDistance <= limits.minGapMm &&
-        1 - cutSine > limits.maxThickness + THICKNESS_TOLERANCE &&
-        shot.speedMetersPerSecond > limits.maxMetersPerSecond,
-    )
+    1 - cutSine > maxThickness + THICKNESS_TOLERANCE
   );
 }
 

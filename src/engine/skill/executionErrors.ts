@@ -4,7 +4,7 @@ import type {Shot} from '../physics/types';
 import {DEGREES_PER_RADIAN} from '../table/geometry';
 import type {Game} from '../table/types';
 import type {TechniqueFeatures} from './difficulty';
-import {getEquivalentThreeCushionHandicap} from './handicapScale';
+import {getAverageForHandicap} from './handicapScale';
 import {MODEL_PARAMETERS} from './modelParameters';
 
 /** Standard deviations of a player's execution, in the units of Shot. */
@@ -15,7 +15,8 @@ export interface ExecutionErrors {
   tipOffset: number;
 }
 
-const REFERENCE_HANDICAP = 20;
+/** The average of a 3-Cushion 20 and of a 4-Ball 200. */
+const REFERENCE_AVERAGE = 0.8;
 
 // The errors at a scale of 1.
 const AIM_ERROR_DEGREES = 0.18;
@@ -36,29 +37,26 @@ const MAX_TIP_ERROR_BALL_RADII = 0.15;
 
 export type RouteClass = keyof typeof MODEL_PARAMETERS.routeErrorFactors;
 
-/** The outside angle and the short 4-Ball caroms have no class. */
-const PATTERN_CLASSES: Partial<Record<ShotPattern, RouteClass>> = {
-  sideAngle: 'sideAngle',
-  insideAngle: 'insideAngle',
-  biasAngle: 'biasAngle',
-  doubleRail: 'rare',
-  doubleCushion: 'rare',
-  reverse: 'rare',
-  crossTable: 'rare',
-  curveBack: 'rare',
-};
+/** Players know the outside, side and bias angles and the short 4-Ball caroms better. */
+const UNFAMILIAR_PATTERNS: ShotPattern[] = [
+  'insideAngle',
+  'doubleRail',
+  'doubleCushion',
+  'reverse',
+  'crossTable',
+  'curveBack',
+];
 
 export function getRouteClass({
   side,
   shotPattern,
-  isTwiceAround,
 }: ShotDescription): RouteClass | undefined {
   if (side === 'none') {
     return 'bank';
   }
-  return isTwiceAround
-    ? 'twiceAround'
-    : shotPattern && PATTERN_CLASSES[shotPattern];
+  return shotPattern && UNFAMILIAR_PATTERNS.includes(shotPattern)
+    ? 'unfamiliar'
+    : undefined;
 }
 
 /** The factor on every execution error of a player on a route. */
@@ -66,12 +64,18 @@ export function getErrorScale(
   game: Game,
   handicap: number,
   routeClass?: RouteClass,
-  {errorScale, errorScaleExponent, routeErrorFactors} = MODEL_PARAMETERS,
+  {
+    errorScale,
+    errorScaleExponent,
+    fourBallErrorFactor,
+    routeErrorFactors,
+  } = MODEL_PARAMETERS,
 ): number {
   return (
     errorScale *
-    (REFERENCE_HANDICAP / getEquivalentThreeCushionHandicap(game, handicap)) **
+    (REFERENCE_AVERAGE / getAverageForHandicap(game, handicap)) **
       errorScaleExponent *
+    (game === '4ball' ? fourBallErrorFactor : 1) *
     (routeClass ? routeErrorFactors[routeClass] : 1)
   );
 }

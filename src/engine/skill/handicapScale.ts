@@ -12,9 +12,6 @@ export const HANDICAP_PER_AVERAGE: Record<Game, number> = {
   '4ball': 250,
 };
 
-/** 4-Ball players of 200, 300 and 500 are as accurate as 3-Cushion players of about 6, 10 and 15. */
-const THREE_CUSHION_PER_FOUR_BALL_HANDICAP = 0.031;
-
 /** Points per inning. */
 export function getAverageForHandicap(game: Game, handicap: number): number {
   return handicap / HANDICAP_PER_AVERAGE[game];
@@ -24,14 +21,4 @@ export function getAverageForHandicap(game: Game, handicap: number): number {
 export function getTypicalSuccess(game: Game, handicap: number): number {
   const average = getAverageForHandicap(game, handicap);
   return average / (1 + average);
-}
-
-/** The 3-Cushion handicap of an equally accurate player. */
-export function getEquivalentThreeCushionHandicap(
-  game: Game,
-  handicap: number,
-): number {
-  return game === '4ball'
-    ? handicap * THREE_CUSHION_PER_FOUR_BALL_HANDICAP
-    : handicap;
 }

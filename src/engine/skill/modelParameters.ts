@@ -1,29 +1,24 @@
 /** The free parameters of the advice. `npm run fit:advice` estimates those of the first group. */
 export const MODEL_PARAMETERS = {
-  /** The factor on the execution errors of a 3-Cushion 20 on an outside angle. */
-  errorScale: 0.68,
+  /** The factor on the execution errors of a 3-Cushion 20. */
+  errorScale: 0.65,
   /** The errors fall with this power of the handicap. */
-  errorScaleExponent: 0.75,
+  errorScaleExponent: 0.76,
+  /** The errors of a 4-Ball player, relative to those of a 3-Cushion player with the same average. */
+  fourBallErrorFactor: 2.49,
   /** Further factors on the errors, for routes that players know less well. */
-  routeErrorFactors: {
-    sideAngle: 1,
-    insideAngle: 1.2,
-    biasAngle: 1.1,
-    twiceAround: 1,
-    bank: 1.5,
-    rare: 2,
-  },
+  routeErrorFactors: {unfamiliar: 1.3, bank: 1.92},
 
   /** Relative standard deviations of a table's constants about its profile's. */
   tableDeviations: {
-    cushionRestitution: 0.015,
-    cushionFriction: 0.07,
-    slidingFriction: 0.07,
+    cushionRestitution: 0.02,
+    cushionFriction: 0.08,
+    slidingFriction: 0.08,
     ballFriction: 0.15,
     rollingDeceleration: 0.08,
   },
   /** The factor on those deviations once the table is calibrated. */
-  calibratedDeviationFactor: 0.5,
+  calibratedDeviationFactor: 0.7,
   /** The factor on the errors of a shot with a raised cue. */
   raisedCueErrorFactor: 1.6,
   /** The factor on a path's score in each difficulty band. */
@@ -31,8 +26,8 @@ export const MODEL_PARAMETERS = {
   /** The fraction of success that one unit must gain to be advised, among one route's cue actions. */
   effortCosts: {
     speedLevel: {'3cushion': 0.04, '4ball': 0.08},
-    sideTip: 0.04,
-    lowTip: 0.08,
-    extremeTip: 0.2,
+    sideTip: 0.03,
+    lowTip: 0.05,
+    extremeTip: 0.1,
   },
 };

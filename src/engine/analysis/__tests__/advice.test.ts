@@ -1,0 +1,146 @@
+import {mean} from 'simple-statistics';
+import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
+import {getTopPaths} from '../../../../scripts/evaluate/evaluationInputs';
+import {
+  hasMirroredAdvice,
+  hasRepeatedShot,
+  hasUnexplainedOrder,
+} from '../../../../scripts/evaluate/order';
+import {
+  generateObstructedLayouts,
+  scoresInEveryLanguage,
+} from '../../../../scripts/evaluate/printedAdvice';
+import {getShownRisks} from '../../ranking/reasons';
+import {getScore} from '../../ranking/score';
+import {getDistance} from '../../table/dimensions';
+import {getStartingBalls} from '../../table/startingSpots';
+import {GAMES} from '../../table/types';
+import {analyzeLayout, completeAnalysis} from '../analyzeLayout';
+import {createAnalysis} from '../createAnalysis';
+import {rateShot} from '../singleShot';
+import {createRequest, generateRequests, getTargets} from './analysisFixtures';
+
+const findPaths = (...parameters) =>
+  analyzeLayout(createRequest(...parameters)).paths;
+
+describe.each(GAMES)('%s', game => {
+  const layouts = [
+    {game, tableSize: 'small', balls: getStartingBalls(game, 'small')},
+    ...generateLayouts(game, 5, 14),
+  ];
+
+  test('the top five are refined, distinct and in an explained order', () => {
+    for (const layout of layouts) {
+      const paths = getTopPaths(layout);
+      expect(paths.filter(path => !path.isRefined)).toEqual([]);
+      expect(hasRepeatedShot(paths)).toBe(false);
+      expect(hasUnexplainedOrder(paths)).toBe(false);
+    }
+  });
+
+  test('a mirrored layout gets mirrored advice', () => {
+    expect(
+      layouts.filter(
+        (layout, index) =>
+          !hasMirroredAdvice(layout, {x: index % 3 > 0, y: index % 3 < 2}),
+      ),
+    ).toEqual([]);
+  });
+
+  test('a cue can play every path of an obstructed cue ball', () => {
+    const results = generateObstructedLayouts(game, 10, 15).flatMap(layout =>
+      getTopPaths(layout).map(path => scoresInEveryLanguage(layout, path)),
+    );
+    expect(results.length).toBeGreaterThan(25);
+    expect(results).not.toContain(false);
+  });
+});
+
+test('refining further rows improves their instructions and gives them the full estimate', () => {
+  const gains = generateRequests(3, 16).flatMap(request => {
+    const analysis = createAnalysis(request);
+    const roughPaths = completeAnalysis(analysis)
+      .paths.slice(5, 10)
+      .filter(path => !path.isRefined);
+    const findRoutes = paths =>
+      roughPaths.map(({routeKey}) =>
+        paths.find(path => path.routeKey === routeKey),
+      );
+    analysis.refinePaths(findRoutes);
+    const getTrueScore = path =>
+      getScore(request.layout.game, request.handicap, rateShot(request, path));
+    return findRoutes(completeAnalysis(analysis).paths).map((path, index) => {
+      expect(path).toMatchObject({
+        isRefined: true,
+        rating: rateShot(request, path),
+      });
+      return getTrueScore(path) - getTrueScore(roughPaths[index]);
+    });
+  });
+  expect(mean(gains)).toBeGreaterThan(0);
+});
+
+test('the textbook double rail leads', () => {
+  const [best] = findPaths('large', '1900,1050 2200,1365 2180,1295', 20);
+  expect(getTargets(best).slice(0, 3)).toEqual(['top', 'right', 'top']);
+  expect(getShownRisks(best.rating)).toEqual([]);
+});
+
+test('the best success does not fall as the handicap rises', () => {
+  const [lower, higher] = [17, 20].map(
+    handicap =>
+      findPaths('large', '2754,226 2712,1272 2679,232', handicap)[0].rating
+        .successEst,
+  );
+  expect(higher).toBeGreaterThan(lower);
+});
+
+test('banks on one line are one row', () => {
+  const rowRanks = findPaths('large', '178,78 2130,78 2077,142', 20)
+    .filter(path =>
+      /^(bottom,left|left,bottom),top,right/.test(getTargets(path).join()),
+    )
+    .map(({rank, variantOfRank}) => variantOfRank ?? rank);
+  expect(new Set(rowRanks)).toEqual(new Set([1]));
+});
+
+test('a soft shot keeps gathered balls together', () => {
+  const [{speed, finalBalls, nextShotNote}] = findPaths(
+    'small',
+    '1138,129 1224,49 2142,918 1242,125',
+    250,
+  );
+  const [cueBall, firstRed, , secondRed] = finalBalls;
+  expect(speed).toBeLessThan(1);
+  expect(nextShotNote).toBeDefined();
+  expect(
+    Math.max(
+      getDistance(cueBall, firstRed),
+      getDistance(cueBall, secondRed),
+      getDistance(firstRed, secondRed),
+    ),
+  ).toBeLessThan(350);
+});
+
+test('reds that touch are played directly', () => {
+  const [best] = findPaths('large', '600,700 800,740 2000,300 800,674.5', 200);
+  expect(best.cushions).toEqual([]);
+  expect(best.rating.successEst).toBeGreaterThan(0.85);
+});
+
+test('a calibrated table gives higher estimates', () => {
+  const request = createRequest('large', '900,400 2000,900 500,1100', 40);
+  const paths = analyzeLayout(request).paths.slice(0, 5);
+  const calibratedRequest = {
+    ...request,
+    profile: {...request.profile, isCalibrated: true},
+  };
+  expect(
+    mean(
+      paths.map(
+        path =>
+          rateShot(calibratedRequest, path).successEst - path.rating.successEst,
+      ),
+    ),
+  ).toBeGreaterThan(0);
+});
