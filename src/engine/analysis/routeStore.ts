@@ -65,6 +65,7 @@ export function createRouteStore({
     ) {
       entries.set(routeKey, {
         ...createDrawnShot(cueBall, path),
+        shot: path,
         score,
         isPinned: isSeedPath(path),
         isPreview,
