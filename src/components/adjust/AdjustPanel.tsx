@@ -16,7 +16,7 @@ import {useAnnouncement} from '../ui/useAnnouncement';
 import {useTapGuard} from '../ui/useTapGuard';
 import {AimControl} from './AimControl';
 import {CONTROL_NAMES, type ControlName} from './controlProps';
-import {useDraft, type EditedShot} from './draftStore';
+import {useDebouncedDraft, useDraft, type EditedShot} from './draftStore';
 import {SpeedControl} from './SpeedControl';
 import {TipControl} from './TipControl';
 import type {ShotEditor} from './useShotEditor';
@@ -104,37 +104,22 @@ function OutcomeLine({
   );
 }
 
-function ActiveControl({
-  layout,
-  editor,
-  controlName,
-  isTrial,
-  correctionText,
-}: AdjustPanelProps) {
+function Hint({layout, editor, controlName, correctionText}: AdjustPanelProps) {
   const t = useTranslation();
-  const draft = useDraft(editor.draftStore);
-  const shot = draft ?? editor.shot;
+  const draft = useDebouncedDraft(editor.draftStore);
   const correction = !draft && correctionText;
-  const Control = CONTROLS[controlName];
   return (
-    <>
-      <Control
-        layout={layout}
-        editor={editor}
-        shot={shot}
-        hasScoringMarks={!isTrial}
-      />
-      <View style={styles.hint}>
-        <AdviceText
-          size="caption"
-          color={correction ? 'text' : 'textSecondary'}
-          bold={Boolean(correction)}
-          centered
-          compact>
-          {correction || describeUnit(t, layout, controlName, shot)}
-        </AdviceText>
-      </View>
-    </>
+    <View style={styles.hint}>
+      <AdviceText
+        size="caption"
+        color={correction ? 'text' : 'textSecondary'}
+        bold={Boolean(correction)}
+        centered
+        compact>
+        {correction ||
+          describeUnit(t, layout, controlName, draft ?? editor.shot)}
+      </AdviceText>
+    </View>
   );
 }
 
@@ -143,12 +128,15 @@ export function AdjustPanel(props: AdjustPanelProps) {
   const t = useTranslation();
   const {
     layout,
-    editor: {shot},
+    editor,
+    isTrial,
     controlName,
     onControlChange,
     hasTabs,
     isConcealed,
   } = props;
+  const {shot} = editor;
+  const Control = CONTROLS[controlName];
   useTapGuard();
   const instructionText = getInstructionText(t, layout, {
     ...shot,
@@ -185,7 +173,8 @@ export function AdjustPanel(props: AdjustPanelProps) {
         />
       </View>
       {hasTabs && <OutcomeLine {...props} />}
-      <ActiveControl {...props} />
+      <Control layout={layout} editor={editor} hasScoringMarks={!isTrial} />
+      <Hint {...props} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import {useMemo, useState} from 'react';
+import {useMemo, useState, useSyncExternalStore, type ReactNode} from 'react';
 import Svg from 'react-native-svg';
 import {
   AIM_RANGE_STEPS,
@@ -20,10 +20,12 @@ import {IconButton} from '../ui/IconButton';
 import {
   AIM_STEPS,
   AIM_TRACK_HEIGHT_POINTS,
+  AimThumb,
   AimTrack,
   getStepWidth,
 } from './AimTrack';
 import type {ControlProps} from './controlProps';
+import {useDebouncedDraft} from './draftStore';
 import {DragSurface} from './DragSurface';
 import {RailView} from './RailView';
 import {SliderFrame} from './SliderFrame';
@@ -87,16 +89,30 @@ function useAimButtons({layout, editor}: ControlProps) {
   }, [layout, editor, t]);
 }
 
+interface LatestStepProps extends Pick<ControlProps, 'editor'> {
+  getStep: (aim: Aim) => number;
+  children: (step: number) => ReactNode;
+}
+
+/** Like `LatestShot`, but it renders only when the step changes. */
+function LatestStep({editor, getStep, children}: LatestStepProps) {
+  return children(
+    useSyncExternalStore(editor.draftStore.subscribe, () =>
+      getStep(editor.getLatestShot().aim),
+    ),
+  );
+}
+
 /** Slides the cue ball across the object ball, or the aim along a rail. */
 export function AimControl(props: ControlProps) {
   const t = useTranslation();
-  const {layout, editor, shot} = props;
-  const {aim, tipX, tipY, speed} = shot;
+  const {layout, editor} = props;
+  const {aim, railScale, tipX, tipY, speed} =
+    useDebouncedDraft(editor.draftStore) ?? editor.shot;
   const committedCenter = useRangeCenter(editor.shot.aim);
   const center = isWithinSteps(committedCenter, aim, AIM_RANGE_STEPS)
     ? committedCenter
     : getRangeCenter(aim);
-  const step = countAimSteps(center, aim)!;
   const candidates = useMemo(
     () =>
       AIM_STEPS.flatMap(
@@ -117,41 +133,58 @@ export function AimControl(props: ControlProps) {
     }
   }
 
+  /** A drag on the table can leave the range, which follows only when the finger pauses. */
+  function getStep(currentAim: Aim): number {
+    return clampValue(
+      countAimSteps(center, currentAim) ?? countAimSteps(center, aim)!,
+      -AIM_RANGE_STEPS,
+      AIM_RANGE_STEPS,
+    );
+  }
+
   function renderPicture({width, height}: Size) {
-    return aim.kind === 'ball' ? (
+    const origin = aim.kind === 'ball' ? [-width / 2, -height / 2] : [0, 0];
+    return (
       <Svg
         width={width}
         height={height}
-        viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-        <OverlappingBalls
-          cueColor={layout.cueColor}
-          aim={aim}
-          radius={Math.min(width / 6, 0.47 * height)}
-        />
-      </Svg>
-    ) : (
-      <Svg width={width} height={height} viewBox={`0 0 ${width} ${height}`}>
-        <RailView
-          layout={layout}
-          center={center}
-          railScale={shot.railScale!}
-          width={width}
-          height={height}
-          step={step}
-        />
+        viewBox={[...origin, width, height].join(' ')}>
+        <LatestStep editor={editor} getStep={getStep}>
+          {step =>
+            aim.kind === 'ball' ? (
+              <OverlappingBalls
+                cueColor={layout.cueColor}
+                aim={{...aim, offset: step}}
+                radius={Math.min(width / 6, 0.47 * height)}
+              />
+            ) : (
+              <RailView
+                layout={layout}
+                center={center}
+                railScale={railScale!}
+                width={width}
+                height={height}
+                step={step}
+              />
+            )
+          }
+        </LatestStep>
       </Svg>
     );
   }
 
   return (
-    <SliderFrame valueText={describeAim(t, shot)} {...useAimButtons(props)}>
+    <SliderFrame
+      editor={editor}
+      describeValue={shot => describeAim(t, shot)}
+      {...useAimButtons(props)}>
       {({width, height}) => (
         <DragSurface
           size={{width, height}}
-          beginDrag={() =>
-            ({x}) =>
-              previewStep(step - x / getStepWidth(width))
-            }
+          beginDrag={() => {
+            const startStep = getStep(editor.getLatestShot().aim);
+            return ({x}) => previewStep(startStep - x / getStepWidth(width));
+          }}
           onTap={({x}) => previewStep((width / 2 - x) / getStepWidth(width))}
           onRelease={editor.commitDraft}>
           {renderPicture({
@@ -161,9 +194,11 @@ export function AimControl(props: ControlProps) {
           <AimTrack
             width={width}
             center={center}
-            step={step}
-            scoringInstructions={scoringInstructions}
-          />
+            scoringInstructions={scoringInstructions}>
+            <LatestStep editor={editor} getStep={getStep}>
+              {step => <AimThumb step={step} width={width} />}
+            </LatestStep>
+          </AimTrack>
         </DragSurface>
       )}
     </SliderFrame>

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {AIM_RANGE_STEPS, countAimSteps} from '@/domain/adjust/aimSteps';
 import type {Aim, Instruction} from '@/engine/notation/instruction';
@@ -68,17 +68,22 @@ const TrackMarks = memo(function TrackMarksComponent({
   );
 });
 
-/** The steps around `center`, with those that score in green and a thumb at `step`. */
-export function AimTrack({
-  step,
-  ...marksProps
-}: TrackMarksProps & {step: number}) {
+export function AimThumb({step, width}: {step: number; width: number}) {
   const styles = useStyles();
-  const translateX = getStepX(step, marksProps.width) - THUMB_WIDTH_POINTS / 2;
+  const translateX = getStepX(step, width) - THUMB_WIDTH_POINTS / 2;
+  return <View style={[styles.thumb, {transform: [{translateX}]}]} />;
+}
+
+/** The steps around `center`, with those that score in green. `children` is the thumb. */
+export function AimTrack({
+  children,
+  ...marksProps
+}: TrackMarksProps & {children: ReactNode}) {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       <TrackMarks {...marksProps} />
-      <View style={[styles.thumb, {transform: [{translateX}]}]} />
+      {children}
     </View>
   );
 }

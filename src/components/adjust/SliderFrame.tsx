@@ -3,34 +3,43 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '@/theme/tokens';
 import {AdviceText} from '../advice/AdviceText';
 import {MeasuredArea} from '../ui/MeasuredArea';
+import type {EditedShot} from './draftStore';
+import {LatestShot} from './LatestShot';
+import type {ShotEditor} from './useShotEditor';
 
 interface SliderFrameProps extends Pick<
   ComponentProps<typeof MeasuredArea>,
   'children'
 > {
-  valueText: string;
+  editor: ShotEditor;
+  describeValue: (shot: EditedShot) => string;
   leftButtons: ReactNode;
   rightButtons: ReactNode;
 }
 
 /** The layout of a horizontal control: its value above its picture, between its step buttons. */
 export function SliderFrame({
-  valueText,
+  editor,
+  describeValue,
   leftButtons,
   rightButtons,
   children,
 }: SliderFrameProps) {
   return (
     <>
-      <AdviceText
-        testID="control-value"
-        size="small"
-        bold
-        centered
-        numberOfLines={1}
-        allowFontScaling={false}>
-        {valueText}
-      </AdviceText>
+      <LatestShot editor={editor}>
+        {shot => (
+          <AdviceText
+            testID="control-value"
+            size="small"
+            bold
+            centered
+            numberOfLines={1}
+            allowFontScaling={false}>
+            {describeValue(shot)}
+          </AdviceText>
+        )}
+      </LatestShot>
       <View style={styles.row}>
         <View style={styles.buttons}>{leftButtons}</View>
         <MeasuredArea>{children}</MeasuredArea>

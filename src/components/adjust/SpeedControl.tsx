@@ -12,6 +12,7 @@ import {AppText} from '../ui/AppText';
 import {IconButton} from '../ui/IconButton';
 import type {ControlProps} from './controlProps';
 import {DragSurface} from './DragSurface';
+import {LatestShot} from './LatestShot';
 import {SliderFrame} from './SliderFrame';
 import {useScoringInstructions} from './useScoringInstructions';
 
@@ -61,8 +62,8 @@ const LevelBar = memo(function LevelBarComponent({
 export function SpeedControl(props: ControlProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const {layout, editor, shot} = props;
-  const {aim, tipX, tipY} = shot;
+  const {layout, editor} = props;
+  const {aim, tipX, tipY} = editor.shot;
   const levels = SPEED_LEVELS[layout.game];
   const candidates = useMemo(
     () => levels.map(speed => ({aim, tipX, tipY, speed})),
@@ -96,7 +97,8 @@ export function SpeedControl(props: ControlProps) {
 
   return (
     <SliderFrame
-      valueText={describeSpeed(t, layout, shot)}
+      editor={editor}
+      describeValue={shot => describeSpeed(t, layout, shot)}
       leftButtons={leftButtons}
       rightButtons={rightButtons}>
       {size => {
@@ -114,16 +116,20 @@ export function SpeedControl(props: ControlProps) {
             onTap={({x}) => previewLevelAt(x)}
             onRelease={editor.commitDraft}>
             <View style={styles.levels}>
-              {levels.map(level => (
-                <LevelBar
-                  key={level}
-                  level={level}
-                  isFilled={level <= shot.speed}
-                  isScoring={scoringInstructions.some(
-                    ({speed}) => speed === level,
-                  )}
-                />
-              ))}
+              <LatestShot editor={editor}>
+                {shot =>
+                  levels.map(level => (
+                    <LevelBar
+                      key={level}
+                      level={level}
+                      isFilled={level <= shot.speed}
+                      isScoring={scoringInstructions.some(
+                        ({speed}) => speed === level,
+                      )}
+                    />
+                  ))
+                }
+              </LatestShot>
             </View>
           </DragSurface>
         );

@@ -15,6 +15,7 @@ import {
   TIP_STEP,
   type TipPosition,
 } from '@/engine/notation/cueAction';
+import type {Point} from '@/engine/table/types';
 import {describeTip} from '@/i18n/advice/describeCueAction';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
@@ -26,6 +27,7 @@ import {IconButton} from '../ui/IconButton';
 import {MeasuredArea} from '../ui/MeasuredArea';
 import type {ControlProps} from './controlProps';
 import {DragSurface} from './DragSurface';
+import {LatestShot} from './LatestShot';
 import {useScoringInstructions} from './useScoringInstructions';
 
 /** Larger than a tip is drawn, so that each step is easy to select. */
@@ -111,8 +113,8 @@ const TipButtons = memo(function TipButtonsComponent({
 export function TipControl(props: ControlProps) {
   const t = useTranslation();
   const {colors} = useTheme();
-  const {layout, editor, shot} = props;
-  const {aim, speed} = shot;
+  const {layout, editor} = props;
+  const {aim, speed} = editor.shot;
   const candidates = useMemo(
     () => TIP_POSITIONS.map(tip => ({...tip, aim, speed})),
     [aim, speed],
@@ -123,6 +125,15 @@ export function TipControl(props: ControlProps) {
     editor.previewChange(
       findNearestCueAction(layout.game, createShot(0, {tipX, tipY, speed})),
     );
+  }
+
+  function beginDrag() {
+    const {tipX, tipY} = editor.getLatestShot();
+    return ({x, y}: Point) =>
+      previewTip(
+        tipX + x / DRAG_POINTS_PER_TIP,
+        tipY - y / DRAG_POINTS_PER_TIP,
+      );
   }
 
   return (
@@ -136,13 +147,7 @@ export function TipControl(props: ControlProps) {
           return (
             <DragSurface
               size={size}
-              beginDrag={() =>
-                ({x, y}) =>
-                  previewTip(
-                    shot.tipX + x / DRAG_POINTS_PER_TIP,
-                    shot.tipY - y / DRAG_POINTS_PER_TIP,
-                  )
-                }
+              beginDrag={beginDrag}
               onTap={({x, y}) => previewTip(toTips(x), -toTips(y))}
               onRelease={editor.commitDraft}>
               <Svg {...size} viewBox={VIEW_BOX}>
@@ -150,13 +155,17 @@ export function TipControl(props: ControlProps) {
                   cueColor={layout.cueColor}
                   scoringTips={scoringTips}
                 />
-                <Circle
-                  {...getCircleCenter(shot)}
-                  r={3.4}
-                  fill={colors.accent}
-                  stroke={colors.text}
-                  strokeWidth={0.8}
-                />
+                <LatestShot editor={editor}>
+                  {shot => (
+                    <Circle
+                      {...getCircleCenter(shot)}
+                      r={3.4}
+                      fill={colors.accent}
+                      stroke={colors.text}
+                      strokeWidth={0.8}
+                    />
+                  )}
+                </LatestShot>
               </Svg>
             </DragSurface>
           );
@@ -164,14 +173,18 @@ export function TipControl(props: ControlProps) {
       </MeasuredArea>
       <View style={styles.side}>
         <View style={styles.value}>
-          <AdviceText
-            testID="control-value"
-            size="small"
-            bold
-            centered
-            allowFontScaling={false}>
-            {describeTip(t, shot)}
-          </AdviceText>
+          <LatestShot editor={editor}>
+            {shot => (
+              <AdviceText
+                testID="control-value"
+                size="small"
+                bold
+                centered
+                allowFontScaling={false}>
+                {describeTip(t, shot)}
+              </AdviceText>
+            )}
+          </LatestShot>
         </View>
         <TipButtons editor={editor} />
       </View>

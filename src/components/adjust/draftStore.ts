@@ -1,6 +1,13 @@
-import {useSyncExternalStore} from 'react';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import type {ShotRating} from '@/engine';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
+
+const DEBOUNCE_MILLISECONDS = 300;
 
 /** It has a rating once it is committed, if it scores. */
 export type EditedShot = DescribedShot & {rating?: ShotRating};
@@ -31,4 +38,31 @@ export function useDraft({
   getDraft,
 }: DraftStore): EditedShot | undefined {
   return useSyncExternalStore(subscribe, getDraft);
+}
+
+/** The draft as it was when the finger last paused, for views that are too expensive to render at each step. */
+export function useDebouncedDraft({
+  subscribe,
+  getDraft,
+}: DraftStore): EditedShot | undefined {
+  const [draft, setDraft] = useState<EditedShot>();
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = subscribe(() => {
+      clearTimeout(timeout);
+      if (getDraft()) {
+        timeout = setTimeout(
+          () => startTransition(() => setDraft(getDraft())),
+          DEBOUNCE_MILLISECONDS,
+        );
+      } else {
+        setDraft(undefined);
+      }
+    });
+    return () => {
+      clearTimeout(timeout);
+      unsubscribe();
+    };
+  }, [subscribe, getDraft]);
+  return draft;
 }

@@ -7,9 +7,10 @@ const NO_INSTRUCTIONS: Instruction[] = [];
 
 /** Those of `candidates` that score. They are simulated in a deferred render, and are empty until then. */
 export function useScoringInstructions(
-  {layout, shot: {profile}, hasScoringMarks}: ControlProps,
+  {layout, editor, hasScoringMarks}: ControlProps,
   candidates: Instruction[],
 ): Instruction[] {
+  const {profile} = editor.shot;
   const deferredCandidates = useDeferredValue(
     hasScoringMarks ? candidates : NO_INSTRUCTIONS,
     NO_INSTRUCTIONS,

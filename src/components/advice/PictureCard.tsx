@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import {useId, type ReactNode} from 'react';
+import {memo, useId, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import Svg, {Circle, type CircleProps} from 'react-native-svg';
 import type {Size} from '@/domain/diagram/geometry';
@@ -21,14 +21,16 @@ const BALL_BOX_UNITS = {
   height: 2 * PICTURE_RADIUS_UNITS,
 };
 
-export function PictureBall({
+const MemoizedGradient = memo(BallGradient);
+
+export const PictureBall = memo(function PictureBallComponent({
   color,
   ...circleProps
 }: {color: BallColor} & Omit<CircleProps, 'color'>) {
   const gradientId = useId();
   return (
     <>
-      <BallGradient id={gradientId} color={color} />
+      <MemoizedGradient id={gradientId} color={color} />
       <Circle
         r={PICTURE_RADIUS_UNITS}
         fill={`url(#${gradientId})`}
@@ -36,7 +38,7 @@ export function PictureBall({
       />
     </>
   );
-}
+});
 
 interface PictureCanvasProps {
   /** The picture's extent about its origin; by default one ball. */

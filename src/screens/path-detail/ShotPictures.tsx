@@ -1,9 +1,6 @@
-import {useSyncExternalStore} from 'react';
 import {View} from 'react-native';
-import {
-  CONTROL_NAMES,
-  type ControlName,
-} from '@/components/adjust/controlProps';
+import {type ControlName} from '@/components/adjust/controlProps';
+import {useDebouncedDraft} from '@/components/adjust/draftStore';
 import {HitPicture} from '@/components/advice/HitPicture';
 import {LiveSpin} from '@/components/advice/LiveSpin';
 import {SpeedMeter} from '@/components/advice/SpeedMeter';
@@ -18,56 +15,46 @@ interface ShotPicturesProps {
   areCaptionsHidden?: boolean;
 }
 
-function ShotPicture({
-  name,
+/** The hit, tip and speed, each of which opens its control, and the live spin. */
+export function ShotPictures({
   viewModel,
   direction,
   areCaptionsHidden,
-}: ShotPicturesProps & {name: ControlName}) {
+}: ShotPicturesProps) {
   const styles = useStyles();
-  const {layout, controlName, openControl, editor, playback} = viewModel;
-  const isSelected = name === controlName;
-  // Only the open control's picture renders during a drag.
-  const {subscribe, getDraft} = editor.draftStore;
-  const shot =
-    useSyncExternalStore(subscribe, () =>
-      isSelected ? getDraft() : undefined,
-    ) ?? playback.scene.path;
-  const options = {
-    isSelected,
+  const {
+    layout,
+    controlName,
+    openControl,
+    editor,
+    playback: {scene},
+  } = viewModel;
+  const shot = useDebouncedDraft(editor.draftStore) ?? scene.path;
+  const getOptions = (
+    name: ControlName,
+    columnStyle = styles.columnPicture,
+  ) => ({
+    isSelected: name === controlName,
     isCaptionHidden: areCaptionsHidden,
-    onPress: () => openControl(isSelected ? undefined : name),
-    style: direction === 'column' ? styles.columnPicture : undefined,
-  };
-  switch (name) {
-    case 'hit':
-      return <HitPicture {...options} layout={layout} notation={shot} />;
-    case 'tip':
-      return <TipPicture {...options} cueColor={layout.cueColor} path={shot} />;
-    case 'speed':
-      return (
-        <SpeedMeter
-          {...options}
-          style={options.style && styles.columnSpeed}
-          speed={shot.speed}
-          rollDiamonds={getSoftRollDiamonds(layout, shot)}
-        />
-      );
-  }
-}
-
-/** The hit, tip and speed, each of which opens its control, and the live spin. */
-export function ShotPictures(props: ShotPicturesProps) {
-  const styles = useStyles();
-  const {viewModel, direction, areCaptionsHidden} = props;
+    onPress: () => openControl(name === controlName ? undefined : name),
+    style: direction === 'column' ? columnStyle : undefined,
+  });
   return (
     <View
       style={direction === 'row' ? styles.pictureRow : styles.pictureColumn}>
-      {CONTROL_NAMES.map(name => (
-        <ShotPicture key={name} {...props} name={name} />
-      ))}
+      <HitPicture {...getOptions('hit')} layout={layout} notation={shot} />
+      <TipPicture
+        {...getOptions('tip')}
+        cueColor={layout.cueColor}
+        path={shot}
+      />
+      <SpeedMeter
+        {...getOptions('speed', styles.columnSpeed)}
+        speed={shot.speed}
+        rollDiamonds={getSoftRollDiamonds(layout, shot)}
+      />
       <LiveSpin
-        scene={viewModel.playback.scene}
+        scene={scene}
         isCompact={areCaptionsHidden}
         style={styles.fill}
       />
