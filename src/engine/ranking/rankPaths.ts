@@ -38,6 +38,13 @@ function compareScores(first: RouteEntry, second: RouteEntry): number {
   );
 }
 
+/** Of two variants, the one with an extra cushion stands for both only when it is this much better. */
+const EXTRA_CUSHION_MARGIN = 0.04;
+
+function getPrecedence({score, shot}: RouteEntry): number {
+  return score - EXTRA_CUSHION_MARGIN * Math.abs(score) * shot.contacts.length;
+}
+
 /** The best `maxCount` groups, by score. */
 export function groupVariants<Entry extends RouteEntry>(
   entries: readonly Entry[],
@@ -47,6 +54,7 @@ export function groupVariants<Entry extends RouteEntry>(
   const sortedEntries = [...entries].sort(
     (first, second) =>
       Number(second.isPinned) - Number(first.isPinned) ||
+      getPrecedence(second) - getPrecedence(first) ||
       compareScores(first, second),
   );
   const groupLimit = maxCount + Number(sortedEntries[0]?.isPinned ?? false);

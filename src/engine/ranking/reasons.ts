@@ -7,7 +7,7 @@ import type {ShotRating} from './rating';
 export const LONG_SHOT_SUCCESS = 0.15;
 
 /** From these probabilities a risk is shown. */
-const MIN_SHOWN_RISK = {foul: 0.05, kiss: 0.12};
+const MIN_SHOWN_RISK = {foul: 0.05, kiss: 0.2};
 
 export type Risk = keyof typeof MIN_SHOWN_RISK;
 

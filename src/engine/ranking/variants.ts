@@ -1,4 +1,5 @@
 import type {Contact} from '../physics/types';
+import {EXTRA_CUSHION_COUNT} from '../search/cleanPoint';
 import type {ScoringShot} from '../skill/describeInstruction';
 import {getDistance, isCushionName} from '../table/dimensions';
 import {getTurnDegrees, projectOntoSegment} from '../table/geometry';
@@ -14,7 +15,7 @@ const OTHER_HIT_TOLERANCE_MM = 120;
 /** A short line is told apart at a smaller distance. */
 const MAX_TOLERANCE_FRACTION = {sameHit: 0.3, otherHit: 0.08};
 /** An extra lap can follow the first one's line. */
-const MAX_LENGTH_DIFFERENCE_MM = 900;
+const MAX_LENGTH_DIFFERENCE_MM = 1200;
 const CORNER_SPAN_MM = 400;
 
 /** A shot with the cue ball's line up to the point. */
@@ -24,7 +25,7 @@ export interface DrawnShot {
   length: number;
 }
 
-/** Whether the contacts agree, with a corner's two cushions in either order. */
+/** Whether the contacts agree, but for the order of a corner's cushions and extra cushions just before the point. */
 function haveSameContacts(first: Contact[], second: Contact[]): boolean {
   const isCornerPair = (
     contacts: Contact[],
@@ -35,17 +36,19 @@ function haveSameContacts(first: Contact[], second: Contact[]): boolean {
     isCushionName(contacts[otherIndex].target) &&
     getDistance(contacts[index], contacts[otherIndex]) < CORNER_SPAN_MM;
   return (
-    first.length === second.length &&
-    first.every(
-      ({target}, index) =>
-        target === second[index].target ||
-        [index - 1, index + 1].some(
-          otherIndex =>
-            target === second[otherIndex]?.target &&
-            isCornerPair(first, index, otherIndex) &&
-            isCornerPair(second, index, otherIndex),
-        ),
-    )
+    Math.abs(first.length - second.length) <= EXTRA_CUSHION_COUNT &&
+    first
+      .slice(0, Math.min(first.length, second.length) - 1)
+      .every(
+        ({target}, index) =>
+          target === second[index].target ||
+          [index - 1, index + 1].some(
+            otherIndex =>
+              target === second[otherIndex]?.target &&
+              isCornerPair(first, index, otherIndex) &&
+              isCornerPair(second, index, otherIndex),
+          ),
+      )
   );
 }
 

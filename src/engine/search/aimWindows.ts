@@ -16,7 +16,7 @@ export interface AimWindow extends AimRange {
 }
 
 /** Neighbouring paths that are further apart at the target are not interpolated. */
-const MAX_INTERPOLATION_MM = 700;
+const MAX_INTERPOLATION_MM = 1000;
 
 /** A leg this near the target is examined when the neighbouring aim has no such leg. */
 const NEAR_MISS_MM = 300;

@@ -14,7 +14,7 @@ export interface FirstHit extends AimRange {
 
 const FULL_CIRCLE: AimRange = {start: 0, end: 360};
 const BANK_STEP_DEGREES = 9;
-const MIN_BANK_STEP_DEGREES = 0.8;
+const MIN_BANK_STEP_DEGREES = 1.2;
 
 export function getDirectHit(
   {profile, positions}: SearchContext,

@@ -19,7 +19,7 @@ import {NO_PASS, traceCueBall} from './traceCueBall';
 const INITIAL_CANDIDATE_COUNT = 12;
 const MAX_MISS_DISTANCE_MM = 600;
 /** A route gets trials in proportion to its best candidate's priority. */
-const TRIALS_PER_PRIORITY = 2500;
+const TRIALS_PER_PRIORITY = 4000;
 const MAX_TRIAL_COUNT = 160;
 
 interface Trial extends Choice {

@@ -26,7 +26,8 @@ export function getTechniqueWeight(
   const naturalSide = cushionCount >= 3 ? NATURAL_THREE_CUSHION_SIDE_TIPS : 0;
   const effort =
     effortCosts.speedLevel[game] * speed +
-    effortCosts.sideTip * Math.abs(Math.abs(tipX) - naturalSide) +
+    (cushionCount > 0 ? effortCosts.sideTip : effortCosts.cushionlessSideTip) *
+      Math.abs(Math.abs(tipX) - naturalSide) +
     effortCosts.lowTip * getExcess(NATURAL_HEIGHT_TIPS, tipY) +
     effortCosts.extremeTip *
       getExcess(Math.hypot(tipX, tipY), MISCUE_RISK_TIPS);

@@ -27,6 +27,7 @@ export const MODEL_PARAMETERS = {
   effortCosts: {
     speedLevel: {'3cushion': 0.04, '4ball': 0.08},
     sideTip: 0.03,
+    cushionlessSideTip: 0.15,
     lowTip: 0.05,
     extremeTip: 0.1,
   },

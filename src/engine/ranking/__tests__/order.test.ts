@@ -19,8 +19,8 @@ function createEntry(routeKey, changes, x = 1000 * routeKey.charCodeAt(0)) {
     nextShotNote: getNextShotNote('4ball', 250, rating),
     aim: {kind: 'ball', ballId: 'obj1', offset: 12},
     contacts: [
-      {x: 0, y: 1000},
-      {x, y: 1000, target: routeKey},
+      {x: 0, y: 1000, target: routeKey},
+      {x, y: 1000, target: 'red2'},
     ],
   };
   return {
@@ -75,6 +75,13 @@ test('a path with nearly the line of a better one follows the distinct paths', (
       createEntry('c', {successEst: 0.1}, 1400),
     ),
   ).toBe('a, c, b 1');
+});
+
+test('a slightly better path that adds a cushion at the end folds under the plain one', () => {
+  const longer = createEntry('b', {successEst: 0.51}, 1000);
+  longer.shot.contacts = ['a', 'top', 'red2'].map(target => ({target}));
+  longer.line.push({x: 1000, y: 1500});
+  expect(describeRanking(createEntry('a', {}, 1000), longer)).toBe('a, b 1');
 });
 
 test.each([
