@@ -1,5 +1,5 @@
 import {mean, standardDeviation} from 'simple-statistics';
-import {rateShot} from '@/engine';
+import {createSearchContext, getCleanRoute, NO_ROUTE, rateShot} from '@/engine';
 import {MAX_AIM_OFFSET} from '@/engine/notation/ballAim';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Shot} from '@/engine/physics/types';
@@ -53,9 +53,10 @@ export function playInning(
   return probabilities;
 }
 
-/** The best estimate among every thickness of every plain cue action, with that shot. */
+/** The best estimate among every thickness of every plain cue action that scores with no kiss. */
 export function findBestPlainShot(layout: TableLayout, handicap: number) {
   const profile = createTableProfile(layout);
+  const context = createSearchContext(layout, profile);
   const aims = OBJECT_BALL_IDS[layout.game].flatMap(ballId =>
     Array.from({length: 2 * MAX_AIM_OFFSET + 1}, (_, index) => ({
       kind: 'ball' as const,
@@ -66,7 +67,9 @@ export function findBestPlainShot(layout: TableLayout, handicap: number) {
   return PLAIN_CUE_ACTIONS.flatMap(cueAction =>
     aims.map(aim => describeInstruction(layout, profile, {aim, ...cueAction})),
   )
-    .filter(isScoring)
+    .filter(
+      shot => isScoring(shot) && getCleanRoute(context, shot.shot) !== NO_ROUTE,
+    )
     .map(shot => ({
       shot,
       successEst: rateShot({layout, profile, handicap}, shot).successEst,

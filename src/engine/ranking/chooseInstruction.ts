@@ -5,6 +5,7 @@ import {getWindowDirection} from '../search/aimSteps';
 import {compareCandidates, type Candidate} from '../search/candidates';
 import {predictSuccess} from '../search/predictSuccess';
 import {
+  findOffCenterChoices,
   findPrintableInstruction,
   type Choice,
 } from '../search/printableInstruction';
@@ -27,7 +28,8 @@ export const PREDICTION_SAMPLE_COUNT = 12;
 const SEARCH_BUDGETS = {
   thorough: {
     initialTrialCount: 6,
-    climbCount: 5,
+    climbCount: 4,
+    offCenterTrialCount: 2,
     topTrialCount: 4,
     firstSampleCount: 12,
     totalSampleCount: 56,
@@ -35,6 +37,7 @@ const SEARCH_BUDGETS = {
   brief: {
     initialTrialCount: 3,
     climbCount: 1,
+    offCenterTrialCount: 0,
     topTrialCount: 2,
     firstSampleCount: 10,
     totalSampleCount: 32,
@@ -179,6 +182,12 @@ export function findBestChoice(
     queue.addNeighbors(candidate);
     addTrials(queue.takeChoices(TRIALS_PER_CLIMB));
   }
+  addTrials(
+    trials
+      .slice(0, budget.offCenterTrialCount)
+      .filter(({instruction}) => instruction.aim.kind === 'ball')
+      .flatMap(trial => findOffCenterChoices(context, trial, errorScale)),
+  );
   return trials
     .slice(0, budget.topTrialCount)
     .map(trial =>

@@ -13,7 +13,7 @@ import {getBall} from '../../table/geometry';
 import {predictNextShotSuccess} from '../nextShot';
 import {createPlayerContext} from '../playerContext';
 import {getShotErrors} from '../rating';
-import {findSafetyChoice} from '../safety';
+import {compareSafeties, findSafetyChoice} from '../safety';
 
 /** Full replays with fresh errors. */
 function replayAttempts(request, path) {
@@ -104,5 +104,17 @@ describe('a safety', () => {
     expect(
       findSafetyChoice(context, {tipX: 0, tipY: 1.5, speed: 1}).meanDistanceMm,
     ).toBeGreaterThan(1700);
+  });
+
+  test('is ordered by the distance that it leaves and by how often it is legal', () => {
+    const choices = [
+      [1500, 0.95],
+      [900, 0.95],
+      [1500, 0.4],
+    ].map(([meanDistanceMm, legalProbability]) => ({
+      meanDistanceMm,
+      legalProbability,
+    }));
+    expect(choices.toReversed().sort(compareSafeties)).toEqual(choices);
   });
 });
