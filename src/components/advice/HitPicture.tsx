@@ -75,11 +75,12 @@ export function OverlappingBalls({
   radius = PICTURE_RADIUS_UNITS,
 }: OverlappingBallsProps) {
   const {colors} = useTheme();
+  const objectColor = getBallColor(aim.ballId, cueColor);
   return (
     <>
       <PictureBall
         testID="hit-object-ball"
-        color={getBallColor(aim.ballId, cueColor)}
+        color={objectColor}
         cx={objectBallX}
         r={radius}
       />
@@ -96,9 +97,8 @@ export function OverlappingBalls({
         cx={objectBallX}
         r={radius}
         fill="none"
-        stroke={colors.background}
-        strokeOpacity={0.55}
-        strokeWidth={1.5}
+        stroke={colors.table.balls[objectColor].shadow}
+        strokeWidth={2}
         strokeDasharray="4 4"
       />
     </>

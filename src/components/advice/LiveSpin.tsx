@@ -28,7 +28,7 @@ import type {PlaybackScene} from '../playback/usePlayback';
 import {AppText} from '../ui/AppText';
 import {PICTURE_RADIUS_UNITS, PictureCanvas} from './PictureCard';
 
-/** Leaves room for the outline's stroke. */
+/** Inset by the outline's width. */
 const GLOBE_RADIUS_UNITS = PICTURE_RADIUS_UNITS - 2;
 
 const CAPTION_PROPS = {

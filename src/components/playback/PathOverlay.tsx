@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {getTableCircleData} from '@/domain/diagram/pathData';
 import type {PlayerLayout} from '@/domain/layout';
 import type {ShotPlayback} from '@/domain/playback/shotPlayback';
@@ -17,7 +18,12 @@ interface GhostBallProps {
 }
 
 /** The outline of a ball where it was, or will be. */
-export function GhostBall({game, position, color, testID}: GhostBallProps) {
+export const GhostBall = memo(function GhostBallComponent({
+  game,
+  position,
+  color,
+  testID,
+}: GhostBallProps) {
   const {lineWidth} = useTheme();
   const radius = BALL_RADIUS[game];
   return (
@@ -34,7 +40,7 @@ export function GhostBall({game, position, color, testID}: GhostBallProps) {
       strokeWidth={lineWidth}
     />
   );
-}
+});
 
 /** Circles the ball at the position of a kiss, a foul or a miss. */
 export function FailureRing({game, outcome}: {game: Game; outcome: Outcome}) {

@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import {memo, useDeferredValue, type ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {RULER_PADDING_POINTS} from '@/domain/diagram/edgeRuler';
 import type {Size} from '@/domain/diagram/geometry';
@@ -45,6 +45,7 @@ function SizedPlaybackTable({
 }: PlaybackTableProps & {area: Size}) {
   const tableZoom = usePlaybackZoom(scene.layout.tableSize, area);
   useCueBallFollowing(scene, tableZoom);
+  const deferredScene = useDeferredValue(scene);
   const layerProps = {scene, tableZoom};
   return (
     <ZoomableTable layout={scene.layout} tableZoom={tableZoom}>
@@ -53,7 +54,7 @@ function SizedPlaybackTable({
       <TrailLayer {...layerProps}>{children}</TrailLayer>
       <CueStick {...layerProps} />
       <PathLabels {...layerProps} />
-      <ContactFlashes {...layerProps} />
+      <ContactFlashes scene={deferredScene} tableZoom={tableZoom} />
       <MovingBalls {...layerProps} />
     </ZoomableTable>
   );
