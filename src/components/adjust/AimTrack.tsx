@@ -6,7 +6,7 @@ import {createThemedStyles} from '@/theme/theme';
 import {RADIUS} from '@/theme/tokens';
 
 export const AIM_TRACK_HEIGHT_POINTS = 26;
-const THUMB_WIDTH_POINTS = 7;
+const THUMB_WIDTH_POINTS = 8;
 /** One tick for each eighth of a ball, or for each point on a rail. */
 const STEPS_PER_TICK = {ball: 3, rail: 4};
 
@@ -116,8 +116,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     width: THUMB_WIDTH_POINTS,
     height: AIM_TRACK_HEIGHT_POINTS - 2,
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.background,
-    backgroundColor: colors.text,
+    // Hollow, so that a single scoring step shows through it.
+    borderWidth: 2,
+    borderColor: colors.text,
   },
 }));

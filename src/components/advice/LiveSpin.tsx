@@ -22,7 +22,7 @@ import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {BALL_RADIUS} from '@/engine/table/dimensions';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
-import {SPACING} from '@/theme/tokens';
+import {MIN_TOUCH_SIZE_POINTS, SPACING} from '@/theme/tokens';
 import {AnimatedPath} from '../diagram/Shape';
 import type {PlaybackScene} from '../playback/usePlayback';
 import {AppText} from '../ui/AppText';
@@ -145,4 +145,11 @@ export const LiveSpin = memo(function LiveSpinComponent({
   );
 });
 
-const styles = StyleSheet.create({gauge: {paddingTop: SPACING.xxs}});
+const styles = StyleSheet.create({
+  // Yoga adds a minimum size to the flex basis, so it equals that of the cards beside it.
+  gauge: {
+    minWidth: MIN_TOUCH_SIZE_POINTS,
+    minHeight: MIN_TOUCH_SIZE_POINTS,
+    paddingTop: SPACING.xxs,
+  },
+});

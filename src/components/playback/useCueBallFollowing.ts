@@ -14,12 +14,14 @@ export function useCueBallFollowing(
   framing?: SharedValue<Zoom>,
 ): void {
   useAnimatedReaction(
-    () => time.value,
-    (currentTime, previousTime) => {
-      if (currentTime === previousTime || zoom.value.factor === 1) {
+    () => ({time: time.value, factor: zoom.value.factor}),
+    (current, previous) => {
+      // A pan would cancel a zoom animation, such as that of the mini-map.
+      const isZooming = current.factor !== previous?.factor;
+      if (isZooming || current.time === previous.time || current.factor === 1) {
         return;
       }
-      const position = getBallStateAtTime(segments, currentTime);
+      const position = getBallStateAtTime(segments, current.time);
       const target =
         framing?.value.factor === zoom.value.factor
           ? followPoint(

@@ -18,7 +18,7 @@ export const playback: typeof en.playback = {
   previousPath: 'Đường bi trước',
   nextPath: 'Đường bi sau',
   trialPrompt: 'Chọn cú đánh rồi bấm Phát',
-  firstContact: 'Chạm bi 1',
+  firstContact: 'Chạm bi',
   adjust: {
     title: 'Chỉnh',
     open: 'Chỉnh %{name}: %{value}',

@@ -32,7 +32,14 @@ export function ActionButton({
         />
       )}
       {label && (
-        <AppText size="small" bold centered compact style={styles.actionLabel}>
+        <AppText
+          size="small"
+          bold
+          centered
+          compact
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={styles.actionLabel}>
           {label}
         </AppText>
       )}
