@@ -110,6 +110,13 @@ export const ContactCloseUp = memo(function ContactCloseUpComponent({
     closeUp.center,
   );
   const balls = [closeUp.objectBall, closeUp.cueBall];
+  const endOffsets = balls.map(
+    ({trail, endTime}) =>
+      toScreenPoint(getBallStateAtTime(trail.segments, endTime), viewport).y -
+      box.height / 2,
+  );
+  const areBallsLeavingUpward =
+    Math.min(...endOffsets) + Math.max(...endOffsets) < 0;
   const cueTrailColor = colors.table.balls[cueColor].trail;
   return (
     <Animated.View
@@ -155,7 +162,8 @@ export const ContactCloseUp = memo(function ContactCloseUpComponent({
         />
         <HeldBall scene={scene} ball={closeUp.cueBall} />
       </DiagramCanvas>
-      <View style={styles.border}>
+      <View
+        style={[styles.border, areBallsLeavingUpward && styles.titleAtBottom]}>
         <View style={styles.title}>
           <AppText size="caption" allowFontScaling={false} numberOfLines={1}>
             {t('playback.firstContact')}
@@ -183,10 +191,11 @@ const useStyles = createThemedStyles(({colors, lineWidth}) => ({
     borderWidth: 1.5 * lineWidth,
     borderColor: colors.text,
   },
+  titleAtBottom: {justifyContent: 'flex-end'},
   title: {
     paddingHorizontal: SPACING.xxs,
-    borderTopLeftRadius: RADIUS.md - 2,
-    borderBottomRightRadius: RADIUS.sm,
+    margin: 1,
+    borderRadius: RADIUS.sm,
     backgroundColor: colors.scrim,
   },
 }));
