@@ -212,3 +212,15 @@ test('an unlikely shot is a long shot, and a foul risk is named', () => {
   );
   expect(describeRisks(t, rating)).toEqual(['Foul 39%']);
 });
+
+test('a first rail past the corner has no label on the table', () => {
+  const diamonds = {
+    start: 34,
+    firstRail: -2,
+    arrival: 33,
+    approximate: ['firstRail'],
+  };
+  expect(getRailLabels(t, {aim: {kind: 'ball'}, diamonds})).toEqual({
+    arrival: '33',
+  });
+});

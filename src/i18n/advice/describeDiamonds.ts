@@ -51,8 +51,9 @@ export function getRailLabels(
       aim.kind === 'rail'
         ? String(getAimNumber(aim, railScale!)).replace('-', '−')
         : undefined,
+    // A line past the corner has a word instead of a number, which does not fit the rail.
     firstRail:
-      diamonds && aim.kind === 'ball'
+      diamonds && aim.kind === 'ball' && diamonds.firstRail >= 0
         ? formatDiamondNumber(t, diamonds, 'firstRail')
         : undefined,
     // A plain scale may be on the arrival's rail.
