@@ -50,6 +50,7 @@ export function createSearchContext(
   const hasAdjacentObjectBalls = areObjectBallsAdjacent(layout);
   const evaluateShot = createShotEvaluator(
     positions,
+    objectBallIndices,
     getInitialProgress(game, hasAdjacentObjectBalls),
   );
   const touchingDirections = getTouchingDirections(layout);

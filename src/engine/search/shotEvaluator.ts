@@ -26,6 +26,7 @@ export interface ShotEvaluation {
   route: RouteCode;
   /** Both in seconds; NEVER for what does not occur. */
   scoringTime: number;
+  /** Of the first kiss that moves the cue ball or its second ball. */
   kissTime: number;
   /** In the order of BALL_IDS. They are at rest after a point, unless `stopMask` has SCORED. */
   balls: readonly Point[];
@@ -45,12 +46,14 @@ const MAX_EVENT_COUNT = 200;
 /** Simulates all balls without recording them. `positions` are in the order of BALL_IDS. */
 export function createShotEvaluator(
   positions: readonly Point[],
+  objectBallIndices: readonly number[],
   initialProgress: ShotProgress,
 ): ShotEvaluator {
   let progress = initialProgress;
   let route = NO_ROUTE;
   let scoringTime = NEVER;
   let kissTime = NEVER;
+  let targetIndex = 0;
   let stopFlags = 0;
   let cushionLimit = 0;
 
@@ -68,6 +71,8 @@ export function createShotEvaluator(
     onBallContact(first, second) {
       const previous = progress;
       if (!(previous & BALL_HIT)) {
+        targetIndex =
+          objectBallIndices[second.index === objectBallIndices[0] ? 1 : 0];
         route = addRouteBall(
           route,
           getCushionCount(previous),
@@ -76,10 +81,17 @@ export function createShotEvaluator(
           second,
         );
       }
-      progress = addBallContact(previous, first.index, second.index);
-      if (progress & ~previous & KISSED) {
+      progress = addBallContact(previous & ~KISSED, first.index, second.index);
+      if (
+        progress & KISSED &&
+        kissTime === NEVER &&
+        (first.index === 0 ||
+          first.index === targetIndex ||
+          second.index === targetIndex)
+      ) {
         kissTime = first.startTime;
       }
+      progress |= previous & KISSED;
       if (progress & ~previous & SCORED) {
         scoringTime = first.startTime;
       }

@@ -144,3 +144,44 @@ test('a calibrated table gives higher estimates', () => {
     ),
   ).toBeGreaterThan(0);
 });
+
+test('"gathers" is said only of paths that leave the reds with the cue ball', () => {
+  const paths = findPaths('small', '1138,129 1224,49 2142,918 1242,125', 250);
+  const getSpread = ({finalBalls: [cueBall, firstRed, , secondRed]}) =>
+    Math.max(getDistance(cueBall, firstRed), getDistance(cueBall, secondRed));
+  const scatteringPaths = paths.filter(path => getSpread(path) > 500);
+  expect(paths[0].rating.gathersReds).toBe(true);
+  expect(
+    new Set(scatteringPaths.map(({rating}) => rating.gathersReds)),
+  ).toEqual(new Set([false]));
+});
+
+test('a route on which the first ball pushes the adjacent second one is found', () => {
+  expect(
+    findPaths('large', '32,1207 36,31 116,31', 20)[0].rating.successEst,
+  ).toBeGreaterThan(0.12);
+});
+
+test.each([
+  ['no path reaches 15%', 'medium', '2504,1108 2329,37 125,1238', 20],
+  [
+    'a foul is likelier than a point',
+    'small',
+    '519,305 358,464 446,298 321,327',
+    100,
+  ],
+])('the chance is low, with a safety, when %s', (_, ...parameters) => {
+  const {paths, isChanceLow, safety} = analyzeLayout(
+    createRequest(...parameters),
+  );
+  expect(paths[0].rating.successEst).toBeGreaterThan(0.02);
+  expect([isChanceLow, safety.isSafety]).toEqual([true, true]);
+});
+
+test('a bank with a wide window is aimed at a half point', () => {
+  const banks = findPaths('large', '1900,1050 2200,1365 2180,1295', 20).filter(
+    ({aim, rating}) => aim.kind === 'rail' && rating.successEst > 0.25,
+  );
+  expect(banks.length).toBeGreaterThan(4);
+  expect(banks.filter(({aim}) => aim.points % 0.5)).toEqual([]);
+});

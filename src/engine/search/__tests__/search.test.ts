@@ -1,13 +1,19 @@
-import {generateRequests} from '../../analysis/__tests__/analysisFixtures';
+import {
+  createRequest,
+  generateRequests,
+} from '../../analysis/__tests__/analysisFixtures';
 import {createShot} from '../../notation/cueAction';
 import {simulateShot} from '../../physics/simulateShot';
+import {findFirstChoice} from '../../ranking/chooseInstruction';
 import {findKiss, isScoringShot} from '../../rules/scoring';
 import {divideRange} from '../aimRange';
 import {getCleanRoute} from '../cleanPoint';
 import {getDirectHits} from '../firstHits';
+import {findPrintableInstruction} from '../printableInstruction';
 import {NO_ROUTE} from '../routeCode';
 import {createSearchContext} from '../searchContext';
 import {runSweep} from '../sweep';
+import {getSweepPasses} from '../sweepPlan';
 
 const CUE_ACTION = {tipX: 1, tipY: 1, speed: 3.5};
 const REQUESTS = generateRequests(15, 5);
@@ -59,4 +65,26 @@ test('a sweep finds nine in ten of the wide windows of an exhaustive one', () =>
   expect(
     isFoundByWindow.filter(Boolean).length / isFoundByWindow.length,
   ).toBeGreaterThan(0.9);
+});
+
+test('the descent recovers routes whose windows hold no aim step', () => {
+  const choices = REQUESTS.flatMap(({layout, profile, handicap}) => {
+    const context = createSearchContext(layout, profile);
+    return findCandidates(context, handicap)
+      .filter(candidate => !findPrintableInstruction(context, candidate))
+      .map(candidate => findFirstChoice(context, [candidate]));
+  });
+  expect(choices.filter(Boolean).length).toBeGreaterThan(choices.length / 4);
+});
+
+test('a cue ball on a cushion gets more sweeps with high tips', () => {
+  const [freeCount, obstructedCount] = ['700,500', '700,31'].map(
+    cueBall =>
+      getSweepPasses(
+        createRequest('large', `${cueBall} 2000,900 500,1100`).layout,
+      )
+        .flat()
+        .filter(({tipY}) => tipY >= 1.5).length,
+  );
+  expect(obstructedCount).toBeGreaterThan(1.5 * freeCount);
 });

@@ -4,7 +4,11 @@ import {createTableProfile} from '../../physics/tableProfile';
 import {getDifficulty, getDifficultyBand} from '../difficulty';
 import {getErrorSampleSets} from '../errorSamples';
 import {getTechniqueWeight} from '../effort';
-import {getErrorScale, getExecutionErrors} from '../executionErrors';
+import {
+  getErrorScale,
+  getExecutionErrors,
+  getRouteClass,
+} from '../executionErrors';
 
 const NATURAL_TECHNIQUE = {
   tipX: 1,
@@ -100,3 +104,15 @@ test.each(['selection', 'estimation'])(
     });
   },
 );
+
+test('errors are smallest on a familiar route and largest on a bank', () => {
+  const [familiar, unfamiliar, bank] = [
+    {shotPattern: 'outsideAngle'},
+    {shotPattern: 'crossTable'},
+    {side: 'none'},
+  ].map(description =>
+    getErrorScale('3cushion', 20, getRouteClass(description)),
+  );
+  expect(unfamiliar).toBeGreaterThan(familiar);
+  expect(bank).toBeGreaterThan(unfamiliar);
+});
