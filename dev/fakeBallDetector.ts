@@ -1,4 +1,4 @@
-import {GAME_BALL_IDS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {GAME_BALL_IDS, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {getPointAtEdgeNumbers} from '@/engine/table/edgeNumbers';
 import type {BallDetector} from '@/services/types';
 
@@ -32,7 +32,7 @@ export function createFakeBallDetector({
       return {
         balls: FIXED_BALLS.slice(0, GAME_BALL_IDS[game].length).map(ball => ({
           color: ball.color,
-          ...getPointAtEdgeNumbers(ball, TABLE_DIMENSIONS[tableSize]),
+          ...getPointAtEdgeNumbers(ball, TABLE_DIMENSIONS_MM[tableSize]),
         })),
       };
     },

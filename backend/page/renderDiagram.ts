@@ -18,7 +18,7 @@ import {
   type DiagramLabel,
   type DiagramShot,
 } from '@/domain/share/diagramLabels';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import {TABLE_SIZES, type BallId, type TableSize} from '@/engine/table/types';
 
 const SIZE_POINTS = {width: 400, height: 234};
@@ -69,7 +69,7 @@ function renderShot(
     );
   const ghostBallData = contacts
     .filter(({kind}) => kind === 'ball' || kind === 'point')
-    .map(hit => getTableCircleData(hit, BALL_RADIUS[layout.game], viewport))
+    .map(hit => getTableCircleData(hit, BALL_RADIUS_MM[layout.game], viewport))
     .join('');
   return [
     '<g id="shot">',
@@ -101,7 +101,7 @@ export function renderDiagram(
     ...createDiagramLabels(layout, viewport, shot).map(renderLabel),
     ...layout.balls.map(ball =>
       renderShape(
-        getTableCircleData(ball, BALL_RADIUS[layout.game], viewport),
+        getTableCircleData(ball, BALL_RADIUS_MM[layout.game], viewport),
         getBallShades(layout, ball.id).base,
       ),
     ),

@@ -1,5 +1,5 @@
 import sharp, {type Sharp} from 'sharp';
-import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {
   getCrossProduct,
   getNorm,
@@ -22,17 +22,21 @@ export function renderTablePhoto(overrides: Partial<TableScene> = {}): Sharp {
     imageWidth: width,
     imageHeight: height,
   } = scene;
-  const radius = BALL_RADIUS[scene.game];
-  const traceRay = createRayTracer(scene, TABLE_DIMENSIONS[scene.tableSize], [
-    ...scene.balls.map(({x, y, color}) => ({
-      x,
-      y,
-      z: radius,
-      radius,
-      color: scene.ballColors[color],
-    })),
-    ...scene.obstacles,
-  ]);
+  const radius = BALL_RADIUS_MM[scene.game];
+  const traceRay = createRayTracer(
+    scene,
+    TABLE_DIMENSIONS_MM[scene.tableSize],
+    [
+      ...scene.balls.map(({x, y, color}) => ({
+        x,
+        y,
+        z: radius,
+        radius,
+        color: scene.ballColors[color],
+      })),
+      ...scene.obstacles,
+    ],
+  );
   const forward = normalizeVector({
     x: cameraTarget.x - cameraPosition.x,
     y: cameraTarget.y - cameraPosition.y,

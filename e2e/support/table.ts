@@ -1,9 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import type {BallId, Point, TableLayout} from '@/engine/table/types';
 import {getVisibleElement} from './locators';
 
-const {length, width} = TABLE_DIMENSIONS.large;
+const {length, width} = TABLE_DIMENSIONS_MM.large;
 
 /** A layout on the Large table from [x, y] pairs, in the order cue, obj1, obj2, red2. */
 export function createLayout(...positions: [number, number][]): TableLayout {

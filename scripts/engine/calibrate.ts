@@ -12,7 +12,7 @@ import {
   type TestShot,
 } from '@/engine/calibration/testShots';
 import {clampToTable} from '@/engine/table/clampToTable';
-import {getDistance, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {getDistance, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {getCushionDistance} from '@/engine/table/geometry';
 import {CUSHION_NAMES} from '@/engine/table/types';
 import {parseProfile} from './parseProfile';
@@ -25,7 +25,7 @@ const setupSchema = tableLayoutSchema.omit({balls: true});
 
 /** A skipped shot is null or an empty list. */
 function createPointsSchema({layout, markedIndices}: TestShot) {
-  const dimensions = TABLE_DIMENSIONS[layout.tableSize];
+  const dimensions = TABLE_DIMENSIONS_MM[layout.tableSize];
   const isAtCushion = (point: CushionPoint) =>
     Math.max(
       getCushionDistance(point, point.cushion, dimensions),

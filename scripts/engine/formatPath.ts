@@ -2,7 +2,7 @@ import type {Path, ShotRating} from '@/engine';
 import {findRectangleExit} from '@/engine/notation/railAim';
 import {getAimNumber} from '@/engine/notation/railScale';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
-import {getCushionKind, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {getCushionKind, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
 import type {TableLayout} from '@/engine/table/types';
 import {getInstructionText} from '@/i18n/advice/instructionText';
@@ -45,9 +45,10 @@ function formatRailAim(
     return undefined;
   }
   const {x, y, cushion} = findRectangleExit(layout, shot.directionDegrees, 0);
-  const edgeNumber = getEdgeNumbers({x, y}, TABLE_DIMENSIONS[layout.tableSize])[
-    getCushionKind(cushion)
-  ];
+  const edgeNumber = getEdgeNumbers(
+    {x, y},
+    TABLE_DIMENSIONS_MM[layout.tableSize],
+  )[getCushionKind(cushion)];
   return {
     aimPoint: {cushion, x, y, edgeNumber},
     railAim: {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {getDistance, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {getDistance, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {GAMES} from '@/engine/table/types';
 import type {DetectedBall} from '@/vision/types';
 
@@ -29,7 +29,7 @@ export function measureLayoutError(
   if (balls.length !== label.balls.length) {
     return Infinity;
   }
-  const {length, width} = TABLE_DIMENSIONS.large;
+  const {length, width} = TABLE_DIMENSIONS_MM.large;
   const rotatedBalls = balls.map(({color, x, y}) => ({
     color,
     x: length - x,

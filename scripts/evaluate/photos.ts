@@ -1,7 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import {median} from 'simple-statistics';
-import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {detectBalls} from '@/vision/detectBalls';
 import {parseRequest} from '../engine/parseRequest';
 import {scalePhoto} from '../photo/scalePhoto';
@@ -14,7 +14,7 @@ import {
 import {PHOTO_VARIANTS, type PhotoVariant} from './photoVariants';
 import {readJsonLines} from './readRecords';
 
-const MAX_CORRECT_ERROR_MM = 2 * BALL_RADIUS['3cushion'];
+const MAX_CORRECT_ERROR_MM = 2 * BALL_RADIUS_MM['3cushion'];
 
 interface PhotoOutcome {
   label: PhotoLabel;
@@ -45,7 +45,7 @@ async function evaluatePhoto(
   }
   const balls = result.balls.map(ball =>
     variant?.isMirrored
-      ? {...ball, y: TABLE_DIMENSIONS.large.width - ball.y}
+      ? {...ball, y: TABLE_DIMENSIONS_MM.large.width - ball.y}
       : ball,
   );
   return {label, error: measureLayoutError(balls, label)};

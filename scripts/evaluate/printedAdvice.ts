@@ -6,7 +6,7 @@ import {
   describeInstruction,
   type DescribedShot,
 } from '@/engine/skill/describeInstruction';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import {
   GAMES,
   TABLE_SIZES,
@@ -56,7 +56,7 @@ export function generateObstructedLayouts(
     .filter(layout =>
       findObstacles(layout).some(
         ({ballId, distance}) =>
-          distance - (ballId ? 2 : 1) * BALL_RADIUS[game] <
+          distance - (ballId ? 2 : 1) * BALL_RADIUS_MM[game] <
           MAX_OBSTRUCTION_GAP_MM,
       ),
     )

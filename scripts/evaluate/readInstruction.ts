@@ -4,10 +4,10 @@ import {getRollDiamonds} from '@/engine/notation/rollDistance';
 import type {Shot} from '@/engine/physics/types';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
 import {
-  BALL_RADIUS,
-  DIAMOND_OFFSET,
+  BALL_RADIUS_MM,
+  DIAMOND_OFFSET_MM,
   getDistance,
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
 } from '@/engine/table/dimensions';
 import {
   DEGREES_PER_RADIAN,
@@ -42,7 +42,7 @@ function readBallDirection(
   const cueBall = getBall(balls, 'cue');
   const offset =
     (/left|왼쪽|trái/.test(text) ? 2 : -2) *
-    BALL_RADIUS[game] *
+    BALL_RADIUS_MM[game] *
     (1 - readThickness(text));
   return (
     getBearingDegrees(cueBall, ball) +
@@ -56,7 +56,7 @@ function readRailDirection(
   originCushion: CushionName,
   text: string,
 ): number {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   const number =
     readNumber(text, /\u00a0([\d.]+)/) *
     (/corner|코너|góc/.test(text) ? -1 : 1);
@@ -70,10 +70,10 @@ function readRailDirection(
     top: width - distance,
   }[originCushion];
   const target = {
-    left: {x: -DIAMOND_OFFSET, y: position},
-    right: {x: length + DIAMOND_OFFSET, y: position},
-    bottom: {x: position, y: -DIAMOND_OFFSET},
-    top: {x: position, y: width + DIAMOND_OFFSET},
+    left: {x: -DIAMOND_OFFSET_MM, y: position},
+    right: {x: length + DIAMOND_OFFSET_MM, y: position},
+    bottom: {x: position, y: -DIAMOND_OFFSET_MM},
+    top: {x: position, y: width + DIAMOND_OFFSET_MM},
   }[cushion];
   return getBearingDegrees(getBall(balls, 'cue'), target);
 }

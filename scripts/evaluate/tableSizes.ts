@@ -1,4 +1,4 @@
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {
   GAMES,
   TABLE_SIZES,
@@ -18,8 +18,8 @@ const SIZE_PAIRS: TableSize[][] = [
 /** The route of rank 1 and its tip and speed, with the balls at the same diamonds on `tableSize`. */
 function getBestAdvice(layout: TableLayout, tableSize: TableSize) {
   const scale =
-    TABLE_DIMENSIONS[tableSize].length /
-    TABLE_DIMENSIONS[layout.tableSize].length;
+    TABLE_DIMENSIONS_MM[tableSize].length /
+    TABLE_DIMENSIONS_MM[layout.tableSize].length;
   const balls = layout.balls.map(({id, x, y}) => ({
     id,
     x: x * scale,

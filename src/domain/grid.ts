@@ -1,4 +1,4 @@
-import {GAME_BALL_IDS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {GAME_BALL_IDS, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {getPointAtEdgeNumbers} from '@/engine/table/edgeNumbers';
 import type {Game, TableLayout, TableSize} from '@/engine/table/types';
 
@@ -30,7 +30,7 @@ export function createGridLayout(
     );
     return {
       id,
-      ...getPointAtEdgeNumbers({long, short}, TABLE_DIMENSIONS[tableSize]),
+      ...getPointAtEdgeNumbers({long, short}, TABLE_DIMENSIONS_MM[tableSize]),
     };
   });
   return {game, tableSize, balls};

@@ -1,4 +1,4 @@
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
 import type {Point, TableSize} from '@/engine/table/types';
 import type {Translate} from './translator';
@@ -9,7 +9,7 @@ export function describePosition(
   point: Point,
   tableSize: TableSize,
 ): string {
-  const {long, short} = getEdgeNumbers(point, TABLE_DIMENSIONS[tableSize]);
+  const {long, short} = getEdgeNumbers(point, TABLE_DIMENSIONS_MM[tableSize]);
   return t('common.edgeNumbers', {
     long: Number(long.toFixed(1)),
     short: Number(short.toFixed(1)),

@@ -1,5 +1,5 @@
 import {clampToTable} from '@/engine/table/clampToTable';
-import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import type {Game, TableSize} from '@/engine/table/types';
 import {listBallSets, type BallSet} from './balls/ballSet';
 import {findBallCandidates} from './balls/candidates';
@@ -37,10 +37,10 @@ function findBallSets(
     photo,
     clothColor,
     view,
-    BALL_RADIUS[game],
+    BALL_RADIUS_MM[game],
   );
   return listBallSets(candidates, game).map(({balls, score}) => ({
-    balls: balls.map(ball => orientBall(ball, view, BALL_RADIUS[game])),
+    balls: balls.map(ball => orientBall(ball, view, BALL_RADIUS_MM[game])),
     score: score * scoreView(view),
   }));
 }
@@ -51,7 +51,7 @@ export function findBalls(
   game: Game,
   tableSize: TableSize,
 ): DetectionResult {
-  const tables = findTables(photo, TABLE_DIMENSIONS[tableSize]);
+  const tables = findTables(photo, TABLE_DIMENSIONS_MM[tableSize]);
   if (tables.length === 0) {
     return {error: 'no table with four visible cushions was found'};
   }

@@ -14,7 +14,7 @@ import {
   getTableLineData,
 } from '@/domain/diagram/pathData';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
 import {Shape} from '../diagram/Shape';
@@ -61,7 +61,7 @@ export const DraftLayer = memo(function DraftLayerComponent({
 }: DraftLayerProps) {
   const {colors, lineWidth} = useTheme();
   const {game, cueColor, balls} = layout;
-  const radiusMm = BALL_RADIUS[game];
+  const radiusMm = BALL_RADIUS_MM[game];
   const cueTrailColor = colors.table.balls[cueColor].trail;
   const aimGuide = useDerivedValue(() => drawing.value?.aimGuide);
 

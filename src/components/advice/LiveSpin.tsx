@@ -19,7 +19,7 @@ import {
   SIDE_SPIN_NAMES,
 } from '@/domain/playback/spinShapes';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {MIN_TOUCH_SIZE_POINTS, SPACING} from '@/theme/tokens';
@@ -72,7 +72,7 @@ export const LiveSpin = memo(function LiveSpinComponent({
 }: LiveSpinProps) {
   const t = useTranslation();
   const {colors, lineWidth} = useTheme();
-  const radiusMm = BALL_RADIUS[layout.game];
+  const radiusMm = BALL_RADIUS_MM[layout.game];
 
   const spin = useDerivedValue(() =>
     time.value > 0

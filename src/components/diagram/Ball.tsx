@@ -4,7 +4,7 @@ import {toScreenPoint} from '@/domain/diagram/geometry';
 import {getTableCircleData} from '@/domain/diagram/pathData';
 import {getBallMarkData} from '@/domain/diagram/tableShapes';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {BallColor, Point} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
 import type {Animatable} from './animatable';
@@ -76,7 +76,7 @@ export function LayoutBalls({layout, radiusScale = 1}: LayoutBallsProps) {
     <Ball
       key={ball.id}
       color={getBallColor(ball.id, layout.cueColor)}
-      radiusMm={BALL_RADIUS[layout.game] * radiusScale}
+      radiusMm={BALL_RADIUS_MM[layout.game] * radiusScale}
       position={ball}
     />
   ));

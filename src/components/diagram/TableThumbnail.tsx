@@ -6,7 +6,7 @@ import {
   type Orientation,
 } from '@/domain/diagram/geometry';
 import type {PlayerLayout} from '@/domain/layout';
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
 import {LayoutBalls} from './Ball';
 import {DiagramCanvas} from './DiagramCanvas';
@@ -33,7 +33,7 @@ export const TableThumbnail = memo(function TableThumbnailComponent({
   children,
 }: TableThumbnailProps) {
   const outerSize = getOuterSize(
-    TABLE_DIMENSIONS[layout.tableSize],
+    TABLE_DIMENSIONS_MM[layout.tableSize],
     orientation,
   );
   const size = {width, height: (width * outerSize.height) / outerSize.width};

@@ -5,7 +5,7 @@ import {
   getTableLineData,
 } from '@/domain/diagram/pathData';
 import type {AimGuide} from '@/domain/playback/aimGuide';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {Game} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
 import type {Animatable} from '../diagram/animatable';
@@ -22,7 +22,7 @@ export function AimLine({
   guide: Animatable<AimGuide | undefined>;
 }) {
   const {colors, lineWidth} = useTheme();
-  const radiusMm = BALL_RADIUS[game];
+  const radiusMm = BALL_RADIUS_MM[game];
   return (
     <>
       <Shape<AimGuide | undefined>

@@ -16,7 +16,7 @@ import {
 } from '@/domain/playback/closeUp';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {clampValue} from '@/engine/table/clampValue';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 import {createThemedStyles, useTheme} from '@/theme/theme';
@@ -56,7 +56,7 @@ function HeldBall({
     <Ball
       testID={`close-up-${ballId}`}
       color={getBallColor(ballId, layout.cueColor)}
-      radiusMm={BALL_RADIUS[layout.game]}
+      radiusMm={BALL_RADIUS_MM[layout.game]}
       position={position}
     />
   );
@@ -96,7 +96,7 @@ export const ContactCloseUp = memo(function ContactCloseUpComponent({
     };
   });
 
-  const closeUp = createCloseUp(scene, BALL_RADIUS[game]);
+  const closeUp = createCloseUp(scene, BALL_RADIUS_MM[game]);
   if (!closeUp) {
     return null;
   }
@@ -105,7 +105,7 @@ export const ContactCloseUp = memo(function ContactCloseUpComponent({
     {
       ...tableZoom.frame.fitted,
       area,
-      scale: box.width / (CLOSE_UP_SPAN_BALL_RADII * BALL_RADIUS[game]),
+      scale: box.width / (CLOSE_UP_SPAN_BALL_RADII * BALL_RADIUS_MM[game]),
     },
     closeUp.center,
   );

@@ -7,7 +7,7 @@ import {
   getCueOpacity,
   getTipAdvanceMm,
 } from '@/domain/playback/cueStroke';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import {createThemedStyles} from '@/theme/theme';
 import {readValue, type Animatable} from '../diagram/animatable';
@@ -34,7 +34,7 @@ export const CueStick = memo(function CueStickComponent({
 }: CueStickProps) {
   const styles = useStyles();
   const {x, y} = getBall(layout.balls, 'cue');
-  const radiusMm = BALL_RADIUS[layout.game];
+  const radiusMm = BALL_RADIUS_MM[layout.game];
   const strokeStyle = useAnimatedStyle(() => {
     const opacity = getCueOpacity(time.value);
     if (opacity === 0) {

@@ -5,7 +5,7 @@ import {getBallAxes} from '@/domain/playback/ballRotation';
 import {getTopDotsData} from '@/domain/playback/spinShapes';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import type {BallMotion} from '@/engine/physics/types';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
 import {Ball} from '../diagram/Ball';
@@ -28,7 +28,7 @@ function MovingBall({
 }: MovingBallsProps & {motion: BallMotion}) {
   const {colors} = useTheme();
   const color = getBallColor(ballId, layout.cueColor);
-  const radiusMm = BALL_RADIUS[layout.game];
+  const radiusMm = BALL_RADIUS_MM[layout.game];
   const position = useDerivedValue<Point>(() =>
     getBallStateAtTime(segments, time.value),
   );

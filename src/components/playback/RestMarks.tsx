@@ -1,6 +1,6 @@
 import {getTableCircleData} from '@/domain/diagram/pathData';
 import {getBallColor} from '@/domain/layout';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import {useTheme} from '@/theme/theme';
 import {Shape} from '../diagram/Shape';
 import type {PlaybackScene} from './usePlayback';
@@ -12,7 +12,7 @@ export function RestMarks({
   scene: PlaybackScene;
 }) {
   const {colors, lineWidth} = useTheme();
-  const radiusMm = BALL_RADIUS[layout.game];
+  const radiusMm = BALL_RADIUS_MM[layout.game];
   return simulation.finalBalls.map(ball => (
     <Shape
       key={ball.id}

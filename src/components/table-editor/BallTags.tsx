@@ -3,7 +3,7 @@ import {useDerivedValue} from 'react-native-reanimated';
 import {positionBallTags} from '@/domain/diagram/ballTags';
 import {formatEdgeNumbers} from '@/domain/diagram/edgeRuler';
 import {getMiniMapBox} from '@/domain/diagram/zoom';
-import {BALL_RADIUS, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import type {
   BallId,
   BallPosition,
@@ -55,7 +55,9 @@ function EdgeNumbersText({
   useAnnouncement(description);
   return (
     <View accessible role="status" aria-live="polite" aria-label={description}>
-      <TagText>{formatEdgeNumbers(ball, TABLE_DIMENSIONS[tableSize])}</TagText>
+      <TagText>
+        {formatEdgeNumbers(ball, TABLE_DIMENSIONS_MM[tableSize])}
+      </TagText>
     </View>
   );
 }
@@ -69,7 +71,7 @@ export function BallTags({
   tableZoom: {zoom, viewport},
 }: BallTagsProps) {
   const t = useTranslation();
-  const ballRadiusMm = BALL_RADIUS[game];
+  const ballRadiusMm = BALL_RADIUS_MM[game];
   const taggedBallIds = selectedBall
     ? [...new Set([selectedBall.id, ...unconfirmedBallIds])]
     : unconfirmedBallIds;

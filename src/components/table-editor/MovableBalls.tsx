@@ -2,7 +2,7 @@ import {useDerivedValue} from 'react-native-reanimated';
 import {toScreenPoint} from '@/domain/diagram/geometry';
 import {getCircleData} from '@/domain/diagram/pathData';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {BallPosition, Point} from '@/engine/table/types';
 import {useTheme} from '@/theme/theme';
 import type {Animatable} from '../diagram/animatable';
@@ -36,7 +36,7 @@ function RingedBall({
   testID,
 }: MovableBallProps & {position: Animatable<Point>; testID?: string}) {
   const {colors, lineWidth} = useTheme();
-  const radiusMm = BALL_RADIUS[layout.game];
+  const radiusMm = BALL_RADIUS_MM[layout.game];
   return (
     <>
       {(isHighlighted || ball.id === 'cue') && (
@@ -73,7 +73,7 @@ export function TableBall({
     <ZoomSprite
       tableZoom={tableZoom}
       position={useDraggedPosition(props)}
-      radiusMm={BALL_RADIUS[props.layout.game]}
+      radiusMm={BALL_RADIUS_MM[props.layout.game]}
       paddingPoints={2 * RING_GAP_POINTS}>
       <RingedBall
         {...props}

@@ -8,7 +8,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SNAP_STEP_MM} from '@/domain/placement/dropBall';
 import type {BallStep} from '@/domain/placement/stepBall';
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import type {TableSize} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
@@ -46,7 +46,7 @@ export function StepPad({tableSize, onStep, onClose}: StepPadProps) {
   useTapGuard();
   const [stepSize, setStepSize] =
     useState<keyof typeof NEXT_STEP_SIZE>('point');
-  const {length} = TABLE_DIMENSIONS[tableSize];
+  const {length} = TABLE_DIMENSIONS_MM[tableSize];
   const stepMm = {fine: SNAP_STEP_MM, point: length / 80, diamond: length / 8}[
     stepSize
   ];

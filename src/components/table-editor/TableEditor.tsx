@@ -2,7 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {RULER_PADDING_POINTS} from '@/domain/diagram/edgeRuler';
 import type {Size} from '@/domain/diagram/geometry';
 import {NO_ZOOM, panIntoView} from '@/domain/diagram/zoom';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {BallId, Game, Point} from '@/engine/table/types';
 import {EdgeRuler} from '../diagram/EdgeRuler';
 import {animateZoom, useTableZoom, type TableZoom} from '../zoom/useTableZoom';
@@ -33,7 +33,8 @@ interface TableEditorProps extends BallEditingOptions {
 function panToBall({frame, zoom, scale}: TableZoom, center: Point, game: Game) {
   const currentZoom = zoom.get();
   if (currentZoom.factor > 1) {
-    const marginPoints = BALL_RADIUS[game] * scale.get() + BALL_MARGIN_POINTS;
+    const marginPoints =
+      BALL_RADIUS_MM[game] * scale.get() + BALL_MARGIN_POINTS;
     animateZoom(zoom, panIntoView(frame, currentZoom, center, marginPoints));
   }
 }

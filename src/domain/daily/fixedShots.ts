@@ -2,7 +2,7 @@ import {createShot} from '@/engine/notation/cueAction';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Shot} from '@/engine/physics/types';
 import {NO_ROUTE, getCleanRoute, createSearchContext} from '@/engine';
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import {getBall, getOffset} from '@/engine/table/geometry';
 import type {BallId, Game, TableLayout} from '@/engine/table/types';
 import type {RandomIndex} from '../grid';
@@ -37,7 +37,9 @@ function drawShot({game, balls}: TableLayout, randomIndex: RandomIndex): Shot {
   }
   const {x, y} = getOffset(getBall(balls, 'cue'), getBall(balls, targetId));
   const sideOffset =
-    drawValue([-2, 2]) * BALL_RADIUS[game] * (1 - MAX_THICKNESS * aimFraction);
+    drawValue([-2, 2]) *
+    BALL_RADIUS_MM[game] *
+    (1 - MAX_THICKNESS * aimFraction);
   const radians = Math.atan2(y, x) + Math.asin(sideOffset / Math.hypot(x, y));
   return createShot((radians * 180) / Math.PI, cueAction);
 }

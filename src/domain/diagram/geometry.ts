@@ -1,6 +1,6 @@
 import {clampValue} from '@/engine/table/clampValue';
 import {
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
   type TableDimensions,
 } from '@/engine/table/dimensions';
 import type {Point, TableSize} from '@/engine/table/types';
@@ -60,7 +60,7 @@ export function fitViewport(
   area: Size,
   padding: Padding = 0,
 ): Viewport {
-  const table = TABLE_DIMENSIONS[tableSize];
+  const table = TABLE_DIMENSIONS_MM[tableSize];
   const outerSize = getOuterSize(table, orientation);
   const {left, top, right, bottom} = toInsets(padding);
   const scale = Math.min(

@@ -1,4 +1,4 @@
-import {BALL_RADIUS} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {Game, Point} from '@/engine/table/types';
 import {getTableBox, type Box} from './box';
 import {findFreeBox} from './freeBox';
@@ -41,7 +41,7 @@ export function positionLabels<Item extends Label>(
     ...toScreenPoint(position, viewport),
     ...size,
   });
-  const diameter = 2 * BALL_RADIUS[game] * viewport.scale;
+  const diameter = 2 * BALL_RADIUS_MM[game] * viewport.scale;
   const ballSize = {width: diameter, height: diameter};
   const constraints = {
     bounds: getTableBox(

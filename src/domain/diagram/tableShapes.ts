@@ -1,4 +1,4 @@
-import {DIAMOND_OFFSET} from '@/engine/table/dimensions';
+import {DIAMOND_OFFSET_MM} from '@/engine/table/dimensions';
 import type {BallColor, Point} from '@/engine/table/types';
 import {getTableBox} from './box';
 import {TABLE_BORDER_MM, toScreenPoint, type Viewport} from './geometry';
@@ -79,7 +79,7 @@ export function getGridData(viewport: Viewport): string {
 /** The screen position of each diamond. */
 export function getDiamondCenters(viewport: Viewport): Point[] {
   'worklet';
-  return getDiamondLines(viewport, DIAMOND_OFFSET)
+  return getDiamondLines(viewport, DIAMOND_OFFSET_MM)
     .flat()
     .map(point => toScreenPoint(point, viewport));
 }

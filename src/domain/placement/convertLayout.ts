@@ -1,7 +1,7 @@
 import {
   GAME_BALL_IDS,
   getDistance,
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
 } from '@/engine/table/dimensions';
 import {
   findOpeningReflection,
@@ -15,7 +15,7 @@ import {swapCueBall} from './swapCueBall';
 
 /** The diamond on the centre line that is farthest from every ball. */
 function findFreeSpot(balls: readonly Point[], tableSize: TableSize): Point {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   const getClearance = (spot: Point) =>
     Math.min(...balls.map(ball => getDistance(ball, spot)));
   return [2, 3, 4, 5, 6]

@@ -1,7 +1,7 @@
 import {
-  BALL_RADIUS,
+  BALL_RADIUS_MM,
   getDistance,
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
 } from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import type {BallPosition, Game, TableLayout} from '@/engine/table/types';
@@ -20,12 +20,12 @@ function scaleCluster(
   source: TableSetup,
   target: TableSetup,
 ): BallPosition[] {
-  const sourceRadius = BALL_RADIUS[source.game];
-  const radiusRatio = BALL_RADIUS[target.game] / sourceRadius;
+  const sourceRadius = BALL_RADIUS_MM[source.game];
+  const radiusRatio = BALL_RADIUS_MM[target.game] / sourceRadius;
 
   function scaleAxis(values: number[], dimension: 'length' | 'width') {
-    const sourceExtent = TABLE_DIMENSIONS[source.tableSize][dimension];
-    const targetExtent = TABLE_DIMENSIONS[target.tableSize][dimension];
+    const sourceExtent = TABLE_DIMENSIONS_MM[source.tableSize][dimension];
+    const targetExtent = TABLE_DIMENSIONS_MM[target.tableSize][dimension];
     const lowerGap = Math.min(...values) - sourceRadius;
     const upperGap = sourceExtent - Math.max(...values) - sourceRadius;
     const sourceCenter = (lowerGap + sourceExtent - upperGap) / 2;
@@ -60,7 +60,7 @@ function areClustersInContact(
   [first, second]: BallPosition[][],
   game: Game,
 ): boolean {
-  const contactDistance = 2 * BALL_RADIUS[game] + CONTACT_GAP_MM;
+  const contactDistance = 2 * BALL_RADIUS_MM[game] + CONTACT_GAP_MM;
   return first.some(ball =>
     second.some(other => getDistance(ball, other) < contactDistance),
   );

@@ -13,7 +13,7 @@ import {
 import {getAimNumber} from '@/engine/notation/railScale';
 import type {ShotSimulation} from '@/engine/physics/types';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
-import {DIAMOND_OFFSET} from '@/engine/table/dimensions';
+import {DIAMOND_OFFSET_MM} from '@/engine/table/dimensions';
 import {CUSHION_NORMALS, OPPOSITE_CUSHIONS} from '@/engine/table/geometry';
 import type {CushionName, Point, TableLayout} from '@/engine/table/types';
 import {doBoxesOverlap} from '../diagram/box';
@@ -98,7 +98,7 @@ function createScaleLabels(
   const isVertical = (normal.x === 0) === (viewport.orientation === 'upright');
   const offsetMm =
     TABLE_BORDER_MM -
-    DIAMOND_OFFSET +
+    DIAMOND_OFFSET_MM +
     (isVertical ? size.width : size.height) / 2 / viewport.scale;
   const diamondCount = getRailLengthPoints(cushion) / POINTS_PER_DIAMOND + 1;
   return Array.from({length: diamondCount}).flatMap((_, index) => {

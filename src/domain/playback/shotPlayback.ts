@@ -4,7 +4,7 @@ import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import type {Contact, ShotSimulation} from '@/engine/physics/types';
 import {findScoringContactIndex} from '@/engine/rules/scoring';
-import {BALL_RADIUS, isCushionName} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM, isCushionName} from '@/engine/table/dimensions';
 import {CUSHION_NORMALS} from '@/engine/table/geometry';
 import type {Point, TableLayout} from '@/engine/table/types';
 import {createTrail, type Trail} from './trail';
@@ -108,7 +108,11 @@ export function createShotPlayback(
       return [];
     }
     cushionCount += isCushionName(contact.target) ? 1 : 0;
-    const touchPoint = getTouchPoint(contact, trails, BALL_RADIUS[layout.game]);
+    const touchPoint = getTouchPoint(
+      contact,
+      trails,
+      BALL_RADIUS_MM[layout.game],
+    );
     return {
       ...contact,
       kind: getContactKind(contact, index),

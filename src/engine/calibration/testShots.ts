@@ -2,7 +2,7 @@ import {getInstructedShot, type Instruction} from '../notation/instruction';
 import type {RailAim} from '../notation/railAim';
 import type {TableProfile} from '../physics/tableProfile';
 import type {Shot} from '../physics/types';
-import {TABLE_DIMENSIONS} from '../table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '../table/dimensions';
 import {getPointAtEdgeNumbers, type EdgeNumbers} from '../table/edgeNumbers';
 import type {TableLayout} from '../table/types';
 import {getCushionPoints, type CushionPoint} from './cushionPoints';
@@ -76,7 +76,7 @@ export function createTestShots({
   return DEFINITIONS.map(definition => {
     const start = getPointAtEdgeNumbers(
       definition.start,
-      TABLE_DIMENSIONS[tableSize],
+      TABLE_DIMENSIONS_MM[tableSize],
     );
     const layout: TableLayout = {
       game,

@@ -1,5 +1,5 @@
 import {clampValue} from '../table/clampValue';
-import {BALL_RADIUS, getDistance} from '../table/dimensions';
+import {BALL_RADIUS_MM, getDistance} from '../table/dimensions';
 import {
   DEGREES_PER_RADIAN,
   getBall,
@@ -27,7 +27,7 @@ export function getThickness({offset}: BallAim): number {
 }
 
 function getStepWidth({game}: TableLayout): number {
-  return (2 * BALL_RADIUS[game]) / THICKNESS_STEP_COUNT;
+  return (2 * BALL_RADIUS_MM[game]) / THICKNESS_STEP_COUNT;
 }
 
 export function getBallAimDirection(

@@ -1,9 +1,9 @@
 import type {Contact, ShotSimulation} from '../physics/types';
 import {getRouteContacts} from '../rules/scoring';
 import {
-  DIAMOND_OFFSET,
+  DIAMOND_OFFSET_MM,
   isCushionName,
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
 } from '../table/dimensions';
 import {getCushionDistance} from '../table/geometry';
 import type {CushionName, Point, TableLayout} from '../table/types';
@@ -59,12 +59,12 @@ export function getDiamondPoints(
     return undefined;
   }
   const [first, second, third] = contacts;
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   const firstRowY =
-    first.target === 'top' ? width + DIAMOND_OFFSET : -DIAMOND_OFFSET;
+    first.target === 'top' ? width + DIAMOND_OFFSET_MM : -DIAMOND_OFFSET_MM;
   const thirdRowY = width - firstRowY;
   const farRowX =
-    second.target === 'left' ? length + DIAMOND_OFFSET : -DIAMOND_OFFSET;
+    second.target === 'left' ? length + DIAMOND_OFFSET_MM : -DIAMOND_OFFSET_MM;
 
   const {velocityX, velocityY} = getApproachState(simulation, first);
   const getLinePoint = (time: number): Point => ({
@@ -93,7 +93,7 @@ export function getDiamondNumbers(
   if (!points) {
     return undefined;
   }
-  const dimensions = TABLE_DIMENSIONS[layout.tableSize];
+  const dimensions = TABLE_DIMENSIONS_MM[layout.tableSize];
   const diamondSpacing = dimensions.length / 8;
   const getPosition = (point: Point) =>
     getCushionDistance(point, points.secondCushion, dimensions) /
@@ -103,7 +103,7 @@ export function getDiamondNumbers(
 
   const readings = {
     start: readScale(
-      createStartScale((2 * DIAMOND_OFFSET) / diamondSpacing),
+      createStartScale((2 * DIAMOND_OFFSET_MM) / diamondSpacing),
       getPosition(points.start) + shortRailPosition,
     ),
     firstRail: readScale(FIRST_RAIL_SCALE, getPosition(points.firstRail)),

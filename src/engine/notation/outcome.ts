@@ -6,7 +6,11 @@ import {
   OBJECT_BALL_IDS,
   REQUIRED_CUSHION_COUNT,
 } from '../rules/scoring';
-import {BALL_RADIUS, getCushionKind, isCushionName} from '../table/dimensions';
+import {
+  BALL_RADIUS_MM,
+  getCushionKind,
+  isCushionName,
+} from '../table/dimensions';
 import {CUSHION_NORMALS, getBall, getCrossProduct} from '../table/geometry';
 import type {Point, TableLayout} from '../table/types';
 import {findClosestPass, type Pass} from './closestPass';
@@ -107,7 +111,7 @@ function getMissOutcome(
   if (!pass) {
     return createOutcome(kiss ? 'kiss' : 'tooSlow', kiss ?? rest);
   }
-  const diameter = 2 * BALL_RADIUS[game];
+  const diameter = 2 * BALL_RADIUS_MM[game];
   const {x, y, time, targetOffset} = pass;
   const missDistanceMm = Math.max(
     0,

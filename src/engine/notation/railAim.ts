@@ -1,8 +1,8 @@
 import {clampValue} from '../table/clampValue';
 import {
-  DIAMOND_OFFSET,
+  DIAMOND_OFFSET_MM,
   getCushionKind,
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
 } from '../table/dimensions';
 import {
   CUSHION_NORMALS,
@@ -45,13 +45,13 @@ export function getRailLengthPoints(cushion: CushionName): number {
 }
 
 function getPointWidth(tableSize: TableSize): number {
-  return TABLE_DIMENSIONS[tableSize].length / getRailLengthPoints('top');
+  return TABLE_DIMENSIONS_MM[tableSize].length / getRailLengthPoints('top');
 }
 
 function getOverhangPoints(tableSize: TableSize, stepPoints: number): number {
   return (
     stepPoints *
-    Math.floor(DIAMOND_OFFSET / getPointWidth(tableSize) / stepPoints)
+    Math.floor(DIAMOND_OFFSET_MM / getPointWidth(tableSize) / stepPoints)
   );
 }
 
@@ -74,15 +74,16 @@ export function getRailAimPoint(
   tableSize: TableSize,
   {cushion, points}: RailAim,
 ): Point {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   const position = points * getPointWidth(tableSize);
   return getCushionKind(cushion) === 'long'
     ? {
         x: position,
-        y: cushion === 'top' ? width + DIAMOND_OFFSET : -DIAMOND_OFFSET,
+        y: cushion === 'top' ? width + DIAMOND_OFFSET_MM : -DIAMOND_OFFSET_MM,
       }
     : {
-        x: cushion === 'right' ? length + DIAMOND_OFFSET : -DIAMOND_OFFSET,
+        x:
+          cushion === 'right' ? length + DIAMOND_OFFSET_MM : -DIAMOND_OFFSET_MM,
         y: position,
       };
 }
@@ -97,7 +98,11 @@ export function findRectangleExit(
   const aim = getUnitVector(directionDegrees);
   const distances = CUSHION_NAMES.map(name => {
     const approachRate = getDotProduct(aim, CUSHION_NORMALS[name]);
-    const gap = getCushionDistance(cueBall, name, TABLE_DIMENSIONS[tableSize]);
+    const gap = getCushionDistance(
+      cueBall,
+      name,
+      TABLE_DIMENSIONS_MM[tableSize],
+    );
     return approachRate > 1e-9 ? (gap + margin) / approachRate : Infinity;
   });
   const distance = Math.min(...distances);
@@ -117,7 +122,7 @@ export function findNearestRailAim(
   const {x, y, cushion} = findRectangleExit(
     layout,
     directionDegrees,
-    DIAMOND_OFFSET,
+    DIAMOND_OFFSET_MM,
   );
   const position = getCushionKind(cushion) === 'long' ? x : y;
   const stepCount = Math.round(

@@ -1,4 +1,4 @@
-import {getCushionKind, TABLE_DIMENSIONS} from '../table/dimensions';
+import {getCushionKind, TABLE_DIMENSIONS_MM} from '../table/dimensions';
 import {getBall} from '../table/geometry';
 import type {CushionName, TableLayout} from '../table/types';
 import {FIRST_RAIL_SCALE, readScale} from './diamondScales';
@@ -23,7 +23,7 @@ export function getPlainScale(
   {tableSize, balls}: TableLayout,
   aim: RailAim,
 ): RailScale {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   const {x, y} = getRailAimPoint(tableSize, aim);
   const cueBall = getBall(balls, 'cue');
   const [travel, centerOffset, lowCushion, highCushion] =

@@ -1,4 +1,4 @@
-import {BALL_RADIUS, TABLE_DIMENSIONS} from '../table/dimensions';
+import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '../table/dimensions';
 import type {TableLayout} from '../table/types';
 import {STANDARD_CONSTANTS, type TableConstants} from './tableConstants';
 
@@ -16,12 +16,12 @@ export function createTableProfile(
   {game, tableSize}: Pick<TableLayout, 'game' | 'tableSize'>,
   measuredConstants: Partial<TableConstants> = {},
 ): TableProfile {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   // A leading spread would give each profile its own hidden class, which slows the physics on V8.
   return {
     tableLength: length,
     tableWidth: width,
-    ballRadius: BALL_RADIUS[game],
+    ballRadius: BALL_RADIUS_MM[game],
     isCalibrated: Object.keys(measuredConstants).length > 0,
     ...STANDARD_CONSTANTS[tableSize],
     ...measuredConstants,

@@ -1,5 +1,5 @@
 import type {Contact} from '../physics/types';
-import {BALL_RADIUS, getDistance, isCushionName} from '../table/dimensions';
+import {BALL_RADIUS_MM, getDistance, isCushionName} from '../table/dimensions';
 import {
   BALL_IDS,
   type BallId,
@@ -49,7 +49,8 @@ export function areObjectBallsAdjacent({game, balls}: TableLayout): boolean {
     OBJECT_BALL_IDS[game].includes(id),
   );
   return (
-    second !== undefined && getDistance(first, second) <= 4 * BALL_RADIUS[game]
+    second !== undefined &&
+    getDistance(first, second) <= 4 * BALL_RADIUS_MM[game]
   );
 }
 

@@ -1,7 +1,7 @@
 import {getSpeedMetersPerSecond} from '../notation/cueAction';
 import type {CueFault} from '../notation/outcome';
 import type {Shot} from '../physics/types';
-import {BALL_RADIUS} from '../table/dimensions';
+import {BALL_RADIUS_MM} from '../table/dimensions';
 import {getCrossProduct, getDotProduct, getUnitVector} from '../table/geometry';
 import type {TableLayout} from '../table/types';
 import {getElevationDegrees, type Obstacle} from './cueClearance';
@@ -21,7 +21,7 @@ function isDoubleHit(
   {ballId, direction, distance}: Obstacle,
   shot: Shot,
 ): boolean {
-  const contactDistance = (ballId ? 2 : 1) * BALL_RADIUS[game];
+  const contactDistance = (ballId ? 2 : 1) * BALL_RADIUS_MM[game];
   const gap = distance - contactDistance;
   const maxThickness =
     gap <= CLOSE_GAP_MM

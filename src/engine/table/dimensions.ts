@@ -14,14 +14,13 @@ export interface TableDimensions {
   width: number;
 }
 
-export const TABLE_DIMENSIONS: Record<TableSize, TableDimensions> = {
+export const TABLE_DIMENSIONS_MM: Record<TableSize, TableDimensions> = {
   small: {length: 2448, width: 1224},
   medium: {length: 2540, width: 1270},
   large: {length: 2840, width: 1420},
 };
 
-/** Millimetres. */
-export const BALL_RADIUS: Record<Game, number> = {
+export const BALL_RADIUS_MM: Record<Game, number> = {
   '3cushion': 30.75,
   '4ball': 32.75,
 };
@@ -31,8 +30,8 @@ export const GAME_BALL_IDS: Record<Game, readonly BallId[]> = {
   '4ball': ['cue', 'obj1', 'obj2', 'red2'],
 };
 
-/** Millimetres from the cushion nose to the row of diamonds. */
-export const DIAMOND_OFFSET = 80;
+/** From the cushion nose to the row of diamonds. */
+export const DIAMOND_OFFSET_MM = 80;
 
 export function isCushionName(target: string): target is CushionName {
   return (CUSHION_NAMES as readonly string[]).includes(target);

@@ -1,4 +1,4 @@
-import {GAME_BALL_IDS, TABLE_DIMENSIONS} from './dimensions';
+import {GAME_BALL_IDS, TABLE_DIMENSIONS_MM} from './dimensions';
 import {getBall} from './geometry';
 import type {TableLayout} from './types';
 
@@ -19,7 +19,7 @@ export function mirrorLayout(
   {game, tableSize, balls}: TableLayout,
   mirror: Mirror,
 ): TableLayout {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   return {
     game,
     tableSize,
@@ -37,7 +37,7 @@ export function getCanonicalImage(layout: TableLayout): {
   mirror: Mirror;
 } {
   const {game, tableSize} = layout;
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   const balls = GAME_BALL_IDS[game].map(id => getBall(layout.balls, id));
   const isBeyondCenter = (axis: 'x' | 'y', extent: number) =>
     (balls

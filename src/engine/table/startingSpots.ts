@@ -1,4 +1,4 @@
-import {getDistance, TABLE_DIMENSIONS} from './dimensions';
+import {getDistance, TABLE_DIMENSIONS_MM} from './dimensions';
 import type {BallPosition, Game, TableLayout, TableSize} from './types';
 
 /** The maximum distance of a ball from its spot in an opening layout. */
@@ -18,7 +18,7 @@ export function getStartingBalls(
   game: Game,
   tableSize: TableSize,
 ): BallPosition[] {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   const y = width / 2;
   const commonBalls: BallPosition[] = [
     {id: 'cue', x: length / 4, y: y - 0.06426 * length},
@@ -38,7 +38,7 @@ export function getReflectedStartingBalls(
   tableSize: TableSize,
   {mirrorX, mirrorY}: Reflection,
 ): BallPosition[] {
-  const {length, width} = TABLE_DIMENSIONS[tableSize];
+  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
   return getStartingBalls(game, tableSize).map(({id, x, y}) => ({
     id,
     x: mirrorX ? length - x : x,

@@ -3,7 +3,7 @@ import {BallIcon} from '@/components/diagram/BallIcon';
 import {AppText} from '@/components/ui/AppText';
 import {formatEdgeNumbers} from '@/domain/diagram/edgeRuler';
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {describePosition} from '@/i18n/describePosition';
 import {useTranslation} from '@/i18n/useTranslation';
 import {styles} from './styles';
@@ -35,7 +35,7 @@ export function BallPositionColumn({
               style={styles.iconRow}>
               <BallIcon color={color} />
               <AppText size="small" bold compact style={styles.shrinkable}>
-                {formatEdgeNumbers(ball, TABLE_DIMENSIONS[tableSize])}
+                {formatEdgeNumbers(ball, TABLE_DIMENSIONS_MM[tableSize])}
               </AppText>
             </View>
           );

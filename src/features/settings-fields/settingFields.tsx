@@ -1,6 +1,6 @@
 import {OptionList} from '@/components/ui/OptionList';
 import type {TableSetup} from '@/domain/layout';
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {GAMES, TABLE_SIZES} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 
@@ -34,7 +34,7 @@ export function TableSizeField({setup, onChange}: SetupFieldProps) {
       options={TABLE_SIZES.map(value => ({
         value,
         label: t(`common.tableSize.${value}`),
-        description: `${TABLE_DIMENSIONS[value].length} × ${TABLE_DIMENSIONS[value].width} mm`,
+        description: `${TABLE_DIMENSIONS_MM[value].length} × ${TABLE_DIMENSIONS_MM[value].width} mm`,
       }))}
       onChange={tableSize => onChange({tableSize})}
     />

@@ -1,6 +1,6 @@
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
 import type {Shot} from '@/engine/physics/types';
-import {getDistance, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {getDistance, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
 import {
   getBall,
@@ -53,7 +53,7 @@ export function getBallName(
         : 'advice.ball.rightRed',
     );
   }
-  const {long, short} = getEdgeNumbers(ball, TABLE_DIMENSIONS[tableSize]);
+  const {long, short} = getEdgeNumbers(ball, TABLE_DIMENSIONS_MM[tableSize]);
   return t('advice.ball.redAt', {
     long: Math.round(long),
     short: Math.round(short),

@@ -4,9 +4,9 @@ import {
 } from '@/engine/calibration/cushionPoints';
 import {clampToTable} from '@/engine/table/clampToTable';
 import {
-  BALL_RADIUS,
+  BALL_RADIUS_MM,
   getCushionKind,
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
 } from '@/engine/table/dimensions';
 import {
   getEdgeNumbers,
@@ -21,7 +21,7 @@ export function getMarkerNumber(
   {tableSize}: TableSetup,
   marker: CushionPoint,
 ): number {
-  const edgeNumber = getEdgeNumbers(marker, TABLE_DIMENSIONS[tableSize])[
+  const edgeNumber = getEdgeNumbers(marker, TABLE_DIMENSIONS_MM[tableSize])[
     getCushionKind(marker.cushion)
   ];
   return (
@@ -35,7 +35,7 @@ export function moveMarker(
   marker: CushionPoint,
   edgeNumber: number,
 ): CushionPoint {
-  const table = TABLE_DIMENSIONS[tableSize];
+  const table = TABLE_DIMENSIONS_MM[tableSize];
   const axis = getCushionAxis(marker.cushion);
   const point = getPointAtEdgeNumbers(
     {long: edgeNumber, short: edgeNumber},
@@ -43,6 +43,6 @@ export function moveMarker(
   );
   return {
     ...marker,
-    [axis]: clampToTable(point, BALL_RADIUS[game], table)[axis],
+    [axis]: clampToTable(point, BALL_RADIUS_MM[game], table)[axis],
   };
 }

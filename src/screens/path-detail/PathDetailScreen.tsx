@@ -5,7 +5,7 @@ import {MeasuredArea} from '@/components/ui/MeasuredArea';
 import {Screen} from '@/components/ui/Screen';
 import {getOuterSize, type Size} from '@/domain/diagram/geometry';
 import {clampValue} from '@/engine/table/clampValue';
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import type {TableSize} from '@/engine/table/types';
 import type {ScreenProps} from '@/features/navigation/routes';
 import {ShareButton} from '@/features/share/ShareButton';
@@ -36,7 +36,7 @@ function getTableArea(
   fontScale: number,
 ): Size {
   const {left, top, right, bottom} = PLAYBACK_PADDING_POINTS;
-  const outerSize = getOuterSize(TABLE_DIMENSIONS[tableSize], 'upright');
+  const outerSize = getOuterSize(TABLE_DIMENSIONS_MM[tableSize], 'upright');
   const aspectRatio = outerSize.width / outerSize.height;
   if (isSideways) {
     const tableWidth = width + 2 * TABLE_OUTSET_POINTS;

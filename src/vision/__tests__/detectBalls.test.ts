@@ -1,11 +1,11 @@
-import {getDistance, TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {getDistance, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {renderTablePhoto} from '../../../dev/tablePhoto/renderTablePhoto';
 import {DEFAULT_SCENE, NEIGHBOR_OFFSET_MM} from '../../../dev/tablePhoto/scene';
 import {detectBalls} from '../detectBalls';
 
 /** One ball radius. */
 const TOLERANCE_MM = 31;
-const {length, width} = TABLE_DIMENSIONS.large;
+const {length, width} = TABLE_DIMENSIONS_MM.large;
 const [white, yellow, red] = DEFAULT_SCENE.balls;
 const neighborBalls = DEFAULT_SCENE.balls.map(ball => ({
   ...ball,

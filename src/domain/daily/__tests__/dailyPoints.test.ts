@@ -1,5 +1,5 @@
 import * as parameters from '@/engine/physics/tableProfile';
-import {TABLE_DIMENSIONS} from '@/engine/table/dimensions';
+import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import {getEdgeNumbers} from '@/engine/table/edgeNumbers';
 import {validateLayout} from '@/engine/table/validateLayout';
 import {shiftDateKey} from '../../practice/dateKeys';
@@ -84,7 +84,7 @@ test('the edge numbers are the same in every game and size', () => {
         short: expect.closeTo(2.5 * short, 9),
       }));
     expect(
-      balls.map(ball => getEdgeNumbers(ball, TABLE_DIMENSIONS[tableSize])),
+      balls.map(ball => getEdgeNumbers(ball, TABLE_DIMENSIONS_MM[tableSize])),
     ).toEqual(expectedNumbers);
   }
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {
-  BALL_RADIUS,
+  BALL_RADIUS_MM,
   getDistance,
-  TABLE_DIMENSIONS,
+  TABLE_DIMENSIONS_MM,
 } from '@/engine/table/dimensions';
 import {getBall, getCushionDistance} from '@/engine/table/geometry';
 import {getStartingBalls} from '@/engine/table/startingSpots';
@@ -39,13 +39,13 @@ function getGapsMm({game, tableSize, balls}) {
   const commonBalls = balls.slice(0, 3);
   return [
     ...getPairs(commonBalls).map(
-      pair => getDistance(...pair) - 2 * BALL_RADIUS[game],
+      pair => getDistance(...pair) - 2 * BALL_RADIUS_MM[game],
     ),
     ...commonBalls.flatMap(ball =>
       CUSHION_NAMES.map(
         cushion =>
-          getCushionDistance(ball, cushion, TABLE_DIMENSIONS[tableSize]) -
-          BALL_RADIUS[game],
+          getCushionDistance(ball, cushion, TABLE_DIMENSIONS_MM[tableSize]) -
+          BALL_RADIUS_MM[game],
       ),
     ),
   ];
@@ -93,7 +93,9 @@ test('neither breaks nor creates a contact in a corner cluster, between any two 
           balls: getStartingBalls(source.game, source.tableSize).map(
             ({id}, index) => ({
               id,
-              x: TABLE_DIMENSIONS[source.tableSize].length - offsets[2 * index],
+              x:
+                TABLE_DIMENSIONS_MM[source.tableSize].length -
+                offsets[2 * index],
               y: offsets[2 * index + 1],
             }),
           ),

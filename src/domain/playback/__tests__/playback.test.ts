@@ -1,6 +1,6 @@
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {createTableProfile} from '@/engine/physics/tableProfile';
-import {BALL_RADIUS, getDistance} from '@/engine/table/dimensions';
+import {BALL_RADIUS_MM, getDistance} from '@/engine/table/dimensions';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {getRailLabels} from '@/i18n/advice/describeDiamonds';
 import {createTranslator} from '@/i18n/translator';
@@ -93,7 +93,7 @@ test.each([
   (orientation, area) => {
     for (const {layout, path, playback} of samples) {
       const viewport = fitViewport(layout.tableSize, orientation, area);
-      const diameter = 2 * BALL_RADIUS[layout.game] * viewport.scale;
+      const diameter = 2 * BALL_RADIUS_MM[layout.game] * viewport.scale;
       const ballBoxes = [
         ...layout.balls,
         ...playback.simulation.finalBalls,

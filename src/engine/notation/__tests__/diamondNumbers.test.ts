@@ -5,7 +5,7 @@ import {
   WIDTH,
   simulateStandardShot,
 } from '../../physics/__tests__/physicsFixtures';
-import {DIAMOND_OFFSET, getCushionKind} from '../../table/dimensions';
+import {DIAMOND_OFFSET_MM, getCushionKind} from '../../table/dimensions';
 import {getDiamondNumbers, getDiamondPoints} from '../diamondNumbers';
 import {ARRIVAL_SCALE, FIRST_RAIL_SCALE, readScale} from '../diamondScales';
 import {createShot} from '../cueAction';
@@ -14,10 +14,10 @@ const DIAMOND = LENGTH / 8;
 
 const getLongRailStart = diamonds => [
   diamonds * DIAMOND,
-  WIDTH + DIAMOND_OFFSET,
+  WIDTH + DIAMOND_OFFSET_MM,
 ];
 const getShortRailStart = diamonds => [
-  LENGTH + DIAMOND_OFFSET,
+  LENGTH + DIAMOND_OFFSET_MM,
   WIDTH - diamonds * DIAMOND,
 ];
 
@@ -40,7 +40,7 @@ function playLine(start, firstRail, {mirrorX = false, mirrorY = false} = {}) {
     mirrorY ? WIDTH - y : y,
   ];
   const [startX, startY] = orient(START_POINTS[start]);
-  const [aimX, aimY] = orient([(firstRail / 10) * DIAMOND, -DIAMOND_OFFSET]);
+  const [aimX, aimY] = orient([(firstRail / 10) * DIAMOND, -DIAMOND_OFFSET_MM]);
   const layout = createLayout([
     startX + 0.15 * (aimX - startX),
     startY + 0.15 * (aimY - startY),
@@ -111,10 +111,10 @@ describe.each([
     const {firstRail, arrival} = getDiamondPoints(layout, simulation);
     expect(orient([firstRail.x, firstRail.y])).toEqual([
       expect.closeTo(3 * DIAMOND),
-      expect.closeTo(-DIAMOND_OFFSET),
+      expect.closeTo(-DIAMOND_OFFSET_MM),
     ]);
     expect(arrival.x).toBe(simulation.contacts[2].x);
-    expect(orient([arrival.x, arrival.y])[1]).toBe(WIDTH + DIAMOND_OFFSET);
+    expect(orient([arrival.x, arrival.y])[1]).toBe(WIDTH + DIAMOND_OFFSET_MM);
   });
 });
 
