@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {STROKE_SECONDS} from '@/domain/playback/cueStroke';
+import {SWING_SECONDS} from '@/domain/playback/cueSwing';
 import {analyzeLayout} from '@/engine';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {createTableProfile} from '@/engine/physics/tableProfile';
@@ -58,9 +58,9 @@ async function findDrawnTime(page: Page) {
   return errors.indexOf(smallestError) / 10_000;
 }
 
-async function skipStroke(page: Page, rate: number) {
+async function skipSwing(page: Page, rate: number) {
   await runFrames(page, 2);
-  await page.clock.fastForward((1000 * STROKE_SECONDS) / rate);
+  await page.clock.fastForward((1000 * SWING_SECONDS) / rate);
   await runFrames(page, 3);
 }
 
@@ -80,7 +80,7 @@ test('acceptance check 4: at 0.25× the balls move at a quarter speed and finish
   await openOpeningPath(page);
   await page.getByRole('radio', {name: '0.25×'}).click();
   await pressButtons(page, 'Play');
-  await skipStroke(page, 0.25);
+  await skipSwing(page, 0.25);
   expect(await measureRate(page)).toBeCloseTo(0.25, 2);
 
   const timeBeforeChange = await findDrawnTime(page);
@@ -218,7 +218,7 @@ test('under reduced motion Play plays without flashes, and pauses in the backgro
   await page.emulateMedia({reducedMotion: 'reduce'});
   await openOpeningPath(page);
   await pressButtons(page, 'Play');
-  await skipStroke(page, 1);
+  await skipSwing(page, 1);
   expect(await measureRate(page)).toBeCloseTo(1, 2);
   await expect(page.getByTestId(/^flash-/)).toHaveCount(0);
 

@@ -25,19 +25,19 @@ import {
   CLOTH_AND_CUSHION_VARIATION,
   drawMarkers,
   drawTable,
-  INEXACT_STROKE,
+  CLUB_PLAYER_ERRORS,
 } from './simulatedCalibration';
 
 interface Scenario {
   name: string;
   layouts: TableLayout[];
   getTrueProfile: (layout: TableLayout) => TableProfile;
-  strokeErrors?: ExecutionErrors;
+  executionErrors?: ExecutionErrors;
 }
 
 /** Each layout has its own calibration. Rank 1 is then played exactly on the true table. */
 function evaluateScenario(
-  {name, layouts, getTrueProfile, strokeErrors}: Scenario,
+  {name, layouts, getTrueProfile, executionErrors}: Scenario,
   drawNormal: () => number,
 ): void {
   const trials = layouts
@@ -46,7 +46,7 @@ function evaluateScenario(
       const trueProfile = getTrueProfile(layout);
       const fit = fitTable(
         layout,
-        drawMarkers(layout, trueProfile, drawNormal, strokeErrors),
+        drawMarkers(layout, trueProfile, drawNormal, executionErrors),
       );
       const {paths} = analyzeLayout({
         layout,
@@ -104,7 +104,7 @@ export async function evaluateMyTable(
       name: 'random tables after inexact test shots',
       layouts,
       getTrueProfile: drawProfile,
-      strokeErrors: INEXACT_STROKE,
+      executionErrors: CLUB_PLAYER_ERRORS,
     },
     {
       name: 'random 4-Ball tables of all sizes',

@@ -33,14 +33,14 @@ export const BALL_VARIATION: TableVariation = [
   [['ballRestitution'], 0.04],
 ];
 
-const EXACT_STROKE: ExecutionErrors = {
+const ZERO_ERRORS: ExecutionErrors = {
   aimDegrees: 0,
   speedRatio: 0,
   tipOffset: 0,
 };
 
 /** An estimate of the error that remains in a club player's average of a few attempts. */
-export const INEXACT_STROKE: ExecutionErrors = {
+export const CLUB_PLAYER_ERRORS: ExecutionErrors = {
   aimDegrees: 0.4,
   speedRatio: 0.08,
   tipOffset: 0.035,
@@ -64,10 +64,10 @@ export function drawMarkers(
   setup: TableSetup,
   profile: TableProfile,
   drawNormal: () => number,
-  strokeErrors = EXACT_STROKE,
+  executionErrors = ZERO_ERRORS,
 ): CushionPoint[][] {
   return createTestShots(setup).map(testShot => {
-    const shot = perturbShot(testShot.shot, strokeErrors, {
+    const shot = perturbShot(testShot.shot, executionErrors, {
       aim: drawNormal(),
       speed: drawNormal(),
       tipX: drawNormal(),

@@ -8,7 +8,7 @@ import {
   toTablePoint,
 } from '@/domain/diagram/geometry';
 import {createSamplePaths} from '@/domain/playback/__tests__/samplePaths';
-import {STROKE_SECONDS} from '@/domain/playback/cueStroke';
+import {SWING_SECONDS} from '@/domain/playback/cueSwing';
 import {getBallStateAtTime} from '@/engine/physics/ballStateAtTime';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import {getDistance} from '@/engine/table/dimensions';
@@ -190,7 +190,7 @@ test('drawn balls are within 0.5 mm of the simulator at any time and speed', () 
     let elapsedMilliseconds = 0;
     for (
       let frameMilliseconds = 17;
-      (rate * elapsedMilliseconds) / 1000 - STROKE_SECONDS < duration;
+      (rate * elapsedMilliseconds) / 1000 - SWING_SECONDS < duration;
       frameMilliseconds *= 2
     ) {
       elapsedMilliseconds += frameMilliseconds;
@@ -200,7 +200,7 @@ test('drawn balls are within 0.5 mm of the simulator at any time and speed', () 
         const drawnPosition = toTablePoint(getBallCenter(ballId), viewport);
         const expectedPosition = getBallStateAtTime(
           segments,
-          (rate * elapsedMilliseconds) / 1000 - STROKE_SECONDS,
+          (rate * elapsedMilliseconds) / 1000 - SWING_SECONDS,
         );
         expect(getDistance(drawnPosition, expectedPosition)).toBeLessThan(0.5);
       }

@@ -1,7 +1,7 @@
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {toTablePoint} from '@/domain/diagram/geometry';
-import {CUE_LENGTH_MM} from '@/domain/playback/cueStroke';
+import {CUE_LENGTH_MM} from '@/domain/playback/cueSwing';
 import {getBall, getUnitVector} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
 import {MIN_TOUCH_SIZE_POINTS} from '@/theme/tokens';

@@ -6,7 +6,7 @@ import {
   CUE_LENGTH_MM,
   getCueOpacity,
   getTipAdvanceMm,
-} from '@/domain/playback/cueStroke';
+} from '@/domain/playback/cueSwing';
 import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import {createThemedStyles} from '@/theme/theme';
@@ -26,16 +26,16 @@ interface CueStickProps {
   directionDegrees?: Animatable<number>;
 }
 
-/** The cue and its stroke, as views laid out at 1 pt per mm. */
+/** The cue and its swing, as views laid out at 1 pt per mm. */
 export const CueStick = memo(function CueStickComponent({
-  scene: {layout, path, time, cueStroke},
+  scene: {layout, path, time, cueSwing},
   tableZoom: {viewport},
   directionDegrees = path.shot.directionDegrees,
 }: CueStickProps) {
   const styles = useStyles();
   const {x, y} = getBall(layout.balls, 'cue');
   const radiusMm = BALL_RADIUS_MM[layout.game];
-  const strokeStyle = useAnimatedStyle(() => {
+  const swingStyle = useAnimatedStyle(() => {
     const opacity = getCueOpacity(time.value);
     if (opacity === 0) {
       return {opacity};
@@ -43,7 +43,7 @@ export const CueStick = memo(function CueStickComponent({
     const {scale, orientation} = viewport.value;
     const radians = (readValue(directionDegrees) * Math.PI) / 180;
     const advanceMm =
-      getTipAdvanceMm(cueStroke, time.value) - radiusMm - CUE_LENGTH_MM / 2;
+      getTipAdvanceMm(cueSwing, time.value) - radiusMm - CUE_LENGTH_MM / 2;
     const center = toScreenPoint(
       {
         x: x + advanceMm * Math.cos(radians),
@@ -65,7 +65,7 @@ export const CueStick = memo(function CueStickComponent({
     };
   });
   return (
-    <Animated.View testID="cue-stick" style={[styles.cue, strokeStyle]}>
+    <Animated.View testID="cue-stick" style={[styles.cue, swingStyle]}>
       <View style={styles.butt} />
       <View style={styles.shaft} />
       <View testID="cue-tip" style={styles.ferrule} />

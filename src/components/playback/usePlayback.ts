@@ -12,7 +12,7 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 import type {PlayerLayout} from '@/domain/layout';
 import {createBallRotation} from '@/domain/playback/ballRotation';
-import {createCueStroke, STROKE_SECONDS} from '@/domain/playback/cueStroke';
+import {createCueSwing, SWING_SECONDS} from '@/domain/playback/cueSwing';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import {getAdjacentContactTime} from '@/domain/playback/timeline';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
@@ -24,7 +24,7 @@ type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 const CLOCK_SPAN_SECONDS = 600;
 
 function useScene(layout: PlayerLayout, path: DescribedShot) {
-  /** Seconds since the strike; negative during the stroke, and 0 before it. */
+  /** Seconds since the strike; negative during the swing, and 0 before it. */
   const time = useSharedValue(0);
   return useMemo(() => {
     const shotPlayback = createShotPlayback(layout, path);
@@ -33,7 +33,7 @@ function useScene(layout: PlayerLayout, path: DescribedShot) {
       layout,
       path,
       time,
-      cueStroke: createCueStroke(path.shot, shotPlayback),
+      cueSwing: createCueSwing(path.shot, shotPlayback),
       cueRotation: createBallRotation(shotPlayback.cueTrail.segments),
     };
   }, [layout, path, time]);
@@ -87,8 +87,8 @@ export function usePlayback(layout: PlayerLayout, path: DescribedShot) {
   }, [time]);
 
   const replay = useCallback(() => {
-    time.set(-STROKE_SECONDS);
-    runClock(-STROKE_SECONDS, rate);
+    time.set(-SWING_SECONDS);
+    runClock(-SWING_SECONDS, rate);
   }, [time, runClock, rate]);
 
   const rewind = useCallback(() => {

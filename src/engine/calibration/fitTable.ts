@@ -50,7 +50,7 @@ const FACTOR_VARIABLES = TABLE_FACTOR_NAMES.map((name): Variable => {
 });
 
 /** A shot's mean errors of aim, speed, side and height, in standard deviations. */
-const STROKE_VARIABLES: Variable[] = Array(4).fill({
+const EXECUTION_ERROR_VARIABLES: Variable[] = Array(4).fill({
   minimum: -8,
   maximum: 8,
   scale: 1,
@@ -86,10 +86,10 @@ function getMarkerResiduals(
   );
 }
 
-/** The maximum a posteriori factors, followed by each observation's stroke errors. */
+/** The maximum a posteriori factors, followed by each observation's execution errors. */
 function fitObservations(setup: Setup, observations: Observation[]): Solution {
   const variables = FACTOR_VARIABLES.concat(
-    observations.flatMap(() => STROKE_VARIABLES),
+    observations.flatMap(() => EXECUTION_ERROR_VARIABLES),
   );
   const getResiduals = (values: number[]) => {
     const profile = createCalibratedProfile(setup, toFactors(values));
@@ -104,7 +104,7 @@ function fitObservations(setup: Setup, observations: Observation[]): Solution {
           observation,
           profile,
           values.slice(
-            FACTOR_VARIABLES.length + index * STROKE_VARIABLES.length,
+            FACTOR_VARIABLES.length + index * EXECUTION_ERROR_VARIABLES.length,
           ),
         ),
       ),

@@ -22,7 +22,7 @@ interface DifficultyParameters {
   /** The ends of the handicap scale. */
   min: number;
   max: number;
-  /** The difficulty of a stroke with no demand, and what each unit of demand adds. */
+  /** The difficulty of a technique with no demand, and what each unit of demand adds. */
   baseDifficulty: number;
   difficultyPerDemand: number;
   /** The highest speed level and cushion count of the game's routine shots. */

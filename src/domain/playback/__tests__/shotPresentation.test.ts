@@ -15,7 +15,7 @@ import {
   NO_ZOOM,
 } from '../../diagram/zoom';
 import {createCloseUp} from '../closeUp';
-import {createCueStroke, getTipAdvanceMm, STROKE_SECONDS} from '../cueStroke';
+import {createCueSwing, getTipAdvanceMm, SWING_SECONDS} from '../cueSwing';
 import {findInsetBox, frameRoute, getRoutePoints} from '../framing';
 import {createRailNumbers, getAimedRail, getSystemRails} from '../railNumbers';
 import {createShotPlayback} from '../shotPlayback';
@@ -50,23 +50,23 @@ function playShot(layout, aimFields, speed, tipX = 0, tipY = 0) {
 }
 
 test('the cue draws back further for more speed, strikes at time 0 and stays behind the ball', () => {
-  expect(STROKE_SECONDS).toBeLessThanOrEqual(0.4);
+  expect(SWING_SECONDS).toBeLessThanOrEqual(0.4);
   const backswings = [1, 3, 5].map(speed => {
     const {shot, playback} = playShot(opening, ['obj1', 12], speed, 0, -2);
-    const stroke = createCueStroke(shot.shot, playback);
-    expect(getTipAdvanceMm(stroke, -STROKE_SECONDS)).toBe(
-      getTipAdvanceMm(stroke, 0),
+    const swing = createCueSwing(shot.shot, playback);
+    expect(getTipAdvanceMm(swing, -SWING_SECONDS)).toBe(
+      getTipAdvanceMm(swing, 0),
     );
-    expect(getTipAdvanceMm(stroke, -1e-9)).toBeCloseTo(0);
+    expect(getTipAdvanceMm(swing, -1e-9)).toBeCloseTo(0);
     for (const time of [0.001, 0.05, 0.2, 0.6]) {
-      expect(getTipAdvanceMm(stroke, time)).toBeLessThan(
+      expect(getTipAdvanceMm(swing, time)).toBeLessThan(
         getDistance(
           opening.balls[0],
           getBallStateAtTime(playback.cueTrail.segments, time),
         ),
       );
     }
-    return -getTipAdvanceMm(stroke, -STROKE_SECONDS / 2);
+    return -getTipAdvanceMm(swing, -SWING_SECONDS / 2);
   });
   expect(backswings[1]).toBeGreaterThan(1.5 * backswings[0]);
   expect(backswings[2]).toBeGreaterThan(1.5 * backswings[1]);

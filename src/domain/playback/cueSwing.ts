@@ -2,11 +2,11 @@ import type {Shot} from '@/engine/physics/types';
 import {getDistance} from '@/engine/table/dimensions';
 import type {ShotPlayback} from './shotPlayback';
 
-/** The stroke occupies the shot times from `-STROKE_SECONDS` to the strike at 0. */
-export const STROKE_SECONDS = 0.35;
+/** The swing occupies the shot times from `-SWING_SECONDS` to the strike at 0. */
+export const SWING_SECONDS = 0.35;
 export const CUE_LENGTH_MM = 760;
 
-/** Between the tip and the cue ball before the stroke. */
+/** Between the tip and the cue ball before the swing. */
 const ADDRESS_GAP_MM = 20;
 const MIN_BACKSWING_MM = 45;
 const BACKSWING_MM_PER_METER_PER_SECOND = 55;
@@ -17,16 +17,16 @@ const EXIT_SPEED_FRACTION = 0.4;
 const FADE_START_SECONDS = 0.3;
 const FADE_END_SECONDS = 0.7;
 
-export interface CueStroke {
+export interface CueSwing {
   backswingMm: number;
   followThroughMm: number;
   exitSpeedMmPerSecond: number;
 }
 
-export function createCueStroke(
+export function createCueSwing(
   {speedMetersPerSecond}: Shot,
   {cueTrail: {vertices}, contacts}: ShotPlayback,
-): CueStroke {
+): CueSwing {
   const backswingMm =
     MIN_BACKSWING_MM + BACKSWING_MM_PER_METER_PER_SECOND * speedMetersPerSecond;
   const freeDistanceMm = getDistance(
@@ -44,7 +44,7 @@ export function createCueStroke(
 
 /** The tip's distance past the point that it strikes; negative behind it. Time 0 is the address. */
 export function getTipAdvanceMm(
-  {backswingMm, followThroughMm, exitSpeedMmPerSecond}: CueStroke,
+  {backswingMm, followThroughMm, exitSpeedMmPerSecond}: CueSwing,
   time: number,
 ): number {
   'worklet';
@@ -54,7 +54,7 @@ export function getTipAdvanceMm(
       (1 - Math.exp((-exitSpeedMmPerSecond * time) / followThroughMm))
     );
   }
-  const progress = time === 0 ? 0 : 1 + time / STROKE_SECONDS;
+  const progress = time === 0 ? 0 : 1 + time / SWING_SECONDS;
   if (progress < BACKSWING_TIME_FRACTION) {
     const phase = (Math.PI / 2) * (progress / BACKSWING_TIME_FRACTION);
     return -ADDRESS_GAP_MM - backswingMm * Math.sin(phase);
