@@ -23,11 +23,25 @@ const ENGINE_DIRECTORIES = [
   'calibration',
   'analysis',
 ];
+/** Directories of scripts/ that import each other, from the bottom. */
+const SCRIPT_DIRECTORIES = [
+  'datasets',
+  'fit',
+  'evaluate',
+  'fit-advice',
+  'benchmark',
+];
 const PURE_DIRECTORIES = ['domain', 'vision', 'engine'];
+/** The directories of src/ that the backend may import. */
+const BACKEND_DIRECTORIES = [...PURE_DIRECTORIES, 'i18n'];
 
 const DEV_IMPORT = {
   regex: '(^|/)dev/',
   message: 'Only tests and scripts/ may import dev/.',
+};
+const SCRIPT_IMPORT = {
+  regex: '(^|/)(scripts|e2e)/',
+  message: 'Only tests and scripts/ may import scripts/ or e2e/.',
 };
 const DEVICE_IMPORT = {
   regex: '(^|/)device(/|$)',
@@ -68,6 +82,7 @@ const layerRules = LAYERS.flatMap((layer, layerIndex) =>
       [`src/${directory}/**`],
       [
         DEV_IMPORT,
+        SCRIPT_IMPORT,
         DEVICE_IMPORT,
         ENGINE_INTERNAL_IMPORT,
         ...(directory === 'screens' ? [OTHER_SCREEN_IMPORT] : []),
@@ -89,6 +104,16 @@ const engineRules = ENGINE_DIRECTORIES.map((directory, index) =>
         message: 'An engine file imports only other engine files.',
       },
       createDirectoryRestriction(ENGINE_DIRECTORIES.slice(index), directory),
+    ],
+  ),
+);
+
+const scriptRules = SCRIPT_DIRECTORIES.map((directory, index) =>
+  createImportRule(
+    [`scripts/${directory}/**`],
+    [
+      ENGINE_INTERNAL_IMPORT,
+      createDirectoryRestriction(SCRIPT_DIRECTORIES.slice(index), directory),
     ],
   ),
 );
@@ -117,20 +142,18 @@ module.exports = [
   ...engineRules,
   createImportRule(['index.js'], [DEV_IMPORT]),
   createImportRule(['scripts/**', 'e2e/**'], [ENGINE_INTERNAL_IMPORT]),
-  createImportRule(
-    ['dev/**'],
-    [
-      ENGINE_INTERNAL_IMPORT,
-      {regex: '(^|/)scripts/', message: 'dev may not import scripts.'},
-    ],
-  ),
+  ...scriptRules,
+  createImportRule(['dev/**'], [ENGINE_INTERNAL_IMPORT, SCRIPT_IMPORT]),
   createImportRule(
     ['backend/**'],
     [
       DEV_IMPORT,
+      SCRIPT_IMPORT,
       ENGINE_INTERNAL_IMPORT,
       createDirectoryRestriction(
-        ['app', 'screens', 'components', 'data', 'services', 'theme'],
+        LAYERS.flat().filter(
+          directory => !BACKEND_DIRECTORIES.includes(directory),
+        ),
         'backend',
       ),
     ],

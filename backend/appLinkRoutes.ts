@@ -1,5 +1,5 @@
 import {Router} from 'express';
-import type {Settings} from './config';
+import type {Settings} from './config/config';
 
 /** The association files that let Android and iOS open link pages in the app. Each is served once configured. */
 export function createAppLinkRoutes({

@@ -5,7 +5,7 @@ import createHttpError from 'http-errors';
 import type {Logger} from 'pino';
 import {pinoHttp} from 'pino-http';
 import {createAppLinkRoutes} from './appLinkRoutes';
-import type {Settings} from './config';
+import type {Settings} from './config/config';
 import {handleError} from './handleError';
 import {createPageRoutes} from './page/pageRoutes';
 import {createPreviewRoutes} from './previews/previewRoutes';

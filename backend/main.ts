@@ -1,7 +1,7 @@
 import {createServer} from 'node:http';
 import {pino} from 'pino';
 import {getAppLink} from '@/domain/share/shareLink';
-import {parseProductionConfig} from './config';
+import {parseProductionConfig} from './config/config';
 import {createApp} from './createApp';
 import {closeServer, listenOnPort} from './httpServer';
 import {openDatabase} from './store/openDatabase';

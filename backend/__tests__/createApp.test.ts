@@ -1,6 +1,6 @@
 import {createMemoryStore} from '../../dev/backend/memoryStore';
 import {createSamplePromotions} from '../../dev/backend/samples';
-import {parseProductionConfig} from '../config';
+import {parseProductionConfig} from '../config/config';
 import {createTestAgent} from './testApp';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');

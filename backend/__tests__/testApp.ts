@@ -2,7 +2,7 @@ import {pino} from 'pino';
 import supertest from 'supertest';
 import {getAppLink} from '@/domain/share/shareLink';
 import {createMemoryStore} from '../../dev/backend/memoryStore';
-import {parseSettings} from '../config';
+import {parseSettings} from '../config/config';
 import {createApp} from '../createApp';
 
 export function createTestAgent(

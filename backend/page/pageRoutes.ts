@@ -3,9 +3,9 @@ import express, {Router} from 'express';
 import {decodeShareCode} from '@/domain/share/shareCode';
 import {extractShareCode, getPageLink} from '@/domain/share/shareLink';
 import {resolveLanguage} from '@/i18n/languages';
-import type {Settings} from '../config';
+import type {Settings} from '../config/config';
 import {getPreviewPath} from '../previews/previewRoutes';
-import {getPublicUrl} from '../publicUrl';
+import {getPublicUrl} from '../config/publicUrl';
 import {renderErrorPage, renderLayoutPage} from './renderPage';
 
 const ASSET_DIRECTORIES = ['assets', '../../src/assets/fonts'];

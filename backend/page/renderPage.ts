@@ -4,7 +4,10 @@ import type {LinkError, SharedContent} from '@/domain/share/shareCode';
 import {getInstructionText} from '@/i18n/advice/instructionText';
 import {describePosition} from '@/i18n/describePosition';
 import {describeSetup} from '@/i18n/describeSetup';
-import {createDiagramShot, getSharedShotTitle} from '@/i18n/describeSharedShot';
+import {
+  createDiagramShot,
+  getSharedShotTitle,
+} from '@/i18n/advice/describeSharedShot';
 import {resolveLanguage, type Language} from '@/i18n/languages';
 import {createTranslator, type Translate} from '@/i18n/translator';
 import {renderDiagram} from './renderDiagram';

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import type {Translate} from '@/i18n/translator';
-import type {Settings} from '../config';
+import type {Settings} from '../config/config';
 
 export type StoreUrls = Pick<Settings, 'ANDROID_STORE_URL' | 'IOS_STORE_URL'>;
 

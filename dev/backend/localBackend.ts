@@ -1,7 +1,10 @@
 import {createServer} from 'node:http';
 import {pino} from 'pino';
 import {getAppLink} from '@/domain/share/shareLink';
-import {parseProductionConfig, parseSettings} from '../../backend/config';
+import {
+  parseProductionConfig,
+  parseSettings,
+} from '../../backend/config/config';
 import {createApp} from '../../backend/createApp';
 import {listenOnPort} from '../../backend/httpServer';
 import {openDatabase} from '../../backend/store/openDatabase';

@@ -1,5 +1,5 @@
 import type {PhotoPicker} from '@/services/types';
-import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/image/photoLimits';
 
 function chooseFile(): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), {

@@ -15,7 +15,7 @@ import {describeShot} from '@/engine/notation/describeShot';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Shot} from '@/engine/physics/types';
 import type {TableLayout} from '@/engine/table/types';
-import {createNormalSampler} from '../benchmark/samplers';
+import {createNormalSampler} from '../datasets/samplers';
 import {getRouteIdentity, type RouteIdentity} from './routeIdentity';
 
 export const SWEEP_SETTINGS = {

@@ -7,8 +7,8 @@ import {
 } from '@/engine';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Game, TableLayout} from '@/engine/table/types';
-import {generateLayouts} from '../benchmark/generateLayouts';
-import {readRecords} from './readRecords';
+import {generateLayouts} from '../datasets/generateLayouts';
+import {readRecords} from '../datasets/readRecords';
 
 export interface EvaluationOptions {
   dataDirectory: string;

@@ -11,7 +11,7 @@ import {
 import {isScoringShot} from '@/engine/rules/scoring';
 import type {ExecutionErrors} from '@/engine/skill/executionErrors';
 import type {TableLayout} from '@/engine/table/types';
-import {createNormalSampler, createUniformSampler} from '../benchmark/samplers';
+import {createNormalSampler, createUniformSampler} from '../datasets/samplers';
 import {parseProfile} from '../engine/parseProfile';
 import {
   DEFAULT_HANDICAPS,

@@ -4,7 +4,7 @@ import {analyzeLayout, isSeedPath, type Seed} from '@/engine';
 import {fitTable} from '@/engine/calibration/fitTable';
 import {createCalibratedProfile} from '@/engine/calibration/tableFactors';
 import {GAMES, TABLE_SIZES, type TableLayout} from '@/engine/table/types';
-import {createNormalSampler, createUniformSampler} from '../benchmark/samplers';
+import {createNormalSampler, createUniformSampler} from '../datasets/samplers';
 import {
   DEFAULT_HANDICAPS,
   getLayouts,

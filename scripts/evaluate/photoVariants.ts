@@ -1,5 +1,5 @@
 import sharp, {type Sharp} from 'sharp';
-import {createUniformSampler} from '../benchmark/samplers';
+import {createUniformSampler} from '../datasets/samplers';
 
 export interface PhotoVariant {
   name: string;

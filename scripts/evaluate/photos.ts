@@ -12,7 +12,7 @@ import {
   type PhotoLabel,
 } from './photoLabels';
 import {PHOTO_VARIANTS, type PhotoVariant} from './photoVariants';
-import {readJsonLines} from './readRecords';
+import {readJsonLines} from '../datasets/readRecords';
 
 const MAX_CORRECT_ERROR_MM = 2 * BALL_RADIUS_MM['3cushion'];
 

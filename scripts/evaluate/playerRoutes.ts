@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {BALL_IDS, CUSHION_NAMES} from '@/engine/table/types';
 import {getAnalysis, type EvaluationOptions} from './evaluationInputs';
 import {formatFraction} from './format';
-import {readRecords} from './readRecords';
+import {readRecords} from '../datasets/readRecords';
 import {findRouteRank, getRouteIdentity} from './routeIdentity';
 
 /** The Korean names of a bank and of a one-rail-first shot. */

@@ -1,12 +1,7 @@
-import {quantile} from 'simple-statistics';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import {fitShot} from '../fit/fitShot';
+import {formatPositionErrors} from '../fit/formatPositionErrors';
 import {readTrackedShots} from '../fit/trackedShots';
-
-export function formatPositionErrors(errors: number[]): string {
-  const [median, upperQuartile] = quantile(errors, [0.5, 0.75]);
-  return `median ${median.toFixed(1)} mm, upper quartile ${upperQuartile.toFixed(1)} mm (${errors.length} shots)`;
-}
 
 export async function evaluatePositionError(
   dataDirectory: string,

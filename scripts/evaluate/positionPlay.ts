@@ -9,8 +9,8 @@ import {
   isScoring,
 } from '@/engine/skill/describeInstruction';
 import {GAMES, type TableLayout} from '@/engine/table/types';
-import {generateLayouts} from '../benchmark/generateLayouts';
-import {createNormalSampler} from '../benchmark/samplers';
+import {generateLayouts} from '../datasets/generateLayouts';
+import {createNormalSampler} from '../datasets/samplers';
 import {
   DEFAULT_HANDICAPS,
   getAnalysis,

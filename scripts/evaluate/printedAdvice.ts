@@ -14,7 +14,7 @@ import {
   type TableLayout,
 } from '@/engine/table/types';
 import {LANGUAGES} from '@/i18n/languages';
-import {generateLayouts} from '../benchmark/generateLayouts';
+import {generateLayouts} from '../datasets/generateLayouts';
 import {
   getAnalysis,
   getLayouts,

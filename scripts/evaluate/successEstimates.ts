@@ -9,7 +9,7 @@ import {
   getTopPaths,
   type EvaluationOptions,
 } from './evaluationInputs';
-import {createNormalSampler} from '../benchmark/samplers';
+import {createNormalSampler} from '../datasets/samplers';
 
 const FRESH_SAMPLE_COUNT = 2000;
 

@@ -5,7 +5,7 @@ import {
   type TableLayout,
   type TableSize,
 } from '@/engine/table/types';
-import {generateLayouts} from '../benchmark/generateLayouts';
+import {generateLayouts} from '../datasets/generateLayouts';
 import {getAnalysis, type EvaluationOptions} from './evaluationInputs';
 import {formatFraction} from './format';
 

@@ -2,7 +2,7 @@ import {parseArgs} from 'node:util';
 import {mean, sum} from 'simple-statistics';
 import {GAMES} from '@/engine/table/types';
 import {runCommand} from '../../dev/runCommand';
-import {generateLayouts} from '../benchmark/generateLayouts';
+import {generateLayouts} from '../datasets/generateLayouts';
 import {formatPercent} from '../evaluate/format';
 import {COMPARED_HANDICAPS} from '../evaluate/handicaps';
 import {fitErrorScale} from './errorScale';

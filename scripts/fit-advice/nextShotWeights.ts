@@ -4,8 +4,8 @@ import {minimizeResiduals} from '@/engine/calibration/leastSquares';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import {getAverageForHandicap} from '@/engine/skill/handicapScale';
 import type {Game} from '@/engine/table/types';
-import {generateLayouts} from '../benchmark/generateLayouts';
-import {createNormalSampler} from '../benchmark/samplers';
+import {generateLayouts} from '../datasets/generateLayouts';
+import {createNormalSampler} from '../datasets/samplers';
 import {playReferenceAttempts} from '../evaluate/referencePlayer';
 
 const SEED = 1;

@@ -7,7 +7,7 @@ import {
   playedSchema,
   readApprovedRoutes,
 } from '../evaluate/playerRoutes';
-import {readRecords} from '../evaluate/readRecords';
+import {readRecords} from '../datasets/readRecords';
 import {findRouteRank, getRouteIdentity} from '../evaluate/routeIdentity';
 import {createOptionSet} from './pathOptions';
 import type {Observation} from './routeFactors';

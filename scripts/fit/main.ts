@@ -3,7 +3,6 @@ import {
   createTableProfile,
   type TableProfile,
 } from '@/engine/physics/tableProfile';
-import {formatPositionErrors} from '../evaluate/positionError';
 import {runCommand} from '../../dev/runCommand';
 import {
   CONSTANT_VARIABLES,
@@ -12,6 +11,7 @@ import {
 } from './constantVariables';
 import {fitConstants} from './fitConstants';
 import {fitShot} from './fitShot';
+import {formatPositionErrors} from './formatPositionErrors';
 import {readTrackedShots, type TrackedShot} from './trackedShots';
 
 const USAGE =

@@ -5,7 +5,7 @@ import type {TableProfile} from '@/engine/physics/tableProfile';
 import {simulateShot} from '@/engine/physics/simulateShot';
 import type {Shot} from '@/engine/physics/types';
 import {BALL_IDS, type Point, type TableLayout} from '@/engine/table/types';
-import {readRecords} from '../evaluate/readRecords';
+import {readRecords} from '../datasets/readRecords';
 
 /** The initial part of each track that the position error covers. */
 const COMPARED_DURATION_SECONDS = 4;

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/image/photoLimits';
 
 /** Returns a file path's or buffer's image as the phone's picker delivers it: scaled down, in base64, a PNG as a PNG. */
 export async function scalePhoto(input: string | Buffer): Promise<string> {

@@ -3,7 +3,7 @@ import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
 import type {Game, TableSize} from '@/engine/table/types';
 import {listBallSets, type BallSet} from './balls/ballSet';
 import {findBallCandidates} from './balls/candidates';
-import {sortByScore} from './collections';
+import {sortByScore} from './math/collections';
 import type {Color, Raster} from './image/raster';
 import {findTables} from './table/findTables';
 import {isViewReversed, scoreView, type TableView} from './table/tableView';

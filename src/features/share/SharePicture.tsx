@@ -14,7 +14,10 @@ import {
 import type {SharedShot} from '@/domain/share/shotCode';
 import {getInstructionParts} from '@/i18n/advice/instructionText';
 import {describeSetup} from '@/i18n/describeSetup';
-import {createDiagramShot, getSharedShotTitle} from '@/i18n/describeSharedShot';
+import {
+  createDiagramShot,
+  getSharedShotTitle,
+} from '@/i18n/advice/describeSharedShot';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {FONT_SIZE} from '@/theme/tokens';

@@ -10,7 +10,7 @@ import {IconButton} from '@/components/ui/IconButton';
 import {Touchable} from '@/components/ui/Touchable';
 import type {SavedLayout} from '@/data/layouts/layoutRecords';
 import {describeSetup} from '@/i18n/describeSetup';
-import {getSharedShotTitle} from '@/i18n/describeSharedShot';
+import {getSharedShotTitle} from '@/i18n/advice/describeSharedShot';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
 import {
   formatCreationTime,

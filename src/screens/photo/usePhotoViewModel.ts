@@ -5,7 +5,7 @@ import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {selectTableLayout} from '@/data/table/selectTableLayout';
 import {photoBallsPlaced} from '@/data/table/tableSlice';
 import type {PlayerLayout} from '@/domain/layout';
-import {createPhotoLayout} from '@/domain/photoLayout';
+import {createPhotoLayout} from '@/domain/placement/photoLayout';
 import {useServices} from '@/services/ServicesContext';
 import {useAppNavigation} from '@/features/navigation/routes';
 import {useCameraPermission} from './useCameraPermission';

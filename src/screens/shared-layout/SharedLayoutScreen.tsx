@@ -9,7 +9,7 @@ import {Screen} from '@/components/ui/Screen';
 import type {ScreenProps} from '@/features/navigation/routes';
 import {SaveLayoutSheet} from '@/features/save-layout/SaveLayoutSheet';
 import {describeSetup} from '@/i18n/describeSetup';
-import {getSharedShotTitle} from '@/i18n/describeSharedShot';
+import {getSharedShotTitle} from '@/i18n/advice/describeSharedShot';
 import {useTranslation} from '@/i18n/useTranslation';
 import {SharedShotPlayer} from './SharedShotPlayer';
 import {styles} from './styles';

@@ -4,7 +4,7 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY} from '@/vision/image/photoLimits';
 import type {PhotoPicker} from '../types';
 
 const PICKER_OPTIONS: OptionsCommon = {

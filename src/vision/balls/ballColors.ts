@@ -1,6 +1,6 @@
 import type {BallColor} from '@/engine/table/types';
 import {getMedianColor, type Color} from '../image/raster';
-import {getGeometricMean, getQuantile, getRamp} from '../statistics';
+import {getGeometricMean, getQuantile, getRamp} from '../math/statistics';
 
 /** Between neighbouring channels of the white ball; a bluer object is not white under cool light. */
 const MAX_CAST_RATIO = 1.3;

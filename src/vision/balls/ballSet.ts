@@ -1,7 +1,6 @@
-import type {BallColor, Game} from '@/engine/table/types';
-import {getCombinations} from '../collections';
-import {getGeometricMean, getRamp} from '../statistics';
-import type {DetectedBall} from '../types';
+import type {BallColor, Game, Point} from '@/engine/table/types';
+import {getCombinations} from '../math/collections';
+import {getGeometricMean, getRamp} from '../math/statistics';
 import {scoreBallColors} from './ballColors';
 import type {BallCandidate} from './candidates';
 
@@ -12,7 +11,7 @@ const GAME_COLORS: Record<Game, readonly BallColor[]> = {
 };
 
 export interface BallSet {
-  balls: DetectedBall[];
+  balls: (Point & {color: BallColor})[];
   /** From 0 to 1. */
   score: number;
 }

@@ -1,8 +1,8 @@
 import {getDistance} from '@/engine/table/dimensions';
-import {suppressDuplicates} from '../collections';
+import {suppressDuplicates} from '../math/collections';
 import {createDirections} from '../geometry/circles';
 import {projectPoint} from '../geometry/homography';
-import {getMean, getMedian} from '../statistics';
+import {getMean, getMedian} from '../math/statistics';
 import type {TableView} from '../table/tableView';
 import {createBallFrame, type BallFrame} from './ballFrame';
 import type {RedExcessSampler} from './redExcess';

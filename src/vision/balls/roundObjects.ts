@@ -1,9 +1,9 @@
 import {getDistance} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
-import {sortByScore, suppressDuplicates} from '../collections';
+import {sortByScore, suppressDuplicates} from '../math/collections';
 import {createDirections} from '../geometry/circles';
 import {unprojectPoint} from '../geometry/homography';
-import {getRamp} from '../statistics';
+import {getRamp} from '../math/statistics';
 import {
   getCushionDistance,
   isBehindCushion,

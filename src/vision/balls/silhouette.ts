@@ -1,12 +1,12 @@
 import type {Point} from '@/engine/table/types';
-import {createRange, findBest} from '../collections';
+import {createRange, findBest} from '../math/collections';
 import {
   createDirections,
   fitCircle,
   getRadialError,
   type Circle,
 } from '../geometry/circles';
-import {getMedian, getQuantile, getRamp, getSum} from '../statistics';
+import {getMedian, getQuantile, getRamp, getSum} from '../math/statistics';
 import {
   isBehindCushion,
   isBeyondNoses,

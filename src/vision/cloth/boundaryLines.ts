@@ -1,4 +1,4 @@
-import {findMaximumIndex} from '../collections';
+import {findMaximumIndex} from '../math/collections';
 import {createDirections} from '../geometry/circles';
 import {fitLine, selectNearPoints, type Line} from '../geometry/lines';
 import {findBoundaryPoints, type BoundaryPoint} from './boundaryPoints';

@@ -1,4 +1,4 @@
-import {findBest} from '../collections';
+import {findBest} from '../math/collections';
 import type {Region} from './clothRegion';
 
 /** Fraction of the image below which a table's balls are too small to find. */

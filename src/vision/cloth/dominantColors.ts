@@ -1,11 +1,11 @@
-import {createRange, findBest} from '../collections';
+import {createRange, findBest} from '../math/collections';
 import {
   getMedianColor,
   sampleColor,
   type Color,
   type Raster,
 } from '../image/raster';
-import {getRamp, getSum} from '../statistics';
+import {getRamp, getSum} from '../math/statistics';
 import {createClothDistance} from './clothDistance';
 
 const GRID_SIZE = 28;

@@ -1,5 +1,5 @@
 import {getDistance} from '@/engine/table/dimensions';
-import {suppressDuplicates} from '../collections';
+import {suppressDuplicates} from '../math/collections';
 import {createInteriorGrid, getArea, type Polygon} from '../geometry/polygons';
 import {
   getMedianColor,

@@ -1,6 +1,6 @@
 import {getDistance} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
-import {getCombinations, sortByScore} from '../collections';
+import {getCombinations, sortByScore} from '../math/collections';
 import {getCentroid, interpolatePoints} from '../geometry/lines';
 import {
   clipSegment,
@@ -12,7 +12,7 @@ import {
   type Polygon,
 } from '../geometry/polygons';
 import {isInsideRaster} from '../image/raster';
-import {getMean, getSum} from '../statistics';
+import {getMean, getSum} from '../math/statistics';
 import {findBoundaryLines, type BoundaryLine} from './boundaryLines';
 import type {Region} from './clothRegion';
 

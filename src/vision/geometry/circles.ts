@@ -1,6 +1,6 @@
 import {getDistance} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
-import {createRange} from '../collections';
+import {createRange} from '../math/collections';
 import {getCentroid} from './lines';
 
 export interface Circle extends Point {

@@ -1,5 +1,5 @@
 import type {Point} from '@/engine/table/types';
-import {findBest} from '../collections';
+import {findBest} from '../math/collections';
 
 /** The points with normalX * x + normalY * y = offset. The normal has unit length. */
 export interface Line {

@@ -1,6 +1,6 @@
 import type {Point} from '@/engine/table/types';
-import {createRange} from '../collections';
-import {getSum} from '../statistics';
+import {createRange} from '../math/collections';
+import {getSum} from '../math/statistics';
 import {
   createLine,
   getSignedDistance,

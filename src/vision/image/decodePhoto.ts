@@ -1,7 +1,7 @@
 import {toByteArray} from 'base64-js';
 import {load as loadMetadata} from 'exifreader';
 import {decode as decodeJpeg} from 'jpeg-js';
-import {MAX_PHOTO_BYTE_COUNT, MAX_PHOTO_PIXEL_COUNT} from '../photoLimits';
+import {MAX_PHOTO_BYTE_COUNT, MAX_PHOTO_PIXEL_COUNT} from './photoLimits';
 import {decodePng} from './decodePng';
 import {applyOrientation} from './orientation';
 import type {Raster} from './raster';

@@ -1,5 +1,5 @@
 // The maintained PNG decoders need TextDecoder, Buffer or WebAssembly, which Hermes lacks.
-import {getSum} from '../statistics';
+import {getSum} from '../math/statistics';
 import {inflateImageData, readChunks, readUint32} from './pngChunks';
 import type {Raster} from './raster';
 

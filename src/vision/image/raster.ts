@@ -1,4 +1,4 @@
-import {getMedian} from '../statistics';
+import {getMedian} from '../math/statistics';
 
 /** Four bytes per pixel (RGBA), row by row from the top left. Pixel centres have integer coordinates. */
 export interface Raster {

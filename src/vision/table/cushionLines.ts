@@ -1,5 +1,5 @@
 import type {Point} from '@/engine/table/types';
-import {createRange} from '../collections';
+import {createRange} from '../math/collections';
 import {projectPoint} from '../geometry/homography';
 import {
   createLine,

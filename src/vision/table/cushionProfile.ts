@@ -1,7 +1,7 @@
 import {createClothDistance} from '../cloth/clothDistance';
-import {createRange, findMaximumIndex} from '../collections';
+import {createRange, findMaximumIndex} from '../math/collections';
 import {getColorDistance, getMedianColor, type Color} from '../image/raster';
-import {findPeak, getMean, getMedian} from '../statistics';
+import {findPeak, getMean, getMedian} from '../math/statistics';
 
 /** The color at `offset` millimetres outward from the estimated nose, and `shift` cushion lengths along it. */
 export type ProfileSampler = (offset: number, shift?: number) => Color;

@@ -1,6 +1,6 @@
 import type {TableDimensions} from '@/engine/table/dimensions';
 import {findClothOutlines} from '../cloth/findClothOutlines';
-import {sortByScore} from '../collections';
+import {sortByScore} from '../math/collections';
 import {getArea} from '../geometry/polygons';
 import type {Color, Raster} from '../image/raster';
 import {fitTableViews} from './fitTableViews';

@@ -6,7 +6,7 @@ import {
   type Polygon,
 } from '../geometry/polygons';
 import type {Raster} from '../image/raster';
-import {getProduct} from '../statistics';
+import {getProduct} from '../math/statistics';
 import {CUSHION_WIDTH_MM, findCushionLine} from './cushionLines';
 import {createTableView, scoreView, type TableView} from './tableView';
 

@@ -1,6 +1,6 @@
 import type {TableDimensions} from '@/engine/table/dimensions';
 import type {Point} from '@/engine/table/types';
-import {createRange, findMaximumIndex} from '../collections';
+import {createRange, findMaximumIndex} from '../math/collections';
 import {
   getCrossProduct,
   getDotProduct,
@@ -11,7 +11,7 @@ import {
   type Vector3,
 } from '../geometry/homography';
 import type {Raster} from '../image/raster';
-import {getRamp} from '../statistics';
+import {getRamp} from '../math/statistics';
 
 /** From a phone's ultra-wide lens to a broadcast camera's. */
 const FOCAL_LENGTHS_DIAGONALS = createRange(80).map(

@@ -12,7 +12,7 @@ import {GAMES} from '@/engine/table/types';
 import {describeCorrection} from '@/i18n/advice/describeCorrection';
 import {getRailLabels} from '@/i18n/advice/describeDiamonds';
 import {createTranslator} from '@/i18n/translator';
-import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
+import {generateLayouts} from '../../../../scripts/datasets/generateLayouts';
 import {adjustShot} from '../adjustShot';
 import {countAimSteps, getNextTargetAim, offsetAim} from '../aimSteps';
 import {createDraftDrawing} from '../draftDrawing';

@@ -5,7 +5,7 @@ import {validateLayout} from '@/engine/table/validateLayout';
 import {
   createRandom,
   generateLayouts,
-} from '../../../../scripts/benchmark/generateLayouts';
+} from '../../../../scripts/datasets/generateLayouts';
 import {getBallColor, type PlayerLayout} from '../../layout';
 import {dropBall, setBallPosition} from '../dropBall';
 import {separateBalls} from '../separateBalls';

@@ -1,7 +1,7 @@
 import {analyzeLayout} from '@/engine';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import {GAMES} from '@/engine/table/types';
-import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
+import {generateLayouts} from '../../../../scripts/datasets/generateLayouts';
 import {DEFAULT_HANDICAPS} from '../../handicap/handicap';
 
 /** Every path of `layoutCount` seeded layouts per game. */

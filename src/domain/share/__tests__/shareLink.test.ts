@@ -10,7 +10,7 @@ import {findNearestAim} from '@/engine/notation/instruction';
 import {GAME_BALL_IDS, getDistance} from '@/engine/table/dimensions';
 import {GAMES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
-import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
+import {generateLayouts} from '../../../../scripts/datasets/generateLayouts';
 import {DEFAULT_HANDICAPS} from '../../handicap/handicap';
 import {CUE_COLORS} from '../../layout';
 import {separateBalls} from '../../placement/separateBalls';

@@ -1,5 +1,5 @@
 import {mean} from 'simple-statistics';
-import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
+import {generateLayouts} from '../../../../scripts/datasets/generateLayouts';
 import {getTopPaths} from '../../../../scripts/evaluate/evaluationInputs';
 import {
   hasMirroredAdvice,

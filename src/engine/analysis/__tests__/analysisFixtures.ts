@@ -1,4 +1,4 @@
-import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
+import {generateLayouts} from '../../../../scripts/datasets/generateLayouts';
 import {createTableProfile} from '../../physics/tableProfile';
 import {BALL_IDS, GAMES} from '../../table/types';
 

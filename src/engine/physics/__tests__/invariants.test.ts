@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {generateLayouts} from '../../../../scripts/benchmark/generateLayouts';
+import {generateLayouts} from '../../../../scripts/datasets/generateLayouts';
 import {getRouteContacts, isScoringShot} from '../../rules/scoring';
 import {isCushionName} from '../../table/dimensions';
 import {

@@ -1,5 +1,5 @@
 import {mean} from 'simple-statistics';
-import {createNormalSampler} from '../../../../scripts/benchmark/samplers';
+import {createNormalSampler} from '../../../../scripts/datasets/samplers';
 import {
   createRequest,
   generateRequests,

@@ -7,7 +7,7 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {getLocales} from 'react-native-localize';
 import {openSettings, request} from 'react-native-permissions';
 import Share from 'react-native-share';
-import {MAX_PHOTO_SIDE_PIXELS} from '@/vision/photoLimits';
+import {MAX_PHOTO_SIDE_PIXELS} from '@/vision/image/photoLimits';
 import {getBackendUrl} from '../backendUrl';
 import {createDeviceServices} from '../deviceServices';
 

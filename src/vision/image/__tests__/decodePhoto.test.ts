@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {renderTablePhoto} from '../../../../dev/tablePhoto/renderTablePhoto';
-import {MAX_PHOTO_BYTE_COUNT} from '../../photoLimits';
+import {MAX_PHOTO_BYTE_COUNT} from '../photoLimits';
 import {decodePhoto} from '../decodePhoto';
 
 /** Decoders differ in how they interpolate subsampled chroma. */

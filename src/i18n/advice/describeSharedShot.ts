@@ -2,10 +2,10 @@ import type {PlayerLayout} from '@/domain/layout';
 import {createShotPlayback} from '@/domain/playback/shotPlayback';
 import type {DiagramShot} from '@/domain/share/diagramLabels';
 import type {SharedShot} from '@/domain/share/shotCode';
-import {getRailLabels} from './advice/describeDiamonds';
-import {describeOutcome, getOutcomeNotes} from './advice/describeOutcome';
-import {getPathTitle} from './advice/describePath';
-import type {Translate} from './translator';
+import {getRailLabels} from './describeDiamonds';
+import {describeOutcome, getOutcomeNotes} from './describeOutcome';
+import {getPathTitle} from './describePath';
+import type {Translate} from '../translator';
 
 /** The route's name or, for a player's own shot that does not score, its outcome. */
 export function getSharedShotTitle(t: Translate, shot: SharedShot): string {

@@ -1,7 +1,7 @@
 import {GAME_BALL_IDS} from '@/engine/table/dimensions';
 import type {DetectedBall} from '@/vision/types';
-import {getBallColor, type PlayerLayout} from './layout';
-import {separateBalls} from './placement/separateBalls';
+import {getBallColor, type PlayerLayout} from '../layout';
+import {separateBalls} from './separateBalls';
 
 /** `layout` with the detected balls in place of its own; null unless they are exactly the balls of its game. */
 export function createPhotoLayout(
