@@ -4,7 +4,7 @@ import {
   createTableProfile,
   type TableProfile,
 } from '@/engine/physics/tableProfile';
-import type {TableLayout} from '@/engine/table/types';
+import type {TableSetup} from '@/engine/table/types';
 import {parseRequest} from './parseRequest';
 
 /** Wider than any real table. Outside them a ball gains energy or does not come to rest. */
@@ -47,7 +47,7 @@ const requestSchema = z.object({
 /** The table of a request: the standard one of its size, with the request's `tableConstants`. */
 export function parseProfile(
   request: unknown,
-  setup: Pick<TableLayout, 'game' | 'tableSize'>,
+  setup: TableSetup,
 ): TableProfile {
   return createTableProfile(
     setup,

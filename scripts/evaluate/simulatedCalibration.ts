@@ -7,7 +7,6 @@ import {
   createTestShots,
   getExpectedPoints,
 } from '@/engine/calibration/testShots';
-import type {TableSetup} from '@/domain/layout';
 import type {TableConstants} from '@/engine/physics/tableConstants';
 import {
   createTableProfile,
@@ -15,6 +14,7 @@ import {
 } from '@/engine/physics/tableProfile';
 import {perturbShot} from '@/engine/skill/errorSamples';
 import type {ExecutionErrors} from '@/engine/skill/executionErrors';
+import type {TableSetup} from '@/engine/table/types';
 
 /** Groups of constants that vary together, each with its largest relative change. */
 export type TableVariation = [names: (keyof TableConstants)[], range: number][];

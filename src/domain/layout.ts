@@ -3,8 +3,6 @@ import type {BallColor, BallId, TableLayout} from '@/engine/table/types';
 export const CUE_COLORS = ['white', 'yellow'] as const;
 export type CueColor = (typeof CUE_COLORS)[number];
 
-export type TableSetup = Pick<TableLayout, 'game' | 'tableSize'>;
-
 /** A layout with the colour of its cue ball. */
 export interface PlayerLayout extends TableLayout {
   cueColor: CueColor;

@@ -1,9 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {PlayerLayout, TableSetup, TableSource} from '@/domain/layout';
+import type {PlayerLayout, TableSource} from '@/domain/layout';
 import {convertLayout} from '@/domain/placement/convertLayout';
 import {getSwappedBallId, swapCueBall} from '@/domain/placement/swapCueBall';
 import {getStartingBalls} from '@/engine/table/startingSpots';
-import type {BallId} from '@/engine/table/types';
+import type {BallId, TableSetup} from '@/engine/table/types';
 
 /** A layout from a link or from My layouts. It has its own game and table size. */
 export interface OpenedLayout {

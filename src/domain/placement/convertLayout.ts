@@ -7,8 +7,8 @@ import {
   findOpeningReflection,
   getReflectedStartingBalls,
 } from '@/engine/table/startingSpots';
-import type {Point, TableSize} from '@/engine/table/types';
-import type {PlayerLayout, TableSetup} from '../layout';
+import type {Point, TableSetup, TableSize} from '@/engine/table/types';
+import type {PlayerLayout} from '../layout';
 import {scaleBalls} from './scaleBalls';
 import {separateBalls} from './separateBalls';
 import {swapCueBall} from './swapCueBall';

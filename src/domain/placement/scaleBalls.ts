@@ -4,8 +4,12 @@ import {
   TABLE_DIMENSIONS_MM,
 } from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
-import type {BallPosition, Game, TableLayout} from '@/engine/table/types';
-import type {TableSetup} from '../layout';
+import type {
+  BallPosition,
+  Game,
+  TableLayout,
+  TableSetup,
+} from '@/engine/table/types';
 import {getPairs} from './separateBalls';
 
 /** The rules count a smaller gap to a ball or cushion as contact. */

@@ -3,7 +3,7 @@ import {getRailAimPoint} from '../notation/railAim';
 import {createTableProfile, type TableProfile} from '../physics/tableProfile';
 import type {Shot} from '../physics/types';
 import {getBearingDegrees, getOffset} from '../table/geometry';
-import type {TableLayout} from '../table/types';
+import type {TableLayout, TableSetup} from '../table/types';
 import {getCushionPoints, getPerimeterOffset} from './cushionPoints';
 
 /** How a table differs from the standard one of its size. A sign is 0 for a difference that markers cannot resolve. */
@@ -26,10 +26,10 @@ export const REFERENCE_CONTACT_INDEX = 3;
 const REFERENCE_START_FRACTION = 0.15;
 
 /** The 50 − 30 line of the five-and-half system, with running spin. */
-export function createReferenceLine({
-  game,
-  tableSize,
-}: Pick<TableLayout, 'game' | 'tableSize'>): {layout: TableLayout; shot: Shot} {
+export function createReferenceLine({game, tableSize}: TableSetup): {
+  layout: TableLayout;
+  shot: Shot;
+} {
   const start = getRailAimPoint(tableSize, {
     kind: 'rail',
     cushion: 'bottom',
@@ -58,10 +58,7 @@ function getChangeSign(ratio: number, minChange: number): number {
 }
 
 /** The mean distance along the table that one and two tips of side add to a shot straight across it. */
-function getSpinTravel(
-  setup: Pick<TableLayout, 'game' | 'tableSize'>,
-  profile: TableProfile,
-): number {
+function getSpinTravel(setup: TableSetup, profile: TableProfile): number {
   const start = {x: profile.tableLength / 8, y: profile.tableWidth / 2};
   const [oneTipX, twoTipsX] = [1, 2].map(
     tipX =>
@@ -75,7 +72,7 @@ function getSpinTravel(
 }
 
 export function compareWithStandardTable(
-  setup: Pick<TableLayout, 'game' | 'tableSize'>,
+  setup: TableSetup,
   profile: TableProfile,
 ): TableComparison {
   const standardProfile = createTableProfile(setup);

@@ -1,6 +1,6 @@
 import type {TableProfile} from '../physics/tableProfile';
 import {perturbShot} from '../skill/errorSamples';
-import type {TableLayout} from '../table/types';
+import type {TableSetup} from '../table/types';
 import {getPerimeterOffset, type CushionPoint} from './cushionPoints';
 import {minimizeResiduals, type Solution, type Variable} from './leastSquares';
 import {
@@ -12,8 +12,6 @@ import {
   type TableFactors,
 } from './tableFactors';
 import {createTestShots, getExpectedPoints, type TestShot} from './testShots';
-
-type Setup = Pick<TableLayout, 'game' | 'tableSize'>;
 
 export type TableFit =
   | {kind: 'fitted'; factors: TableFactors}
@@ -87,7 +85,10 @@ function getMarkerResiduals(
 }
 
 /** The maximum a posteriori factors, followed by each observation's execution errors. */
-function fitObservations(setup: Setup, observations: Observation[]): Solution {
+function fitObservations(
+  setup: TableSetup,
+  observations: Observation[],
+): Solution {
   const variables = FACTOR_VARIABLES.concat(
     observations.flatMap(() => EXECUTION_ERROR_VARIABLES),
   );
@@ -122,7 +123,7 @@ function fitObservations(setup: Setup, observations: Observation[]): Solution {
  * explains them, the rejected shot is the one without which the others fit best.
  */
 export function fitTable(
-  setup: Setup,
+  setup: TableSetup,
   observedPoints: CushionPoint[][],
 ): TableFit {
   const observations = createTestShots(setup)

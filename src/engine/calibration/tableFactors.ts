@@ -1,7 +1,7 @@
 import {STANDARD_CONSTANTS} from '../physics/tableConstants';
 import {createTableProfile, type TableProfile} from '../physics/tableProfile';
 import {clampValue} from '../table/clampValue';
-import type {TableLayout, TableSize} from '../table/types';
+import type {TableSetup, TableSize} from '../table/types';
 
 /** The constants that a calibration scales. Links hold the factors in this order. */
 export const TABLE_FACTOR_NAMES = [
@@ -28,7 +28,7 @@ export const TABLE_FACTOR_STEP_COUNT = 500;
 
 /** Without `factors`, the standard table. A factor outside its range is clamped to it. */
 export function createCalibratedProfile(
-  setup: Pick<TableLayout, 'game' | 'tableSize'>,
+  setup: TableSetup,
   factors?: TableFactors,
 ): TableProfile {
   const constants = STANDARD_CONSTANTS[setup.tableSize];

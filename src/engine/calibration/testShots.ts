@@ -4,7 +4,7 @@ import type {TableProfile} from '../physics/tableProfile';
 import type {Shot} from '../physics/types';
 import {TABLE_DIMENSIONS_MM} from '../table/dimensions';
 import {getPointAtEdgeNumbers, type EdgeNumbers} from '../table/edgeNumbers';
-import type {TableLayout} from '../table/types';
+import type {TableLayout, TableSetup} from '../table/types';
 import {getCushionPoints, type CushionPoint} from './cushionPoints';
 
 interface TestShotDefinition {
@@ -69,10 +69,7 @@ const DEFINITIONS: TestShotDefinition[] = [
   },
 ];
 
-export function createTestShots({
-  game,
-  tableSize,
-}: Pick<TableLayout, 'game' | 'tableSize'>): TestShot[] {
+export function createTestShots({game, tableSize}: TableSetup): TestShot[] {
   return DEFINITIONS.map(definition => {
     const start = getPointAtEdgeNumbers(
       definition.start,

@@ -1,5 +1,5 @@
 import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '../table/dimensions';
-import type {TableLayout} from '../table/types';
+import type {TableSetup} from '../table/types';
 import {STANDARD_CONSTANTS, type TableConstants} from './tableConstants';
 
 /** All that a simulation needs to know about one table and its balls. */
@@ -13,7 +13,7 @@ export interface TableProfile extends TableConstants {
 
 /** The standard table of a size, with `measuredConstants` in place of its own. */
 export function createTableProfile(
-  {game, tableSize}: Pick<TableLayout, 'game' | 'tableSize'>,
+  {game, tableSize}: TableSetup,
   measuredConstants: Partial<TableConstants> = {},
 ): TableProfile {
   const {length, width} = TABLE_DIMENSIONS_MM[tableSize];

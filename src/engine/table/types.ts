@@ -31,3 +31,5 @@ export interface TableLayout {
   tableSize: TableSize;
   balls: BallPosition[];
 }
+
+export type TableSetup = Pick<TableLayout, 'game' | 'tableSize'>;

@@ -1,7 +1,6 @@
 import {OptionList} from '@/components/ui/OptionList';
-import type {TableSetup} from '@/domain/layout';
 import {TABLE_DIMENSIONS_MM} from '@/engine/table/dimensions';
-import {GAMES, TABLE_SIZES} from '@/engine/table/types';
+import {GAMES, TABLE_SIZES, type TableSetup} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 
 interface SetupFieldProps {

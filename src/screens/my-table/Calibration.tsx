@@ -9,7 +9,7 @@ import {Screen} from '@/components/ui/Screen';
 import {useAnnouncement} from '@/components/ui/useAnnouncement';
 import {useGoBack} from '@/components/ui/useGoBack';
 import {useTapGuard} from '@/components/ui/useTapGuard';
-import type {TableSetup} from '@/domain/layout';
+import type {TableSetup} from '@/engine/table/types';
 import {ExitConfirmation} from '@/features/settings-fields/ExitConfirmation';
 import {useTranslation} from '@/i18n/useTranslation';
 import {MarkerTable} from './MarkerTable';

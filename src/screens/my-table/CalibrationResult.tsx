@@ -9,12 +9,12 @@ import {useAnnouncement} from '@/components/ui/useAnnouncement';
 import {useGoBack} from '@/components/ui/useGoBack';
 import {useAppDispatch} from '@/data/hooks';
 import {tableProfileReset} from '@/data/table-profiles/tableProfilesSlice';
-import type {TableSetup} from '@/domain/layout';
 import {compareWithStandardTable} from '@/engine/calibration/compareTables';
 import {
   createCalibratedProfile,
   type TableFactors,
 } from '@/engine/calibration/tableFactors';
+import type {TableSetup} from '@/engine/table/types';
 import {useTableStatusText} from '@/features/table-notice/useTableStatusText';
 import {useTranslation} from '@/i18n/useTranslation';
 import {describeComparison} from './describeComparison';

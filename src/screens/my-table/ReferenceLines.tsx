@@ -2,7 +2,6 @@ import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {AppText} from '@/components/ui/AppText';
 import {Card} from '@/components/ui/Card';
-import type {TableSetup} from '@/domain/layout';
 import {
   createReferenceLine,
   REFERENCE_CONTACT_INDEX,
@@ -11,6 +10,7 @@ import {
   createTableProfile,
   type TableProfile,
 } from '@/engine/physics/tableProfile';
+import type {TableSetup} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
 import {ShotDiagram, ShotLine} from './ShotDiagram';

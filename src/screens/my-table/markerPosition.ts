@@ -12,7 +12,7 @@ import {
   getEdgeNumbers,
   getPointAtEdgeNumbers,
 } from '@/engine/table/edgeNumbers';
-import type {TableSetup} from '@/domain/layout';
+import type {TableSetup} from '@/engine/table/types';
 
 export const MARKER_STEP_EDGE_NUMBERS = 0.5;
 

@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {useToast} from '@/components/ui/Toast';
 import {useAppDispatch} from '@/data/hooks';
 import {tableProfileSaved} from '@/data/table-profiles/tableProfilesSlice';
-import type {PlayerLayout, TableSetup} from '@/domain/layout';
+import type {PlayerLayout} from '@/domain/layout';
 import type {CushionPoint} from '@/engine/calibration/cushionPoints';
 import {fitTable} from '@/engine/calibration/fitTable';
 import {
@@ -12,6 +12,7 @@ import {
 import {getPlainScale} from '@/engine/notation/railScale';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import {describeInstruction} from '@/engine/skill/describeInstruction';
+import type {TableSetup} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 
 interface Step {

@@ -11,8 +11,8 @@ import {
   openedLayoutConverted,
   positionsConfirmed,
 } from '@/data/table/tableSlice';
-import type {PlayerLayout, TableSetup} from '@/domain/layout';
-import type {BallId} from '@/engine/table/types';
+import type {PlayerLayout} from '@/domain/layout';
+import type {BallId, TableSetup} from '@/engine/table/types';
 import {useAppNavigation} from '@/features/navigation/routes';
 
 export type TableViewModel = ReturnType<typeof useTableViewModel>;
