@@ -61,7 +61,7 @@ test('an adjusted shot is redrawn, named, corrected, practised and reset', async
   await pressButtons(page, 'Reset', 'Done');
   await expect(advice).toHaveText(adviceText!);
 
-  await pressButtons(page, 'Next path', 'Next shot');
+  await pressButtons(page, 'Next path: 2', 'Next shot');
   await getVisibleElement(page, 'path-row').first().waitFor();
   await pressButtons(page, 'Back');
   await expect(page.getByRole('heading', {name: /^2 · /})).toBeVisible();

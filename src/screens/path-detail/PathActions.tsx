@@ -21,11 +21,12 @@ export function PathActions({viewModel}: {viewModel: PathDetailViewModel}) {
 
   function renderPathButton(direction: 'previous' | 'next') {
     const path = adjacentPaths?.[direction];
+    const action = t(`playback.${direction}Path`);
     return (
       adjacentPaths &&
       !isEdited && (
         <ActionButton
-          aria-label={t(`playback.${direction}Path`)}
+          aria-label={path ? `${action}: ${path.rank}` : action}
           icon={direction === 'next' ? ChevronRight : ChevronLeft}
           label={path && String(path.rank)}
           onPress={path && (() => viewModel.selectPath(path))}
