@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {countTableLengths} from '@/domain/adjust/tableLengths';
 import type {PlayerLayout} from '@/domain/layout';
+import {isFailure} from '@/domain/playback/shotPlayback';
 import {describeOutcome} from '@/i18n/advice/describeOutcome';
 import {formatEstimate} from '@/i18n/advice/describeRating';
 import {getInstructionText} from '@/i18n/advice/instructionText';
@@ -42,8 +43,10 @@ interface AdjustPanelProps {
   isConcealed: boolean;
 }
 
-function describeResult(t: Translate, {outcome, rating}: EditedShot): string {
-  const text = describeOutcome(t, outcome);
+function describeResult(t: Translate, shot: EditedShot): string {
+  const {outcome, rating} = shot;
+  const text =
+    'isSafety' in shot ? t('advice.safety') : describeOutcome(t, outcome);
   return rating
     ? `${text} · ${t('advice.success', {estimate: formatEstimate(rating.successEst)})}`
     : text;
@@ -87,7 +90,7 @@ function OutcomeLine({
   const [largeSize, smallSize] = hasTabs
     ? (['small', 'caption'] as const)
     : (['body', 'small'] as const);
-  const outcomeColor = shot.outcome.kind === 'scored' ? 'success' : 'warning';
+  const outcomeColor = isFailure(shot) ? 'warning' : 'success';
   return (
     <View style={hasTabs ? styles.outcomeRow : styles.outcomeHeading}>
       <AdviceText

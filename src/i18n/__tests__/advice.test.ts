@@ -17,6 +17,7 @@ import {describeRoute} from '../advice/describePath';
 import {
   describeChances,
   describeRisks,
+  describeSafety,
   formatEstimate,
 } from '../advice/describeRating';
 import {describeScoringWindow} from '../advice/describeScoringWindow';
@@ -223,4 +224,13 @@ test('a first rail past the corner has no label on the table', () => {
   expect(getRailLabels(t, {aim: {kind: 'ball'}, diamonds})).toEqual({
     arrival: '33',
   });
+});
+
+test.each([
+  [66, 'less than 0.5 diamonds'],
+  [900, '2.5 diamonds'],
+])('a safety that leaves %i mm prints "%s"', (opponentDistanceMm, expected) => {
+  expect(
+    describeSafety(t, {legalProbability: 0.9, opponentDistanceMm, profile}),
+  ).toContain(`ball ${expected} from`);
 });

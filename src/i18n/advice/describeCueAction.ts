@@ -56,9 +56,12 @@ export function describeStroke(
   return t(`advice.stroke.${name}`);
 }
 
-/** To the nearest half diamond, and at least that. */
+/** The smallest printed distance. */
+export const MIN_DIAMOND_COUNT = 0.5;
+
+/** To the nearest half diamond. */
 function roundDiamondCount(diamondCount: number): number {
-  return Math.max(1, Math.round(2 * diamondCount)) / 2;
+  return Math.max(MIN_DIAMOND_COUNT, Math.round(2 * diamondCount) / 2);
 }
 
 export function describeDiamondCount(

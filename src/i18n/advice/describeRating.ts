@@ -6,7 +6,7 @@ import {
   type ShotRating,
 } from '@/engine';
 import type {Translate} from '../translator';
-import {describeDiamondCount} from './describeCueAction';
+import {describeDiamondCount, MIN_DIAMOND_COUNT} from './describeCueAction';
 
 /** A probability as a whole percentage. An estimate never claims 0% or 100%. */
 export function formatEstimate(probability: number): string {
@@ -47,11 +47,13 @@ export function describeSafety(
   t: Translate,
   {legalProbability, opponentDistanceMm, profile}: Safety,
 ): string {
+  const diamondCount = (8 * opponentDistanceMm) / profile.tableLength;
+  const distance = describeDiamondCount(t, diamondCount);
   return t('advice.safetyNote', {
     estimate: formatEstimate(legalProbability),
-    distance: describeDiamondCount(
-      t,
-      (8 * opponentDistanceMm) / profile.tableLength,
-    ),
+    distance:
+      diamondCount < MIN_DIAMOND_COUNT
+        ? t('advice.lessThan', {distance})
+        : distance,
   });
 }

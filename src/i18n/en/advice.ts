@@ -100,6 +100,7 @@ export const advice = {
   speed: 'speed\u00a0%{speed}',
   rollDistance: 'rolls about %{distance}',
   diamondCount: {one: '1\u00a0diamond', other: '%{count}\u00a0diamonds'},
+  lessThan: 'less than %{distance}',
   raiseCue: 'raise the cue',
   success: '%{estimate}\u00a0success',
   risk: {kiss: 'Kiss\u00a0%{estimate}', foul: 'Foul\u00a0%{estimate}'},

@@ -101,6 +101,7 @@ export const advice: typeof en.advice = {
   speed: '세기\u00a0%{speed}',
   rollDistance: '약\u00a0%{distance} 구르는 세기',
   diamondCount: {one: '1포인트', other: '%{count}포인트'},
+  lessThan: '%{distance}\u00a0미만',
   raiseCue: '큐를 세워서',
   success: '성공률\u00a0%{estimate}',
   risk: {kiss: '키스\u00a0%{estimate}', foul: '파울\u00a0%{estimate}'},

@@ -101,6 +101,7 @@ export const advice: typeof en.advice = {
   speed: 'lực\u00a0%{speed}',
   rollDistance: 'lực đủ lăn khoảng\u00a0%{distance}',
   diamondCount: {one: '1\u00a0nút', other: '%{count}\u00a0nút'},
+  lessThan: 'chưa đến %{distance}',
   raiseCue: 'nâng đuôi cơ',
   success: 'Tỉ lệ trúng\u00a0%{estimate}',
   risk: {kiss: 'Đá bi\u00a0%{estimate}', foul: 'Lỗi\u00a0%{estimate}'},
