@@ -100,7 +100,12 @@ export function PictureCard({
   const content = (
     <>
       <View style={styles.titleRow}>
-        <AppText size="caption" color="textSecondary" allowFontScaling={false}>
+        <AppText
+          size="caption"
+          color="textSecondary"
+          centered
+          allowFontScaling={false}
+          style={styles.title}>
           {title}
         </AppText>
         {onPress && (
@@ -147,5 +152,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 3,
   },
+  title: {flexShrink: 1},
   picture: {flexGrow: 1, marginHorizontal: SPACING.xxs, marginVertical: 1},
 });

@@ -37,7 +37,8 @@ export function ShotPictures({
     isSelected: name === controlName,
     isCaptionHidden: areCaptionsHidden,
     onPress: () => openControl(name === controlName ? undefined : name),
-    style: direction === 'column' ? columnStyle : undefined,
+    style:
+      direction === 'column' ? columnStyle : name === 'tip' && styles.rowTip,
   });
   return (
     <View

@@ -29,6 +29,8 @@ export const useStyles = createThemedStyles(({colors, lineWidth}) => {
       flexDirection: 'row',
       gap: SPACING.xxs,
     },
+    // Its title is the longest in Vietnamese.
+    rowTip: {flex: 1.25},
     columnPicture: {flex: 1.1},
     columnSpeed: {flex: 0.85},
     adviceContent: {flexGrow: 1, gap: SPACING.xxs},
