@@ -1,12 +1,18 @@
 import {AppText} from '@/components/ui/AppText';
-import {isSeedPath} from '@/engine';
+import {getTaughtSeed} from '@/domain/drills/course';
 import type {RouteParams} from '@/features/navigation/routes';
 import {useTranslation} from '@/i18n/useTranslation';
+import {isTaughtRoute} from './isTaughtRoute';
 
-/** Renders nothing unless `origin` is a drill and `path` is not its taught path. */
-export function UntaughtPathNotice({origin, path}: RouteParams['Practice']) {
+/** Renders nothing unless `origin` is a drill and `path` does not follow its taught route. */
+export function UntaughtPathNotice({
+  layout,
+  origin,
+  path,
+}: RouteParams['Practice']) {
   const t = useTranslation();
-  if (origin.source !== 'drill' || isSeedPath(path)) {
+  const taughtSeed = getTaughtSeed(origin, layout.tableSize);
+  if (!taughtSeed || isTaughtRoute(layout, taughtSeed, path)) {
     return null;
   }
   return (
