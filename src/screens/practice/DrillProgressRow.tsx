@@ -25,22 +25,30 @@ function NextDrillButton({problem}: {problem: DrillProblem}) {
   );
 }
 
-/** A drill's stars, the run needed for the next star, and the button to the next drill. */
-export function DrillProgressRow({problemId}: {problemId: string}) {
+/** Only this part renders when an attempt earns a star. */
+function DrillStars({problemId}: {problemId: string}) {
   const t = useTranslation();
   const styles = useStyles();
   const starCount = useAppSelector(state => selectStarCount(state, problemId));
-  const nextProblem = findAdjacentProblem(getDrillProblem(problemId), 1);
   const run: number | undefined = STAR_RUNS[starCount];
   const goal = starCount === 0 ? 'firstStar' : 'nextStar';
   return (
+    <View style={styles.fill}>
+      <StarRating stars={starCount} size={20} />
+      <AppText size="small" color="textSecondary" compact>
+        {run ? t(`practice.${goal}`, {run}) : t('practice.allStars')}
+      </AppText>
+    </View>
+  );
+}
+
+/** A drill's stars, the run needed for the next star, and the button to the next drill. */
+export function DrillProgressRow({problemId}: {problemId: string}) {
+  const styles = useStyles();
+  const nextProblem = findAdjacentProblem(getDrillProblem(problemId), 1);
+  return (
     <View style={styles.drillProgress}>
-      <View style={styles.fill}>
-        <StarRating stars={starCount} size={20} />
-        <AppText size="small" color="textSecondary" compact>
-          {run ? t(`practice.${goal}`, {run}) : t('practice.allStars')}
-        </AppText>
-      </View>
+      <DrillStars problemId={problemId} />
       {nextProblem && <NextDrillButton problem={nextProblem} />}
     </View>
   );

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {FigureRow} from '@/components/ui/FigureRow';
 import {AppText} from '@/components/ui/AppText';
@@ -14,7 +15,7 @@ import type {RouteParams} from '@/features/navigation/routes';
 import {useStyles} from './styles';
 import {usePracticeViewModel} from './usePracticeViewModel';
 
-function OutcomeButton({
+const OutcomeButton = memo(function OutcomeButtonComponent({
   made,
   onPress,
 }: {
@@ -36,7 +37,7 @@ function OutcomeButton({
       </AppText>
     </Touchable>
   );
-}
+});
 
 /** The session's figures and buttons. It owns the session state, so an attempt does not re-render the screen. */
 export function SessionPanel(params: RouteParams['Practice']) {

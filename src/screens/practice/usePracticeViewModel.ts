@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import uuid from 'react-native-uuid';
 import {useAppDispatch, useAppSelector} from '@/data/hooks';
 import {selectAttemptGroups} from '@/data/practice/practiceSelectors';
@@ -26,10 +26,13 @@ export function usePracticeViewModel({
 
   return {
     ...summarizeRuns(groups),
-    logOutcome(made: boolean) {
-      haptics.triggerHaptic(made ? 'success' : 'warning');
-      dispatch(logAttempt({sessionId, layout, origin, path}, made));
-    },
+    logOutcome: useCallback(
+      (made: boolean) => {
+        haptics.triggerHaptic(made ? 'success' : 'warning');
+        dispatch(logAttempt({sessionId, layout, origin, path}, made));
+      },
+      [dispatch, haptics, sessionId, layout, origin, path],
+    ),
     undoOutcome: () => dispatch(undoAttempt(sessionId)),
   };
 }
