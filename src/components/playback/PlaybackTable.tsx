@@ -45,13 +45,16 @@ function SizedPlaybackTable({
 }: PlaybackTableProps & {area: Size}) {
   const tableZoom = usePlaybackZoom(scene.layout.tableSize, area);
   useCueBallFollowing(scene, tableZoom);
+  // The cue starts its stroke while the lines of a new scene render.
   const deferredScene = useDeferredValue(scene);
   const layerProps = {scene, tableZoom};
   return (
     <ZoomableTable layout={scene.layout} tableZoom={tableZoom}>
       <RouteDescription scene={scene} />
       {/* In this order the cue covers no label, and no label covers a ball. */}
-      <TrailLayer {...layerProps}>{children}</TrailLayer>
+      <TrailLayer scene={deferredScene} tableZoom={tableZoom}>
+        {children}
+      </TrailLayer>
       <CueStick {...layerProps} />
       <PathLabels {...layerProps} />
       <ContactFlashes scene={deferredScene} tableZoom={tableZoom} />

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -32,7 +32,7 @@ interface TrailLayerProps {
  * The whole route at time 0, and then the trails behind the balls. The canvas is rasterized only for
  * a new snapshot. Until the next one it is translated, and a chord joins each trail to its ball.
  */
-export function TrailLayer({
+export const TrailLayer = memo(function TrailLayerComponent({
   scene,
   tableZoom: {frame, viewport},
   isConcealed = false,
@@ -103,7 +103,7 @@ export function TrailLayer({
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   canvas: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
