@@ -113,7 +113,9 @@ test('acceptance check 3: going from handicap 10 to 40 reorders the paths', asyn
     settings: {handicaps: {'3cushion': 10, '4ball': 100}},
   });
   await analyzeTable(page);
-  const beginnerRoutes = await getRouteLabels(page);
+  // At handicap 10 the chance is low, so a safety precedes the ranked rows.
+  const [safetyRoute, ...beginnerRoutes] = await getRouteLabels(page);
+  expect(safetyRoute).toMatch(/^Safety/);
 
   await pressButtons(page, 'Back', 'Handicap 10');
   await page.getByRole('textbox').fill('40');
@@ -194,14 +196,14 @@ test('Next shot opens further Results, and Back returns to the unchanged list an
   await expect(page.getByRole('heading').first()).toHaveText('Try it myself');
 });
 
-test('Cancel keeps the rows found so far, and a failed thread offers Retry', async ({
+test('Cancel keeps and rates the rows found so far, and a failed thread offers Retry', async ({
   page,
 }) => {
   await startHangingAnalysis(page);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await pressButtons(page, 'Cancel');
   await expect(page.getByRole('alert')).toHaveText(/^Partial results/);
-  await expect(getPathRows(page).first()).toBeVisible();
+  await expect(getPathRows(page).first()).toContainText('%');
 
   await page.evaluate("threadMode = 'fail'");
   await pressButtons(page, 'Search again');

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {InstructionSummary} from '@/components/advice/InstructionSummary';
 import {PlaybackTable} from '@/components/playback/PlaybackTable';
@@ -9,7 +9,6 @@ import {isOpeningLayout} from '@/engine/table/startingSpots';
 import {NewDailyLayoutNotice} from '@/features/daily/NewDailyLayoutNotice';
 import {TableNotice} from '@/features/table-notice/TableNotice';
 import {useTranslation} from '@/i18n/useTranslation';
-import {useIsShortScreen} from '@/theme/useIsShortScreen';
 import {LowChanceNote} from './LowChanceNote';
 import type {PathGroup} from './pathGroups';
 import {getRowKey, type RowShot} from './pathList';
@@ -33,10 +32,10 @@ export function PathBrowser({
 }: PathBrowserProps) {
   const t = useTranslation();
   const styles = useStyles();
-  const isShortScreen = useIsShortScreen();
   const {layout, analysis, rankedGroups, nextPageSize} = viewModel;
   const {safety, isChanceLow} = analysis.result;
   const playback = useRowPlayback(layout, selectedShot, viewModel.selectRow);
+  const summarizedShot = useDeferredValue(playback.scene.path);
   const isSearching = analysis.status === 'searching';
 
   function renderRow(rowShot: RowShot, props?: Partial<PathRowProps>) {
@@ -47,7 +46,7 @@ export function PathBrowser({
         key={key}
         layout={layout}
         rowShot={rowShot}
-        isStopped={['partial', 'failed'].includes(analysis.status)}
+        isStopped={viewModel.isStopped}
         isSelected={isSelected}
         isOpening={key === viewModel.openingKey}
         playbackStatus={isSelected ? playback.status : 'paused'}
@@ -82,12 +81,11 @@ export function PathBrowser({
       {t('results.longShots')}
     </AppText>
   );
-  const tableNotice = <TableNotice tableSize={layout.tableSize} />;
 
   return (
     <View style={styles.fill}>
       <PlaybackTable scene={playback.scene} style={styles.table} />
-      <InstructionSummary layout={layout} shot={playback.scene.path} />
+      <InstructionSummary layout={layout} shot={summarizedShot} />
       <View style={styles.listArea} {...viewModel.touchHandlers}>
         <ScrollView contentContainerStyle={styles.list}>
           <NewDailyLayoutNotice origin={viewModel.origin} />
@@ -114,10 +112,11 @@ export function PathBrowser({
               {t('results.openingRule')}
             </AppText>
           )}
-          {isShortScreen && tableNotice}
         </ScrollView>
       </View>
-      {!isShortScreen && <View style={styles.footer}>{tableNotice}</View>}
+      <View style={styles.footer}>
+        <TableNotice tableSize={layout.tableSize} />
+      </View>
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import {
   startTransition,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
   useState,
 } from 'react';
 import {useFrozenValue} from '@/components/ui/useFrozenValue';
-import {isSeedPath, rateShot, type AnalysisRequest} from '@/engine';
+import {isSeedPath, type AnalysisRequest} from '@/engine';
 import {useAppNavigation, type RouteParams} from '@/features/navigation/routes';
 import type {PathFilter} from './pathFilter';
 import {getGroupPaths, groupPaths, type PathGroup} from './pathGroups';
@@ -17,6 +18,7 @@ import {
   INITIAL_LIST_OPTIONS,
   ROWS_PER_PAGE,
 } from './pathList';
+import {ratePath, rateTopPaths} from './rateTopPaths';
 import {useAnalysis} from './useAnalysis';
 import {useIsTouched} from './useIsTouched';
 
@@ -39,7 +41,17 @@ export function useResultsViewModel(
   /** The key of the row that was tapped, until its path opens. */
   const [openingKey, setOpeningKey] = useState<string>();
   const [selectedKey, setSelectedKey] = useState<string>();
-  const groups = useMemo(() => groupPaths(result.paths), [result.paths]);
+  // Deferred, so that Cancel is answered before the top paths are rated on this thread.
+  const isStopped = useDeferredValue(
+    status === 'partial' || status === 'failed',
+  );
+  const groups = useMemo(
+    () =>
+      groupPaths(
+        isStopped ? rateTopPaths(request, result.paths) : result.paths,
+      ),
+    [isStopped, request, result.paths],
+  );
   const list = useMemo(
     () => createPathList(layout.game, groups, listOptions),
     [layout.game, groups, listOptions],
@@ -82,10 +94,7 @@ export function useResultsViewModel(
       navigation.navigate('PathDetail', {
         layout,
         origin,
-        // An incomplete search cannot refine the path, so the row's own instruction is rated.
-        path: isUnrefined
-          ? {...path, rating: rateShot(request, path), nextShotNote: undefined}
-          : path,
+        path: isUnrefined ? ratePath(request, path) : path,
         paths: list.visiblePaths.filter(({isRefined}) => isRefined),
       });
     }
@@ -99,6 +108,7 @@ export function useResultsViewModel(
     ...listOptions,
     analysis,
     isSearchComplete,
+    isStopped,
     cancelAnalysis,
     groups,
     handicap: request.handicap,
