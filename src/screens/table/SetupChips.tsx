@@ -8,6 +8,7 @@ import {
 } from '@/features/settings-fields/settingFields';
 import {useTranslation} from '@/i18n/useTranslation';
 import {HandicapSheet} from './HandicapSheet';
+import {useStyles} from './styles';
 import type {TableViewModel} from './useTableViewModel';
 
 /** The game, table size and handicap, each with the sheet that changes it. */
@@ -17,6 +18,7 @@ export function SetupChips({
   viewModel: TableViewModel;
 }) {
   const t = useTranslation();
+  const styles = useStyles();
   const [openSheet, setOpenSheet] = useState<
     'game' | 'tableSize' | 'handicap' | null
   >(null);
@@ -35,6 +37,7 @@ export function SetupChips({
           isCalibrated ? t('myTable.calibratedSize', {tableSize}) : tableSize
         }
         onPress={() => setOpenSheet('tableSize')}
+        style={isCalibrated && styles.calibratedChip}
       />
       <Chip
         label={t('table.handicap', {handicap})}

@@ -11,6 +11,8 @@ export const useStyles = createThemedStyles(({colors}) => ({
     paddingLeft: SPACING.sm,
   },
   closeButton: {justifyContent: 'center', paddingHorizontal: SPACING.sm},
+  // Wraps before the other chips of its row do.
+  calibratedChip: {flexShrink: 10_000, minWidth: 76},
   photoHint: {width: '40%'},
   photoConfirmation: {borderColor: colors.warning},
   actions: {flexDirection: 'row', gap: SPACING.xs},
