@@ -1,8 +1,6 @@
 import {getShownRisks, type Path} from '@/engine';
-import {
-  createInstruction,
-  mirrorInstruction,
-} from '@/engine/notation/instruction';
+import {createInstruction} from '@/engine/notation/instruction';
+import {mirrorInstruction} from '@/engine/notation/mirrorShot';
 import {DIFFICULTY_BANDS} from '@/engine/skill/difficulty';
 import {getDistance} from '@/engine/table/dimensions';
 import {getTurnDegrees} from '@/engine/table/geometry';

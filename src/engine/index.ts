@@ -36,10 +36,5 @@ export {getCleanRoute} from './search/cleanPoint';
 export {NO_ROUTE, type RouteCode} from './search/routeCode';
 export {createSearchContext, type SearchContext} from './search/searchContext';
 export {findScoringWindow, type ScoringWindow} from './search/scoringWindow';
-export {
-  correctShot,
-  filterScoringInstructions,
-  findRiskExample,
-  rateShot,
-  type RatedShot,
-} from './analysis/singleShot';
+export {findRiskExample, rateShot, type RatedShot} from './analysis/rateShot';
+export {correctShot, filterScoringInstructions} from './analysis/correctShot';

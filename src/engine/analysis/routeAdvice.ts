@@ -1,8 +1,5 @@
-import {
-  getInstructedShot,
-  mirrorInstruction,
-  type Instruction,
-} from '../notation/instruction';
+import {type Instruction} from '../notation/instruction';
+import {mirrorInstruction} from '../notation/mirrorShot';
 import type {SuccessPrior} from '../ranking/attemptTally';
 import {
   findBestChoice,
@@ -14,11 +11,8 @@ import type {PlayerContext} from '../ranking/playerContext';
 import type {RatedPath} from '../ranking/rankPaths';
 import {createRating} from '../ranking/rating';
 import {getNextShotNote} from '../ranking/reasons';
-import {createCandidates, type Candidate} from '../search/candidates';
-import {getCleanRoute} from '../search/cleanPoint';
-import {findNearestScoring} from '../search/nearestScoring';
+import {type Candidate} from '../search/candidates';
 import type {Choice} from '../search/printableInstruction';
-import {createSearchContext} from '../search/searchContext';
 import {
   describeInstruction,
   isScoring,
@@ -30,7 +24,6 @@ import {
   getRouteClass,
   type RouteClass,
 } from '../skill/executionErrors';
-import {SEED_ROUTE_KEY, type Seed} from './types';
 
 const SCREENING_SAMPLE_COUNT = 16;
 
@@ -151,46 +144,5 @@ export function estimateRoute(
   return (
     path &&
     Object.assign(path, {isRefined: true}, nextShotNote && {nextShotNote})
-  );
-}
-
-/** The seed itself where it scores on this table, and otherwise the best instruction for its route. */
-export function adoptSeed(
-  context: PlayerContext,
-  seed: Seed,
-): RatedPath | undefined {
-  const {layout, mirror, handicap} = context;
-  const estimateSeed = (instruction?: Instruction) =>
-    instruction &&
-    estimateRoute(context, {...instruction, routeKey: SEED_ROUTE_KEY});
-  const instruction = mirrorInstruction(seed, mirror);
-  const shot = getInstructedShot(layout, instruction);
-  const route = getCleanRoute(createSearchContext(layout, seed.profile), shot);
-  if (JSON.stringify(seed.profile) === JSON.stringify(context.profile)) {
-    return estimateSeed(seed);
-  }
-  const nearest = route && findNearestScoring(context, instruction, route);
-  if (!nearest) {
-    return undefined;
-  }
-  const candidates = createCandidates(
-    context,
-    handicap,
-    nearest.hit,
-    nearest.instruction,
-    [nearest.window],
-    () => true,
-  );
-  const nearestInstruction = mirrorInstruction(nearest.instruction, mirror);
-  const routeClass = getRouteClass(
-    describeInstruction(
-      context.requestedLayout,
-      context.profile,
-      nearestInstruction,
-    ),
-  );
-  return estimateSeed(
-    optimizeRoute(context, candidates, 'thorough', routeClass) ??
-      nearestInstruction,
   );
 }

@@ -18,13 +18,13 @@ import {compareCandidates, type Candidate} from '../search/candidates';
 import {runSweep, type Sweep} from '../search/sweep';
 import type {RouteClass} from '../skill/executionErrors';
 import {
-  adoptSeed,
   estimateRoute,
   listRoute,
   optimizeRoute,
   screenRoute,
   type RouteInstruction,
 } from './routeAdvice';
+import {createSeedPath} from './createSeedPath';
 import type {Seed} from './types';
 
 export type TaskStep =
@@ -105,7 +105,7 @@ function runStep(context: PlayerContext, step: TaskStep): TaskOutput {
     case 'estimate':
       return createPathOutput(estimateRoute(context, step.route));
     case 'seed':
-      return createPathOutput(adoptSeed(context, step.seed));
+      return createPathOutput(createSeedPath(context, step.seed));
     case 'findSafety':
       return {safetyChoice: findSafetyChoice(context, step.cueAction)};
     case 'estimateSafety':

@@ -1,9 +1,5 @@
 import type {Shot} from '../physics/types';
-import {
-  BALL_RADIUS_MM,
-  getCushionKind,
-  isCushionName,
-} from '../table/dimensions';
+import {BALL_RADIUS_MM, isCushionName} from '../table/dimensions';
 import {
   getBall,
   getBearingDegrees,
@@ -11,9 +7,7 @@ import {
   getDotProduct,
   getOffset,
   getUnitVector,
-  OPPOSITE_CUSHIONS,
 } from '../table/geometry';
-import type {Mirror} from '../table/mirror';
 import type {BallId, CushionName, TableLayout} from '../table/types';
 import {
   findNearestBallAim,
@@ -28,7 +22,6 @@ import {
   findRectangleExit,
   getAdjacentRailAim,
   getRailAimPoint,
-  getRailLengthPoints,
   type RailAim,
 } from './railAim';
 
@@ -150,47 +143,4 @@ export function getAdjacentAim(
   }
   const offset = aim.offset + turn;
   return Math.abs(offset) <= MAX_AIM_OFFSET ? {...aim, offset} : undefined;
-}
-
-/** Negates a left-right value under a single reflection. */
-function mirrorLateralValue(value: number, mirror: Mirror): number {
-  return mirror.x === mirror.y ? value : 0 - value;
-}
-
-function mirrorAim(aim: Aim, mirror: Mirror): Aim {
-  if (aim.kind === 'ball') {
-    return {...aim, offset: mirrorLateralValue(aim.offset, mirror)};
-  }
-  const {cushion, points} = aim;
-  const [isReversed, isOpposite] =
-    getCushionKind(cushion) === 'long'
-      ? [mirror.x, mirror.y]
-      : [mirror.y, mirror.x];
-  return {
-    kind: 'rail',
-    cushion: isOpposite ? OPPOSITE_CUSHIONS[cushion] : cushion,
-    points: isReversed ? getRailLengthPoints(cushion) - points : points,
-  };
-}
-
-export function mirrorInstruction(
-  {aim, tipX, tipY, speed}: Instruction,
-  mirror: Mirror,
-): Instruction {
-  return {
-    aim: mirrorAim(aim, mirror),
-    tipX: mirrorLateralValue(tipX, mirror),
-    tipY,
-    speed,
-  };
-}
-
-export function mirrorShot(shot: Shot, mirror: Mirror): Shot {
-  const degrees = shot.directionDegrees % 360;
-  const reflected = mirror.x ? 180 - degrees : degrees;
-  return {
-    ...shot,
-    directionDegrees: mirror.y ? -reflected : reflected,
-    tipOffsetX: mirrorLateralValue(shot.tipOffsetX, mirror),
-  };
 }

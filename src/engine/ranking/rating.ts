@@ -1,5 +1,5 @@
 import {findNearestCueAction, type CueAction} from '../notation/cueAction';
-import {mirrorShot} from '../notation/instruction';
+import {mirrorShot} from '../notation/mirrorShot';
 import type {CuedShot} from '../skill/describeInstruction';
 import {
   getDifficulty,

@@ -2,9 +2,9 @@ import {createShot, type CueAction} from '../notation/cueAction';
 import {
   createInstruction,
   getShotReadings,
-  mirrorInstruction,
   type Instruction,
 } from '../notation/instruction';
+import {mirrorInstruction} from '../notation/mirrorShot';
 import {simulateShot} from '../physics/simulateShot';
 import type {Shot} from '../physics/types';
 import {findFoul} from '../rules/fouls';

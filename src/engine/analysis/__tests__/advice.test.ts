@@ -17,7 +17,7 @@ import {getStartingBalls} from '../../table/startingSpots';
 import {GAMES} from '../../table/types';
 import {analyzeLayout, completeAnalysis} from '../analyzeLayout';
 import {createAnalysis} from '../createAnalysis';
-import {rateShot} from '../singleShot';
+import {rateShot} from '../rateShot';
 import {createRequest, generateRequests, getTargets} from './analysisFixtures';
 
 const findPaths = (...parameters) =>
