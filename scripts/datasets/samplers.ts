@@ -1,5 +1,8 @@
 import {probit} from 'simple-statistics';
 import {createSeededRandom} from '@/domain/seededRandom';
+import type {Shot} from '@/engine/physics/types';
+import {perturbShot} from '@/engine/skill/errorSamples';
+import type {ExecutionErrors} from '@/engine/skill/executionErrors';
 
 const VALUE_COUNT = 2 ** 32;
 
@@ -13,4 +16,18 @@ export function createUniformSampler(seed: number): () => number {
 export function createNormalSampler(seed: number): () => number {
   const drawUniform = createUniformSampler(seed);
   return () => probit(drawUniform());
+}
+
+/** `shot` with random execution errors. */
+export function drawAttempt(
+  shot: Shot,
+  errors: ExecutionErrors,
+  drawNormal: () => number,
+): Shot {
+  return perturbShot(shot, errors, {
+    aim: drawNormal(),
+    speed: drawNormal(),
+    tipX: drawNormal(),
+    tipY: drawNormal(),
+  });
 }

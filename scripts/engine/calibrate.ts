@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {tableLayoutSchema} from '@/domain/tableLayoutSchema';
+import {tableSetupSchema} from '@/domain/tableLayoutSchema';
 import type {CushionPoint} from '@/engine/calibration/cushionPoints';
 import {fitTable} from '@/engine/calibration/fitTable';
 import {
@@ -20,8 +20,6 @@ import {parseRequest} from './parseRequest';
 
 /** A ball radius and six standard deviations of a marker. */
 const MAX_CUSHION_DISTANCE_MM = 250;
-
-const setupSchema = tableLayoutSchema.omit({balls: true});
 
 /** A skipped shot is null or an empty list. */
 function createPointsSchema({layout, markedIndices}: TestShot) {
@@ -56,7 +54,7 @@ function parseObservedPoints(request: unknown, testShots: TestShot[]) {
 }
 
 export function handleCalibrateRequest(request: unknown): object {
-  const setup = parseRequest(setupSchema, request);
+  const setup = parseRequest(tableSetupSchema, request);
   const profile = parseProfile(request, setup);
   const testShots = createTestShots(setup);
   const observedPoints = parseObservedPoints(request, testShots);

@@ -1,14 +1,10 @@
 import {z} from 'zod';
-import {GAMES, TABLE_SIZES} from '@/engine/table/types';
+import {tableSetupSchema} from '@/domain/tableLayoutSchema';
 import {detectBalls} from '@/vision/detectBalls';
 import {scalePhoto} from '../photo/scalePhoto';
 import {parseRequest} from './parseRequest';
 
-const requestSchema = z.object({
-  imagePath: z.string().min(1),
-  game: z.enum(GAMES),
-  tableSize: z.enum(TABLE_SIZES),
-});
+const requestSchema = tableSetupSchema.extend({imagePath: z.string().min(1)});
 
 export async function handleDetectRequest(request: unknown): Promise<object> {
   const {imagePath, game, tableSize} = parseRequest(requestSchema, request);

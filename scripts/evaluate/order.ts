@@ -4,7 +4,7 @@ import {mirrorInstruction} from '@/engine/notation/mirrorShot';
 import {DIFFICULTY_BANDS} from '@/engine/skill/difficulty';
 import {getDistance} from '@/engine/table/dimensions';
 import {getTurnDegrees} from '@/engine/table/geometry';
-import {mirrorLayout, type Mirror} from '@/engine/table/mirror';
+import {mirrorLayout, MIRRORS, type Mirror} from '@/engine/table/mirror';
 import {GAMES, type TableLayout} from '@/engine/table/types';
 import {
   getLayouts,
@@ -13,11 +13,7 @@ import {
 } from './evaluationInputs';
 import {formatFraction} from './format';
 
-const MIRRORS: Mirror[] = [
-  {x: true, y: false},
-  {x: false, y: true},
-  {x: true, y: true},
-];
+const [, ...REFLECTIONS] = MIRRORS;
 
 const SAME_AIM_DEGREES = 15;
 const SAME_CONTACT_MM = 200;
@@ -92,7 +88,7 @@ export async function evaluateOrder(options: EvaluationOptions): Promise<void> {
     const layouts = await getLayouts(options, game, 200);
     const topPaths = layouts.map(layout => getTopPaths(layout));
     const mirrorResults = layouts.map((layout, index) =>
-      hasMirroredAdvice(layout, MIRRORS[index % MIRRORS.length]),
+      hasMirroredAdvice(layout, REFLECTIONS[index % REFLECTIONS.length]),
     );
     console.log(
       `Top fives with an unexplained order, ${game}: ${formatFraction(topPaths, hasUnexplainedOrder)}`,

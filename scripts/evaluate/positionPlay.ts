@@ -31,7 +31,7 @@ const PLAIN_CUE_ACTIONS = [0.5, 1, 1.5, 2].flatMap(speed =>
 const PLAIN_SHOT_MARGIN = 0.15;
 
 /** The probability of making each shot of an inning, which continues from one sampled point. */
-export function playInning(
+function playInning(
   firstLayout: TableLayout,
   chooseShot: (layout: TableLayout) => Shot | undefined,
   drawNormal: () => number,
@@ -54,7 +54,7 @@ export function playInning(
 }
 
 /** The best estimate among every thickness of every plain cue action that scores with no kiss. */
-export function findBestPlainShot(layout: TableLayout, handicap: number) {
+function findBestPlainShot(layout: TableLayout, handicap: number) {
   const profile = createTableProfile(layout);
   const context = createSearchContext(layout, profile);
   const aims = OBJECT_BALL_IDS[layout.game].flatMap(ballId =>

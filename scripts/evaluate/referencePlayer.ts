@@ -3,10 +3,10 @@ import {simulateShot} from '@/engine/physics/simulateShot';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import type {Shot} from '@/engine/physics/types';
 import {isScoringShot} from '@/engine/rules/scoring';
-import {perturbShot} from '@/engine/skill/errorSamples';
 import {getDistance} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import type {Game, TableLayout} from '@/engine/table/types';
+import {drawAttempt} from '../datasets/samplers';
 
 /** `errorScale` multiplies errors that are fixed here, whatever the engine's skill model. */
 export const REFERENCE_PLAYERS: Record<
@@ -43,15 +43,9 @@ export function playReferenceAttempts(
     speedRatio: errorScale * Math.max(0.11, 0.04 / speed),
     tipOffset: errorScale * 0.08,
   };
-  return Array.from({length: attemptCount}, () => {
-    const sample = {
-      aim: drawNormal(),
-      speed: drawNormal(),
-      tipX: drawNormal(),
-      tipY: drawNormal(),
-    };
-    return simulateShot(layout, perturbShot(shot, errors, sample), profile);
-  })
+  return Array.from({length: attemptCount}, () =>
+    simulateShot(layout, drawAttempt(shot, errors, drawNormal), profile),
+  )
     .filter(({contacts}) => isScoringShot(game, contacts))
     .map(({finalBalls}) => ({game, tableSize, balls: finalBalls}));
 }

@@ -12,9 +12,9 @@ import {
   createTableProfile,
   type TableProfile,
 } from '@/engine/physics/tableProfile';
-import {perturbShot} from '@/engine/skill/errorSamples';
 import type {ExecutionErrors} from '@/engine/skill/executionErrors';
 import type {TableSetup} from '@/engine/table/types';
+import {drawAttempt} from '../datasets/samplers';
 
 /** Groups of constants that vary together, each with its largest relative change. */
 export type TableVariation = [names: (keyof TableConstants)[], range: number][];
@@ -67,12 +67,7 @@ export function drawMarkers(
   executionErrors = ZERO_ERRORS,
 ): CushionPoint[][] {
   return createTestShots(setup).map(testShot => {
-    const shot = perturbShot(testShot.shot, executionErrors, {
-      aim: drawNormal(),
-      speed: drawNormal(),
-      tipX: drawNormal(),
-      tipY: drawNormal(),
-    });
+    const shot = drawAttempt(testShot.shot, executionErrors, drawNormal);
     return getExpectedPoints(testShot, profile, shot).map(point => {
       const axis = getCushionAxis(point.cushion);
       return {...point, [axis]: point[axis] + MARKER_ERROR_MM * drawNormal()};

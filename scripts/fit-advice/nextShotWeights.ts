@@ -1,5 +1,9 @@
 import {mean, sampleCorrelation} from 'simple-statistics';
-import {analyzeLayout, getLayoutFeatures} from '@/engine';
+import {
+  analyzeLayout,
+  evaluateLogisticModel,
+  getLayoutFeatures,
+} from '@/engine';
 import {minimizeResiduals} from '@/engine/calibration/leastSquares';
 import {createTableProfile} from '@/engine/physics/tableProfile';
 import {getAverageForHandicap} from '@/engine/skill/handicapScale';
@@ -56,28 +60,13 @@ function createExamples(game: Game): Example[] {
   });
 }
 
-function predictSuccess(
-  weights: readonly number[],
-  {features}: Example,
-): number {
-  return (
-    1 /
-    (1 +
-      Math.exp(
-        -features.reduce(
-          (sum, feature, index) => sum + feature * weights[index],
-          0,
-        ),
-      ))
-  );
-}
-
 function fitWeights(examples: Example[]): number[] {
   const [{features}] = examples;
   return minimizeResiduals(
     weights => [
       ...examples.map(
-        example => predictSuccess(weights, example) - example.success,
+        example =>
+          evaluateLogisticModel(weights, example.features) - example.success,
       ),
       ...weights.map(weight => RIDGE_WEIGHT * weight),
     ],
@@ -93,7 +82,7 @@ export function fitNextShotWeights(game: Game): number[] {
   const heldOutExamples = examples.slice(0, heldOutCount);
   const weights = fitWeights(examples.slice(heldOutCount));
   const predictions = heldOutExamples.map(example =>
-    predictSuccess(weights, example),
+    evaluateLogisticModel(weights, example.features),
   );
   const successes = heldOutExamples.map(({success}) => success);
   const meanError = mean(

@@ -20,7 +20,7 @@ const OPTION_COUNT = 10;
 const ERROR_FACTORS = [0.5, 1, 2];
 
 /** A distinct path that a player could choose. */
-export interface PathOption {
+interface PathOption {
   path: Path;
   /** The path and its variants. */
   routes: Path[];

@@ -6,8 +6,8 @@ import type {Game, TableLayout, TableSize} from '@/engine/table/types';
 export type GridPoint = readonly [long: number, short: number];
 
 /** Quarter diamonds from cushion to cushion. Balls stand on the indices between the two. */
-export const GRID_LENGTH = 32;
-export const GRID_WIDTH = 16;
+const GRID_LENGTH = 32;
+const GRID_WIDTH = 16;
 
 const EDGE_NUMBERS_PER_INDEX = 2.5;
 
@@ -45,7 +45,7 @@ export function getSquaredDistance(
   return longOffset * longOffset + shortOffset * shortOffset;
 }
 
-export function arePointsSeparated(points: readonly GridPoint[]): boolean {
+function arePointsSeparated(points: readonly GridPoint[]): boolean {
   return points.every((point, index) => {
     const minDistance =
       index === 0 ? MIN_CUE_BALL_DISTANCE : MIN_OBJECT_BALL_DISTANCE;

@@ -20,16 +20,11 @@ export {
   type ProgressListener,
   type Seed,
 } from './analysis/types';
-export {getLayoutFeatures} from './ranking/nextShot';
+export {evaluateLogisticModel, getLayoutFeatures} from './ranking/nextShot';
 export type {PlayerRequest} from './ranking/playerContext';
 export type {Path} from './ranking/rankPaths';
 export type {ShotRating} from './ranking/rating';
-export {
-  getShownRisks,
-  LONG_SHOT_SUCCESS,
-  type NextShotNote,
-  type Risk,
-} from './ranking/reasons';
+export {getShownRisks, LONG_SHOT_SUCCESS, type Risk} from './ranking/reasons';
 export type {Safety} from './ranking/safety';
 export {getScore} from './ranking/score';
 export {getCleanRoute} from './search/cleanPoint';

@@ -1,4 +1,4 @@
-import {MAX_AIM_OFFSET} from '@/engine/notation/ballAim';
+import {MAX_AIM_OFFSET, offsetBallAim} from '@/engine/notation/ballAim';
 import {createAim, getAimFields, type Aim} from '@/engine/notation/instruction';
 import {
   FINE_STEP_POINTS,
@@ -35,8 +35,7 @@ export function offsetAim(
   stepCount: number,
 ): Aim | undefined {
   if (aim.kind === 'ball') {
-    const offset = aim.offset + stepCount;
-    return Math.abs(offset) <= MAX_AIM_OFFSET ? {...aim, offset} : undefined;
+    return offsetBallAim(aim, stepCount);
   }
   const railAim = {
     ...aim,

@@ -1,7 +1,6 @@
 import {getDistance} from '@/engine/table/dimensions';
-import {getDotProduct, getOffset, getUnitVector} from '@/engine/table/geometry';
+import {getUnitVector, projectOntoSegment} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
-import {clampValue} from '@/engine/table/clampValue';
 import {doBoxesOverlap, isBoxInside, type Box} from './box';
 import type {Size} from './geometry';
 
@@ -18,19 +17,12 @@ const OUT_OF_BOUNDS_COST_POINTS = 14;
 function getDistanceToLine(point: Point, line: readonly Point[]): number {
   let distance = Infinity;
   for (let index = 1; index < line.length; index++) {
-    const start = line[index - 1];
-    const chord = getOffset(start, line[index]);
-    const projection =
-      getDotProduct(getOffset(start, point), chord) /
-      (getDotProduct(chord, chord) || 1);
-    const fraction = clampValue(projection, 0, 1);
-    distance = Math.min(
-      distance,
-      getDistance(point, {
-        x: start.x + chord.x * fraction,
-        y: start.y + chord.y * fraction,
-      }),
+    const nearestPoint = projectOntoSegment(
+      point,
+      line[index - 1],
+      line[index],
     );
+    distance = Math.min(distance, getDistance(point, nearestPoint));
   }
   return distance;
 }

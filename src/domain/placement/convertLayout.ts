@@ -4,8 +4,8 @@ import {
   TABLE_DIMENSIONS_MM,
 } from '@/engine/table/dimensions';
 import {
-  findOpeningReflection,
-  getReflectedStartingBalls,
+  findOpeningMirror,
+  getMirroredStartingBalls,
 } from '@/engine/table/startingSpots';
 import type {Point, TableSetup, TableSize} from '@/engine/table/types';
 import type {PlayerLayout} from '../layout';
@@ -27,7 +27,7 @@ function findFreeSpot(balls: readonly Point[], tableSize: TableSize): Point {
 
 /**
  * `layout` in another game or table size. Diamond coordinates and contacts are preserved, and an
- * opening layout becomes the target game's opening in the same reflection.
+ * opening layout becomes the target game's opening with the same mirror.
  */
 export function convertLayout(
   layout: PlayerLayout,
@@ -37,11 +37,11 @@ export function convertLayout(
     return layout;
   }
   // With swapped cue balls, a size change scales the opening so that each colour keeps its spot.
-  const reflection =
-    findOpeningReflection(layout) ??
-    (game !== layout.game && findOpeningReflection(swapCueBall(layout)));
-  if (reflection) {
-    const balls = getReflectedStartingBalls(game, tableSize, reflection);
+  const mirror =
+    findOpeningMirror(layout) ??
+    (game !== layout.game && findOpeningMirror(swapCueBall(layout)));
+  if (mirror) {
+    const balls = getMirroredStartingBalls(game, tableSize, mirror);
     return {...layout, game, tableSize, balls};
   }
 

@@ -1,3 +1,4 @@
+import {TOUCHING_GAP_MM} from '@/engine/rules/fouls';
 import {
   BALL_RADIUS_MM,
   getDistance,
@@ -11,9 +12,6 @@ import type {
   TableSetup,
 } from '@/engine/table/types';
 import {getPairs} from './separateBalls';
-
-/** The rules count a smaller gap to a ball or cushion as contact. */
-const CONTACT_GAP_MM = 1;
 
 /**
  * Scales the centre of `cluster` with the table and the offsets within it with the ball radius.
@@ -35,10 +33,10 @@ function scaleCluster(
     const sourceCenter = (lowerGap + sourceExtent - upperGap) / 2;
     const halfSize = (sourceCenter - lowerGap) * radiusRatio;
     let center = (sourceCenter * targetExtent) / sourceExtent;
-    if (Math.min(lowerGap, center - halfSize) < CONTACT_GAP_MM) {
+    if (Math.min(lowerGap, center - halfSize) < TOUCHING_GAP_MM) {
       center = lowerGap + halfSize;
     } else if (
-      Math.min(upperGap, targetExtent - center - halfSize) < CONTACT_GAP_MM
+      Math.min(upperGap, targetExtent - center - halfSize) < TOUCHING_GAP_MM
     ) {
       center = targetExtent - upperGap - halfSize;
     }
@@ -64,7 +62,7 @@ function areClustersInContact(
   [first, second]: BallPosition[][],
   game: Game,
 ): boolean {
-  const contactDistance = 2 * BALL_RADIUS_MM[game] + CONTACT_GAP_MM;
+  const contactDistance = 2 * BALL_RADIUS_MM[game] + TOUCHING_GAP_MM;
   return first.some(ball =>
     second.some(other => getDistance(ball, other) < contactDistance),
   );

@@ -1,4 +1,5 @@
 import type {Shot} from '@/engine/physics/types';
+import {clampValue} from '@/engine/table/clampValue';
 import {getDistance} from '@/engine/table/dimensions';
 import type {ShotPlayback} from './shotPlayback';
 
@@ -68,5 +69,5 @@ export function getCueOpacity(time: number): number {
   'worklet';
   const opacity =
     (FADE_END_SECONDS - time) / (FADE_END_SECONDS - FADE_START_SECONDS);
-  return Math.min(Math.max(opacity, 0), 1);
+  return clampValue(opacity, 0, 1);
 }

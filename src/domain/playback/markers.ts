@@ -171,9 +171,6 @@ export function createMarkers(
         ...playback.contacts,
         ...(aimPoint ? [aimPoint] : []),
         ...notes.map(({position}) => position),
-        ...(aim.kind === 'rail'
-          ? [getRailAimPoint(layout.tableSize, aim)]
-          : []),
       ],
       fixedLabels: railMarkers,
       lines: [playback.cueTrail, ...playback.objectTrails].map(trail =>

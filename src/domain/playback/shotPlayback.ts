@@ -18,7 +18,7 @@ interface PlayedShot extends Pick<ShotDescription, 'shot' | 'profile'> {
 }
 
 /** One of the cue ball's contacts, with its part in the shot. */
-export interface PlaybackContact extends Contact {
+interface PlaybackContact extends Contact {
   kind: 'cushion' | 'ball' | 'point' | 'afterRoute';
   /** The cushions touched so far, this contact included. */
   cushionCount: number;

@@ -26,6 +26,15 @@ export function getThickness({offset}: BallAim): number {
   return (THICKNESS_STEP_COUNT - Math.abs(offset)) / THICKNESS_STEP_COUNT;
 }
 
+/** The aim `stepCount` steps to the left; undefined beyond the edge of the ball. */
+export function offsetBallAim(
+  aim: BallAim,
+  stepCount: number,
+): BallAim | undefined {
+  const offset = aim.offset + stepCount;
+  return Math.abs(offset) <= MAX_AIM_OFFSET ? {...aim, offset} : undefined;
+}
+
 function getStepWidth({game}: TableLayout): number {
   return (2 * BALL_RADIUS_MM[game]) / THICKNESS_STEP_COUNT;
 }

@@ -12,7 +12,7 @@ import type {BallId, CushionName, TableLayout} from '../table/types';
 import {
   findNearestBallAim,
   getBallAimDirection,
-  MAX_AIM_OFFSET,
+  offsetBallAim,
   type BallAim,
 } from './ballAim';
 import {getClockReading} from './clockNotation';
@@ -141,6 +141,5 @@ export function getAdjacentAim(
   if (aim.kind === 'rail') {
     return getAdjacentRailAim(tableSize, aim, turn);
   }
-  const offset = aim.offset + turn;
-  return Math.abs(offset) <= MAX_AIM_OFFSET ? {...aim, offset} : undefined;
+  return offsetBallAim(aim, turn);
 }

@@ -3,7 +3,7 @@ import {getAverageForHandicap} from '../skill/handicapScale';
 import {getDistance} from '../table/dimensions';
 import {projectOntoSegment} from '../table/geometry';
 import type {Game, Point} from '../table/types';
-import weights from './nextShotWeights.json';
+import weightsByGame from './nextShotWeights.json';
 
 const {exp, log, min} = Math;
 
@@ -113,6 +113,17 @@ export function getLayoutFeatures(
   return features;
 }
 
+export function evaluateLogisticModel(
+  weights: readonly number[],
+  features: readonly number[],
+): number {
+  let logit = 0;
+  for (let index = 0; index < weights.length; index++) {
+    logit += weights[index] * features[index];
+  }
+  return 1 / (1 + exp(-logit));
+}
+
 /** The success that an analysis of the resting `balls` is expected to give its best path. */
 export function predictNextShotSuccess(
   balls: readonly Point[],
@@ -125,10 +136,5 @@ export function predictNextShotSuccess(
     profile,
     getAverageForHandicap(game, handicap),
   );
-  const gameWeights = weights[game];
-  let logit = 0;
-  for (let index = 0; index < gameWeights.length; index++) {
-    logit += gameWeights[index] * features[index];
-  }
-  return 1 / (1 + exp(-logit));
+  return evaluateLogisticModel(weightsByGame[game], features);
 }

@@ -22,7 +22,7 @@ import {
 import {hasOpponentBallFoul, type ContactPair} from './scoring';
 
 /** The cue ball touches whatever is closer than this. */
-const TOUCHING_GAP_MM = 1;
+export const TOUCHING_GAP_MM = 1;
 
 /** Absorbs the rounding of sine and cosine in a shot exactly along a cushion. */
 const PARALLEL_TOLERANCE = 1e-9;

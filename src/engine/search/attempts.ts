@@ -14,7 +14,7 @@ import {EXTRA_CUSHION_COUNT} from './cleanPoint';
 import {hasSameFirstHit, MAX_CUSHION_COUNT} from './routeCode';
 import type {SearchContext} from './searchContext';
 
-export type AttemptResult = 'point' | 'kiss' | 'foul' | 'miss';
+type AttemptResult = 'point' | 'kiss' | 'foul' | 'miss';
 
 /** A missed shot rolls on, so a kiss counts only up to this multiple of the planned scoring time. */
 const KISS_TIME_RATIO = 1.25;

@@ -20,7 +20,7 @@ import {
   type RouteCode,
 } from './routeCode';
 
-export interface ShotEvaluation {
+interface ShotEvaluation {
   progress: ShotProgress;
   /** The route taken, whether or not it scores. */
   route: RouteCode;

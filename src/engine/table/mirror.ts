@@ -8,6 +8,11 @@ export interface Mirror {
   y: boolean;
 }
 
+/** The identity comes first. */
+export const MIRRORS: Mirror[] = [false, true].flatMap(x =>
+  [false, true].map(y => ({x, y})),
+);
+
 /** Reflection is inexact in floating point, so canonical positions are rounded. */
 const CANONICAL_STEPS_PER_MM = 2 ** 20;
 

@@ -1,18 +1,9 @@
 import {getDistance, TABLE_DIMENSIONS_MM} from './dimensions';
+import {mirrorLayout, MIRRORS, type Mirror} from './mirror';
 import type {BallPosition, Game, TableLayout, TableSize} from './types';
 
 /** The maximum distance of a ball from its spot in an opening layout. */
 const OPENING_TOLERANCE_MM = 15;
-
-/** Which coordinates of the starting spots are reflected about the table's centre. */
-interface Reflection {
-  mirrorX: boolean;
-  mirrorY: boolean;
-}
-
-const REFLECTIONS: Reflection[] = [false, true].flatMap(mirrorX =>
-  [false, true].map(mirrorY => ({mirrorX, mirrorY})),
-);
 
 export function getStartingBalls(
   game: Game,
@@ -33,27 +24,23 @@ export function getStartingBalls(
       ];
 }
 
-export function getReflectedStartingBalls(
+export function getMirroredStartingBalls(
   game: Game,
   tableSize: TableSize,
-  {mirrorX, mirrorY}: Reflection,
+  mirror: Mirror,
 ): BallPosition[] {
-  const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
-  return getStartingBalls(game, tableSize).map(({id, x, y}) => ({
-    id,
-    x: mirrorX ? length - x : x,
-    y: mirrorY ? width - y : y,
-  }));
+  const balls = getStartingBalls(game, tableSize);
+  return mirrorLayout({game, tableSize, balls}, mirror).balls;
 }
 
-/** The reflection in which every ball is on its starting spot; undefined for any other layout. */
-export function findOpeningReflection({
+/** The mirror in which every ball is on its starting spot; undefined for any other layout. */
+export function findOpeningMirror({
   game,
   tableSize,
   balls,
-}: TableLayout): Reflection | undefined {
-  return REFLECTIONS.find(reflection =>
-    getReflectedStartingBalls(game, tableSize, reflection).every(spot =>
+}: TableLayout): Mirror | undefined {
+  return MIRRORS.find(mirror =>
+    getMirroredStartingBalls(game, tableSize, mirror).every(spot =>
       balls.some(
         ball =>
           ball.id === spot.id &&
@@ -64,5 +51,5 @@ export function findOpeningReflection({
 }
 
 export function isOpeningLayout(layout: TableLayout): boolean {
-  return findOpeningReflection(layout) !== undefined;
+  return findOpeningMirror(layout) !== undefined;
 }
