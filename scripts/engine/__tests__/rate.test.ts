@@ -1,4 +1,8 @@
 import {createAim, getInstructedShot} from '@/engine/notation/instruction';
+import {
+  createLayout,
+  createTestShot,
+} from '@/engine/physics/__tests__/physicsFixtures';
 import {getStartingBalls} from '@/engine/table/startingSpots';
 import {handleRateRequest} from '../rate';
 import {handleSimulateRequest} from '../simulate';
@@ -55,6 +59,30 @@ test('a tip that the cue cannot reach has no success', () => {
     outcomeKind: 'unreachable',
     successEst: 0,
   });
+});
+
+test('a bank at the opening has no success, although its contacts make a point', () => {
+  const shot = createTestShot(103.5, 3.5, 0.375, 0.25);
+  expect(rateOffset(0, {shot})).toMatchObject({
+    scored: true,
+    outcomeKind: 'openingFoul',
+    successEst: 0,
+  });
+});
+
+test('a correction keeps the first cushion when the nearest aim step is across a corner', () => {
+  const layout = {
+    ...createLayout([2224.8, 989.1], [1463.8, 1154], [1927.8, 1163]),
+    tableSize: 'medium',
+  };
+  const shot = createTestShot(-73.38, 3.4);
+  const getFirstTarget = playedShot =>
+    handleSimulateRequest({...layout, shot: playedShot}).contacts[0].target;
+  const {correctedPath} = rateOffset(0, {...layout, shot});
+  expect([shot, correctedPath.shot].map(getFirstTarget)).toEqual([
+    'right',
+    'right',
+  ]);
 });
 
 test.each(['shot', 'handicap'])('rejects a request without %s', field => {

@@ -2,10 +2,13 @@ import {findNearestCueAction} from '../notation/cueAction';
 import {
   createInstruction,
   findNearestAim,
+  getAimDirection,
   getInstructedShot,
+  type Aim,
   type Instruction,
 } from '../notation/instruction';
 import {mirrorInstruction, mirrorShot} from '../notation/mirrorShot';
+import {findFirstCushion, getAdjacentRailAim} from '../notation/railAim';
 import type {TableProfile} from '../physics/tableProfile';
 import type {Shot} from '../physics/types';
 import {FAILED, hasOpponentBallFoul, SCORED} from '../rules/scoring';
@@ -18,8 +21,24 @@ import {
   isScoring,
   type ScoringShot,
 } from '../skill/describeInstruction';
+import {getTurnDegrees} from '../table/geometry';
 import {getCanonicalImage} from '../table/mirror';
 import type {TableLayout} from '../table/types';
+
+/** The nearest aim step with the same first contact. Near a corner, rounding alone can change the cushion. */
+function findOriginAim(layout: TableLayout, directionDegrees: number): Aim {
+  const aim = findNearestAim(layout, directionDegrees);
+  const aimDegrees = getAimDirection(layout, aim);
+  if (
+    aim.kind === 'ball' ||
+    findFirstCushion(layout, aimDegrees) ===
+      findFirstCushion(layout, directionDegrees)
+  ) {
+    return aim;
+  }
+  const turn = getTurnDegrees(aimDegrees, directionDegrees) > 0 ? 1 : -1;
+  return getAdjacentRailAim(layout.tableSize, aim, turn);
+}
 
 /**
  * The instruction nearest to `shot` that scores as printed with the same first contact and side.
@@ -34,7 +53,7 @@ export function correctShot(
   const context = createSearchContext(image.layout, profile);
   const imageShot = mirrorShot(shot, image.mirror);
   const origin = createInstruction(
-    findNearestAim(image.layout, imageShot.directionDegrees),
+    findOriginAim(image.layout, imageShot.directionDegrees),
     findNearestCueAction(layout.game, imageShot),
   );
   const route = getCleanRoute(context, imageShot);

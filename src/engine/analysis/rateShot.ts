@@ -24,6 +24,7 @@ const UNPLAYABLE_OUTCOMES: OutcomeKind[] = [
   'unreachable',
   'doubleHit',
   'touchingFoul',
+  'openingFoul',
 ];
 const RISK_OUTCOMES: Record<Risk, OutcomeKind> = {
   kiss: 'kiss',

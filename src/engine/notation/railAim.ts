@@ -1,5 +1,6 @@
 import {clampValue} from '../table/clampValue';
 import {
+  BALL_RADIUS_MM,
   DIAMOND_OFFSET_MM,
   getCushionKind,
   TABLE_DIMENSIONS_MM,
@@ -112,6 +113,18 @@ export function findRectangleExit(
     cushion: CUSHION_NAMES[distances.indexOf(distance)],
     distance,
   };
+}
+
+/** The cushion that the cue ball reaches first when no ball is in its line. */
+export function findFirstCushion(
+  layout: TableLayout,
+  directionDegrees: number,
+): CushionName {
+  return findRectangleExit(
+    layout,
+    directionDegrees,
+    -BALL_RADIUS_MM[layout.game],
+  ).cushion;
 }
 
 export function findNearestRailAim(

@@ -12,7 +12,7 @@ import {
   type Aim,
   type Instruction,
 } from '../notation/instruction';
-import {findRectangleExit} from '../notation/railAim';
+import {findFirstCushion} from '../notation/railAim';
 import {clampValue} from '../table/clampValue';
 import {getTurnDegrees} from '../table/geometry';
 import {BALL_IDS, type Game} from '../table/types';
@@ -79,11 +79,10 @@ export function findNearestScoring(
   origin: Instruction,
   requiredRoute?: RouteCode,
 ): NearestScoring | undefined {
-  const {layout, profile} = context;
+  const {layout} = context;
   const {aim: originAim} = origin;
   const originDirection = getAimDirection(layout, originAim);
-  const getFirstCushion = (direction: number) =>
-    findRectangleExit(layout, direction, -profile.ballRadius).cushion;
+  const originCushion = findFirstCushion(layout, originDirection);
 
   function findHits(cueAction: CueAction): {hit: FirstHit; range?: AimRange}[] {
     if (originAim.kind === 'rail') {
@@ -120,7 +119,7 @@ export function findNearestScoring(
         : Infinity;
     }
     const direction = getAimDirection(layout, aim);
-    return getFirstCushion(direction) === getFirstCushion(originDirection)
+    return findFirstCushion(layout, direction) === originCushion
       ? DISTANCE_PER_BANK_DEGREE *
           Math.abs(getTurnDegrees(originDirection, direction))
       : Infinity;
