@@ -14,7 +14,7 @@ import {chooseTaughtShots} from './taughtShots';
 
 const OUTPUT_PATH = require.resolve('@/domain/drills/problems.json');
 
-function teachProblem(problem: DrillProblem) {
+function generateInstructions(problem: DrillProblem) {
   const taughtShots = chooseTaughtShots(problem);
   const instructions = taughtShots.map(({aim, tipX, tipY, speed}, index) => [
     TABLE_SIZES[index],
@@ -27,7 +27,7 @@ function teachProblem(problem: DrillProblem) {
 }
 
 runCommand(async () => {
-  const entries = DRILL_PROBLEMS.map(teachProblem);
+  const entries = DRILL_PROBLEMS.map(generateInstructions);
   await writeFile(
     OUTPUT_PATH,
     await format(JSON.stringify(entries.map(({problem}) => problem)), {

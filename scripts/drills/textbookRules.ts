@@ -56,7 +56,7 @@ function getReturnDistance({contacts}: ScoringShot): number {
   return Math.abs(contacts[contacts.length - 1].x - contacts[2].x);
 }
 
-/** More cushions than this would blur the pattern that the title names. */
+/** More cushions than this would change the pattern that the title names. */
 function getMaxCushionCount({
   game,
   shotPattern,

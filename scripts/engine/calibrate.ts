@@ -73,7 +73,7 @@ export function handleCalibrateRequest(request: unknown): object {
   const fit = fitTable(setup, observedPoints);
   if (fit.kind === 'rejected') {
     throw new Error(
-      `observedPoints[${fit.shotIndex}] is implausible. No table gives these points for test shot ${fit.shotIndex + 1}`,
+      `observedPoints[${fit.shotIndex}] is implausible. No table fits these points for test shot ${fit.shotIndex + 1}`,
     );
   }
   const fittedProfile = createCalibratedProfile(setup, fit.factors);

@@ -27,7 +27,7 @@ async function getResponse(
   }
 }
 
-/** Answers each JSON line of `input` with one on `output`, reading no faster than `output` drains. */
+/** Writes a response to `output` for each JSON line of `input`, reading no faster than `output` drains. */
 export function serveRequests(
   input: Readable,
   output: Writable,

@@ -18,7 +18,7 @@ import {scoresInEveryLanguage} from './printedAdvice';
 const EIGHTH_STEP_COUNT = THICKNESS_STEP_COUNT / 8;
 
 /** Empty for a rail aim, and for a hit that is within an eighth of full. */
-function thickenPath(layout: TableLayout, path: Path): DescribedShot[] {
+function createThickerShots(layout: TableLayout, path: Path): DescribedShot[] {
   const {aim, profile} = path;
   if (aim.kind === 'rail' || Math.abs(aim.offset) < EIGHTH_STEP_COUNT) {
     return [];
@@ -36,7 +36,7 @@ function thickenPath(layout: TableLayout, path: Path): DescribedShot[] {
 /** The top five paths of `layout`, made an eighth too thick, that then fail. */
 export function getThickMisses(layout: TableLayout): DescribedShot[] {
   return getTopPaths(layout)
-    .flatMap(path => thickenPath(layout, path))
+    .flatMap(path => createThickerShots(layout, path))
     .filter(shot => !isScoring(shot));
 }
 

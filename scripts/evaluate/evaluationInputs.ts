@@ -21,7 +21,7 @@ export interface EvaluationOptions {
 }
 
 /** The handicap of an average club player, used wherever a metric names no other. */
-export const DEFAULT_HANDICAPS: Record<Game, number> = {
+export const EVALUATION_HANDICAPS: Record<Game, number> = {
   '3cushion': 20,
   '4ball': 200,
 };
@@ -50,10 +50,10 @@ export async function getLayouts(
 
 const analysesByRequest = new Map<string, AnalysisResult>();
 
-/** The app's analysis, remembered because the metrics share layouts. */
+/** The app's analysis, cached because the metrics share layouts. */
 export function getAnalysis(
   layout: TableLayout,
-  handicap = DEFAULT_HANDICAPS[layout.game],
+  handicap = EVALUATION_HANDICAPS[layout.game],
 ): AnalysisResult {
   const key = JSON.stringify([layout, handicap]);
   const analysis =

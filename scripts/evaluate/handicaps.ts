@@ -30,7 +30,7 @@ const HANDICAP_STEPS: Record<Game, number[][]> = {
     [300, 400],
   ],
 };
-const MAX_SUCCESS_FALL = 0.05;
+const MAX_SUCCESS_DECREASE = 0.05;
 
 function getBestSuccess(layout: TableLayout, handicap: number): number {
   return Math.max(
@@ -63,22 +63,23 @@ export async function evaluateHandicaps(
       `Mean success estimate of rank 1 by handicap, ${game}: ${estimates.join(', ')}`,
     );
 
-    const falls = layouts.map((layout, index) => {
+    const decreases = layouts.map((layout, index) => {
       const [lower, higher] =
         HANDICAP_STEPS[game][index % HANDICAP_STEPS[game].length];
       return getBestSuccess(layout, lower) - getBestSuccess(layout, higher);
     });
     console.log(
-      `Best success falls over 5 points as the handicap rises, ${game}: ${formatFraction(falls, fall => fall > MAX_SUCCESS_FALL)}`,
+      `Best success falls over 5 points as the handicap rises, ${game}: ${formatFraction(decreases, decrease => decrease > MAX_SUCCESS_DECREASE)}`,
     );
 
-    const [weak, , strong] = COMPARED_HANDICAPS[game];
+    const [lowHandicap, , highHandicap] = COMPARED_HANDICAPS[game];
     const reorderedFraction = formatFraction(
       layouts,
-      layout => getTopOrder(layout, weak) !== getTopOrder(layout, strong),
+      layout =>
+        getTopOrder(layout, lowHandicap) !== getTopOrder(layout, highHandicap),
     );
     console.log(
-      `Top five reordered from handicap ${weak} to ${strong}, ${game}: ${reorderedFraction}`,
+      `Top five reordered from handicap ${lowHandicap} to ${highHandicap}, ${game}: ${reorderedFraction}`,
     );
   }
 }

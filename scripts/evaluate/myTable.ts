@@ -14,7 +14,7 @@ import type {TableLayout} from '@/engine/table/types';
 import {createNormalSampler, createUniformSampler} from '../datasets/samplers';
 import {parseProfile} from '../engine/parseProfile';
 import {
-  DEFAULT_HANDICAPS,
+  EVALUATION_HANDICAPS,
   getAnalysis,
   getLayouts,
   type EvaluationOptions,
@@ -54,7 +54,7 @@ function evaluateScenario(
           layout,
           fit.kind === 'fitted' ? fit.factors : undefined,
         ),
-        handicap: DEFAULT_HANDICAPS[layout.game],
+        handicap: EVALUATION_HANDICAPS[layout.game],
       });
       const isScoring = (path?: Path) =>
         path !== undefined &&

@@ -6,7 +6,7 @@ import {createCalibratedProfile} from '@/engine/calibration/tableFactors';
 import {GAMES, TABLE_SIZES, type TableLayout} from '@/engine/table/types';
 import {createNormalSampler, createUniformSampler} from '../datasets/samplers';
 import {
-  DEFAULT_HANDICAPS,
+  EVALUATION_HANDICAPS,
   getLayouts,
   getTopPaths,
   type EvaluationOptions,
@@ -37,7 +37,7 @@ export async function evaluateMyTableRoutes(
       analyzeLayout({
         layout,
         profile: createCalibratedProfile(layout, fit.factors),
-        handicap: DEFAULT_HANDICAPS[layout.game],
+        handicap: EVALUATION_HANDICAPS[layout.game],
         seed,
       }).paths.some(isSeedPath)
     );

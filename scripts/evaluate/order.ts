@@ -34,7 +34,7 @@ function showsReason(upper: Path, lower: Path): boolean {
   );
 }
 
-/** Whether a row stands above one that is more than 3 points likelier, with no reason on either. */
+/** Whether a row ranks above one that is more than 3 points likelier, with no reason on either. */
 export function hasUnexplainedOrder(paths: Path[]): boolean {
   return paths.some((upper, index) =>
     paths
@@ -63,7 +63,7 @@ function isSameShot(first: Path, second: Path): boolean {
   );
 }
 
-/** Whether two rows have a similar hit on the same side of one ball, and make each contact in nearly the same place. */
+/** Whether two rows have a similar hit on the same side of one ball, and make each contact in nearly the same position. */
 export function hasRepeatedShot(paths: Path[]): boolean {
   return paths.some((first, index) =>
     paths.slice(index + 1).some(second => isSameShot(first, second)),

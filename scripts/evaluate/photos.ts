@@ -70,14 +70,14 @@ function formatOutcomes(outcomes: PhotoOutcome[]): string {
   const errors = withBalls.filter(isCorrect).flatMap(({error}) => error ?? []);
   return [
     `correct ${formatFraction(withBalls, isCorrect)}`,
-    `refused ${formatFiles(withBalls.filter(isRejected))}`,
+    `rejected ${formatFiles(withBalls.filter(isRejected))}`,
     `wrong ${formatFiles(outcomes.filter(outcome => !isCorrect(outcome) && !isRejected(outcome)))}`,
     ...(errors.length > 0
       ? [
           `worst ball median ${median(errors).toFixed(0)} mm, maximum ${Math.max(...errors).toFixed(0)} mm`,
         ]
       : []),
-    `without balls refused ${formatFraction(withoutBalls, isRejected)}`,
+    `without balls rejected ${formatFraction(withoutBalls, isRejected)}`,
   ].join('; ');
 }
 

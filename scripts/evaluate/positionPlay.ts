@@ -12,7 +12,7 @@ import {GAMES, type TableLayout} from '@/engine/table/types';
 import {generateLayouts} from '../datasets/generateLayouts';
 import {createNormalSampler} from '../datasets/samplers';
 import {
-  DEFAULT_HANDICAPS,
+  EVALUATION_HANDICAPS,
   getAnalysis,
   getLayouts,
   getTopPaths,
@@ -78,9 +78,10 @@ function findBestPlainShot(layout: TableLayout, handicap: number) {
     .at(0);
 }
 
-function isBeatenByPlainShot(layout: TableLayout): boolean {
+function hasBetterPlainShot(layout: TableLayout): boolean {
   const plainSuccess =
-    findBestPlainShot(layout, DEFAULT_HANDICAPS[layout.game])?.successEst ?? 0;
+    findBestPlainShot(layout, EVALUATION_HANDICAPS[layout.game])?.successEst ??
+    0;
   return (
     plainSuccess >
     PLAIN_SHOT_MARGIN +
@@ -121,6 +122,6 @@ export async function evaluatePositionPlay(
     kind: 'cluster',
   });
   console.log(
-    `Close 4-Ball layouts where a plain shot beats the top five by 15 points: ${formatFraction(closeLayouts, isBeatenByPlainShot)}`,
+    `Close 4-Ball layouts where a plain shot beats the top five by 15 points: ${formatFraction(closeLayouts, hasBetterPlainShot)}`,
   );
 }

@@ -26,7 +26,7 @@ import {readPrintedShot} from './readInstruction';
 
 const MAX_OBSTRUCTION_GAP_MM = 10;
 
-/** What a real cue makes of the words in each language, which covers both tip notations. */
+/** The outcome of the printed instruction in each language, which covers both tip notations. */
 function getPrintedOutcomes(layout: TableLayout, describedShot: DescribedShot) {
   return LANGUAGES.map(
     language =>

@@ -97,7 +97,7 @@ function readTip(text: string) {
 }
 
 /**
- * The shot that a player makes of the printed words. Only the rail and the end from which its scale
+ * Parses the printed instruction into a shot. Only the rail and the end from which its scale
  * is drawn come from `describedShot` itself.
  */
 export function readPrintedShot(

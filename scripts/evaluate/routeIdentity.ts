@@ -32,11 +32,12 @@ export function getRouteIdentity(
 /** The rank of the best path that takes `route`; Infinity when none does. */
 export function findRouteRank(paths: Path[], route: RouteIdentity): number {
   const matchingPath = paths.find(({contacts}) => {
-    const listed = getRouteIdentity(contacts.map(({target}) => target));
+    const listedRoute = getRouteIdentity(contacts.map(({target}) => target));
     return (
-      listed.isCushionFirst === route.isCushionFirst &&
-      listed.cushions.join() === route.cushions.join() &&
-      (listed.firstBallId === null || listed.firstBallId === route.firstBallId)
+      listedRoute.isCushionFirst === route.isCushionFirst &&
+      listedRoute.cushions.join() === route.cushions.join() &&
+      (listedRoute.firstBallId === null ||
+        listedRoute.firstBallId === route.firstBallId)
     );
   });
   return matchingPath?.rank ?? Infinity;

@@ -4,7 +4,7 @@ import {createTableProfile} from '@/engine/physics/tableProfile';
 import {createErrorSample} from '@/engine/skill/errorSamples';
 import {GAMES, type TableLayout} from '@/engine/table/types';
 import {
-  DEFAULT_HANDICAPS,
+  EVALUATION_HANDICAPS,
   getLayouts,
   getTopPaths,
   type EvaluationOptions,
@@ -19,7 +19,7 @@ function getEstimateErrors(
   drawNormal: () => number,
 ): number[] {
   const profile = createTableProfile(layout);
-  const handicap = DEFAULT_HANDICAPS[layout.game];
+  const handicap = EVALUATION_HANDICAPS[layout.game];
   const samples = Array.from({length: FRESH_SAMPLE_COUNT}, () =>
     createErrorSample(profile, drawNormal),
   );

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {BALL_IDS} from '@/engine/table/types';
-import {DEFAULT_HANDICAPS} from '../evaluate/evaluationInputs';
+import {EVALUATION_HANDICAPS} from '../evaluate/evaluationInputs';
 import {
   getMatchHandicap,
   matchShotSchema,
@@ -56,7 +56,10 @@ export async function readObservations(
 ): Promise<Observation[]> {
   const judgements = (await readApprovedRoutes(dataDirectory)).map(
     ({layout, routes}): Observation => {
-      const optionSet = createOptionSet(layout, DEFAULT_HANDICAPS[layout.game]);
+      const optionSet = createOptionSet(
+        layout,
+        EVALUATION_HANDICAPS[layout.game],
+      );
       const matches = optionSet.options.map(option =>
         routes.some(route =>
           Number.isFinite(findRouteRank(option.routes, route)),

@@ -16,7 +16,7 @@ import {createTimedShot, fitShot, refineShot, SHOT_VARIABLES} from './fitShot';
 import {getResiduals, type TrackedShot} from './trackedShots';
 
 interface Calibration {
-  parameters: TableProfile;
+  profile: TableProfile;
   /** One for each tracked shot. */
   fits: Solution[];
 }
@@ -32,22 +32,20 @@ function getLoss({fits}: Calibration): number {
 }
 
 function replaceConstants(
-  parameters: TableProfile,
+  profile: TableProfile,
   variables: ConstantVariable[],
   values: number[],
 ): TableProfile {
-  const updatedParameters = {...parameters};
-  variables.forEach(
-    ({name}, index) => (updatedParameters[name] = values[index]),
-  );
-  return updatedParameters;
+  const updatedProfile = {...profile};
+  variables.forEach(({name}, index) => (updatedProfile[name] = values[index]));
+  return updatedProfile;
 }
 
 /** One shot's normal equations for the constants, with its own variables eliminated (Schur complement). */
 function getReducedEquations(
   trackedShot: TrackedShot,
   fit: Solution,
-  parameters: TableProfile,
+  profile: TableProfile,
   variables: ConstantVariable[],
 ): LinearSystem {
   const shotVariableCount = SHOT_VARIABLES.length;
@@ -56,14 +54,10 @@ function getReducedEquations(
       getResiduals(
         trackedShot,
         createTimedShot(values),
-        replaceConstants(
-          parameters,
-          variables,
-          values.slice(shotVariableCount),
-        ),
+        replaceConstants(profile, variables, values.slice(shotVariableCount)),
       ),
     [...SHOT_VARIABLES, ...variables],
-    [...fit.values, ...variables.map(({name}) => parameters[name])],
+    [...fit.values, ...variables.map(({name}) => profile[name])],
   );
   return eliminateVariables(
     addDamping(system, 1, shotVariableCount),
@@ -77,28 +71,28 @@ function improveCalibration(
   variables: ConstantVariable[],
   calibration: Calibration,
 ): Calibration | undefined {
-  const {parameters, fits} = calibration;
+  const {profile, fits} = calibration;
   const systems = trackedShots.map((shot, index) =>
-    getReducedEquations(shot, fits[index], parameters, variables),
+    getReducedEquations(shot, fits[index], profile, variables),
   );
   const meanSystem = systems[0].map((row, rowIndex) =>
     row.map((_, column) =>
       mean(systems.map(system => system[rowIndex][column])),
     ),
   );
-  const values = variables.map(({name}) => parameters[name]);
+  const values = variables.map(({name}) => profile[name]);
 
   for (const damping of DAMPING_VALUES) {
     const step = solveLinearSystem(addDamping(meanSystem, damping));
-    const steppedParameters = replaceConstants(
-      parameters,
+    const steppedProfile = replaceConstants(
+      profile,
       variables,
       applyStep(variables, values, step),
     );
     const candidate = {
-      parameters: steppedParameters,
+      profile: steppedProfile,
       fits: trackedShots.map((shot, index) =>
-        refineShot(shot, steppedParameters, fits[index].values),
+        refineShot(shot, steppedProfile, fits[index].values),
       ),
     };
     if (getLoss(candidate) < getLoss(calibration) - MINIMUM_LOSS_DECREASE) {
@@ -111,20 +105,20 @@ function improveCalibration(
 /** Fits the constants named by `variables`, together with every shot's own values. */
 export function fitConstants(
   trackedShots: TrackedShot[],
-  initialParameters: TableProfile,
+  initialProfile: TableProfile,
   variables: ConstantVariable[],
 ): TableProfile {
-  let parameters = initialParameters;
+  let profile = initialProfile;
   // Better constants can move a shot's best fit to another local minimum.
   for (let restart = 0; restart < RESTART_COUNT; restart++) {
     let calibration: Calibration | undefined = {
-      parameters,
-      fits: trackedShots.map(shot => fitShot(shot, parameters)),
+      profile,
+      fits: trackedShots.map(shot => fitShot(shot, profile)),
     };
     while (calibration) {
-      parameters = calibration.parameters;
+      profile = calibration.profile;
       calibration = improveCalibration(trackedShots, variables, calibration);
     }
   }
-  return parameters;
+  return profile;
 }

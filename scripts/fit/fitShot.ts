@@ -51,11 +51,11 @@ export function createTimedShot(values: number[]): TimedShot {
 /** The best-fitting shot near `initialValues`. */
 export function refineShot(
   trackedShot: TrackedShot,
-  parameters: TableProfile,
+  profile: TableProfile,
   initialValues: number[],
 ): Solution {
   return minimizeResiduals(
-    values => getResiduals(trackedShot, createTimedShot(values), parameters),
+    values => getResiduals(trackedShot, createTimedShot(values), profile),
     SHOT_VARIABLES,
     initialValues,
   );
@@ -74,16 +74,12 @@ const START_STEPS = [
 /** The shot that best reproduces the tracks; its `error` is the position error in mm. */
 export function fitShot(
   trackedShot: TrackedShot,
-  parameters: TableProfile,
+  profile: TableProfile,
 ): Solution {
   const estimate = SHOT_VARIABLES.map(
     ({name}) => trackedShot.strokeEstimate[name],
   );
   return START_STEPS.map(step =>
-    refineShot(
-      trackedShot,
-      parameters,
-      applyStep(SHOT_VARIABLES, estimate, step),
-    ),
+    refineShot(trackedShot, profile, applyStep(SHOT_VARIABLES, estimate, step)),
   ).reduce((best, fit) => (fit.error < best.error ? fit : best));
 }

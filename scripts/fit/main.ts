@@ -20,17 +20,17 @@ const FOLD_COUNT = 5;
 
 function getPositionErrors(
   trackedShots: TrackedShot[],
-  parameters: TableProfile,
+  profile: TableProfile,
 ): number[] {
-  return trackedShots.map(shot => fitShot(shot, parameters).error);
+  return trackedShots.map(shot => fitShot(shot, profile).error);
 }
 
 /** Each shot's error under constants fitted without its fold, starting from NEUTRAL_CONSTANTS. */
 function crossValidate(
   trackedShots: TrackedShot[],
-  parameters: TableProfile,
+  profile: TableProfile,
 ): number[] {
-  const initialParameters = {...parameters, ...NEUTRAL_CONSTANTS};
+  const initialProfile = {...profile, ...NEUTRAL_CONSTANTS};
   const variables = [...CONSTANT_VARIABLES, ...MEASURED_VARIABLES];
   return Array.from({length: FOLD_COUNT}, (_, fold) => {
     const heldOutShots = trackedShots.filter(
@@ -41,7 +41,7 @@ function crossValidate(
     );
     return getPositionErrors(
       heldOutShots,
-      fitConstants(trainingShots, initialParameters, variables),
+      fitConstants(trainingShots, initialProfile, variables),
     );
   }).flat();
 }
@@ -81,25 +81,21 @@ runCommand(async () => {
     options.match,
   );
   const {game, tableSize} = shots[0].layout;
-  const currentParameters = createTableProfile({game, tableSize});
+  const currentProfile = createTableProfile({game, tableSize});
   console.log(
-    `Current constants: ${formatPositionErrors(getPositionErrors(shots, currentParameters))}`,
+    `Current constants: ${formatPositionErrors(getPositionErrors(shots, currentProfile))}`,
   );
 
-  const fittedParameters = fitConstants(
-    shots,
-    currentParameters,
-    CONSTANT_VARIABLES,
-  );
+  const fittedProfile = fitConstants(shots, currentProfile, CONSTANT_VARIABLES);
   console.log(
-    `Fitted constants: ${formatPositionErrors(getPositionErrors(shots, fittedParameters))}`,
+    `Fitted constants: ${formatPositionErrors(getPositionErrors(shots, fittedProfile))}`,
   );
   for (const {name} of CONSTANT_VARIABLES) {
-    console.log(`  ${name}: ${Number(fittedParameters[name].toPrecision(3))},`);
+    console.log(`  ${name}: ${Number(fittedProfile[name].toPrecision(3))},`);
   }
   if (options['cross-validate']) {
     console.log(
-      `Held-out shots: ${formatPositionErrors(crossValidate(shots, currentParameters))}`,
+      `Held-out shots: ${formatPositionErrors(crossValidate(shots, currentProfile))}`,
     );
   }
 });

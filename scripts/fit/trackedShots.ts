@@ -91,9 +91,9 @@ export async function readTrackedShots(
 export function getResiduals(
   {layout, samples}: TrackedShot,
   shot: TimedShot,
-  parameters: TableProfile,
+  profile: TableProfile,
 ): Float64Array {
-  const {motions} = simulateShot(layout, shot, parameters);
+  const {motions} = simulateShot(layout, shot, profile);
   const residuals = new Float64Array(2 * samples.length);
   samples.forEach(({ballIndex, time, x, y, scale}, index) => {
     const state = getBallStateAtTime(

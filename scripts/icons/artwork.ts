@@ -2,14 +2,14 @@ import type {BallColor, Point} from '@/engine/table/types';
 import {NORMAL_PALETTE} from '@/theme/palettes';
 
 /** The side of the visible icon, in drawing units. The origin is its centre. */
-export const ICON_EXTENT = 72;
-/** The side of an Android adaptive layer, of which the launcher shows the central ICON_EXTENT. */
-export const ADAPTIVE_EXTENT = 108;
+export const ICON_EXTENT_UNITS = 72;
+/** The side of an Android adaptive layer, of which the launcher shows the central ICON_EXTENT_UNITS. */
+export const ADAPTIVE_EXTENT_UNITS = 108;
 
-const BALL_RADIUS = 7.4;
-const LINE_WIDTH = 4.2;
+const BALL_RADIUS_UNITS = 7.4;
+const LINE_WIDTH_UNITS = 4.2;
 /** Separates the line from the balls, also in the single-colour icon. */
-const BALL_CLEARANCE = 1.5;
+const BALL_CLEARANCE_UNITS = 1.5;
 
 /** A path off three cushions, in the shape of a C. */
 const PATH_POINTS = '15,-10 -1,-24 -24,0 -1,24 15,10';
@@ -31,23 +31,23 @@ function drawShadedBall(color: BallColor, center: Point): string {
       <stop offset="0.42" stop-color="${base}"/>
       <stop offset="1" stop-color="${shadow}"/>
     </radialGradient>
-    ${drawCircle(center, BALL_RADIUS, `url(#${color})`)}`;
+    ${drawCircle(center, BALL_RADIUS_UNITS, `url(#${color})`)}`;
 }
 
 function drawFill(fill: string): string {
-  return drawCircle({x: 0, y: 0}, ADAPTIVE_EXTENT, fill);
+  return drawCircle({x: 0, y: 0}, ADAPTIVE_EXTENT_UNITS, fill);
 }
 
 function drawMark(
   drawBall: (color: BallColor, center: Point) => string,
 ): string {
   const clearances = BALL_CENTERS.map(([, center]) =>
-    drawCircle(center, BALL_RADIUS + BALL_CLEARANCE, 'black'),
+    drawCircle(center, BALL_RADIUS_UNITS + BALL_CLEARANCE_UNITS, 'black'),
   );
   return `
     <mask id="clearances">${drawFill('white')}${clearances.join('')}</mask>
     <polyline points="${PATH_POINTS}" mask="url(#clearances)" fill="none"
-      stroke="white" stroke-width="${LINE_WIDTH}" stroke-linejoin="round"/>
+      stroke="white" stroke-width="${LINE_WIDTH_UNITS}" stroke-linejoin="round"/>
     ${BALL_CENTERS.map(([color, center]) => drawBall(color, center)).join('')}`;
 }
 
@@ -62,7 +62,7 @@ export const BACKGROUND = `
 export const MARK = drawMark(drawShadedBall);
 
 export const MONOCHROME_MARK = drawMark((_, center) =>
-  drawCircle(center, BALL_RADIUS, 'white'),
+  drawCircle(center, BALL_RADIUS_UNITS, 'white'),
 );
 
 /** A square SVG document that shows the central `extent` units of `content`. */

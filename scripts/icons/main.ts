@@ -2,10 +2,10 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import sharp, {type Sharp} from 'sharp';
 import {
-  ADAPTIVE_EXTENT,
+  ADAPTIVE_EXTENT_UNITS,
   BACKGROUND,
   createSvg,
-  ICON_EXTENT,
+  ICON_EXTENT_UNITS,
   MARK,
   MONOCHROME_MARK,
 } from './artwork';
@@ -33,13 +33,13 @@ const LAUNCH_MARK_POINTS = 200;
 const ICON = BACKGROUND + MARK;
 /** Launchers before Android 8 do not mask an icon. */
 const LEGACY_ICON = `
-  <clipPath id="outline"><circle r="${ICON_EXTENT / 2}"/></clipPath>
+  <clipPath id="outline"><circle r="${ICON_EXTENT_UNITS / 2}"/></clipPath>
   <g clip-path="url(#outline)">${ICON}</g>`;
 
 function renderImage(
   content: string,
   pixelSize: number,
-  extent = ICON_EXTENT,
+  extent = ICON_EXTENT_UNITS,
 ): Sharp {
   return sharp(Buffer.from(createSvg(content, extent, pixelSize)));
 }
@@ -66,7 +66,11 @@ async function writeAndroidIcons() {
     );
     for (const [layerName, content] of Object.entries(ADAPTIVE_LAYERS)) {
       await writeImage(
-        renderImage(content, ADAPTIVE_EXTENT * scale, ADAPTIVE_EXTENT),
+        renderImage(
+          content,
+          ADAPTIVE_EXTENT_UNITS * scale,
+          ADAPTIVE_EXTENT_UNITS,
+        ),
         `${pathPrefix}_${layerName}.png`,
       );
     }

@@ -5,15 +5,15 @@ import type {Game, TableLayout, TableSize} from '@/engine/table/types';
 /** Quarter diamonds from the origin of the edge numbers: the same spot on a table of any size. */
 export type GridPoint = readonly [long: number, short: number];
 
-/** Quarter diamonds from cushion to cushion. Balls stand on the indices between the two. */
-const GRID_LENGTH = 32;
-const GRID_WIDTH = 16;
+/** From cushion to cushion. Balls are placed on the indices between the two. */
+const GRID_LENGTH_QUARTER_DIAMONDS = 32;
+const GRID_WIDTH_QUARTER_DIAMONDS = 16;
 
 const EDGE_NUMBERS_PER_INDEX = 2.5;
 
-/** In quarter diamonds. The cue ball's distance also rules out the opening layout. */
-const MIN_CUE_BALL_DISTANCE = 4;
-const MIN_OBJECT_BALL_DISTANCE = 2;
+/** Minimum distances to other balls. The cue ball's distance also rules out the opening layout. */
+const MIN_CUE_BALL_QUARTER_DIAMONDS = 4;
+const MIN_OBJECT_BALL_QUARTER_DIAMONDS = 2;
 
 /** Returns an integer from 0 to `count` - 1. */
 export type RandomIndex = (count: number) => number;
@@ -48,7 +48,9 @@ export function getSquaredDistance(
 function arePointsSeparated(points: readonly GridPoint[]): boolean {
   return points.every((point, index) => {
     const minDistance =
-      index === 0 ? MIN_CUE_BALL_DISTANCE : MIN_OBJECT_BALL_DISTANCE;
+      index === 0
+        ? MIN_CUE_BALL_QUARTER_DIAMONDS
+        : MIN_OBJECT_BALL_QUARTER_DIAMONDS;
     return points
       .slice(index + 1)
       .every(
@@ -64,8 +66,8 @@ export function drawGridPoints(
 ): GridPoint[] {
   for (;;) {
     const points = Array.from({length: pointCount}, (): GridPoint => [
-      1 + randomIndex(GRID_LENGTH - 1),
-      1 + randomIndex(GRID_WIDTH - 1),
+      1 + randomIndex(GRID_LENGTH_QUARTER_DIAMONDS - 1),
+      1 + randomIndex(GRID_WIDTH_QUARTER_DIAMONDS - 1),
     ]);
     if (arePointsSeparated(points)) {
       return points;

@@ -86,7 +86,7 @@ describe('calibrate', () => {
       /^observedPoints\[0\]\[0\] /,
     ],
     [
-      'points that no table gives',
+      'points that no table fits',
       points => (points[2][1].x -= 900),
       /^observedPoints\[2\] .* test shot 3/,
     ],

@@ -52,7 +52,7 @@ test('names the field and value of an invalid request', async () => {
   ).rejects.toThrow('game is "pool"');
 });
 
-test('refuses a truncated file and another format', async () => {
+test('rejects a truncated file and another format', async () => {
   const file = await photo.clone().jpeg().toBuffer();
   await expect(
     detectInFile('truncated.jpg', file.subarray(0, file.length / 2)),

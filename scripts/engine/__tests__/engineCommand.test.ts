@@ -27,7 +27,7 @@ const parseLines = output =>
     .split('\n')
     .map(line => JSON.parse(line));
 
-async function serve(inputText, handleRequest = handleSimulateRequest) {
+async function serveText(inputText, handleRequest = handleSimulateRequest) {
   const output = new PassThrough();
   const [outputText] = await Promise.all([
     text(output),
@@ -50,7 +50,7 @@ function runEngine(commandArguments, input) {
 
 describe('simulate', () => {
   test("reports contacts in time order and balls in the request's order", async () => {
-    const [response] = await serve(REQUEST_LINE);
+    const [response] = await serveText(REQUEST_LINE);
     expect(Object.keys(response)).toEqual(['scored', 'contacts', 'finalBalls']);
     expect(response.contacts[0]).toEqual({
       t: expect.any(Number),
@@ -69,7 +69,7 @@ describe('simulate', () => {
   });
 
   test('samples the trajectory from the start to rest', async () => {
-    const [{trajectory, finalBalls}] = await serve(
+    const [{trajectory, finalBalls}] = await serveText(
       JSON.stringify({...REQUEST, sampleTimes: [-1, 0, 0, 100]}),
     );
     expect(trajectory).toEqual([
@@ -98,8 +98,8 @@ describe('simulate', () => {
     ],
     ['shot.tipOffsetY is -0.7', changeShot({tipOffsetY: -0.7})],
     ['sampleTimes[2] is 0.5', {sampleTimes: [0, 1, 0.5]}],
-  ])('refuses a request in which %s', async (message, change) => {
-    expect(await serve(JSON.stringify({...REQUEST, ...change}))).toEqual([
+  ])('rejects a request in which %s', async (message, change) => {
+    expect(await serveText(JSON.stringify({...REQUEST, ...change}))).toEqual([
       {error: expect.stringContaining(message)},
     ]);
   });
@@ -109,28 +109,31 @@ test.each([
   ['handicap is missing', undefined],
   ['handicap is "20"', '20'],
   ['handicap is -1', -1],
-])('analyze refuses a request in which %s', async (message, handicap) => {
+])('analyze rejects a request in which %s', async (message, handicap) => {
   expect(
-    await serve(JSON.stringify({...LAYOUT, handicap}), handleAnalyzeRequest),
+    await serveText(
+      JSON.stringify({...LAYOUT, handicap}),
+      handleAnalyzeRequest,
+    ),
   ).toEqual([{error: expect.stringContaining(message)}]);
 });
 
 describe('the request stream', () => {
   test('continues after invalid lines', async () => {
-    expect(await serve(`null\n{"game":\n${REQUEST_LINE}\n`)).toEqual([
+    expect(await serveText(`null\n{"game":\n${REQUEST_LINE}\n`)).toEqual([
       {error: expect.stringContaining('request is null')},
       {error: expect.stringContaining('Line 2 is not valid JSON')},
-      ...(await serve(REQUEST_LINE)),
+      ...(await serveText(REQUEST_LINE)),
     ]);
   });
 
   test('may have a byte order mark, CRLF and blank lines', async () => {
     expect(
-      await serve(`\uFEFF${REQUEST_LINE}\r\n \r\n${REQUEST_LINE}\r\n\r\n`),
-    ).toEqual(await serve(`${REQUEST_LINE}\n${REQUEST_LINE}`));
+      await serveText(`\uFEFF${REQUEST_LINE}\r\n \r\n${REQUEST_LINE}\r\n\r\n`),
+    ).toEqual(await serveText(`${REQUEST_LINE}\n${REQUEST_LINE}`));
   });
 
-  test('is answered while it is still open', async () => {
+  test('receives responses while it is still open', async () => {
     const input = new PassThrough();
     const output = new PassThrough();
     const serving = serveRequests(input, output, handleSimulateRequest);
@@ -181,12 +184,17 @@ describe('the command', () => {
     const requestLines = [-1, 20].map(handicap =>
       JSON.stringify({...LAYOUT, handicap}),
     );
-    const [refusal, analysis] = parseLines(
+    const [errorResponse, analysis] = parseLines(
       runEngine(['analyze', '--runtime', 'hermes'], requestLines.join('\n'))
         .stdout,
     );
-    expect(refusal).toEqual({error: expect.stringContaining('handicap is -1')});
-    const [nodeAnalysis] = await serve(requestLines[1], handleAnalyzeRequest);
+    expect(errorResponse).toEqual({
+      error: expect.stringContaining('handicap is -1'),
+    });
+    const [nodeAnalysis] = await serveText(
+      requestLines[1],
+      handleAnalyzeRequest,
+    );
     expect(analysis.paths).toEqual(nodeAnalysis.paths);
   }, 60_000);
 

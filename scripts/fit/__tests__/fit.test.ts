@@ -28,11 +28,11 @@ function roundTripRecords(...records) {
 }
 
 /** Tracks of a simulated shot, with an inexact estimate of it. */
-function createRecord(direction, parameters = PROFILE) {
+function createRecord(direction, profile = PROFILE) {
   const {motions} = simulateShot(
     LAYOUT,
     createTestShot(direction, 3, 0.3, 0.2),
-    parameters,
+    profile,
   );
   const times = Array.from({length: 40}, (_, step) => step / 10);
   const tracks = motions.map(({ballId, segments}) => [

@@ -22,7 +22,7 @@ export function areInstructionsEqual(
   );
 }
 
-/** Five-and-half numbers are omitted when they would give the aim a second number. */
+/** Five-and-half numbers are omitted when they would label the aim with a second number. */
 function applyRailScale(
   describedShot: DescribedShot,
   railScale: RailScale,
@@ -35,30 +35,33 @@ function applyRailScale(
 }
 
 /**
- * `previous` with `change` applied, or `previous` itself if nothing changes. A rail keeps its scale
+ * `previousShot` with `change` applied, or `previousShot` itself if nothing changes. A rail keeps its scale
  * whatever the new route, so that its numbers are continuous during an adjustment.
  */
 export function adjustShot(
   layout: TableLayout,
-  previous: DescribedShot,
+  previousShot: DescribedShot,
   change: Partial<Instruction>,
 ): DescribedShot {
-  const instruction = {...createInstruction(previous.aim, previous), ...change};
-  if (areInstructionsEqual(instruction, previous)) {
-    return previous;
+  const instruction = {
+    ...createInstruction(previousShot.aim, previousShot),
+    ...change,
+  };
+  if (areInstructionsEqual(instruction, previousShot)) {
+    return previousShot;
   }
   const {aim} = instruction;
   const describedShot = describeInstruction(
     layout,
-    previous.profile,
+    previousShot.profile,
     instruction,
   );
   if (aim.kind === 'ball') {
     return describedShot;
   }
-  const isSameRail = countAimSteps(previous.aim, aim) !== undefined;
+  const isSameRail = countAimSteps(previousShot.aim, aim) !== undefined;
   return applyRailScale(
     describedShot,
-    isSameRail ? previous.railScale! : getPlainScale(layout, aim),
+    isSameRail ? previousShot.railScale! : getPlainScale(layout, aim),
   );
 }

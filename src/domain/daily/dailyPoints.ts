@@ -8,7 +8,7 @@ import {createGridLayout, drawGridPoints, type GridPoint} from '../grid';
 import {findScoringShotIndex} from './fixedShots';
 import {createSeededRandom} from '../seededRandom';
 
-/** The layouts that `points` give in each game and table size. */
+/** The layouts of `points` in each game and table size. */
 export function createLayoutVariants(points: GridPoint[]): TableLayout[] {
   return GAMES.flatMap(game =>
     TABLE_SIZES.map(tableSize => createGridLayout(points, game, tableSize)),

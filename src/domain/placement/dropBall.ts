@@ -17,8 +17,8 @@ export type MoveResult<Layout> =
 /** Whether `point` is beyond the rail. A ball dropped on the rail is clamped to the cushion. */
 export function isOffTable(point: Point, table: TableDimensions): boolean {
   'worklet';
-  const clamped = clampToTable(point, -TABLE_BORDER_MM, table);
-  return clamped.x !== point.x || clamped.y !== point.y;
+  const clampedPoint = clampToTable(point, -TABLE_BORDER_MM, table);
+  return clampedPoint.x !== point.x || clampedPoint.y !== point.y;
 }
 
 export function snapCoordinate(value: number): number {

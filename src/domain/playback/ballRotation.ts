@@ -57,11 +57,17 @@ function rotateAxes(
 export function createBallRotation(segments: MotionSegment[]): BallRotation {
   const keyframes = [{t: 0, axes: INITIAL_AXES}];
   for (const {startTime} of segments) {
-    let last = keyframes[keyframes.length - 1];
-    while (last.t < startTime) {
-      const t = Math.min(last.t + MAX_KEYFRAME_INTERVAL_SECONDS, startTime);
-      last = {t, axes: rotateAxes(last.axes, segments, last.t, t)};
-      keyframes.push(last);
+    let lastKeyframe = keyframes[keyframes.length - 1];
+    while (lastKeyframe.t < startTime) {
+      const t = Math.min(
+        lastKeyframe.t + MAX_KEYFRAME_INTERVAL_SECONDS,
+        startTime,
+      );
+      lastKeyframe = {
+        t,
+        axes: rotateAxes(lastKeyframe.axes, segments, lastKeyframe.t, t),
+      };
+      keyframes.push(lastKeyframe);
     }
   }
   return {segments, keyframes};

@@ -80,10 +80,17 @@ export function getSystemRails(
     return [];
   }
   const cushion = points.firstRail.y < 0 ? 'bottom' : 'top';
-  const common = {role: 'system', originCushion: points.secondCushion} as const;
+  const commonFields = {
+    role: 'system',
+    originCushion: points.secondCushion,
+  } as const;
   return [
-    {...common, cushion, scale: FIRST_RAIL_SCALE},
-    {...common, cushion: OPPOSITE_CUSHIONS[cushion], scale: ARRIVAL_SCALE},
+    {...commonFields, cushion, scale: FIRST_RAIL_SCALE},
+    {
+      ...commonFields,
+      cushion: OPPOSITE_CUSHIONS[cushion],
+      scale: ARRIVAL_SCALE,
+    },
   ];
 }
 

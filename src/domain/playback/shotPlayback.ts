@@ -26,7 +26,7 @@ interface PlaybackContact extends Contact {
   touchPoint: Point;
 }
 
-/** All that is needed to draw a shot at any time. */
+/** The data for drawing a shot at any time. */
 export interface ShotPlayback {
   simulation: ShotSimulation;
   contacts: PlaybackContact[];

@@ -36,10 +36,10 @@ export function spreadPositions(
   maxPosition: number,
 ): number[] {
   const gap = Math.min(spacing, maxPosition / positions.length);
-  let previous = -gap;
+  let previousPosition = -gap;
   return positions.map((position, index) => {
     const limit = maxPosition - gap * (positions.length - 1 - index);
-    previous = clampValue(position, previous + gap, limit);
-    return previous;
+    previousPosition = clampValue(position, previousPosition + gap, limit);
+    return previousPosition;
   });
 }

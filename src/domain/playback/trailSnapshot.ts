@@ -72,36 +72,42 @@ function isChordSufficient(
   );
 }
 
-/** Returns `previous` while it can show `viewport` at `time`. No chord spans one of `cornerTimes`. */
+/** Returns `previousSnapshot` while it can show `viewport` at `time`. No chord spans one of `cornerTimes`. */
 export function updateTrailSnapshot(
-  previous: TrailSnapshot | null,
+  previousSnapshot: TrailSnapshot | null,
   viewport: Viewport,
   time: number,
   cornerTimes: readonly number[],
 ): TrailSnapshot {
   'worklet';
-  if (!previous || !haveSameProjection(previous.viewport, viewport)) {
+  if (
+    !previousSnapshot ||
+    !haveSameProjection(previousSnapshot.viewport, viewport)
+  ) {
     return {
       time,
       viewport,
       canvasViewport: createCanvasViewport(viewport, {x: 0, y: 0}),
     };
   }
-  const {x, y} = getViewportOffset(previous.canvasViewport, viewport);
+  const {x, y} = getViewportOffset(previousSnapshot.canvasViewport, viewport);
   // The tolerance of 1 pt absorbs rounding at the edge of the overscan.
   const isAreaCovered = [x, y].every(
     offset => Math.abs(offset + OVERSCAN_POINTS) < OVERSCAN_POINTS + 1,
   );
-  if (isAreaCovered && isChordSufficient(previous.time, time, cornerTimes)) {
-    return previous;
+  if (
+    isAreaCovered &&
+    isChordSufficient(previousSnapshot.time, time, cornerTimes)
+  ) {
+    return previousSnapshot;
   }
-  const pan = getViewportOffset(previous.viewport, viewport);
+  const pan = getViewportOffset(previousSnapshot.viewport, viewport);
   return {
     time,
     viewport,
     canvasViewport:
       pan.x || pan.y
         ? createCanvasViewport(viewport, pan)
-        : previous.canvasViewport,
+        : previousSnapshot.canvasViewport,
   };
 }

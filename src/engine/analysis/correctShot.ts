@@ -57,15 +57,15 @@ export function correctShot(
     findNearestCueAction(layout.game, imageShot),
   );
   const route = getCleanRoute(context, imageShot);
-  const nearest =
+  const nearestResult =
     (route !== NO_ROUTE && findNearestScoring(context, origin, route)) ||
     findNearestScoring(context, origin);
   const correctedShot =
-    nearest &&
+    nearestResult &&
     describeInstruction(
       layout,
       profile,
-      mirrorInstruction(nearest.instruction, image.mirror),
+      mirrorInstruction(nearestResult.instruction, image.mirror),
     );
   return correctedShot && isScoring(correctedShot) ? correctedShot : undefined;
 }

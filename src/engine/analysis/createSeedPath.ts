@@ -26,19 +26,23 @@ export function createSeedPath(
   if (JSON.stringify(seed.profile) === JSON.stringify(context.profile)) {
     return estimateSeed(seed);
   }
-  const nearest = route && findNearestScoring(context, instruction, route);
-  if (!nearest) {
+  const nearestResult =
+    route && findNearestScoring(context, instruction, route);
+  if (!nearestResult) {
     return undefined;
   }
   const candidates = createCandidates(
     context,
     handicap,
-    nearest.hit,
-    nearest.instruction,
-    [nearest.window],
+    nearestResult.hit,
+    nearestResult.instruction,
+    [nearestResult.window],
     () => true,
   );
-  const nearestInstruction = mirrorInstruction(nearest.instruction, mirror);
+  const nearestInstruction = mirrorInstruction(
+    nearestResult.instruction,
+    mirror,
+  );
   const routeClass = getRouteClass(
     describeInstruction(
       context.requestedLayout,

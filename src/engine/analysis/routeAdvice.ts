@@ -76,7 +76,7 @@ function getChosenRoute(
 }
 
 /** The route's first printable instruction, with a predicted success. */
-export function listRoute(
+export function createInitialPath(
   context: PlayerContext,
   candidates: Candidate[],
 ): RatedPath | undefined {
@@ -108,7 +108,7 @@ export function screenRoute(
   );
 }
 
-/** The route's best instruction for this player, with the optimistic rates for which it was chosen. */
+/** The route's best instruction for this player, with its rates on the selection samples, which are biased upwards. */
 export function optimizeRoute(
   context: PlayerContext,
   candidates: Candidate[],

@@ -4,7 +4,7 @@ import type {AnalysisResult, ProgressListener} from './types';
 
 export interface AnalysisThreads {
   threadCount: number;
-  /** An analysis gives each thread one task at a time. */
+  /** An analysis assigns each thread one task at a time. */
   runTask(task: AnalysisTask, threadIndex: number): Promise<AnalysisTaskResult>;
 }
 

@@ -25,8 +25,8 @@ const ROUTES_PER_TASK = 8;
 const CANDIDATES_PER_ROUTE = 16;
 
 const SCREENED_ROUTE_COUNT = 16;
-/** A route with at least this fraction of the best success may come first, and is searched thoroughly. */
-const CONTENDER_FRACTION = 0.6;
+/** A route with at least this fraction of the best success may reach rank 1, and is searched thoroughly. */
+const MIN_THOROUGH_SUCCESS_FRACTION = 0.6;
 /** The paths that Results shows first. */
 export const TOP_PATH_COUNT = 5;
 
@@ -59,7 +59,7 @@ function createSweepSteps(
   ].map(sweeps => ({kind: 'sweep', sweeps, precision, hasPreview}));
 }
 
-function* planListing(store: RouteStore, endProgress: number): StagePlan {
+function* planInitialPaths(store: RouteStore, endProgress: number): StagePlan {
   const routes = store
     .getCandidatesByRoute()
     .map(candidates => candidates.slice(0, CANDIDATES_PER_ROUTE));
@@ -81,13 +81,13 @@ function* planSearch(store: RouteStore, passes: Sweep[][]): StagePlan {
       endProgress: 0.45 * ((index + 1) / passes.length) ** 2,
     };
   }
-  yield* planListing(store, 0.55);
+  yield* planInitialPaths(store, 0.55);
   if (store.getPathCount() < MIN_PATH_COUNT) {
     yield {
       steps: createSweepSteps(passes.flat(), RETRY_PRECISION, false),
       endProgress: 0.58,
     };
-    yield* planListing(store, 0.6);
+    yield* planInitialPaths(store, 0.6);
   }
 }
 
@@ -128,8 +128,8 @@ export function createPlanner(store: RouteStore) {
   const optimizedKeys = new Set<string>();
 
   function takeRefinementSteps(paths: RatedPath[]): TaskStep[] {
-    const roughPaths = paths.filter(({isRefined}) => !isRefined);
-    const newPaths = roughPaths.filter(
+    const unrefinedPaths = paths.filter(({isRefined}) => !isRefined);
+    const newPaths = unrefinedPaths.filter(
       ({routeKey}) => !optimizedKeys.has(routeKey),
     );
     newPaths.forEach(({routeKey}) => optimizedKeys.add(routeKey));
@@ -139,7 +139,8 @@ export function createPlanner(store: RouteStore) {
       ? newPaths.map(path => ({
           kind: 'optimize',
           depth:
-            path.rating.successEst >= CONTENDER_FRACTION * bestSuccess
+            path.rating.successEst >=
+            MIN_THOROUGH_SUCCESS_FRACTION * bestSuccess
               ? 'thorough'
               : 'brief',
           routeClass: getRouteClass(path),
@@ -147,7 +148,7 @@ export function createPlanner(store: RouteStore) {
             .getCandidates(path.routeKey)
             .slice(0, CANDIDATES_PER_ROUTE),
         }))
-      : roughPaths.map(path => ({
+      : unrefinedPaths.map(path => ({
           kind: 'estimate',
           route: getRouteInstruction(path),
         }));

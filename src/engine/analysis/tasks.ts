@@ -19,7 +19,7 @@ import {runSweep, type Sweep} from '../search/sweep';
 import type {RouteClass} from '../skill/executionErrors';
 import {
   estimateRoute,
-  listRoute,
+  createInitialPath,
   optimizeRoute,
   screenRoute,
   type RouteInstruction,
@@ -58,7 +58,7 @@ export interface AnalysisTaskResult extends TaskOutput {
 
 const PREVIEW_PATH_COUNT = 2;
 
-function listPreview(
+function createPreviewPaths(
   context: PlayerContext,
   candidates: Candidate[],
 ): RatedPath[] {
@@ -67,7 +67,7 @@ function listPreview(
     const path =
       paths.length < PREVIEW_PATH_COUNT &&
       paths.every(({routeKey}) => routeKey !== candidate.routeKey) &&
-      listRoute(context, [candidate]);
+      createInitialPath(context, [candidate]);
     if (path) {
       paths.push(path);
     }
@@ -87,12 +87,14 @@ function runStep(context: PlayerContext, step: TaskStep): TaskOutput {
       );
       return {
         candidates,
-        paths: step.hasPreview ? listPreview(context, candidates) : [],
+        paths: step.hasPreview ? createPreviewPaths(context, candidates) : [],
       };
     }
     case 'list':
       return createPathOutput(
-        ...step.routes.map(candidates => listRoute(context, candidates)),
+        ...step.routes.map(candidates =>
+          createInitialPath(context, candidates),
+        ),
       );
     case 'screen':
       return createPathOutput(

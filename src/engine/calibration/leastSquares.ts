@@ -73,9 +73,9 @@ export function minimizeResiduals(
     const residuals = getResiduals(values);
     return {values, error: Math.sqrt(getDotProduct(residuals, residuals))};
   };
-  let best = createSolution(initialValues);
+  let bestSolution = createSolution(initialValues);
   for (let iteration = 0; iteration < MAXIMUM_ITERATION_COUNT; iteration++) {
-    const {values, error} = best;
+    const {values, error} = bestSolution;
     const system = getNormalEquations(getResiduals, variables, values);
     for (const factor of DAMPING_FACTORS) {
       const step = solveLinearSystem(
@@ -83,13 +83,13 @@ export function minimizeResiduals(
       );
       const candidate = createSolution(applyStep(variables, values, step));
       if (candidate.error < error) {
-        best = candidate;
+        bestSolution = candidate;
         break;
       }
     }
-    if (best.error >= error * (1 - RELATIVE_TOLERANCE)) {
+    if (bestSolution.error >= error * (1 - RELATIVE_TOLERANCE)) {
       break;
     }
   }
-  return best;
+  return bestSolution;
 }

@@ -10,7 +10,7 @@ import {
 } from '../table/geometry';
 import type {BallId, TableLayout} from '../table/types';
 
-/** Thickness is told in 24ths of a ball. */
+/** Thickness is measured in 24ths of a ball. */
 export const THICKNESS_STEP_COUNT = 24;
 export const MAX_AIM_OFFSET = THICKNESS_STEP_COUNT - 1;
 

@@ -6,7 +6,7 @@ import type {BallId, Point} from '../table/types';
 
 const CHORDS_PER_SEGMENT = 4;
 
-/** Added for each cushion, so that a near miss is reported rather than a chance pass a lap later. */
+/** Added for each cushion, so that a near miss is reported rather than a coincidental pass after further cushions. */
 const CUSHION_PENALTY_MM = 60;
 
 /** The cue ball's centre where it comes nearest to a ball. */

@@ -28,7 +28,7 @@ import type {DiamondNumbers, HitSide, RouteName, Stroke} from './types';
 /** Any shot in players' terms. It has a route name exactly when the balls make a point. */
 export interface ShotDescription extends Partial<RouteName> {
   shot: Shot;
-  /** The table on which the shot does all this. */
+  /** The table on which the shot was simulated. */
   profile: TableProfile;
   outcome: Outcome;
   /** The cue ball's contacts up to the point; all of them when there is none. */

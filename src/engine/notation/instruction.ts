@@ -27,7 +27,7 @@ import {
 
 export type Aim = BallAim | RailAim;
 
-/** What the player is told. The shot, the words, the pictures and the link all derive from it. */
+/** The advice for one shot. The shot, the text, the pictures and the link all derive from it. */
 export interface Instruction extends CueAction {
   aim: Aim;
 }

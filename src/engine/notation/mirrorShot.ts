@@ -40,10 +40,10 @@ export function mirrorInstruction(
 
 export function mirrorShot(shot: Shot, mirror: Mirror): Shot {
   const degrees = shot.directionDegrees % 360;
-  const reflected = mirror.x ? 180 - degrees : degrees;
+  const reflectedDegrees = mirror.x ? 180 - degrees : degrees;
   return {
     ...shot,
-    directionDegrees: mirror.y ? -reflected : reflected,
+    directionDegrees: mirror.y ? -reflectedDegrees : reflectedDegrees,
     tipOffsetX: mirrorLateralValue(shot.tipOffsetX, mirror),
   };
 }

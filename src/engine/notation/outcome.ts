@@ -82,10 +82,10 @@ function getMissOutcome(
 ): Outcome {
   const {game} = layout;
   const {contacts, finalBalls, duration} = simulation;
-  const rest = {...getBall(finalBalls, 'cue'), t: duration};
+  const restEvent = {...getBall(finalBalls, 'cue'), t: duration};
   const firstHit = contacts.find(({target}) => !isCushionName(target));
   if (!firstHit) {
-    return createOutcome('noBallHit', rest);
+    return createOutcome('noBallHit', restEvent);
   }
   const targetId = OBJECT_BALL_IDS[game].find(id => id !== firstHit.target)!;
   // A contact that moves neither the cue ball nor its target does not cause the miss.
@@ -109,7 +109,7 @@ function getMissOutcome(
     REQUIRED_CUSHION_COUNT[game],
   );
   if (!pass) {
-    return createOutcome(kiss ? 'kiss' : 'tooSlow', kiss ?? rest);
+    return createOutcome(kiss ? 'kiss' : 'tooSlow', kiss ?? restEvent);
   }
   const diameter = 2 * BALL_RADIUS_MM[game];
   const {x, y, time, targetOffset} = pass;
@@ -122,7 +122,7 @@ function getMissOutcome(
     : {kind: getPassKind(pass), x, y, time, missDistanceMm};
 }
 
-/** What the balls do. Whether a cue can play the shot is not judged here. */
+/** The outcome of the balls' motion. Cue faults are not checked here. */
 export function getOutcome(
   layout: TableLayout,
   shot: Shot,

@@ -10,7 +10,7 @@ import {
   type RailAim,
 } from './railAim';
 
-/** The numbers by which a rail aim is told. */
+/** The scale on which a rail aim is numbered. */
 export interface RailScale {
   /** The cushion at which the numbers start from 0. */
   originCushion: CushionName;

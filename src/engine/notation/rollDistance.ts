@@ -4,7 +4,7 @@ import type {TableLayout} from '../table/types';
 import {createShot, type CueAction} from './cueAction';
 
 /** Longer than any ball rolls. */
-const OPEN_CLOTH_MM = 1e6;
+const UNBOUNDED_TABLE_SIDE_MM = 1e6;
 
 /** The diamonds that the cue ball would roll with no ball or cushion in its way. */
 export function getRollDiamonds(
@@ -12,11 +12,15 @@ export function getRollDiamonds(
   profile: TableProfile,
   cueAction: CueAction,
 ): number {
-  const start = OPEN_CLOTH_MM / 2;
+  const start = UNBOUNDED_TABLE_SIDE_MM / 2;
   const {finalBalls} = simulateShot(
     {...layout, balls: [{id: 'cue', x: start, y: start}]},
     createShot(0, cueAction),
-    {...profile, tableLength: OPEN_CLOTH_MM, tableWidth: OPEN_CLOTH_MM},
+    {
+      ...profile,
+      tableLength: UNBOUNDED_TABLE_SIDE_MM,
+      tableWidth: UNBOUNDED_TABLE_SIDE_MM,
+    },
   );
   return (8 * (finalBalls[0].x - start)) / profile.tableLength;
 }

@@ -5,7 +5,7 @@ const {sqrt} = Math;
 
 /**
  * Resolves the impact of two touching balls of equal mass that approach each other. Coulomb
- * friction at the contact point gives throw and spin transfer. Impulses are per unit mass.
+ * friction at the contact point causes throw and spin transfer. Impulses are per unit mass.
  */
 export function resolveBallCollision(
   first: BallState,

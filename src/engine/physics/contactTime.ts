@@ -24,7 +24,7 @@ export function getClosingTime(
     if (speed > MIN_APPROACH_MM_PER_SECOND) {
       return 0;
     }
-    // Keeps the result positive, so that a tangent contact cannot stall the clock.
+    // Keeps the result positive, so that a tangent contact cannot stall the event loop.
     gap = CONTACT_GAP_MM;
   }
   const discriminant = speed * speed + 2 * acceleration * gap;

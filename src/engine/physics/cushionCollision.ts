@@ -14,7 +14,7 @@ const HALF_ROLL_LOSS_MM_PER_SECOND = 100;
  * table into the cushion, and the ball must be moving along it.
  *
  * The impulses, per unit mass, follow Han (2005), "Dynamics in carom and three cushion billiards".
- * Han's nose is rigid; the fitted terms added here stand for the rubber, which wraps around the
+ * Han's nose is rigid; the fitted terms added here model the rubber, which wraps around the
  * ball, stores shear and presses the ball against the cloth. None can add energy.
  */
 export function resolveCushionCollision(

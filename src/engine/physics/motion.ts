@@ -54,7 +54,7 @@ export function createRestingBall({x, y}: Point, index: number): SimulatedBall {
   };
 }
 
-/** Gives `ball` the velocity and spin with which `shot` leaves a level cue. */
+/** Sets the velocity and spin of `ball` to those of `shot`, struck with a level cue. */
 export function strikeBall(ball: BallState, shot: Shot, radius: number): void {
   const direction = ((shot.directionDegrees % 360) * PI) / 180;
   const speed = 1000 * shot.speedMetersPerSecond;
@@ -70,7 +70,7 @@ export function strikeBall(ball: BallState, shot: Shot, radius: number): void {
 
 /**
  * Derives the accelerations and the end of the segment that starts from the ball's state. This is
- * the engine's hottest function, and it is one piece so that its values stay in local variables.
+ * the engine's hottest function, and it is not split, so that its values stay in local variables.
  */
 export function startSegment(ball: SimulatedBall, profile: TableProfile): void {
   const {x, y, velocityX, velocityY, spinZ} = ball;

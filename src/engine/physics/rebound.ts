@@ -7,7 +7,7 @@ import type {TableProfile} from './tableProfile';
 
 /**
  * Spin can press a ball against a cushion or another ball, and its bounces would then shrink
- * without end. This floor on the separation speed bounds their number.
+ * without end. This lower bound on the separation speed bounds their number.
  */
 const MIN_SEPARATION_MM_PER_SECOND = 2;
 

@@ -2,7 +2,7 @@ import {BALL_RADIUS_MM, TABLE_DIMENSIONS_MM} from '../table/dimensions';
 import type {TableSetup} from '../table/types';
 import {STANDARD_CONSTANTS, type TableConstants} from './tableConstants';
 
-/** All that a simulation needs to know about one table and its balls. */
+/** The dimensions and constants of one table and its balls. */
 export interface TableProfile extends TableConstants {
   readonly tableLength: number;
   readonly tableWidth: number;
@@ -17,7 +17,7 @@ export function createTableProfile(
   measuredConstants: Partial<TableConstants> = {},
 ): TableProfile {
   const {length, width} = TABLE_DIMENSIONS_MM[tableSize];
-  // A leading spread would give each profile its own hidden class, which slows the physics on V8.
+  // A leading spread would create a hidden class for each profile, which slows the physics on V8.
   return {
     tableLength: length,
     tableWidth: width,

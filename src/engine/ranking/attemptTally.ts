@@ -20,7 +20,7 @@ export interface AttemptRates {
   gathersReds: boolean;
 }
 
-/** A success rate expected beforehand, and how many samples that expectation is worth. */
+/** A prior success rate, with its weight as a sample count. */
 export interface SuccessPrior {
   rate: number;
   sampleCount: number;
@@ -32,7 +32,7 @@ export interface AttemptTally {
 }
 
 /** Only this many points are played to rest, which bounds their cost. */
-const MAX_REST_COUNT = 40;
+const MAX_FINAL_LAYOUT_COUNT = 40;
 
 export function createAttemptTally(
   context: PlayerContext,
@@ -41,15 +41,19 @@ export function createAttemptTally(
   prior: SuccessPrior,
 ): AttemptTally {
   const {layout, profile, handicap} = context;
-  const {plannedRest, playAttempt} = createAttemptPlayer(context, shot, errors);
+  const {plannedFinalBalls, playAttempt} = createAttemptPlayer(
+    context,
+    shot,
+    errors,
+  );
   const counts = {point: 0, kiss: 0, foul: 0, miss: 0};
   let attemptCount = 0;
-  let restCount = 0;
+  let finalLayoutCount = 0;
   let gatheredCount = 0;
   let nextSuccessSum = 0;
 
-  function addRest(balls: readonly Point[]) {
-    restCount++;
+  function addFinalLayout(balls: readonly Point[]) {
+    finalLayoutCount++;
     gatheredCount += Number(areRedsGathered(balls));
     nextSuccessSum += predictNextShotSuccess(
       balls,
@@ -59,8 +63,8 @@ export function createAttemptTally(
     );
   }
 
-  if (plannedRest) {
-    addRest(plannedRest);
+  if (plannedFinalBalls) {
+    addFinalLayout(plannedFinalBalls);
   }
   const isPlanGathering = gatheredCount > 0;
   return {
@@ -71,7 +75,9 @@ export function createAttemptTally(
           counts[
             playAttempt(
               sample,
-              restCount < MAX_REST_COUNT ? addRest : undefined,
+              finalLayoutCount < MAX_FINAL_LAYOUT_COUNT
+                ? addFinalLayout
+                : undefined,
             )
           ]++,
       );
@@ -82,8 +88,8 @@ export function createAttemptTally(
         (attemptCount + prior.sampleCount),
       kissProbability: counts.kiss && counts.kiss / attemptCount,
       foulProbability: counts.foul && counts.foul / attemptCount,
-      nextShotSuccess: restCount && nextSuccessSum / restCount,
-      gathersReds: isPlanGathering && 2 * gatheredCount >= restCount,
+      nextShotSuccess: finalLayoutCount && nextSuccessSum / finalLayoutCount,
+      gathersReds: isPlanGathering && 2 * gatheredCount >= finalLayoutCount,
     }),
   };
 }

@@ -21,7 +21,7 @@ import {
 import type {PlayerContext} from './playerContext';
 import {getExpectedPoints} from './score';
 
-/** How many attempts a predicted success is worth. */
+/** The weight of a predicted success as a prior. */
 export const PREDICTION_SAMPLE_COUNT = 12;
 
 /** Every trial is played `firstSampleCount` times, and the best few up to `totalSampleCount`. */
@@ -124,7 +124,7 @@ export function findFirstChoice(
   return createCandidateQueue(context, candidates).takeFirstChoices(1)[0];
 }
 
-/** The instruction with which this player best plays one route, found by climbing the grid of cue actions. */
+/** The instruction with which this player best plays one route, found by hill climbing on the grid of cue actions. */
 export function findBestChoice(
   context: PlayerContext,
   candidates: Candidate[],

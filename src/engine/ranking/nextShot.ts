@@ -8,7 +8,7 @@ import weightsByGame from './nextShotWeights.json';
 const {exp, log, min} = Math;
 
 /** The three balls of a 4-Ball point are gathered when no two are further apart than this. */
-const GATHERED_MM = 500;
+const MAX_GATHERED_DISTANCE_MM = 500;
 
 /** Of the turn at the centre of a ball that a rolling half-ball hit makes. */
 const NATURAL_TURN_COSINE = 0.72;
@@ -28,7 +28,7 @@ export function areRedsGathered(balls: readonly Point[]): boolean {
     balls.length === 4 &&
     getScoringBalls(balls).every(
       (ball, index, all) =>
-        getDistance(ball, all[(index + 1) % 3]) < GATHERED_MM,
+        getDistance(ball, all[(index + 1) % 3]) < MAX_GATHERED_DISTANCE_MM,
     )
   );
 }
@@ -41,18 +41,18 @@ export function getLayoutFeatures(
 ): number[] {
   const scoringBalls = getScoringBalls(balls);
   const cueBall = scoringBalls[0];
-  const near = scoringBalls[1];
-  const far = scoringBalls[2];
+  const nearBall = scoringBalls[1];
+  const farBall = scoringBalls[2];
   const getEndGap = ({x}: Point) => min(x, tableLength - x) - ballRadius;
   const getSideGap = ({y}: Point) => min(y, tableWidth - y) - ballRadius;
-  const getCushionNearness = (ball: Point, range: number) =>
+  const getCushionProximity = (ball: Point, range: number) =>
     exp(-min(getEndGap(ball), getSideGap(ball)) / range);
-  const getCornerNearness = (ball: Point) =>
+  const getCornerProximity = (ball: Point) =>
     exp(-(getEndGap(ball) + getSideGap(ball)) / 400);
 
-  const nearDistance = getDistance(cueBall, near);
-  const farDistance = getDistance(cueBall, far);
-  const separation = getDistance(near, far);
+  const nearDistance = getDistance(cueBall, nearBall);
+  const farDistance = getDistance(cueBall, farBall);
+  const separation = getDistance(nearBall, farBall);
   const logNear = log(nearDistance / 500);
   const logSeparation = log(separation / 500);
   /** Of the cue ball's turn at the nearer ball: 1 is straight on, and -1 straight back. */
@@ -85,29 +85,32 @@ export function getLayoutFeatures(
     alignment,
     alignment * logSeparation,
     exp((2 * ballRadius - nearDistance) / 15),
-    getCushionNearness(cueBall, 40),
-    getCushionNearness(near, 40),
-    getCushionNearness(near, 200),
-    getCushionNearness(far, 40),
-    getCushionNearness(far, 200),
+    getCushionProximity(cueBall, 40),
+    getCushionProximity(nearBall, 40),
+    getCushionProximity(nearBall, 200),
+    getCushionProximity(farBall, 40),
+    getCushionProximity(farBall, 200),
     getEndGap(cueBall) / tableWidth,
-    getEndGap(near) / tableWidth,
-    getEndGap(far) / tableWidth,
-    getSideGap(near) / tableWidth,
-    getSideGap(far) / tableWidth,
-    getCornerNearness(near),
-    getCornerNearness(far),
+    getEndGap(nearBall) / tableWidth,
+    getEndGap(farBall) / tableWidth,
+    getSideGap(nearBall) / tableWidth,
+    getSideGap(farBall) / tableWidth,
+    getCornerProximity(nearBall),
+    getCornerProximity(farBall),
   ];
   if (balls.length === 4) {
-    const opponent = balls[2];
+    const opponentBall = balls[2];
     const getObstruction = (start: Point, end: Point) =>
       exp(
-        -getDistance(opponent, projectOntoSegment(opponent, start, end)) / 120,
+        -getDistance(
+          opponentBall,
+          projectOntoSegment(opponentBall, start, end),
+        ) / 120,
       );
     features.push(
-      getObstruction(cueBall, near),
-      getObstruction(near, far),
-      getObstruction(far, far),
+      getObstruction(cueBall, nearBall),
+      getObstruction(nearBall, farBall),
+      getObstruction(farBall, farBall),
     );
   }
   return features;
@@ -124,7 +127,7 @@ export function evaluateLogisticModel(
   return 1 / (1 + exp(-logit));
 }
 
-/** The success that an analysis of the resting `balls` is expected to give its best path. */
+/** The predicted `successEst` of rank 1 in an analysis of the resting `balls`. */
 export function predictNextShotSuccess(
   balls: readonly Point[],
   profile: TableProfile,

@@ -11,7 +11,7 @@ export interface PlayerRequest {
   handicap: number;
 }
 
-/** Searches the layout's canonical image, so that mirrored layouts get mirrored advice. */
+/** Searches the layout's canonical image, so that mirrored layouts have mirrored advice. */
 export interface PlayerContext extends SearchContext {
   readonly handicap: number;
   readonly requestedLayout: TableLayout;

@@ -1,13 +1,13 @@
 import type {ScoringShot} from '../skill/describeInstruction';
-import {isOrderExplained, type RowFacts} from './reasons';
+import {isOrderExplained, type RowRating} from './reasons';
 import {areVariants, type DrawnShot} from './variants';
 
 /** One route's advice, before it is ranked. */
 export type RatedPath = ScoringShot &
-  RowFacts & {
+  RowRating & {
     /** Identifies the route within an analysis. */
     routeKey: string;
-    /** Whether it has had its full search and estimate. Until then its rating is not to be shown. */
+    /** Whether its full search and estimate have run. Until then its rating is provisional. */
     isRefined: boolean;
   };
 
@@ -21,7 +21,7 @@ export type Path = RatedPath & {
 export interface RouteEntry extends DrawnShot {
   shot: RatedPath;
   score: number;
-  /** Whether its variants fold under it even when they are better. */
+  /** Whether it represents its variants even when they have higher scores. */
   isPinned: boolean;
 }
 
@@ -38,11 +38,14 @@ function compareScores(first: RouteEntry, second: RouteEntry): number {
   );
 }
 
-/** Of two variants, the one with an extra cushion stands for both only when it is this much better. */
-const EXTRA_CUSHION_MARGIN = 0.04;
+/** Of two variants, the one with an extra cushion represents both only when its score is higher by this fraction. */
+const EXTRA_CUSHION_SCORE_FRACTION = 0.04;
 
 function getPrecedence({score, shot}: RouteEntry): number {
-  return score - EXTRA_CUSHION_MARGIN * Math.abs(score) * shot.contacts.length;
+  return (
+    score -
+    EXTRA_CUSHION_SCORE_FRACTION * Math.abs(score) * shot.contacts.length
+  );
 }
 
 /** The best `maxCount` groups, by score. */
@@ -74,21 +77,23 @@ export function groupVariants<Entry extends RouteEntry>(
  * their rows show the reason.
  */
 export function rankPaths(groups: readonly RouteGroup<RouteEntry>[]): Path[] {
-  const remaining = [...groups];
+  const remainingGroups = [...groups];
   const paths: Path[] = [];
   const variants: Path[] = [];
-  const canLead = (path: RowFacts) =>
-    remaining.every(({main}) => isOrderExplained(path, main.shot));
+  const canRankNext = (path: RowRating) =>
+    remainingGroups.every(({main}) => isOrderExplained(path, main.shot));
 
-  while (remaining.length > 0) {
+  while (remainingGroups.length > 0) {
     const rank = paths.length + 1;
-    const {rating} = remaining[0].main.shot;
-    const explainedIndex = remaining.findIndex(({main}) => canLead(main.shot));
+    const {rating} = remainingGroups[0].main.shot;
+    const explainedIndex = remainingGroups.findIndex(({main}) =>
+      canRankNext(main.shot),
+    );
     const needsNote =
       rank === 1 &&
       explainedIndex > 0 &&
-      canLead({rating, nextShotNote: 'better'});
-    const [group] = remaining.splice(needsNote ? 0 : explainedIndex, 1);
+      canRankNext({rating, nextShotNote: 'better'});
+    const [group] = remainingGroups.splice(needsNote ? 0 : explainedIndex, 1);
     paths.push({
       ...group.main.shot,
       rank,

@@ -24,14 +24,14 @@ import {
 } from './attemptTally';
 import type {PlayerContext} from './playerContext';
 
-/** How one player does with a shot. */
+/** A shot's rates and difficulty for one player. */
 export interface ShotRating extends AttemptRates {
   /** The handicap that the technique requires, on the scale of the layout's game. */
   difficulty: number;
   difficultyBand: DifficultyBand;
 }
 
-/** Only keeps a finite sample from claiming 0 or 1. */
+/** Keeps the estimate from a finite sample strictly between 0 and 1. */
 const WEAK_PRIOR: SuccessPrior = {rate: 0.5, sampleCount: 1};
 
 function getTechniqueFeatures(

@@ -7,11 +7,11 @@ import type {ShotRating} from './rating';
 export const LONG_SHOT_SUCCESS = 0.15;
 
 /** From these probabilities a risk is shown. */
-const MIN_SHOWN_RISK = {foul: 0.05, kiss: 0.2};
+const MIN_SHOWN_RISK_PROBABILITY = {foul: 0.05, kiss: 0.2};
 
-export type Risk = keyof typeof MIN_SHOWN_RISK;
+export type Risk = keyof typeof MIN_SHOWN_RISK_PROBABILITY;
 
-/** A row may stand above one that is up to this much likelier with no reason shown. */
+/** A path may rank above one whose success is higher by up to this, with no reason shown. */
 const UNEXPLAINED_SUCCESS_MARGIN = 0.03;
 
 /** By how much a next shot must be likelier than the player's usual shot to be called good. */
@@ -26,14 +26,14 @@ const NEXT_SHOT_NOTES = [undefined, 'good', 'gathers', 'better'] as const;
 export type NextShotNote = NonNullable<(typeof NEXT_SHOT_NOTES)[number]>;
 
 /** What a row shows of its score. */
-export interface RowFacts {
+export interface RowRating {
   rating: ShotRating;
   nextShotNote?: NextShotNote;
 }
 
 export function getShownRisks(rating: ShotRating): Risk[] {
   return (['foul', 'kiss'] as const).filter(
-    risk => rating[`${risk}Probability`] >= MIN_SHOWN_RISK[risk],
+    risk => rating[`${risk}Probability`] >= MIN_SHOWN_RISK_PROBABILITY[risk],
   );
 }
 
@@ -51,8 +51,8 @@ export function getNextShotNote(
   return rating.gathersReds ? 'gathers' : 'good';
 }
 
-/** Whether a player who reads both rows sees why `upper` stands above `lower`. */
-export function isOrderExplained(upper: RowFacts, lower: RowFacts): boolean {
+/** Whether the two rows show why `upper` ranks above `lower`. */
+export function isOrderExplained(upper: RowRating, lower: RowRating): boolean {
   const {rating: upperRating} = upper;
   const {rating: lowerRating} = lower;
   const nextShotGain =
@@ -63,7 +63,7 @@ export function isOrderExplained(upper: RowFacts, lower: RowFacts): boolean {
     DIFFICULTY_BANDS.indexOf(lowerRating.difficultyBand) >
       DIFFICULTY_BANDS.indexOf(upperRating.difficultyBand) ||
     lowerRating.foulProbability - upperRating.foulProbability >=
-      MIN_SHOWN_RISK.foul ||
+      MIN_SHOWN_RISK_PROBABILITY.foul ||
     (nextShotGain >= BETTER_NEXT_SHOT_MARGIN &&
       NEXT_SHOT_NOTES.indexOf(upper.nextShotNote) >
         NEXT_SHOT_NOTES.indexOf(lower.nextShotNote))

@@ -36,7 +36,7 @@ function createCueActions(
   );
 }
 
-/** Plain and soft first. A later group is searched when the earlier ones give no reliable hit. */
+/** Plain and soft first. A later group is searched when the earlier ones yield no reliable hit. */
 export const SAFETY_CUE_ACTION_GROUPS = [
   createCueActions([[0, 1.5]], [1, 1.5, 2, 2.5]),
   createCueActions(
@@ -209,7 +209,7 @@ export function findSafetyChoice(
     .sort(compareSafeties)[0];
 }
 
-/** Describes a chosen safety, with an estimate from samples that played no part in the choice. */
+/** Describes a chosen safety, with an estimate from samples that are independent of the choice. */
 export function createSafety(
   context: PlayerContext,
   instruction: Instruction,

@@ -4,7 +4,7 @@ import {clampValue} from '../table/clampValue';
 import type {Game} from '../table/types';
 import type {ShotRating} from './rating';
 
-/** The next shot counts for nothing up to the first handicap, and in full from the second. */
+/** The next shot's weight is 0 up to the first handicap, and 1 from the second. */
 const POSITION_PLAY_HANDICAPS: Record<Game, [number, number]> = {
   '3cushion': [10, 30],
   '4ball': [50, 250],

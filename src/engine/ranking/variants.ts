@@ -6,13 +6,13 @@ import {getTurnDegrees, projectOntoSegment} from '../table/geometry';
 import type {Point} from '../table/types';
 
 /** Two hits on one ball that differ by more are different shots, such as a thin hit and a follow. */
-const MAX_OFFSET_DIFFERENCE = 8;
+const MAX_THICKNESS_DIFFERENCE_STEPS = 8;
 const MAX_TURN_DEGREES = 20;
 
 /** How far apart two lines may run and still be one line: off the same hit, and otherwise. */
 const SAME_HIT_TOLERANCE_MM = 260;
 const OTHER_HIT_TOLERANCE_MM = 120;
-/** A short line is told apart at a smaller distance. */
+/** Limits the tolerance of a short line, as a fraction of its length. */
 const MAX_TOLERANCE_FRACTION = {sameHit: 0.3, otherHit: 0.08};
 /** An extra lap can follow the first one's line. */
 const MAX_LENGTH_DIFFERENCE_MM = 1200;
@@ -78,7 +78,7 @@ function isNearLine(
   );
 }
 
-/** Whether a player would take the two for one shot. */
+/** Whether the two have a similar aim, and the same contacts or nearly the same line. */
 export function areVariants(first: DrawnShot, second: DrawnShot): boolean {
   if (Math.abs(first.length - second.length) > MAX_LENGTH_DIFFERENCE_MM) {
     return false;
@@ -90,7 +90,8 @@ export function areVariants(first: DrawnShot, second: DrawnShot): boolean {
     secondAim.kind === 'ball' &&
     firstAim.ballId === secondAim.ballId;
   const isAimSimilar = isSameBall
-    ? Math.abs(firstAim.offset - secondAim.offset) <= MAX_OFFSET_DIFFERENCE
+    ? Math.abs(firstAim.offset - secondAim.offset) <=
+      MAX_THICKNESS_DIFFERENCE_STEPS
     : Math.abs(
         getTurnDegrees(
           first.shot.shot.directionDegrees,

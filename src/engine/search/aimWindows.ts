@@ -166,11 +166,14 @@ export function mergeWindows(
   const windows: AimWindow[] = [];
   const lastWindows = new Map<number, AimWindow>();
   for (const part of parts) {
-    const previous = lastWindows.get(part[property]);
-    if (previous && part.start - previous.end <= maxGap) {
-      previous.end = part.end;
-      previous.targetWidth += part.targetWidth;
-      previous.cushionCount = min(previous.cushionCount, part.cushionCount);
+    const previousWindow = lastWindows.get(part[property]);
+    if (previousWindow && part.start - previousWindow.end <= maxGap) {
+      previousWindow.end = part.end;
+      previousWindow.targetWidth += part.targetWidth;
+      previousWindow.cushionCount = min(
+        previousWindow.cushionCount,
+        part.cushionCount,
+      );
     } else {
       windows.push(part);
       lastWindows.set(part[property], part);

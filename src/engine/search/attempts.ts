@@ -21,7 +21,7 @@ const KISS_TIME_RATIO = 1.25;
 
 export interface AttemptPlayer {
   /** Where the balls rest after the shot itself, when it scores. */
-  plannedRest?: readonly Point[];
+  plannedFinalBalls?: readonly Point[];
   /** With `onRest`, a point is played until every ball rests. */
   playAttempt(
     sample: ErrorSample,
@@ -48,7 +48,7 @@ export function createAttemptPlayer(
       : FAILED | KISSED;
 
   return {
-    plannedRest: isPlanScoring ? plan.balls : undefined,
+    plannedFinalBalls: isPlanScoring ? plan.balls : undefined,
     playAttempt(sample, onRest) {
       const attempt = perturbShot(shot, errors, sample);
       if (!isLegalAim(attempt.directionDegrees)) {

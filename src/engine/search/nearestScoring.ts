@@ -28,7 +28,7 @@ import {sweepAcrossBall} from './sweep';
 // Distances are in steps of thickness.
 const DISTANCE_PER_CUE_ACTION_STEP = 2;
 const DISTANCE_PER_BANK_DEGREE = 2;
-/** Charged beyond five cushions, so that a chance extra lap is not taken for the nearest point. */
+/** A penalty beyond five cushions, so that a coincidental longer route is not selected. */
 const DISTANCE_PER_EXTRA_CUSHION = 2;
 const USUAL_CUSHION_COUNT = 5;
 
@@ -55,7 +55,7 @@ function getCueActionsByDistance(game: Game, origin: CueAction) {
       ] ??= []).push(cueAction);
     });
   }
-  // Distant groups are thinned, so that the search reaches every speed within its limit.
+  // Distant groups are subsampled, so that the search reaches every speed within its limit.
   return groups.flatMap((group, stepCount) =>
     group
       .filter(
@@ -125,7 +125,7 @@ export function findNearestScoring(
       : Infinity;
   }
 
-  let nearest: NearestScoring | undefined;
+  let nearestResult: NearestScoring | undefined;
   let minDistance = Infinity;
 
   /** Steps through `window` from its aim nearest to the origin. */
@@ -151,7 +151,7 @@ export function findNearestScoring(
         distance < minDistance &&
         scoresAsPrinted(context, instruction, route)
       ) {
-        nearest = {instruction, hit, window};
+        nearestResult = {instruction, hit, window};
         minDistance = distance;
       }
       const isPastWindow: boolean =
@@ -195,5 +195,5 @@ export function findNearestScoring(
       }
     }
   }
-  return nearest;
+  return nearestResult;
 }

@@ -8,7 +8,7 @@ import {NO_PASS, type Leg} from './traceCueBall';
 const MIN_TARGET_WIDTH_MM = 80;
 
 /** Beyond this many window widths of aim error, the other errors are not traced. */
-const DOMINANT_AIM_ERROR = 5;
+const DOMINANT_AIM_ERROR_WINDOW_WIDTHS = 5;
 
 /** The displacement assumed when an error changes the route altogether. */
 const LOST_ROUTE_DISPLACEMENT_MM = 200;
@@ -28,39 +28,39 @@ export interface ErrorModel {
 /** How far apart two traces pass the target on their last comparable leg. */
 function getDisplacement(nominalLegs: Leg, perturbedLegs: Leg | null): number {
   let displacement = LOST_ROUTE_DISPLACEMENT_MM;
-  let perturbed = perturbedLegs;
+  let perturbedLeg = perturbedLegs;
   for (let leg: Leg | null = nominalLegs; leg !== null; leg = leg.next) {
-    if (perturbed === null) {
+    if (perturbedLeg === null) {
       return LOST_ROUTE_DISPLACEMENT_MM;
     }
     if (
-      leg.cushionHash === perturbed.cushionHash &&
+      leg.cushionHash === perturbedLeg.cushionHash &&
       leg.missDistance !== NO_PASS
     ) {
       displacement =
-        perturbed.missDistance === NO_PASS
+        perturbedLeg.missDistance === NO_PASS
           ? LOST_ROUTE_DISPLACEMENT_MM
-          : perturbed.missDistance - leg.missDistance;
+          : perturbedLeg.missDistance - leg.missDistance;
     }
-    perturbed = perturbed.next;
+    perturbedLeg = perturbedLeg.next;
   }
   return displacement;
 }
 
 /** `shot` with one standard error in speed, in side spin and in follow. */
 function getErrorShots(shot: Shot, errors: ExecutionErrors): Shot[] {
-  const slower = redirectShot(shot, shot.directionDegrees);
-  slower.speedMetersPerSecond *= 1 - errors.speedRatio;
-  const lessSide = redirectShot(shot, shot.directionDegrees);
-  lessSide.tipOffsetX -=
+  const speedErrorShot = redirectShot(shot, shot.directionDegrees);
+  speedErrorShot.speedMetersPerSecond *= 1 - errors.speedRatio;
+  const sideErrorShot = redirectShot(shot, shot.directionDegrees);
+  sideErrorShot.tipOffsetX -=
     shot.tipOffsetX > 0 ? errors.tipOffset : -errors.tipOffset;
-  const lower = redirectShot(shot, shot.directionDegrees);
-  lower.tipOffsetY -= errors.tipOffset;
-  return [slower, lessSide, lower];
+  const heightErrorShot = redirectShot(shot, shot.directionDegrees);
+  heightErrorShot.tipOffsetY -= errors.tipOffset;
+  return [speedErrorShot, sideErrorShot, heightErrorShot];
 }
 
 /**
- * Models `shot`, which is aimed into `range` and gives `legs`. It takes one more trace for each
+ * Models `shot`, which is aimed into `range` and produces `legs`. It takes one more trace for each
  * error other than aim, where sampling would take dozens of full simulations.
  */
 export function createErrorModel(
@@ -74,7 +74,8 @@ export function createErrorModel(
   const {start, end} = range;
   const degreesPerMm =
     (end - start) / Math.max(range.targetWidth, MIN_TARGET_WIDTH_MM);
-  const isAimDominant = errors.aimDegrees > DOMINANT_AIM_ERROR * (end - start);
+  const isAimDominant =
+    errors.aimDegrees > DOMINANT_AIM_ERROR_WINDOW_WIDTHS * (end - start);
   const variance = getErrorShots(shot, errors).reduce((sum, errorShot) => {
     const shift =
       degreesPerMm *

@@ -28,10 +28,10 @@ interface WindowEnd {
 /** The thinner and then the thicker end; for a rail aim, by rising number on the shot's own scale. */
 export type ScoringWindow = [WindowEnd, WindowEnd];
 
-/** Steps past aims that score by luck. */
+/** Limits the search past aims that score by another route. */
 const MAX_MISS_STEP_COUNT = 12;
 
-/** The unbroken run of aim steps, around the shot's own, at which its tip and speed score. */
+/** The contiguous range of aim steps, around the shot's own, at which its tip and speed score. */
 export function findScoringWindow(
   layout: TableLayout,
   scoringShot: ScoringShot,
@@ -42,12 +42,12 @@ export function findScoringWindow(
   const ownRoute = getCleanRoute(context, scoringShot.shot, maxCushionCount);
 
   function getNextAim(aim: Aim, turn: -1 | 1): Aim | undefined {
-    const next = getAdjacentAim(layout, aim, turn);
+    const nextAim = getAdjacentAim(layout, aim, turn);
     return aim.kind === 'rail' &&
-      next?.kind === 'rail' &&
-      next.cushion !== aim.cushion
+      nextAim?.kind === 'rail' &&
+      nextAim.cushion !== aim.cushion
       ? undefined
-      : next;
+      : nextAim;
   }
 
   function scoresAsPlanned(aim: Aim): boolean {
@@ -61,21 +61,21 @@ export function findScoringWindow(
 
   function findEnd(turn: -1 | 1): WindowEnd {
     let aim = ownAim;
-    let next = getNextAim(aim, turn);
-    while (next && scoresAsPlanned(next)) {
-      aim = next;
-      next = getNextAim(aim, turn);
+    let nextAim = getNextAim(aim, turn);
+    while (nextAim && scoresAsPlanned(nextAim)) {
+      aim = nextAim;
+      nextAim = getNextAim(aim, turn);
     }
-    for (let count = 0; next && count < MAX_MISS_STEP_COUNT; count++) {
+    for (let count = 0; nextAim && count < MAX_MISS_STEP_COUNT; count++) {
       const miss = describeInstruction(
         layout,
         profile,
-        createInstruction(next, scoringShot),
+        createInstruction(nextAim, scoringShot),
       );
       if (!isScoring(miss)) {
         return {aim, miss: {...miss, railScale}};
       }
-      next = getNextAim(next, turn);
+      nextAim = getNextAim(nextAim, turn);
     }
     return {aim};
   }

@@ -17,7 +17,7 @@ import {getBall} from '../table/geometry';
 import {BALL_IDS, type Point, type TableLayout} from '../table/types';
 import {createShotEvaluator, type ShotEvaluator} from './shotEvaluator';
 
-/** What every search step needs to know about one layout. Indices are those of BALL_IDS. */
+/** The data of one layout that every search step uses. Indices are those of BALL_IDS. */
 export interface SearchContext {
   readonly layout: TableLayout;
   readonly profile: TableProfile;

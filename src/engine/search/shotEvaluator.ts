@@ -69,19 +69,23 @@ export function createShotEvaluator(
       return cushionCount > cushionLimit;
     },
     onBallContact(first, second) {
-      const previous = progress;
-      if (!(previous & BALL_HIT)) {
+      const previousProgress = progress;
+      if (!(previousProgress & BALL_HIT)) {
         targetIndex =
           objectBallIndices[second.index === objectBallIndices[0] ? 1 : 0];
         route = addRouteBall(
           route,
-          getCushionCount(previous),
+          getCushionCount(previousProgress),
           positions[0],
           first,
           second,
         );
       }
-      progress = addBallContact(previous & ~KISSED, first.index, second.index);
+      progress = addBallContact(
+        previousProgress & ~KISSED,
+        first.index,
+        second.index,
+      );
       if (
         progress & KISSED &&
         kissTime === NEVER &&
@@ -91,8 +95,8 @@ export function createShotEvaluator(
       ) {
         kissTime = first.startTime;
       }
-      progress |= previous & KISSED;
-      if (progress & ~previous & SCORED) {
+      progress |= previousProgress & KISSED;
+      if (progress & ~previousProgress & SCORED) {
         scoringTime = first.startTime;
       }
       return (progress & stopFlags) !== 0;

@@ -33,12 +33,12 @@ const MAX_INTERVAL_COUNT = 32;
 /** Halving stops at this many intervals across the ball, or at about the narrowest window. */
 const MAX_SUBDIVISION_COUNT = 200;
 /** Aims at adjacent object balls are simulated with no halving, so they are this much denser. */
-const SIMULATED_DENSITY = 2;
+const SIMULATED_DENSITY_FACTOR = 2;
 
 /** Just under a half turn, so that the outermost aims still touch the ball. */
 const CUT_ANGLE_SPAN_RADIANS = 3.08;
 
-/** Aims across the ball in equal steps of cut angle, which crowds them at the sensitive thin edges. */
+/** Aims across the ball in equal steps of cut angle, which concentrates them at the sensitive thin edges. */
 function getAimsAcrossBall(
   {start, end}: FirstHit,
   intervalCount: number,
@@ -117,7 +117,7 @@ export function sweepAcrossBall(
   const intervalCount =
     precision *
     (context.hasAdjacentObjectBalls && hit.leadingCushionCount === 0
-      ? SIMULATED_DENSITY
+      ? SIMULATED_DENSITY_FACTOR
       : 1) *
     Math.min(
       MAX_INTERVAL_COUNT,

@@ -22,8 +22,8 @@ const LOW_SIDE: Tip = [1.5, -1];
 const DRAW_SIDE: Tip = [1, -1.5];
 const DRAW: Tip = [0, -2];
 
-const CLOSE_MM = 300;
-const NEAR_MM = 850;
+const CLOSE_DISTANCE_MM = 300;
+const NEAR_DISTANCE_MM = 850;
 
 function createSweeps(
   speed: number,
@@ -41,9 +41,9 @@ function createSweeps(
   );
 }
 
-/** For the cue actions that give playable routes only off a near ball. */
+/** For the cue actions that yield playable routes only off a near ball. */
 function createNearSweeps(speed: number, tips: Tip[]): Sweep[] {
-  return createSweeps(speed, tips, {maxDistanceMm: NEAR_MM});
+  return createSweeps(speed, tips, {maxDistanceMm: NEAR_DISTANCE_MM});
 }
 
 function createBankSweeps(
@@ -56,7 +56,7 @@ function createBankSweeps(
 }
 
 /**
- * Each game's sweeps in three passes: the commonest cue actions, which give the first ranked list;
+ * Each game's sweeps in three passes: the commonest cue actions, which produce the first ranked list;
  * the other ordinary ones and banks; and the powerful ones, which complete the list. They were
  * chosen to cover the most playable routes of a dense sweep at the least cost.
  */
@@ -80,10 +80,10 @@ const SWEEP_PASSES: Record<Game, Sweep[][]> = {
       ...createBankSweeps(5, [SIDE, LOW_SIDE], 5),
       ...createBankSweeps(5, [FOLLOW, DRAW], 3),
       ...createBankSweeps(5, [PLAIN, FOLLOW_SIDE], 2),
-      ...createBankSweeps(5, [STUN], 5, NEAR_MM),
+      ...createBankSweeps(5, [STUN], 5, NEAR_DISTANCE_MM),
       ...createBankSweeps(3.5, [SIDE], 3),
-      ...createBankSweeps(4, [FOLLOW, HIGH_SIDE], 5, CLOSE_MM),
-      ...createBankSweeps(2.5, [LOW_SIDE], 3, CLOSE_MM),
+      ...createBankSweeps(4, [FOLLOW, HIGH_SIDE], 5, CLOSE_DISTANCE_MM),
+      ...createBankSweeps(2.5, [LOW_SIDE], 3, CLOSE_DISTANCE_MM),
       ...createSweeps(4.5, [SLIGHT_DRAW_SIDE]),
       ...createSweeps(5, [FOLLOW, FOLLOW_SIDE, SIDE, SOFT_DRAW_SIDE]),
       ...createNearSweeps(4, [SIDE, LOW_SIDE, DRAW]),
@@ -119,10 +119,10 @@ const SWEEP_PASSES: Record<Game, Sweep[][]> = {
       ...createBankSweeps(5, [SIDE, DRAW], 3),
       ...createBankSweeps(5, [FOLLOW], 2),
       ...createBankSweeps(3.5, [FOLLOW_SIDE, SIDE], 1),
-      ...createBankSweeps(5, [PLAIN, STUN_SIDE], 5, NEAR_MM),
-      ...createBankSweeps(5, [HIGH_SIDE, DRAW_SIDE], 2, NEAR_MM),
-      ...createBankSweeps(3.5, [SIDE], 5, CLOSE_MM),
-      ...createBankSweeps(1.5, [PLAIN], 3, CLOSE_MM),
+      ...createBankSweeps(5, [PLAIN, STUN_SIDE], 5, NEAR_DISTANCE_MM),
+      ...createBankSweeps(5, [HIGH_SIDE, DRAW_SIDE], 2, NEAR_DISTANCE_MM),
+      ...createBankSweeps(3.5, [SIDE], 5, CLOSE_DISTANCE_MM),
+      ...createBankSweeps(1.5, [PLAIN], 3, CLOSE_DISTANCE_MM),
       ...createSweeps(4, [FOLLOW, SIDE, DRAW]),
       ...createSweeps(5, [
         FOLLOW,
@@ -138,7 +138,7 @@ const SWEEP_PASSES: Record<Game, Sweep[][]> = {
   ],
 };
 
-/** Over a near cushion or ball the cue reaches only high tips, which the passes hold few of. */
+/** Over a near cushion or ball the cue reaches only high tips, which are rare in SWEEP_PASSES. */
 const HIGH_TIP_SWEEPS: Record<Game, Sweep[]> = {
   '3cushion': [
     ...createBankSweeps(3, [FOLLOW, FOLLOW_SIDE], 4),
@@ -152,17 +152,17 @@ const HIGH_TIP_SWEEPS: Record<Game, Sweep[]> = {
   ],
 };
 
-const MAX_CRAMPED_DISTANCE_MM = {cushion: 60, ball: 130};
+const MAX_OBSTRUCTION_DISTANCE_MM = {cushion: 60, ball: 130};
 
 export function getSweepPasses(layout: TableLayout): Sweep[][] {
   const [first, second, ...others] = SWEEP_PASSES[layout.game];
-  const isCramped = findObstacles(layout).some(
+  const isObstructed = findObstacles(layout).some(
     ({ballId, distance}) =>
-      distance < MAX_CRAMPED_DISTANCE_MM[ballId ? 'ball' : 'cushion'],
+      distance < MAX_OBSTRUCTION_DISTANCE_MM[ballId ? 'ball' : 'cushion'],
   );
   return [
     first,
-    isCramped ? [...HIGH_TIP_SWEEPS[layout.game], ...second] : second,
+    isObstructed ? [...HIGH_TIP_SWEEPS[layout.game], ...second] : second,
     ...others,
   ];
 }

@@ -26,7 +26,7 @@ const {sqrt} = Math;
 /** The `missDistance` of a leg that leads away from the target or stops short of it. */
 export const NO_PASS = Infinity;
 
-/** The `firstBallIndex` of a trace that goes for its target without a carom. */
+/** The `firstBallIndex` of a trace that reaches its target without a carom. */
 export const NO_BALL = 0;
 
 /** What a trace is meant to hit. Indices are those of BALL_IDS. */
@@ -35,7 +35,7 @@ export interface TracePlan {
   /** Cushions before the first ball. */
   leadingCushionCount: number;
   targetIndex: number;
-  /** The cushion counts at which reaching the target is of use. */
+  /** The cushion counts at which reaching the target is relevant. */
   minCushionCount: number;
   maxCushionCount: number;
 }
@@ -133,7 +133,7 @@ function measureMiss(
 /**
  * Follows the cue ball alone, which costs a fraction of a full simulation. It rebounds from the
  * plan's first ball and passes through every other. Returns the legs after that first ball, or
- * null when it is missed. `onFirstHit` sees the cue ball just before the impact.
+ * null when it is missed. `onFirstHit` receives the cue ball just before the impact.
  */
 export function traceCueBall(
   context: SearchContext,

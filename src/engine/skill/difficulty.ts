@@ -49,8 +49,8 @@ const DIFFICULTY_PARAMETERS: Record<Game, DifficultyParameters> = {
 };
 
 /** Ratios of difficulty to handicap at which the bands end. */
-const SUITED_LIMIT = 1.2;
-const STRETCH_LIMIT = 1.6;
+const MAX_SUITED_RATIO = 1.2;
+const MAX_STRETCH_RATIO = 1.6;
 
 export const MISCUE_RISK_TIPS = 1.6;
 const RAISED_CUE_DEMAND = 1.5;
@@ -110,8 +110,8 @@ export function getDifficultyBand(
   difficulty: number,
   handicap: number,
 ): DifficultyBand {
-  if (difficulty <= SUITED_LIMIT * handicap) {
+  if (difficulty <= MAX_SUITED_RATIO * handicap) {
     return 'suited';
   }
-  return difficulty <= STRETCH_LIMIT * handicap ? 'stretch' : 'hard';
+  return difficulty <= MAX_STRETCH_RATIO * handicap ? 'stretch' : 'hard';
 }

@@ -8,7 +8,7 @@ import {
 } from './difficulty';
 import {MODEL_PARAMETERS} from './modelParameters';
 
-/** Where a relaxed cue action lands: above the centre, and with side when going round the table. */
+/** The tip position with no effort cost: above the centre, and with side from three cushions on. */
 const NATURAL_HEIGHT_TIPS = 0.75;
 const NATURAL_THREE_CUSHION_SIDE_TIPS = 1;
 

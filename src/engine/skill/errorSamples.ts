@@ -28,8 +28,8 @@ function getRadicalInverse(index: number, base: number): number {
   const multiplier = Math.round(0.38 * base);
   let value = 0;
   let weight = 1 / base;
-  for (let rest = index; rest > 0; rest = (rest / base) | 0) {
-    value += weight * (((rest % base) * multiplier) % base);
+  for (let quotient = index; quotient > 0; quotient = (quotient / base) | 0) {
+    value += weight * (((quotient % base) * multiplier) % base);
     weight /= base;
   }
   return value;
@@ -42,34 +42,36 @@ function getNormalQuantile(probability: number): number {
 
 /** `drawNormal` returns one standard normal value at each call, the most influential first. */
 export function createErrorSample(
-  nominal: TableProfile,
+  nominalProfile: TableProfile,
   drawNormal: () => number,
 ): ErrorSample {
   const {tableDeviations, calibratedDeviationFactor} = MODEL_PARAMETERS;
-  const deviationFactor = nominal.isCalibrated ? calibratedDeviationFactor : 1;
+  const deviationFactor = nominalProfile.isCalibrated
+    ? calibratedDeviationFactor
+    : 1;
   const aim = drawNormal();
   const tipX = drawNormal();
   const tipY = drawNormal();
   const speed = drawNormal();
-  const profile = {...nominal};
+  const profile = {...nominalProfile};
   for (const name of Object.keys(
     tableDeviations,
   ) as (keyof typeof tableDeviations)[]) {
     profile[name] *= 1 + deviationFactor * tableDeviations[name] * drawNormal();
   }
   profile.fastRollingDeceleration *=
-    profile.rollingDeceleration / nominal.rollingDeceleration;
+    profile.rollingDeceleration / nominalProfile.rollingDeceleration;
   return {aim, speed, tipX, tipY, profile};
 }
 
 function createHaltonSamples(
-  nominal: TableProfile,
+  nominalProfile: TableProfile,
   firstIndex: number,
   sampleCount: number,
 ): ErrorSample[] {
   return Array.from({length: sampleCount}, (_, offset) => {
     let dimension = 0;
-    return createErrorSample(nominal, () =>
+    return createErrorSample(nominalProfile, () =>
       getNormalQuantile(
         getRadicalInverse(firstIndex + offset, HALTON_BASES[dimension++]),
       ),
@@ -80,14 +82,24 @@ function createHaltonSamples(
 let cache: {profileJson: string; sampleSets: ErrorSampleSets} | undefined;
 
 /** Fixed low-discrepancy samples. Every prefix of a set is evenly spread too. */
-export function getErrorSampleSets(nominal: TableProfile): ErrorSampleSets {
-  const profileJson = JSON.stringify(nominal);
+export function getErrorSampleSets(
+  nominalProfile: TableProfile,
+): ErrorSampleSets {
+  const profileJson = JSON.stringify(nominalProfile);
   if (cache?.profileJson !== profileJson) {
     cache = {
       profileJson,
       sampleSets: {
-        selection: createHaltonSamples(nominal, 720, SELECTION_SAMPLE_COUNT),
-        estimation: createHaltonSamples(nominal, 256, ESTIMATION_SAMPLE_COUNT),
+        selection: createHaltonSamples(
+          nominalProfile,
+          720,
+          SELECTION_SAMPLE_COUNT,
+        ),
+        estimation: createHaltonSamples(
+          nominalProfile,
+          256,
+          ESTIMATION_SAMPLE_COUNT,
+        ),
       },
     };
   }

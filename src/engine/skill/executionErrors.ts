@@ -37,7 +37,7 @@ const MAX_TIP_ERROR_BALL_RADII = 0.15;
 
 export type RouteClass = keyof typeof MODEL_PARAMETERS.routeErrorFactors;
 
-/** Players know the outside, side and bias angles and the short 4-Ball caroms better. */
+/** These are practised less than the outside, side and bias angles and the short 4-Ball caroms. */
 const UNFAMILIAR_PATTERNS: ShotPattern[] = [
   'insideAngle',
   'doubleRail',
@@ -90,7 +90,7 @@ export function getExecutionErrors(
 ): ExecutionErrors {
   const scale =
     errorScale * (isCueRaised ? MODEL_PARAMETERS.raisedCueErrorFactor : 1);
-  const sightingError =
+  const aimErrorDegrees =
     aimDistance === null
       ? CUSHION_FIRST_AIM_ERROR_DEGREES
       : Math.hypot(
@@ -106,7 +106,7 @@ export function getExecutionErrors(
     MIN_SPEED_ERROR_METERS_PER_SECOND / speed,
   );
   return {
-    aimDegrees: scale * sightingError * cueActionFactor,
+    aimDegrees: scale * aimErrorDegrees * cueActionFactor,
     speedRatio: Math.min(MAX_SPEED_ERROR_RATIO, scale * speedRatio),
     tipOffset: Math.min(MAX_TIP_ERROR_BALL_RADII, scale * TIP_ERROR_BALL_RADII),
   };

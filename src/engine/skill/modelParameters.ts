@@ -6,7 +6,7 @@ export const MODEL_PARAMETERS = {
   errorScaleExponent: 0.76,
   /** The errors of a 4-Ball player, relative to those of a 3-Cushion player with the same average. */
   fourBallErrorFactor: 2.49,
-  /** Further factors on the errors, for routes that players know less well. */
+  /** Further factors on the errors, for the less practised route classes. */
   routeErrorFactors: {unfamiliar: 1.3, bank: 1.92},
 
   /** Relative standard deviations of a table's constants about its profile's. */

@@ -36,7 +36,7 @@ export function mirrorLayout(
   };
 }
 
-/** The one image that a layout and its three mirror images share, and the mirror that gives it. */
+/** The one image that a layout and its three mirror images share, and the mirror that produces it. */
 export function getCanonicalImage(layout: TableLayout): {
   layout: TableLayout;
   mirror: Mirror;

@@ -99,17 +99,17 @@ test('the marked values are exactly those whose outcome is a point', () => {
     ...GAMES.flatMap(game => generateLayouts(game, 6, 9)),
   ].map(layout => {
     const layoutProfile = createTableProfile(layout);
-    const marked = filterScoringInstructions(
+    const markedInstructions = filterScoringInstructions(
       layout,
       layoutProfile,
       instructions,
     );
-    expect(marked).toEqual(
+    expect(markedInstructions).toEqual(
       instructions.filter(instruction =>
         isScoring(describeInstruction(layout, layoutProfile, instruction)),
       ),
     );
-    return marked.length;
+    return markedInstructions.length;
   });
   expect(markCounts.filter(Boolean).length).toBeGreaterThan(6);
 });

@@ -38,7 +38,7 @@ test('60 pinned dates keep their layouts', () => {
 });
 
 test.each(['a', 'b', 'c', 'd'])(
-  'the pinned layouts survive a 5%% change of every physics constant (seed %s)',
+  'the pinned layouts are unchanged by a 5%% change of every physics constant (seed %s)',
   seed => {
     const layouts = createLayoutVariants(generateDailyPoints(PINNED_DATES[0]));
     const originalIndices = layouts.map(fixedShots.findScoringShotIndex);
@@ -51,7 +51,7 @@ test.each(['a', 'b', 'c', 'd'])(
   },
 );
 
-test('a layout that does not score in one game and size is re-rolled', () => {
+test('a layout that does not score in one game and size is drawn again', () => {
   const [date] = PINNED_DATES;
   const rejectedLayout = createLayoutVariants(generateDailyPoints(date)).at(-1);
   jest

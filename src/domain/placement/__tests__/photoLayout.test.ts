@@ -29,7 +29,7 @@ test.each([
   });
 });
 
-test('gives each red of 4-Ball its own id', () => {
+test('assigns each red of 4-Ball its own id', () => {
   const {balls} = createPhotoLayout({...layout, game: '4ball'}, [
     red,
     white,
@@ -53,6 +53,6 @@ test.each([
   ['a missing ball', [white, yellow]],
   ['a surplus ball', [white, yellow, red, secondRed]],
   ['a wrong color', [white, red, secondRed]],
-])('gives no layout for %s', (_, balls) => {
+])('returns null for %s', (_, balls) => {
   expect(createPhotoLayout(layout, balls)).toBeNull();
 });

@@ -125,11 +125,13 @@ test('separateBalls resolves four overlapping balls in a corner', () => {
 });
 
 test('swapCueBall changes the cue ball and preserves the position of each colour', () => {
-  const swapped = swapCueBall(layout);
+  const swappedLayout = swapCueBall(layout);
   const getPositionsByColor = ({balls, cueColor}: PlayerLayout) =>
     Object.fromEntries(
       balls.map(({id, x, y}) => [getBallColor(id, cueColor), [x, y]]),
     );
-  expect(swapped.cueColor).toBe('yellow');
-  expect(getPositionsByColor(swapped)).toEqual(getPositionsByColor(layout));
+  expect(swappedLayout.cueColor).toBe('yellow');
+  expect(getPositionsByColor(swappedLayout)).toEqual(
+    getPositionsByColor(layout),
+  );
 });

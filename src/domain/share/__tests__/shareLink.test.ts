@@ -21,7 +21,7 @@ import {extractShareCode, getAppLink, getPageLink} from '../shareLink';
 
 fc.configureGlobal({seed: 7, numRuns: 500});
 
-const DAMAGED = {error: 'damaged'};
+const DAMAGED_RESULT = {error: 'damaged'};
 const DIGITS = '0123456789abcdefghijklmnopqrstuvwxyz';
 const OPENING_PAYLOAD = '140jq0eo1n60jq0jq0jq';
 
@@ -81,20 +81,25 @@ test('a link keeps the layout, the shot, the rank and the picture', () => {
     fc.property(contents, content => {
       const {layout, language, shot, contentHash} = content;
       const code = encodeShareCode(content);
-      const decoded = decodeShareCode(code);
+      const decodedShare = decodeShareCode(code);
 
       expect(code).toMatch(/^[0-9a-z]{34,85}$/);
-      expect(decoded.layout).toEqual({...layout, balls: expect.any(Array)});
+      expect(decodedShare.layout).toEqual({
+        ...layout,
+        balls: expect.any(Array),
+      });
       layout.balls.forEach(ball => {
-        const decodedBall = decoded.layout.balls.find(({id}) => id === ball.id);
+        const decodedBall = decodedShare.layout.balls.find(
+          ({id}) => id === ball.id,
+        );
         expect(getDistance(ball, decodedBall)).toBeLessThan(0.05);
       });
-      validateLayout(decoded.layout);
-      expect(decoded.contentHash).toBe(contentHash);
-      expect(decoded.layoutHash).toBe(getLayoutHash(layout));
-      expect(decoded.layoutHash).toMatch(/^[0-9a-f]{16,64}$/);
-      expect(decoded).toMatchObject({language, ...(shot && {shot})});
-      expect([decoded.shot?.rank, decoded.shot?.isSafety]).toEqual([
+      validateLayout(decodedShare.layout);
+      expect(decodedShare.contentHash).toBe(contentHash);
+      expect(decodedShare.layoutHash).toBe(getLayoutHash(layout));
+      expect(decodedShare.layoutHash).toMatch(/^[0-9a-f]{16,64}$/);
+      expect(decodedShare).toMatchObject({language, ...(shot && {shot})});
+      expect([decodedShare.shot?.rank, decodedShare.shot?.isSafety]).toEqual([
         shot?.rank,
         shot?.isSafety,
       ]);
@@ -275,7 +280,7 @@ test('every truncation of a link is rejected', () => {
   fc.assert(
     fc.property(codes.map(getAppLink), link => {
       for (let length = 0; length < link.length; length++) {
-        expect(decodeLink(link.slice(0, length))).toEqual(DAMAGED);
+        expect(decodeLink(link.slice(0, length))).toEqual(DAMAGED_RESULT);
       }
     }),
     {numRuns: 50},
@@ -291,24 +296,24 @@ test('a changed, removed or added character is rejected', () => {
     fc.property(codes, fc.nat(), replacements, (code, offset, replacement) => {
       const alteredCode = replaceCharacter(code, offset, replacement);
       fc.pre(alteredCode !== code);
-      expect(decodeShareCode(alteredCode)).toEqual(DAMAGED);
+      expect(decodeShareCode(alteredCode)).toEqual(DAMAGED_RESULT);
     }),
     {numRuns: 3000},
   );
 });
 
-test('a forged code with a correct checksum is rejected or decodes to a valid layout', () => {
+test('an altered code with a correct checksum is rejected or decodes to a valid layout', () => {
   fc.assert(
     fc.property(
       codes,
       fc.nat(),
       fc.constantFrom(...DIGITS),
       (code, offset, digit) => {
-        const decoded = decodeShareCode(
+        const decodedShare = decodeShareCode(
           appendChecksum(replaceCharacter(code.slice(0, -6), offset, digit)),
         );
         expect(
-          () => decoded.error ?? validateLayout(decoded.layout),
+          () => decodedShare.error ?? validateLayout(decodedShare.layout),
         ).not.toThrow();
       },
     ),
@@ -324,7 +329,7 @@ test.each([
   ['an unknown section', `${OPENING_PAYLOAD}x1`],
   ['10,000 characters', '1'.repeat(10_000)],
 ])('a code with %s is rejected', (_, payload) => {
-  expect(decodeShareCode(appendChecksum(payload))).toEqual(DAMAGED);
+  expect(decodeShareCode(appendChecksum(payload))).toEqual(DAMAGED_RESULT);
 });
 
 test('a later version is reported as newerVersion', () => {

@@ -56,14 +56,14 @@ describe.each(GAMES)('%s', game => {
   });
 });
 
-test('refining further rows improves their instructions and gives them the full estimate', () => {
+test('refining further rows improves their instructions and computes their full estimate', () => {
   const gains = generateRequests(3, 16).flatMap(request => {
     const analysis = createAnalysis(request);
-    const roughPaths = completeAnalysis(analysis)
+    const unrefinedPaths = completeAnalysis(analysis)
       .paths.slice(5, 10)
       .filter(path => !path.isRefined);
     const findRoutes = paths =>
-      roughPaths.map(({routeKey}) =>
+      unrefinedPaths.map(({routeKey}) =>
         paths.find(path => path.routeKey === routeKey),
       );
     analysis.refinePaths(findRoutes);
@@ -74,19 +74,19 @@ test('refining further rows improves their instructions and gives them the full 
         isRefined: true,
         rating: rateShot(request, path),
       });
-      return getTrueScore(path) - getTrueScore(roughPaths[index]);
+      return getTrueScore(path) - getTrueScore(unrefinedPaths[index]);
     });
   });
   expect(mean(gains)).toBeGreaterThan(0);
 });
 
-test('the textbook double rail leads', () => {
-  const [best] = findPaths('large', '1900,1050 2200,1365 2180,1295', 20);
-  expect(getTargets(best).slice(0, 3)).toEqual(['top', 'right', 'top']);
-  expect(getShownRisks(best.rating)).toEqual([]);
+test('the textbook double rail has rank 1', () => {
+  const [bestPath] = findPaths('large', '1900,1050 2200,1365 2180,1295', 20);
+  expect(getTargets(bestPath).slice(0, 3)).toEqual(['top', 'right', 'top']);
+  expect(getShownRisks(bestPath.rating)).toEqual([]);
 });
 
-test('the best success does not fall as the handicap rises', () => {
+test('the best success does not decrease as the handicap increases', () => {
   const [lower, higher] = [17, 20].map(
     handicap =>
       findPaths('large', '2754,226 2712,1272 2679,232', handicap)[0].rating
@@ -95,7 +95,7 @@ test('the best success does not fall as the handicap rises', () => {
   expect(higher).toBeGreaterThan(lower);
 });
 
-test('banks on one line are one row', () => {
+test('banks on one line are variants of one path', () => {
   const rowRanks = findPaths('large', '178,78 2130,78 2077,142', 20)
     .filter(path =>
       /^(bottom,left|left,bottom),top,right/.test(getTargets(path).join()),
@@ -123,12 +123,16 @@ test('a soft shot keeps gathered balls together', () => {
 });
 
 test('reds that touch are played directly', () => {
-  const [best] = findPaths('large', '600,700 800,740 2000,300 800,674.5', 200);
-  expect(best.cushions).toEqual([]);
-  expect(best.rating.successEst).toBeGreaterThan(0.85);
+  const [bestPath] = findPaths(
+    'large',
+    '600,700 800,740 2000,300 800,674.5',
+    200,
+  );
+  expect(bestPath.cushions).toEqual([]);
+  expect(bestPath.rating.successEst).toBeGreaterThan(0.85);
 });
 
-test('a calibrated table gives higher estimates', () => {
+test('estimates are higher on a calibrated table', () => {
   const request = createRequest('large', '900,400 2000,900 500,1100', 40);
   const paths = analyzeLayout(request).paths.slice(0, 5);
   const calibratedRequest = {
@@ -145,7 +149,7 @@ test('a calibrated table gives higher estimates', () => {
   ).toBeGreaterThan(0);
 });
 
-test('"gathers" is said only of paths that leave the reds with the cue ball', () => {
+test('gathersReds is true only for paths that leave the reds with the cue ball', () => {
   const paths = findPaths('small', '1138,129 1224,49 2142,918 1242,125', 250);
   const getSpread = ({finalBalls: [cueBall, firstRed, , secondRed]}) =>
     Math.max(getDistance(cueBall, firstRed), getDistance(cueBall, secondRed));

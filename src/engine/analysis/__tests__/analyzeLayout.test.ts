@@ -75,20 +75,20 @@ describe.each(generateRequests(5, 4))('generated layout %#', request => {
 
 describe.each(TABLE_SIZES)('the opening on the %s table', tableSize => {
   test.each([10, 15, 20, 40])(
-    'leads with the textbook shot at handicap %d',
+    'ranks the textbook shot first at handicap %d',
     handicap => {
-      const [best] = analyzeOpening('3cushion', tableSize, handicap).paths;
-      expect(getTargets(best)).toEqual([
+      const [bestPath] = analyzeOpening('3cushion', tableSize, handicap).paths;
+      expect(getTargets(bestPath)).toEqual([
         'obj1',
         'top',
         'right',
         'bottom',
         'obj2',
       ]);
-      expect(best.side).toBe('left');
-      expect(Math.abs(best.thickness - 0.5)).toBeLessThan(0.15);
-      expect(best.tipX).toBeGreaterThan(0);
-      expect(best.tipY).toBeGreaterThan(0);
+      expect(bestPath.side).toBe('left');
+      expect(Math.abs(bestPath.thickness - 0.5)).toBeLessThan(0.15);
+      expect(bestPath.tipX).toBeGreaterThan(0);
+      expect(bestPath.tipY).toBeGreaterThan(0);
     },
   );
 
@@ -100,28 +100,28 @@ describe.each(TABLE_SIZES)('the opening on the %s table', tableSize => {
   });
 });
 
-test('a natural 4-Ball carom leads, played softly and without side spin', () => {
+test('a natural 4-Ball carom has rank 1, played softly and without side spin', () => {
   const request = createRequest('small', '600,600 1100,600 300,150 1350,800');
-  const [best] = analyzeLayout(request).paths;
-  expect(getTargets(best)).toEqual(['obj1', 'red2']);
-  expect(best).toMatchObject({tipX: 0, rating: {difficultyBand: 'suited'}});
-  expect(best.speed).toBeLessThanOrEqual(2);
+  const [bestPath] = analyzeLayout(request).paths;
+  expect(getTargets(bestPath)).toEqual(['obj1', 'red2']);
+  expect(bestPath).toMatchObject({tipX: 0, rating: {difficultyBand: 'suited'}});
+  expect(bestPath.speed).toBeLessThanOrEqual(2);
 });
 
 test('a draw on the route of the natural carom is marked as its variant', () => {
   const request = createRequest('small', '800,600 1100,600 300,150 1300,800');
-  const [best, ...others] = analyzeLayout(request).paths;
+  const [bestPath, ...others] = analyzeLayout(request).paths;
   const draw = others.find(
     path =>
       path.stroke === 'draw' &&
       path.cushions.length === 0 &&
       path.firstBallId === 'obj1',
   );
-  expect(best.variantOfRank).toBeUndefined();
+  expect(bestPath.variantOfRank).toBeUndefined();
   expect(draw.variantOfRank).toBe(1);
 });
 
-test('a stronger player gets another order and higher estimates', () => {
+test('a higher handicap changes the order and raises the estimates', () => {
   const request = createRequest('large', '900,400 2000,900 500,1100');
   const [beginner, expert] = [10, 40].map(handicap =>
     analyzeLayout({...request, handicap}).paths.slice(0, 5),
@@ -135,7 +135,7 @@ test('a stronger player gets another order and higher estimates', () => {
 });
 
 describe('a safety', () => {
-  test('is not offered beside a likely path', () => {
+  test('is absent when a likely path exists', () => {
     expect(analyzeOpening('3cushion', 'medium', 20).safety).toBeUndefined();
   });
 
@@ -188,8 +188,8 @@ describe('a seed shot', () => {
 });
 
 test('an invalid request throws with its cause', () => {
-  const overlapping = createRequest('large', '500,500 510,500 900,900');
-  expect(() => analyzeLayout(overlapping)).toThrow(/obj1/);
+  const overlappingRequest = createRequest('large', '500,500 510,500 900,900');
+  expect(() => analyzeLayout(overlappingRequest)).toThrow(/obj1/);
   expect(() => analyzeOpening('3cushion', 'large', NaN)).toThrow(
     'handicap is NaN',
   );

@@ -117,7 +117,7 @@ describe.each(SETUPS)('$game on $tableSize', setup => {
   });
 });
 
-test('unmoved markers give the standard table', () => {
+test('unmoved markers fit the standard table', () => {
   const {factors} = fitTable(SETUP, getMarkers(SETUP));
   expect(Object.values(factors)).toEqual([1, 1, 1, 1]);
   expect(
@@ -139,7 +139,7 @@ test('accepts markers that are each 60 mm off', () => {
 });
 
 test.each([0, 1, 2, 3])(
-  'names shot %i when no table gives its markers',
+  'rejects shot %i when no table fits its markers',
   shotIndex => {
     const markers = getMarkers(SETUP, WORN_FACTORS);
     markers[shotIndex][0] = movePoint(

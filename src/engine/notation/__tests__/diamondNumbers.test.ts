@@ -10,15 +10,15 @@ import {getDiamondNumbers, getDiamondPoints} from '../diamondNumbers';
 import {ARRIVAL_SCALE, FIRST_RAIL_SCALE, readScale} from '../diamondScales';
 import {createShot} from '../cueAction';
 
-const DIAMOND = LENGTH / 8;
+const DIAMOND_SPACING_MM = LENGTH / 8;
 
 const getLongRailStart = diamonds => [
-  diamonds * DIAMOND,
+  diamonds * DIAMOND_SPACING_MM,
   WIDTH + DIAMOND_OFFSET_MM,
 ];
 const getShortRailStart = diamonds => [
   LENGTH + DIAMOND_OFFSET_MM,
-  WIDTH - diamonds * DIAMOND,
+  WIDTH - diamonds * DIAMOND_SPACING_MM,
 ];
 
 /** For a bank off bottom, left and top. */
@@ -35,12 +35,15 @@ const START_POINTS = {
 
 /** Banks with running spin along the line from `start` to `firstRail`, which is at most 50. */
 function playLine(start, firstRail, {mirrorX = false, mirrorY = false} = {}) {
-  const orient = ([x, y]) => [
+  const orientPoint = ([x, y]) => [
     mirrorX ? LENGTH - x : x,
     mirrorY ? WIDTH - y : y,
   ];
-  const [startX, startY] = orient(START_POINTS[start]);
-  const [aimX, aimY] = orient([(firstRail / 10) * DIAMOND, -DIAMOND_OFFSET_MM]);
+  const [startX, startY] = orientPoint(START_POINTS[start]);
+  const [aimX, aimY] = orientPoint([
+    (firstRail / 10) * DIAMOND_SPACING_MM,
+    -DIAMOND_OFFSET_MM,
+  ]);
   const layout = createLayout([
     startX + 0.15 * (aimX - startX),
     startY + 0.15 * (aimY - startY),
@@ -53,7 +56,7 @@ function playLine(start, firstRail, {mirrorX = false, mirrorY = false} = {}) {
       speed: 2.5,
     },
   );
-  return {layout, orient, simulation: simulateStandardShot(layout, shot)};
+  return {layout, orientPoint, simulation: simulateStandardShot(layout, shot)};
 }
 
 /** Start, first rail, and the fourth cushion in diamonds from the corner: long positive, short negative. */
@@ -78,7 +81,7 @@ describe.each([
   test.each(REFERENCE_LINES)(
     '%d − %d arrives within 3 points and half a diamond',
     (start, firstRail, expectedFourth) => {
-      const {layout, simulation, orient} = playLine(
+      const {layout, simulation, orientPoint} = playLine(
         start,
         firstRail,
         orientation,
@@ -88,14 +91,15 @@ describe.each([
       );
 
       const [, , third, fourth] = simulation.contacts;
-      const arrival = (10 * orient([third.x, third.y])[0]) / DIAMOND;
+      const arrival =
+        (10 * orientPoint([third.x, third.y])[0]) / DIAMOND_SPACING_MM;
       expect(Math.abs(arrival - (start - firstRail))).toBeLessThan(3);
-      const [x, y] = orient([fourth.x, fourth.y]);
+      const [x, y] = orientPoint([fourth.x, fourth.y]);
       const cornerDistance =
         getCushionKind(fourth.target) === 'long' ? LENGTH - x : -y;
-      expect(Math.abs(cornerDistance / DIAMOND - expectedFourth)).toBeLessThan(
-        0.5,
-      );
+      expect(
+        Math.abs(cornerDistance / DIAMOND_SPACING_MM - expectedFourth),
+      ).toBeLessThan(0.5);
 
       expect(getDiamondNumbers(layout, simulation)).toEqual({
         start,
@@ -107,14 +111,16 @@ describe.each([
   );
 
   test('the numbers are read on the rows of diamonds', () => {
-    const {layout, simulation, orient} = playLine(50, 30, orientation);
+    const {layout, simulation, orientPoint} = playLine(50, 30, orientation);
     const {firstRail, arrival} = getDiamondPoints(layout, simulation);
-    expect(orient([firstRail.x, firstRail.y])).toEqual([
-      expect.closeTo(3 * DIAMOND),
+    expect(orientPoint([firstRail.x, firstRail.y])).toEqual([
+      expect.closeTo(3 * DIAMOND_SPACING_MM),
       expect.closeTo(-DIAMOND_OFFSET_MM),
     ]);
     expect(arrival.x).toBe(simulation.contacts[2].x);
-    expect(orient([arrival.x, arrival.y])[1]).toBe(WIDTH + DIAMOND_OFFSET_MM);
+    expect(orientPoint([arrival.x, arrival.y])[1]).toBe(
+      WIDTH + DIAMOND_OFFSET_MM,
+    );
   });
 });
 
@@ -161,7 +167,7 @@ test('a position off either end of a scale is extrapolated', () => {
 
 describe('there are no numbers', () => {
   const {layout, simulation} = playLine(50, 30);
-  const [first, ...later] = simulation.contacts;
+  const [first, ...laterContacts] = simulation.contacts;
 
   test('in 4-Ball', () => {
     expect(
@@ -172,10 +178,10 @@ describe('there are no numbers', () => {
   test.each([
     [
       'with a ball between the cushions',
-      [first, {...first, target: 'obj1'}, ...later],
+      [first, {...first, target: 'obj1'}, ...laterContacts],
     ],
-    ['with a short cushion first', later],
-    ['with fewer than three cushions', [first, later[0]]],
+    ['with a short cushion first', laterContacts],
+    ['with fewer than three cushions', [first, laterContacts[0]]],
   ])('%s', (_name, contacts) => {
     expect(
       getDiamondNumbers(layout, {...simulation, contacts}),

@@ -19,12 +19,14 @@ function playShot(positions, aimFields, speed, tipX = 0, tipY = 0) {
   });
 }
 
-const OPENING = getStartingBalls('3cushion', 'large').map(({x, y}) => [x, y]);
+const OPENING_POSITIONS = getStartingBalls('3cushion', 'large').map(
+  ({x, y}) => [x, y],
+);
 
 /** Hits the red, then the top, right, bottom and left cushions. */
 function playAroundTable(secondBall, speed = 4) {
   return playShot(
-    [OPENING[0], OPENING[1], secondBall],
+    [OPENING_POSITIONS[0], OPENING_POSITIONS[1], secondBall],
     ['obj1', 13],
     speed,
     1,
@@ -49,7 +51,7 @@ test.each([
   ['long', 160],
   ['short', -160],
 ])(
-  'a ball that leaves the third cushion too %s is named so, with its gap',
+  'a ball that leaves the third cushion too %s has that outcome, with its miss distance',
   (kind, distance) => {
     const {outcome} = playAroundTable(getPointBesideLine(3, 0.6, distance));
     expect(outcome.kind).toBe(kind);
@@ -70,7 +72,7 @@ test.each([
   },
 );
 
-const FOUR_BALL = [
+const FOUR_BALL_POSITIONS = [
   [500, 700],
   [1000, 700],
   [2600, 200],
@@ -83,7 +85,14 @@ test.each([
   ['tooSlow', () => playAroundTable([300, 1000], 1.5)],
   [
     'tooSlow',
-    () => playShot(FOUR_BALL.with(3, [2200, 1300]), ['obj1', 18], 0.5, 0, 1),
+    () =>
+      playShot(
+        FOUR_BALL_POSITIONS.with(3, [2200, 1300]),
+        ['obj1', 18],
+        0.5,
+        0,
+        1,
+      ),
   ],
   [
     'kiss',
@@ -100,10 +109,10 @@ test.each([
         1,
       ),
   ],
-  ['wide', () => playShot(FOUR_BALL, ['obj1', 12], 2, 0, 1)],
-  ['noBallHit', () => playShot(FOUR_BALL, ['left', 5], 0.5)],
-  ['opponentBallFoul', () => playShot(FOUR_BALL, ['obj2', 0], 2)],
-  ['openingFoul', () => playShot(OPENING, ['bottom', 40], 3)],
+  ['wide', () => playShot(FOUR_BALL_POSITIONS, ['obj1', 12], 2, 0, 1)],
+  ['noBallHit', () => playShot(FOUR_BALL_POSITIONS, ['left', 5], 0.5)],
+  ['opponentBallFoul', () => playShot(FOUR_BALL_POSITIONS, ['obj2', 0], 2)],
+  ['openingFoul', () => playShot(OPENING_POSITIONS, ['bottom', 40], 3)],
   [
     'touchingFoul',
     () =>
@@ -151,7 +160,7 @@ test.each([
 
 test("a first red that runs into the opponent's ball is not a kiss", () => {
   const {outcome, finalBalls} = playShot(
-    FOUR_BALL.with(2, [1260, 560]),
+    FOUR_BALL_POSITIONS.with(2, [1260, 560]),
     ['obj1', 12],
     1,
     0,

@@ -1,7 +1,7 @@
 import {getRoute} from '../route';
 import {getRouteName} from '../routeName';
 
-function nameRoute(targets, hit = {}) {
+function getNameOfTargets(targets, hit = {}) {
   return getRouteName(
     targets.includes('red2') ? '4ball' : '3cushion',
     getRoute(targets.split(' ')),
@@ -55,7 +55,7 @@ test.each([
   ['red2 top right obj1', {}, 'twoCushions', 'other'],
   ['top obj1 red2', {}, 'oneRailBank', 'bank'],
 ])('%s with %j is %s of type %s', (targets, hit, shotPattern, type) => {
-  expect(nameRoute(targets, hit)).toEqual({
+  expect(getNameOfTargets(targets, hit)).toEqual({
     shotPattern,
     type,
     isTwiceAround: false,
@@ -63,7 +63,7 @@ test.each([
 });
 
 test('five cushions keep the main name and go twice around', () => {
-  expect(nameRoute('obj1 top right bottom left top obj2')).toEqual({
+  expect(getNameOfTargets('obj1 top right bottom left top obj2')).toEqual({
     shotPattern: 'outsideAngle',
     type: 'around',
     isTwiceAround: true,

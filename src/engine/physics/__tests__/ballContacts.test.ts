@@ -93,7 +93,7 @@ describe.each([
 });
 
 describe('a rolling ball catches a slower one ahead of it', () => {
-  function findCatchTime(rearSpeed, frontSpeed) {
+  function findContactTime(rearSpeed, frontSpeed) {
     const balls = [
       [500, rearSpeed],
       [800, frontSpeed],
@@ -103,21 +103,21 @@ describe('a rolling ball catches a slower one ahead of it', () => {
       startSegment(ball, PROFILE);
       return ball;
     });
-    let catchTime;
+    let contactTime;
     runEventLoop(balls, PROFILE, {
       onBallContact({startTime}) {
-        catchTime = startTime;
+        contactTime = startTime;
         return true;
       },
       onCushionContact: () => true,
       onRest: () => false,
       maxEventCount: 100,
     });
-    return catchTime;
+    return contactTime;
   }
 
   test('near 0.48 s at 1 and 0.5 m/s', () => {
-    expect(findCatchTime(1, 0.5)).toBeCloseTo(0.48, 2);
+    expect(findContactTime(1, 0.5)).toBeCloseTo(0.48, 2);
   });
 
   test('at constant closing speed when both decelerate equally', () => {
@@ -126,14 +126,14 @@ describe('a rolling ball catches a slower one ahead of it', () => {
       (frontSpeed, closingSpeed) => {
         const expectedTime = (300 - DIAMETER) / (1000 * closingSpeed);
         expect(
-          findCatchTime(frontSpeed + closingSpeed, frontSpeed),
+          findContactTime(frontSpeed + closingSpeed, frontSpeed),
         ).toBeCloseTo(expectedTime, 6);
       },
     );
   });
 
   test('never at equal speeds', () => {
-    expect(findCatchTime(1, 1)).toBeUndefined();
+    expect(findContactTime(1, 1)).toBeUndefined();
   });
 });
 

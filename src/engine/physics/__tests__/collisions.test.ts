@@ -126,7 +126,7 @@ describe('two balls', () => {
     });
   });
 
-  test('right spin throws the object ball left and gives it left spin', () => {
+  test('right spin throws the object ball left and transfers left spin to it', () => {
     const [, objectBall] = hitBall({speed: 1000, spins: [0, 0, 1000]});
     expect(objectBall.velocityY).toBeGreaterThan(0);
     expect(objectBall.spinZ).toBeLessThan(0);

@@ -82,7 +82,7 @@ describe.each([
     );
   }
 
-  test('any shot gives the mirrored result', () => {
+  test('any shot produces the mirrored result', () => {
     assertProperty([arbitraryLayout, arbitraryShot()], expectMirroredResult);
   });
 
@@ -90,7 +90,7 @@ describe.each([
     ['two cushions', createLayout([500, 500]), 225],
     ['two balls', createLayout([500, 710], [1000, 679.25], [1000, 740.75]), 0],
   ])(
-    'a simultaneous contact with %s gives the mirrored result',
+    'a simultaneous contact with %s produces the mirrored result',
     (_name, layout, direction) => {
       assertProperty(
         [fc.constant(layout), arbitraryShot(fc.constant(direction))],

@@ -77,18 +77,20 @@ test('a path with nearly the line of a better one follows the distinct paths', (
   ).toBe('a, c, b 1');
 });
 
-test('a slightly better path that adds a cushion at the end folds under the plain one', () => {
-  const longer = createEntry('b', {successEst: 0.51}, 1000);
-  longer.shot.contacts = ['a', 'top', 'red2'].map(target => ({target}));
-  longer.line.push({x: 1000, y: 1500});
-  expect(describeRanking(createEntry('a', {}, 1000), longer)).toBe('a, b 1');
+test('a slightly better path that adds a cushion at the end is a variant of the plain one', () => {
+  const longerEntry = createEntry('b', {successEst: 0.51}, 1000);
+  longerEntry.shot.contacts = ['a', 'top', 'red2'].map(target => ({target}));
+  longerEntry.line.push({x: 1000, y: 1500});
+  expect(describeRanking(createEntry('a', {}, 1000), longerEntry)).toBe(
+    'a, b 1',
+  );
 });
 
 test.each([
   ['4ball', 50, 500],
   ['3cushion', 10, 40],
 ])(
-  'in %s the next shot counts for nothing at handicap %d, and counts at %d',
+  'in %s the next shot has no weight at handicap %d, and a positive weight at %d',
   (game, low, high) => {
     const getGain = handicap =>
       getScore(game, handicap, {...PLAIN_RATING, nextShotSuccess: 0.8}) /

@@ -77,7 +77,7 @@ test.each([
 );
 
 describe('a safety', () => {
-  test('beside a boxed cue ball is legal as often as it says, and leaves the distance that it says', () => {
+  test('for a boxed cue ball has the legalProbability and opponentDistanceMm of its replays', () => {
     const request = createRequest('small', '110,35 196,51 145,117 2234,1092');
     const {safety, isChanceLow} = analyzeLayout(request);
     const legalRate = mean(
@@ -97,7 +97,7 @@ describe('a safety', () => {
     expect(safety.opponentDistanceMm).toBe(Math.min(...distances));
   });
 
-  test('takes the hit that leaves the opponent furthest from the balls', () => {
+  test('selects the hit that leaves the opponent furthest from the balls', () => {
     const context = createPlayerContext(
       createRequest('large', '700,500 1200,700 300,1100'),
     );

@@ -25,7 +25,7 @@ function findCandidates(context, handicap) {
 }
 
 test('the early-stopping evaluator agrees with the rules on a full replay', () => {
-  const verdicts = REQUESTS.flatMap(({layout, profile}) => {
+  const results = REQUESTS.flatMap(({layout, profile}) => {
     const context = createSearchContext(layout, profile);
     return getDirectHits(context)
       .flatMap(hit => divideRange(hit, 60))
@@ -39,8 +39,8 @@ test('the early-stopping evaluator agrees with the rules on a full replay', () =
         };
       });
   });
-  expect(verdicts.filter(({expected}) => expected).length).toBeGreaterThan(50);
-  expect(verdicts.filter(({actual, expected}) => actual !== expected)).toEqual(
+  expect(results.filter(({expected}) => expected).length).toBeGreaterThan(50);
+  expect(results.filter(({actual, expected}) => actual !== expected)).toEqual(
     [],
   );
 });
@@ -77,7 +77,7 @@ test('the descent recovers routes whose windows hold no aim step', () => {
   expect(choices.filter(Boolean).length).toBeGreaterThan(choices.length / 4);
 });
 
-test('a cue ball on a cushion gets more sweeps with high tips', () => {
+test('a cue ball on a cushion has more sweeps with high tips', () => {
   const [freeCount, obstructedCount] = ['700,500', '700,31'].map(
     cueBall =>
       getSweepPasses(

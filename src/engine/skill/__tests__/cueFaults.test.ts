@@ -3,13 +3,13 @@ import {createLayout, RADIUS} from '../../physics/__tests__/physicsFixtures';
 import {findObstacles, getElevationDegrees} from '../cueClearance';
 import {findCueFault, needsRaisedCue} from '../cueFaults';
 
-const PLAIN = {tipX: 0, tipY: 1, speed: 2};
+const PLAIN_CUE_ACTION = {tipX: 0, tipY: 1, speed: 2};
 
-function judgeShot(layout, directionDegrees, cueAction) {
+function classifyShot(layout, directionDegrees, cueAction) {
   const parameters = [
     layout,
     findObstacles(layout),
-    createShot(directionDegrees, {...PLAIN, ...cueAction}),
+    createShot(directionDegrees, {...PLAIN_CUE_ACTION, ...cueAction}),
   ];
   return (
     findCueFault(...parameters) ??
@@ -23,7 +23,7 @@ test('the cue clears a 37 mm cushion by its 6 mm radius', () => {
     (getElevationDegrees(
       layout,
       findObstacles(layout),
-      createShot(90, {...PLAIN, tipY: 0}),
+      createShot(90, {...PLAIN_CUE_ACTION, tipY: 0}),
     ) *
       Math.PI) /
     180;
@@ -44,7 +44,7 @@ test.each([
   '%d mm from a cushion, aimed at %d° with %j, the cue is %s',
   (gap, direction, cueAction, expected) => {
     expect(
-      judgeShot(createLayout([1000, RADIUS + gap]), direction, cueAction),
+      classifyShot(createLayout([1000, RADIUS + gap]), direction, cueAction),
     ).toBe(expected);
   },
 );
@@ -58,7 +58,7 @@ test.each([
   'with a ball %d mm behind and %j, the cue is %s',
   (gap, cueAction, expected) => {
     expect(
-      judgeShot(
+      classifyShot(
         createLayout([1000, 700], [1000 - 2 * RADIUS - gap, 700]),
         0,
         cueAction,
@@ -80,12 +80,12 @@ test.each([
     const getDirection = sine => (180 * Math.asin(sine)) / Math.PI;
     const distance = 2 * RADIUS + gap;
     expect([
-      judgeShot(
+      classifyShot(
         createLayout([1000, 700], [1000 + distance, 700]),
         getDirection((2 * RADIUS * (1 - thickness)) / distance),
         {speed},
       ),
-      judgeShot(
+      classifyShot(
         createLayout([RADIUS + gap, 700]),
         180 + getDirection(1 - thickness),
         {speed},

@@ -37,18 +37,18 @@ test.each([
   [{x: 1061.4}, 'Balls obj1 at (1000, 500) and obj2 at (1061.4, 500) overlap'],
   [{id: 'obj1'}, 'Ball obj1 appears 2 times'],
   [{id: 'red2'}, 'Ball red2 is unexpected'],
-])('a third ball with %p is refused', (change, message) => {
+])('rejects a third ball with %p', (change, message) => {
   expect(createValidation([CUE, OBJ1, {...OBJ2, ...change}])).toThrow(message);
 });
 
-test('the game decides which balls are needed', () => {
+test('the required balls depend on the game', () => {
   expect(createValidation([OBJ1, OBJ2])).toThrow('Ball cue is missing');
   expect(createValidation([CUE, OBJ1, OBJ2], {game: '4ball'})).toThrow(
     'Ball red2 is missing',
   );
 });
 
-test('the table size decides the bounds', () => {
+test('the bounds depend on the table size', () => {
   expect(
     createValidation([CUE, OBJ1, {...OBJ2, x: 2500}], {tableSize: 'small'}),
   ).toThrow('expected 30.75 to 2417.25 mm');
