@@ -2,10 +2,8 @@ import {getDistance} from '@/engine/table/dimensions';
 import {getBall} from '@/engine/table/geometry';
 import {BALL_IDS, GAMES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
-import {
-  createRandom,
-  generateLayouts,
-} from '../../../../scripts/datasets/generateLayouts';
+import {generateLayouts} from '../../../../scripts/datasets/generateLayouts';
+import {createUniformSampler} from '../../../../scripts/datasets/samplers';
 import {getBallColor, type PlayerLayout} from '../../layout';
 import {dropBall, setBallPosition} from '../dropBall';
 import {separateBalls} from '../separateBalls';
@@ -52,7 +50,7 @@ describe('dropBall', () => {
   });
 
   test('returns a valid layout for every accepted drop near another ball', () => {
-    const random = createRandom(9);
+    const random = createUniformSampler(9);
     const results = randomLayouts.map(randomLayout => {
       const {x, y} = randomLayout.balls[1];
       return dropBall(randomLayout, 'cue', {
@@ -109,7 +107,7 @@ describe('stepBall', () => {
 });
 
 test('separateBalls resolves four overlapping balls in a corner', () => {
-  const random = createRandom(3);
+  const random = createUniformSampler(3);
   const overlappingLayouts = Array.from({length: 400}, (_, index) => ({
     game: '4ball',
     tableSize: 'large',
