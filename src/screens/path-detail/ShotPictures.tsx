@@ -38,7 +38,9 @@ export function ShotPictures({
     isCaptionHidden: areCaptionsHidden,
     onPress: () => openControl(name === controlName ? undefined : name),
     style:
-      direction === 'column' ? columnStyle : name === 'tip' && styles.rowTip,
+      direction === 'column'
+        ? columnStyle
+        : styles[name === 'tip' ? 'rowTip' : 'fill'],
   });
   return (
     <View
