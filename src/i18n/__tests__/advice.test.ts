@@ -13,7 +13,7 @@ import {
   describeTip,
 } from '../advice/describeCueAction';
 import {describeDiamonds, getRailLabels} from '../advice/describeDiamonds';
-import {describeRoute} from '../advice/describePath';
+import {describeRoute, getPathTitle} from '../advice/describePath';
 import {
   describeChances,
   describeRisks,
@@ -233,4 +233,10 @@ test.each([
   expect(
     describeSafety(t, {legalProbability: 0.9, opponentDistanceMm, profile}),
   ).toContain(`ball ${expected} from`);
+});
+
+test('a shot with a cue fault has no route name', () => {
+  expect(
+    getPathTitle(t, {shotPattern: 'direct', outcome: {kind: 'doubleHit'}}),
+  ).toBe('Own shot');
 });

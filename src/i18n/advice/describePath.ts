@@ -1,6 +1,5 @@
 import {getBallColor, type PlayerLayout} from '@/domain/layout';
 import type {ShotDescription} from '@/engine/notation/describeShot';
-import type {RouteName} from '@/engine/notation/types';
 import {getCushionKind, isCushionName} from '@/engine/table/dimensions';
 import type {Translate} from '../translator';
 
@@ -11,9 +10,11 @@ export function getPathTitle(
     shotPattern,
     isTwiceAround,
     isSafety,
-  }: Partial<RouteName> & {isSafety?: boolean},
+    outcome,
+  }: Partial<ShotDescription> & {isSafety?: boolean},
 ): string {
-  if (!shotPattern) {
+  // A shot that no cue can play keeps the pattern of its simulated route.
+  if (!shotPattern || (outcome && outcome.kind !== 'scored')) {
     return t(isSafety ? 'advice.safety' : 'advice.ownShot');
   }
   const name = t(`advice.pattern.${shotPattern}`);
