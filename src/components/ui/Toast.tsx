@@ -9,11 +9,19 @@ import {
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '@/theme/theme';
-import {HEADER_HEIGHT_POINTS, RADIUS, SPACING} from '@/theme/tokens';
+import {
+  HEADER_HEIGHT_POINTS,
+  MIN_TOUCH_SIZE_POINTS,
+  RADIUS,
+  SPACING,
+} from '@/theme/tokens';
 import {AppText} from './AppText';
 
 const MIN_DURATION_MILLISECONDS = 2500;
 const MILLISECONDS_PER_CHARACTER = 45;
+/** Below the header and one row of controls, such as the bar of an opened layout. */
+const TOP_OFFSET_POINTS =
+  HEADER_HEIGHT_POINTS + MIN_TOUCH_SIZE_POINTS + SPACING.lg;
 
 const ToastContext = createContext<(message: string) => void>(() => {});
 
@@ -49,11 +57,7 @@ export function ToastProvider({children}: {children: ReactNode}) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View
-          style={[
-            styles.container,
-            {top: insets.top + HEADER_HEIGHT_POINTS + SPACING.md},
-          ]}>
+        <View style={[styles.container, {top: insets.top + TOP_OFFSET_POINTS}]}>
           <View role="alert" style={styles.toast}>
             <AppText size="small" bold centered>
               {toast.message}
