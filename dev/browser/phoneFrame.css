@@ -37,6 +37,8 @@ body {
 #root {
   display: flex;
   height: 100%;
+  /* As on a phone, a double tap or a drag selects no label. */
+  user-select: none;
 }
 
 /* A desktop window shows the app in a phone-sized frame; phones and tablets fill the screen. */
