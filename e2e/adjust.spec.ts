@@ -6,6 +6,7 @@ import {
   pressButtons,
   waitForTapGuard,
 } from './support/locators';
+import {shareLayout} from './support/shareSheet';
 import {createLayout, getCenter} from './support/table';
 import {expect, test} from './support/test';
 
@@ -70,6 +71,8 @@ test('an adjusted shot is redrawn, named, corrected, practised and reset', async
 test('Try it myself conceals each shot until it is played, and stores nothing', async ({
   page,
 }) => {
+  // The date selects the daily layout.
+  await page.clock.setSystemTime('2027-01-08T12:00:00Z');
   await openApp(page);
   await pressButtons(page, 'Menu', /^Daily/);
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
@@ -93,5 +96,10 @@ test('Try it myself conceals each shot until it is played, and stores nothing', 
   );
   await pressButtons(page, 'Aim one step left');
   await expectConcealed();
+  await pressButtons(page, 'Done');
+  await page.getByRole('slider').click({position: {x: 250, y: 20}});
+  await pressButtons(page, 'Make it score', 'Practice this path', 'End');
+  await shareLayout(page, /^Link only/);
+  await pressButtons(page, 'Next shot', 'Back');
   expect(await readStorage()).toBe(storedText);
 });

@@ -102,6 +102,7 @@ test('Drills opens on the highest started level, then on the level last used, an
 test("a drill's Practice reports an untaught path, rewinds after playback, and opens the next drill in one tap", async ({
   page,
 }) => {
+  await page.clock.install();
   await openApp(page);
   await pressButtons(page, 'Menu', 'Drills', /^Problem 1,/);
   await analyzeTable(page);
@@ -118,7 +119,10 @@ test("a drill's Practice reports an untaught path, rewinds after playback, and o
   const startCenter = await getCueBallCenter();
   await pressButtons(page, 'Play');
   await expect.poll(getCueBallCenter).not.toEqual(startCenter);
-  await expect.poll(getCueBallCenter, {timeout: 30_000}).toEqual(startCenter);
+  await expect(async () => {
+    await page.clock.fastForward(30_000);
+    expect(await getCueBallCenter()).toEqual(startCenter);
+  }).toPass();
 
   await pressButtons(page, 'Next drill');
   await expectFigures(page, 'Attempts: 0');
