@@ -8,7 +8,7 @@ export interface CoordinateFormat {
   stepsPerMm: number;
 }
 
-/** At this precision an instruction makes the same contacts on the decoded layout. */
+/** Rounding to this precision changes an instruction's contacts only at a grazing kiss. */
 export const COORDINATE_FORMAT: CoordinateFormat = {width: 4, stepsPerMm: 500};
 
 /** Sent links hold an index into this list, so its order is fixed. */

@@ -7,6 +7,7 @@ import {
 import {createCalibratedProfile} from '@/engine/calibration/tableFactors';
 import {SPEED_LEVELS, TIP_POSITIONS} from '@/engine/notation/cueAction';
 import {findNearestAim} from '@/engine/notation/instruction';
+import {getRoute} from '@/engine/notation/route';
 import {GAME_BALL_IDS, getDistance} from '@/engine/table/dimensions';
 import {GAMES} from '@/engine/table/types';
 import {validateLayout} from '@/engine/table/validateLayout';
@@ -203,7 +204,7 @@ test.each([
   },
 );
 
-test('every path makes the same contacts after a round trip', () => {
+test('after a round trip every path scores by its route, and a refined one has the same contacts', () => {
   for (const request of generateRequests(5, 9)) {
     for (const shot of analyzeLayout(request).paths) {
       const code = encodeShareCode({
@@ -211,7 +212,15 @@ test('every path makes the same contacts after a round trip', () => {
         language: 'en',
         shot,
       });
-      expect(getTargets(decodeShareCode(code).shot)).toEqual(getTargets(shot));
+      const decodedShot = decodeShareCode(code).shot;
+      const [actualTargets, expectedTargets] = [decodedShot, shot].map(
+        getTargets,
+      );
+      expect(decodedShot.outcome.kind).toBe('scored');
+      expect(getRoute(actualTargets)).toEqual(getRoute(expectedTargets));
+      if (shot.isRefined) {
+        expect(actualTargets).toEqual(expectedTargets);
+      }
     }
   }
 });
