@@ -28,7 +28,7 @@ async function dragMarker(page, index, distance) {
     .toBeLessThan(3);
 }
 
-test('a calibration from Results changes the advice, survives a restart and can be reset', async ({
+test('a calibration from Results changes the advice, persists after a restart and can be reset', async ({
   page,
 }) => {
   await openApp(page);
@@ -65,7 +65,7 @@ test('a calibration from Results changes the advice, survives a restart and can 
   ).toBeVisible();
 });
 
-test('markers that no table gives name their shot and change nothing', async ({
+test('markers that no table fits name their shot and change nothing', async ({
   page,
 }) => {
   await openApp(page);

@@ -8,7 +8,7 @@ test.use({
     /Injected render failure|error during concurrent rendering/,
 });
 
-test('a crashed screen leads back to the table as it was', async ({page}) => {
+test('a crashed screen returns to the table as it was', async ({page}) => {
   await openApp(page);
   await pressButtons(page, 'My ball: White ball');
   await page.evaluate(() => {

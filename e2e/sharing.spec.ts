@@ -88,7 +88,7 @@ test('acceptance check 10: offline, a link alone is shared, and it opens the sam
   expect(await readBalls(recipient)).toEqual(senderBalls);
 });
 
-test("online, the picture is shared too, and the link's page leads to the sender's route", async ({
+test("online, the picture is shared too, and the link's page opens the sender's route", async ({
   page,
   recipient,
 }) => {

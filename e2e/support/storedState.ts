@@ -9,7 +9,7 @@ export {createStoredRecords};
 
 export interface StoredStateOptions {
   settings?: Partial<Settings>;
-  /** The table in progress. Its game and size become the settings unless `settings` gives others. */
+  /** The table in progress. Its game and size become the settings unless `settings` overrides them. */
   layout?: TableLayout & {cueColor?: CueColor};
 }
 

@@ -9,7 +9,7 @@ import {Card} from './ui/Card';
 
 interface BallPositionListProps {
   layout: PlayerLayout;
-  /** Uses two columns, and gives the ball names to screen readers only. */
+  /** Uses two columns, and exposes the ball names to screen readers only. */
   isCompact?: boolean;
 }
 

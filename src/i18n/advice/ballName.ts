@@ -12,7 +12,7 @@ import {
 import type {BallId} from '@/engine/table/types';
 import type {Translate} from '../translator';
 
-/** Two reds whose distances differ by less than this factor are not told apart by distance. */
+/** Two reds whose distances differ by less than this factor are not distinguished by distance. */
 const DISTINCT_DISTANCE_RATIO = 1.2;
 
 /**

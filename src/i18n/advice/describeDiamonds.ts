@@ -41,7 +41,7 @@ export function describeDiamonds(
     : numbers;
 }
 
-/** The numbers drawn on the rails. On a five-and-half bank the aim stands for the first rail. */
+/** The numbers drawn on the rails. On a five-and-half bank the aim replaces the first rail. */
 export function getRailLabels(
   t: Translate,
   {aim, railScale, diamonds}: DescribedShot,

@@ -18,7 +18,7 @@ export const FILTER_FIELDS = [
   'shotPattern',
 ] as const;
 
-/** Stands for that count or more. In 4-Ball it is the three-cushion finish. */
+/** Matches that count or more. In 4-Ball it is the three-cushion finish. */
 export const MAX_CUSHION_COUNT: Record<Game, number> = {
   '3cushion': 6,
   '4ball': 3,
