@@ -1,6 +1,6 @@
 import type {GestureResponderEvent} from 'react-native';
 
-export const GUARD_DURATION_MILLISECONDS = 350;
+const GUARD_DURATION_MILLISECONDS = 350;
 /** Half the side of the guarded square. Less than the pitch of adjacent 44 pt controls. */
 export const GUARD_RADIUS_POINTS = 32;
 
