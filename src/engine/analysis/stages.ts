@@ -1,5 +1,8 @@
 import {createInstruction} from '../notation/instruction';
-import {PREDICTION_SAMPLE_COUNT} from '../ranking/chooseInstruction';
+import {
+  PREDICTION_SAMPLE_COUNT,
+  type SearchDepth,
+} from '../ranking/chooseInstruction';
 import type {RatedPath} from '../ranking/rankPaths';
 import {LONG_SHOT_SUCCESS} from '../ranking/reasons';
 import {SAFETY_CUE_ACTION_GROUPS} from '../ranking/safety';
@@ -24,9 +27,9 @@ const BALL_FIRST_SWEEPS_PER_TASK = 6;
 const ROUTES_PER_TASK = 8;
 const CANDIDATES_PER_ROUTE = 16;
 
-const SCREENED_ROUTE_COUNT = 16;
+const SCREENED_ROUTE_COUNT = 13;
 /** A route with at least this fraction of the best success may reach rank 1, and is searched thoroughly. */
-const MIN_THOROUGH_SUCCESS_FRACTION = 0.6;
+const MIN_THOROUGH_SUCCESS_FRACTION = 0.7;
 /** The paths that Results shows first. */
 export const TOP_PATH_COUNT = 5;
 
@@ -125,29 +128,39 @@ function* planSafety(store: RouteStore): StagePlan {
 
 /** Plans each stage of an analysis from what `store` holds after the one before. */
 export function createPlanner(store: RouteStore) {
-  const optimizedKeys = new Set<string>();
+  const searchDepths = new Map<string, SearchDepth>();
+
+  function takeOptimizationSteps(
+    path: RatedPath,
+    bestSuccess: number,
+  ): TaskStep[] {
+    const {routeKey, rating} = path;
+    const depth =
+      rating.successEst >= MIN_THOROUGH_SUCCESS_FRACTION * bestSuccess
+        ? 'thorough'
+        : 'brief';
+    const previousDepth = searchDepths.get(routeKey);
+    if (previousDepth === depth || previousDepth === 'thorough') {
+      return [];
+    }
+    searchDepths.set(routeKey, depth);
+    const candidates = store
+      .getCandidates(routeKey)
+      .slice(0, CANDIDATES_PER_ROUTE);
+    return [
+      {kind: 'optimize', depth, routeClass: getRouteClass(path), candidates},
+    ];
+  }
 
   function takeRefinementSteps(paths: RatedPath[]): TaskStep[] {
     const unrefinedPaths = paths.filter(({isRefined}) => !isRefined);
-    const newPaths = unrefinedPaths.filter(
-      ({routeKey}) => !optimizedKeys.has(routeKey),
-    );
-    newPaths.forEach(({routeKey}) => optimizedKeys.add(routeKey));
     const bestSuccess = Math.max(...paths.map(({rating}) => rating.successEst));
+    const optimizationSteps = unrefinedPaths.flatMap(path =>
+      takeOptimizationSteps(path, bestSuccess),
+    );
     // Optimizing can change the order, so the costly estimates wait until it is done.
-    return newPaths.length > 0
-      ? newPaths.map(path => ({
-          kind: 'optimize',
-          depth:
-            path.rating.successEst >=
-            MIN_THOROUGH_SUCCESS_FRACTION * bestSuccess
-              ? 'thorough'
-              : 'brief',
-          routeClass: getRouteClass(path),
-          candidates: store
-            .getCandidates(path.routeKey)
-            .slice(0, CANDIDATES_PER_ROUTE),
-        }))
+    return optimizationSteps.length > 0
+      ? optimizationSteps
       : unrefinedPaths.map(path => ({
           kind: 'estimate',
           route: getRouteInstruction(path),
@@ -192,8 +205,17 @@ export function createPlanner(store: RouteStore) {
       ),
       endProgress: 0.65,
     };
+    // The best predicted routes stay in, since a kiss can block one instruction and spare the others.
+    const topKeys = [
+      ...store.getBestPaths(TOP_PATH_COUNT),
+      ...screenedRoutes.slice(0, TOP_PATH_COUNT),
+    ].map(({routeKey}) => routeKey);
     yield {
-      steps: takeRefinementSteps(store.getBestPaths(TOP_PATH_COUNT)),
+      steps: takeRefinementSteps(
+        store
+          .getRankedPaths()
+          .filter(({routeKey}) => topKeys.includes(routeKey)),
+      ),
       endProgress: 0.9,
     };
     yield* planRefinement(paths => paths.slice(0, TOP_PATH_COUNT));

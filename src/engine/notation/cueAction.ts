@@ -108,7 +108,14 @@ export function getCueActionKey({tipX, tipY, speed}: CueAction): number {
   return 800 * speed + 20 * tipX + tipY;
 }
 
-/** The cue actions one step away in side, height or speed. */
+/** `offset`, one step nearer the centre if it would otherwise pass the miscue limit. */
+function limitOffset(offset: number, otherOffset: number): number {
+  return isWithinMiscueLimit({tipX: offset, tipY: otherOffset})
+    ? offset
+    : offset - Math.sign(offset) * TIP_STEP;
+}
+
+/** The cue actions one step away in side, height or speed. At the miscue limit the tip follows it. */
 export function getAdjacentCueActions(
   game: Game,
   {tipX, tipY, speed}: CueAction,
@@ -116,8 +123,16 @@ export function getAdjacentCueActions(
   const levels = SPEED_LEVELS[game];
   return [-1, 1]
     .flatMap(step => [
-      {tipX: tipX + step * TIP_STEP, tipY, speed},
-      {tipX, tipY: tipY + step * TIP_STEP, speed},
+      {
+        tipX: tipX + step * TIP_STEP,
+        tipY: limitOffset(tipY, tipX + step * TIP_STEP),
+        speed,
+      },
+      {
+        tipX: limitOffset(tipX, tipY + step * TIP_STEP),
+        tipY: tipY + step * TIP_STEP,
+        speed,
+      },
       {tipX, tipY, speed: levels[levels.indexOf(speed) + step]},
     ])
     .filter(action => action.speed && isWithinMiscueLimit(action));

@@ -24,23 +24,24 @@ import {getExpectedPoints} from './score';
 /** The weight of a predicted success as a prior. */
 export const PREDICTION_SAMPLE_COUNT = 12;
 
-/** Every trial is played `firstSampleCount` times, and the best few up to `totalSampleCount`. */
+const FIRST_SAMPLE_COUNT = 12;
+
+/** After the first samples, each round plays its best trials on up to `sampleCount`. */
 const SEARCH_BUDGETS = {
   thorough: {
     initialTrialCount: 6,
     climbCount: 4,
     offCenterTrialCount: 2,
-    topTrialCount: 4,
-    firstSampleCount: 12,
-    totalSampleCount: 56,
+    rounds: [
+      {trialCount: 4, sampleCount: 40},
+      {trialCount: 2, sampleCount: 96},
+    ],
   },
   brief: {
     initialTrialCount: 3,
     climbCount: 1,
     offCenterTrialCount: 0,
-    topTrialCount: 2,
-    firstSampleCount: 10,
-    totalSampleCount: 32,
+    rounds: [{trialCount: 2, sampleCount: 32}],
   },
 };
 export type SearchDepth = keyof typeof SEARCH_BUDGETS;
@@ -162,7 +163,7 @@ export function findBestChoice(
         getPredictedPrior(context, choice, errorScale),
       );
       trials.push(
-        sampleTrial({...choice, tally, value: 0}, 0, budget.firstSampleCount),
+        sampleTrial({...choice, tally, value: 0}, 0, FIRST_SAMPLE_COUNT),
       );
     }
     trials.sort(compareTrials);
@@ -188,10 +189,14 @@ export function findBestChoice(
       .filter(({instruction}) => instruction.aim.kind === 'ball')
       .flatMap(trial => findOffCenterChoices(context, trial, errorScale)),
   );
-  return trials
-    .slice(0, budget.topTrialCount)
-    .map(trial =>
-      sampleTrial(trial, budget.firstSampleCount, budget.totalSampleCount),
-    )
-    .sort(compareTrials)[0];
+  let startIndex = FIRST_SAMPLE_COUNT;
+  for (const {trialCount, sampleCount} of budget.rounds) {
+    trials.splice(trialCount);
+    for (const trial of trials) {
+      sampleTrial(trial, startIndex, sampleCount);
+    }
+    trials.sort(compareTrials);
+    startIndex = sampleCount;
+  }
+  return trials[0];
 }

@@ -31,9 +31,16 @@ export interface RouteGroup<Entry> {
   variants: Entry[];
 }
 
+/** Of two nearly equal paths the shorter leads. The explanation rule bounds the effect to 3 points. */
+const SCORE_FRACTION_PER_METER = 0.01;
+
+function getOrderValue({score, length}: RouteEntry): number {
+  return score - (SCORE_FRACTION_PER_METER * Math.abs(score) * length) / 1000;
+}
+
 function compareScores(first: RouteEntry, second: RouteEntry): number {
   return (
-    second.score - first.score ||
+    getOrderValue(second) - getOrderValue(first) ||
     (first.shot.routeKey < second.shot.routeKey ? -1 : 1)
   );
 }

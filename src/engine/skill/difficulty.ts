@@ -90,7 +90,7 @@ export function getDifficulty(game: Game, features: TechniqueFeatures): number {
       ? 0.6
       : meters * (0.1 + 4 * getExcess(THIN_HIT_THICKNESS, thickness));
   const drawDemand = getExcess(0, tipY) * (0.2 + 0.4 * meters);
-  const speedDemand = 0.6 * getExcess(speed, parameters.routineSpeed);
+  const speedDemand = 0.45 * getExcess(speed, parameters.routineSpeed) ** 2;
   const cushionDemand =
     0.3 * getExcess(cushionCount, parameters.routineCushionCount);
   const demand =

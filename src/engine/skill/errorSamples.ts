@@ -18,7 +18,7 @@ interface ErrorSampleSets {
   estimation: ErrorSample[];
 }
 
-const SELECTION_SAMPLE_COUNT = 56;
+const SELECTION_SAMPLE_COUNT = 96;
 const ESTIMATION_SAMPLE_COUNT = 160;
 
 const HALTON_BASES = [2, 3, 5, 7, 11, 13, 17, 19, 23];
