@@ -30,7 +30,7 @@ export const useStyles = createThemedStyles(({colors, lineWidth}) => {
       gap: SPACING.xxs,
     },
     // Its title is the longest in Vietnamese.
-    rowTip: {flex: 1.2},
+    rowTip: {flex: 1.35},
     columnPicture: {flex: 1.1},
     columnSpeed: {flex: 0.85},
     adviceContent: {flexGrow: 1, gap: SPACING.xxs},
