@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Touchable} from '@/components/ui/Touchable';
 import {useAppSelector} from '@/data/hooks';
@@ -7,6 +7,7 @@ import {selectIsTableCalibrated} from '@/data/table-profiles/tableProfilesSlice'
 import type {TableSize} from '@/engine/table/types';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
+import {SPACING} from '@/theme/tokens';
 import {useAppNavigation} from '../navigation/routes';
 
 /** States which table the estimates are simulated on, and opens the calibration of `tableSize`. */
@@ -21,18 +22,15 @@ export function TableNotice({tableSize}: {tableSize: TableSize}) {
     <Touchable
       style={styles.notice}
       onPress={() => navigation.navigate('MyTable', {tableSize})}>
-      <AppText
-        size="caption"
-        color="textSecondary"
-        centered
-        compact
-        style={styles.text}>
-        {t('myTable.notice.message')}{' '}
+      <View style={styles.sentences}>
+        <AppText size="caption" color="textSecondary" compact>
+          {t('myTable.notice.message')}
+        </AppText>
         <AppText size="caption" bold compact>
           {t(isCalibrated ? 'myTable.notice.calibrated' : 'myTable.title')}
         </AppText>
-      </AppText>
-      <ChevronRight size={14} color={colors.text} />
+      </View>
+      <ChevronRight size={14} color={colors.text} style={styles.icon} />
     </Touchable>
   );
 }
@@ -43,5 +41,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: {flexShrink: 1},
+  sentences: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xxs,
+  },
+  icon: {flexShrink: 0},
 });

@@ -4,7 +4,9 @@ import {View} from 'react-native';
 import {Chip} from '@/components/Chip';
 import {AppText} from '@/components/ui/AppText';
 import {IconButton} from '@/components/ui/IconButton';
+import {TableNotice} from '@/features/table-notice/TableNotice';
 import {useTranslation} from '@/i18n/useTranslation';
+import {useIsShortScreen} from '@/theme/useIsShortScreen';
 import {FilterSheet} from './FilterSheet';
 import {isFilterActive} from './pathFilter';
 import {describeFilter} from './pathLabels';
@@ -17,6 +19,10 @@ export function ListToolbar({viewModel}: {viewModel: ResultsViewModel}) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {layout, groups, filter, handicap} = viewModel;
   const isFiltered = isFilterActive(filter);
+  // A short screen has no room for the notice below the list.
+  const tableNotice = useIsShortScreen() && (
+    <TableNotice tableSize={layout.tableSize} />
+  );
   const ownShotButton = (
     <Chip
       label={t('playback.tryMyself')}
@@ -25,19 +31,29 @@ export function ListToolbar({viewModel}: {viewModel: ResultsViewModel}) {
     />
   );
   if (groups.length === 0) {
-    return <View testID="results-toolbar">{ownShotButton}</View>;
+    return (
+      <View testID="results-toolbar">
+        {ownShotButton}
+        {tableNotice}
+      </View>
+    );
   }
   return (
     <View testID="results-toolbar" style={[styles.status, styles.row]}>
-      <AppText
-        size="small"
-        color={isFiltered ? 'text' : 'textSecondary'}
-        compact
-        style={styles.fill}>
-        {isFiltered
-          ? describeFilter(t, layout, filter)
-          : t('results.rankedFor', {handicap})}
-      </AppText>
+      <View style={styles.fill}>
+        {tableNotice && !isFiltered ? (
+          tableNotice
+        ) : (
+          <AppText
+            size="small"
+            color={isFiltered ? 'text' : 'textSecondary'}
+            compact>
+            {isFiltered
+              ? describeFilter(t, layout, filter)
+              : t('results.rankedFor', {handicap})}
+          </AppText>
+        )}
+      </View>
       {ownShotButton}
       <IconButton
         variant="raised"

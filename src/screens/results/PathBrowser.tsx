@@ -9,6 +9,7 @@ import {isOpeningLayout} from '@/engine/table/startingSpots';
 import {NewDailyLayoutNotice} from '@/features/daily/NewDailyLayoutNotice';
 import {TableNotice} from '@/features/table-notice/TableNotice';
 import {useTranslation} from '@/i18n/useTranslation';
+import {useIsShortScreen} from '@/theme/useIsShortScreen';
 import {LowChanceNote} from './LowChanceNote';
 import type {PathGroup} from './pathGroups';
 import {getRowKey, type RowShot} from './pathList';
@@ -32,6 +33,7 @@ export function PathBrowser({
 }: PathBrowserProps) {
   const t = useTranslation();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const {layout, analysis, rankedGroups, nextPageSize} = viewModel;
   const {safety, isChanceLow} = analysis.result;
   const playback = useRowPlayback(layout, selectedShot, viewModel.selectRow);
@@ -114,9 +116,11 @@ export function PathBrowser({
           )}
         </ScrollView>
       </View>
-      <View style={styles.footer}>
-        <TableNotice tableSize={layout.tableSize} />
-      </View>
+      {!isShortScreen && (
+        <View style={styles.footer}>
+          <TableNotice tableSize={layout.tableSize} />
+        </View>
+      )}
     </View>
   );
 }
