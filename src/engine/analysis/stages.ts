@@ -51,14 +51,19 @@ function createSweepSteps(
   precision: number,
   hasPreview: boolean,
 ): TaskStep[] {
+  const bankChunks = allSweeps
+    .filter(sweep => sweep.maxLeadingCushionCount > 0)
+    .map(sweep => [sweep]);
+  const ballChunks = splitIntoChunks(
+    allSweeps.filter(sweep => sweep.maxLeadingCushionCount === 0),
+    BALL_FIRST_SWEEPS_PER_TASK,
+  );
+  // Either kind can give the first list, so both start early.
   return [
-    ...allSweeps
-      .filter(sweep => sweep.maxLeadingCushionCount > 0)
-      .map(sweep => [sweep]),
-    ...splitIntoChunks(
-      allSweeps.filter(sweep => sweep.maxLeadingCushionCount === 0),
-      BALL_FIRST_SWEEPS_PER_TASK,
-    ),
+    ...ballChunks.slice(0, 1),
+    ...bankChunks.slice(0, 3),
+    ...ballChunks.slice(1),
+    ...bankChunks.slice(3),
   ].map(sweeps => ({kind: 'sweep', sweeps, precision, hasPreview}));
 }
 

@@ -32,7 +32,7 @@ export interface AttemptTally {
 }
 
 /** Only this many points are played to rest, which bounds their cost. */
-const MAX_FINAL_LAYOUT_COUNT = 40;
+const MAX_FINAL_LAYOUT_COUNT = 32;
 
 export function createAttemptTally(
   context: PlayerContext,

@@ -21,6 +21,8 @@ const MAX_MISS_DISTANCE_MM = 600;
 /** A route gets trials in proportion to its best candidate's priority. */
 const TRIALS_PER_PRIORITY = 4000;
 const MAX_TRIAL_COUNT = 160;
+/** Traces that reach the target but fail with all balls, as when a kiss blocks the whole route. */
+const MAX_REJECTION_COUNT = 25;
 
 interface Trial extends Choice {
   missDistance: number;
@@ -35,12 +37,14 @@ export function descendToStep(
   candidates: readonly Candidate[],
 ): Choice | undefined {
   const {layout, profile} = context;
+  const diameter = 2 * profile.ballRadius;
   const visitedKeys = new Set<number>();
   const trials: Trial[] = [];
   const maxTrialCount = Math.min(
     MAX_TRIAL_COUNT,
     TRIALS_PER_PRIORITY * candidates[0].priority,
   );
+  let rejectionCount = 0;
   let choice: Choice | undefined;
 
   function addTrial(candidate: Candidate, aim: Aim, cueAction: CueAction) {
@@ -72,11 +76,12 @@ export function descendToStep(
     }
     const trial = {candidate, instruction, missDistance};
     if (
-      missDistance < 2 * profile.ballRadius &&
+      missDistance < diameter &&
       scoresAsPrinted(context, instruction, candidate.route)
     ) {
       choice = trial;
     } else if (missDistance < MAX_MISS_DISTANCE_MM) {
+      rejectionCount += Number(missDistance < diameter);
       trials.push(trial);
     }
   }
@@ -89,7 +94,12 @@ export function descendToStep(
     addTrial(candidate, aim, candidate);
     addTrial(candidate, getAdjacentAim(layout, aim, turn) ?? aim, candidate);
   }
-  while (!choice && trials.length > 0 && visitedKeys.size < maxTrialCount) {
+  while (
+    !choice &&
+    trials.length > 0 &&
+    visitedKeys.size < maxTrialCount &&
+    rejectionCount < MAX_REJECTION_COUNT
+  ) {
     const {candidate, instruction} = trials
       .sort((first, second) => second.missDistance - first.missDistance)
       .pop()!;

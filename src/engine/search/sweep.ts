@@ -115,10 +115,12 @@ export function sweepAcrossBall(
   const resolution = getResolution(hit);
   const width = hit.end - hit.start;
   const intervalCount =
-    precision *
-    (context.hasAdjacentObjectBalls && hit.leadingCushionCount === 0
-      ? SIMULATED_DENSITY_FACTOR
-      : 1) *
+    Math.max(
+      precision,
+      context.hasAdjacentObjectBalls && hit.leadingCushionCount === 0
+        ? SIMULATED_DENSITY_FACTOR
+        : 1,
+    ) *
     Math.min(
       MAX_INTERVAL_COUNT,
       resolution.intervalCount + Math.round(width / DEGREES_PER_EXTRA_INTERVAL),
