@@ -1,6 +1,19 @@
 import {defineConfig} from '@playwright/test';
 import {findChromiumPath} from './scripts/chromium';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Preloading the address bar's popups costs about a second of CPU time per test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats the features that use the network.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -14,7 +27,10 @@ export default defineConfig({
     baseURL: process.env.APP_URL,
     viewport: {width: 390, height: 844},
     locale: 'en-US',
-    launchOptions: {executablePath: findChromiumPath()},
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+    },
   },
   webServer: {
     // The development bundle keeps React's and Reanimated's warnings, which fail a test.
