@@ -9,6 +9,7 @@ import {SAFETY_CUE_ACTION_GROUPS} from '../ranking/safety';
 import type {Sweep} from '../search/sweep';
 import {getSweepPasses} from '../search/sweepPlan';
 import {getRouteClass} from '../skill/executionErrors';
+import {isOpeningLayout} from '../table/startingSpots';
 import type {RouteInstruction} from './routeAdvice';
 import type {RouteStore} from './routeStore';
 import type {TaskStep} from './tasks';
@@ -224,7 +225,10 @@ export function createPlanner(store: RouteStore) {
       endProgress: 0.9,
     };
     yield* planRefinement(paths => paths.slice(0, TOP_PATH_COUNT));
-    yield* planSafety(store);
+    // The opening is always played for the point.
+    if (!isOpeningLayout(layout)) {
+      yield* planSafety(store);
+    }
   }
 
   return {planAnalysis, planRefinement};

@@ -42,7 +42,7 @@ export function descendToStep(
   const trials: Trial[] = [];
   const maxTrialCount = Math.min(
     MAX_TRIAL_COUNT,
-    TRIALS_PER_PRIORITY * candidates[0].priority,
+    TRIALS_PER_PRIORITY * (candidates[0]?.priority ?? 0),
   );
   let rejectionCount = 0;
   let choice: Choice | undefined;

@@ -136,7 +136,15 @@ test('a higher handicap changes the order and raises the estimates', () => {
 
 describe('a safety', () => {
   test('is absent when a likely path exists', () => {
-    expect(analyzeOpening('3cushion', 'medium', 20).safety).toBeUndefined();
+    expect(
+      analyzeLayout(createRequest('large', '900,400 2000,900 500,1100')).safety,
+    ).toBeUndefined();
+  });
+
+  test('is not offered at the opening, however low the chance', () => {
+    const {paths, safety} = analyzeOpening('4ball', 'large', 50);
+    expect(paths[0].rating.successEst).toBeLessThan(0.15);
+    expect(safety).toBeUndefined();
   });
 
   test('is absent, like any path, when every direction is a foul', () => {

@@ -88,3 +88,10 @@ test('a cue ball on a cushion has more sweeps with high tips', () => {
   );
   expect(obstructedCount).toBeGreaterThan(1.5 * freeCount);
 });
+
+test('a route with no candidates, as a seed can be, has no choice', () => {
+  const [{layout, profile}] = REQUESTS;
+  expect(
+    findFirstChoice(createSearchContext(layout, profile), []),
+  ).toBeUndefined();
+});
