@@ -85,10 +85,11 @@ export function renderLayoutPage(
   const t = createTranslator(language);
   const {layout, shot} = content;
   const {heading, setup, title, description} = describeContent(t, content);
-  const preview = describeContent(
-    createTranslator(resolveLanguage([content.language, language])),
-    content,
-  );
+  const previewLanguage = resolveLanguage([content.language, language]);
+  const preview =
+    previewLanguage === language
+      ? {title, description}
+      : describeContent(createTranslator(previewLanguage), content);
   const subtitle = shot?.profile.isCalibrated
     ? `${setup} · ${t('share.senderTable')}`
     : setup;

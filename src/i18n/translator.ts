@@ -23,5 +23,5 @@ export type Translate = (
 const i18n = new I18n({en, ko, vi});
 
 export function createTranslator(language: Language): Translate {
-  return (key, parameters) => i18n.t(key, {...parameters, locale: language});
+  return (key, parameters) => i18n.t(key, {locale: language, ...parameters});
 }

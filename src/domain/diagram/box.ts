@@ -5,6 +5,12 @@ import {toScreenPoint, type Size, type Viewport} from './geometry';
 /** A rectangle in screen coordinates. `x` and `y` are its centre. */
 export interface Box extends Point, Size {}
 
+/** Several times faster than spreading the two, which matters in label layout. */
+export function createBox({x, y}: Point, {width, height}: Size): Box {
+  'worklet';
+  return {x, y, width, height};
+}
+
 export function getAreaBox({width, height}: Size): Box {
   'worklet';
   return {x: width / 2, y: height / 2, width, height};

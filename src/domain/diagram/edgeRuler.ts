@@ -4,7 +4,7 @@ import {
   getPointAtEdgeNumbers,
 } from '@/engine/table/edgeNumbers';
 import type {Point} from '@/engine/table/types';
-import {getAreaBox, getTableBox, isBoxInside} from './box';
+import {createBox, getAreaBox, getTableBox, isBoxInside} from './box';
 import {TABLE_BORDER_MM, toScreenPoint, type Viewport} from './geometry';
 
 export const RULER_LABEL_SIZE_POINTS = {width: 18, height: 14};
@@ -90,7 +90,7 @@ export function getRulerLabelCenter(
   const overlapsHorizontalRuler =
     !isHorizontal &&
     Math.min(center.y - topRulerY, bottomRulerY - center.y) < height;
-  const textBox = {...center, ...DIGITS_SIZE_POINTS};
+  const textBox = createBox(center, DIGITS_SIZE_POINTS);
   return !overlapsHorizontalRuler &&
     isBoxInside(textBox, getAreaBox(viewport.area))
     ? center

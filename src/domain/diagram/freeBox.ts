@@ -1,7 +1,7 @@
 import {getDistance} from '@/engine/table/dimensions';
 import {getUnitVector, projectOntoSegment} from '@/engine/table/geometry';
 import type {Point} from '@/engine/table/types';
-import {doBoxesOverlap, isBoxInside, type Box} from './box';
+import {createBox, doBoxesOverlap, isBoxInside, type Box} from './box';
 import type {Size} from './geometry';
 
 const BOX_GAP_POINTS = 2;
@@ -14,15 +14,29 @@ const LINE_OVERLAP_WEIGHT = 3;
 /** The cost of a position that is not inside `preferredBounds`. */
 const OUT_OF_BOUNDS_COST_POINTS = 14;
 
-function getDistanceToLine(point: Point, line: readonly Point[]): number {
-  let distance = Infinity;
-  for (let index = 1; index < line.length; index++) {
-    const nearestPoint = projectOntoSegment(
-      point,
-      line[index - 1],
-      line[index],
-    );
-    distance = Math.min(distance, getDistance(point, nearestPoint));
+/** The distance to the nearest of `lines`, or `maxDistance` if that is less. */
+function getDistanceToLines(
+  point: Point,
+  lines: readonly Point[][],
+  maxDistance: number,
+): number {
+  let distance = maxDistance;
+  for (const line of lines) {
+    for (let index = 1; index < line.length; index++) {
+      const start = line[index - 1];
+      const end = line[index];
+      const isNear =
+        Math.abs(2 * point.x - start.x - end.x) <
+          Math.abs(end.x - start.x) + 2 * distance &&
+        Math.abs(2 * point.y - start.y - end.y) <
+          Math.abs(end.y - start.y) + 2 * distance;
+      if (isNear) {
+        distance = Math.min(
+          distance,
+          getDistance(point, projectOntoSegment(point, start, end)),
+        );
+      }
+    }
   }
   return distance;
 }
@@ -44,8 +58,9 @@ export function findFreeBox(
   size: Size,
   {bounds, preferredBounds, obstacles, lines}: BoxConstraints,
 ): Box {
+  const clearance = size.width / 2 + BOX_GAP_POINTS;
   let bestCandidate = {
-    box: {x: anchor.x, y: anchor.y, ...size},
+    box: createBox(anchor, size),
     cost: bounds.width + bounds.height,
   };
   for (
@@ -57,20 +72,18 @@ export function findFreeBox(
       const box = {
         x: anchor.x + direction.x * distance,
         y: anchor.y + direction.y * distance,
-        ...size,
+        width: size.width,
+        height: size.height,
       };
       if (
+        distance < bestCandidate.cost &&
         isBoxInside(box, bounds) &&
         !obstacles.some(obstacle =>
           doBoxesOverlap(box, obstacle, BOX_GAP_POINTS),
         )
       ) {
-        const lineOverlap = Math.max(
-          0,
-          size.width / 2 +
-            BOX_GAP_POINTS -
-            Math.min(...lines.map(line => getDistanceToLine(box, line))),
-        );
+        const lineOverlap =
+          clearance - getDistanceToLines(box, lines, clearance);
         const cost =
           distance +
           LINE_OVERLAP_WEIGHT * lineOverlap +

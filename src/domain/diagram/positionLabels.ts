@@ -1,6 +1,6 @@
 import {BALL_RADIUS_MM} from '@/engine/table/dimensions';
 import type {Game, Point} from '@/engine/table/types';
-import {getTableBox, type Box} from './box';
+import {createBox, getTableBox, type Box} from './box';
 import {findFreeBox} from './freeBox';
 import {
   TABLE_BORDER_MM,
@@ -37,10 +37,8 @@ export function positionLabels<Item extends Label>(
   {game, ballCenters, fixedLabels = [], lines = []}: LabelObstacles,
   viewport: Viewport,
 ): Item[] {
-  const getBox = ({position, size}: Label): Box => ({
-    ...toScreenPoint(position, viewport),
-    ...size,
-  });
+  const getBox = ({position, size}: Label): Box =>
+    createBox(toScreenPoint(position, viewport), size);
   const diameter = 2 * BALL_RADIUS_MM[game] * viewport.scale;
   const ballSize = {width: diameter, height: diameter};
   const constraints = {

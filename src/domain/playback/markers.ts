@@ -160,8 +160,8 @@ export function createMarkers(
       ...getNoteRequests(notes),
       ...getMarkerRequests(playback, aimPoint, labels, viewport),
     ].map(request => ({
-      ...request,
       size: getMarkerSize(request),
+      ...request,
     })),
     {
       game: layout.game,

@@ -16,7 +16,7 @@ import type {DescribedShot} from '@/engine/skill/describeInstruction';
 import {DIAMOND_OFFSET_MM} from '@/engine/table/dimensions';
 import {CUSHION_NORMALS, OPPOSITE_CUSHIONS} from '@/engine/table/geometry';
 import type {CushionName, Point, TableLayout} from '@/engine/table/types';
-import {doBoxesOverlap} from '../diagram/box';
+import {createBox, doBoxesOverlap} from '../diagram/box';
 import {
   getRulerLabelCenter,
   RULER_LABEL_SIZE_POINTS,
@@ -139,13 +139,13 @@ export function createRailNumbers(
 ): {scaleLabels: ScaleLabel[]; rulerLabels: RulerLabel[]} {
   const findRail = (cushion: CushionName) =>
     rails.find(rail => rail.cushion === cushion);
+  const markerBoxes = markers.map(({position, size}) =>
+    createBox(toScreenPoint(position, viewport), size),
+  );
   const isCovered = (center: Point | null) =>
     center &&
-    markers.some(({position, size}) =>
-      doBoxesOverlap(
-        {...center, ...RULER_LABEL_SIZE_POINTS},
-        {...toScreenPoint(position, viewport), ...size},
-      ),
+    markerBoxes.some(box =>
+      doBoxesOverlap(createBox(center, RULER_LABEL_SIZE_POINTS), box),
     );
   return {
     scaleLabels: rails

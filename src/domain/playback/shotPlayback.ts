@@ -114,10 +114,10 @@ export function createShotPlayback(
       BALL_RADIUS_MM[layout.game],
     );
     return {
-      ...contact,
       kind: getContactKind(contact, index),
       cushionCount,
       touchPoint,
+      ...contact,
     };
   });
 

@@ -76,5 +76,5 @@ export function decodeLayout(
     x: steps[2 * index] / stepsPerMm,
     y: steps[2 * index + 1] / stepsPerMm,
   }));
-  return {...setup, balls};
+  return {balls, ...setup};
 }

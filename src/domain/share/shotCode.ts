@@ -124,11 +124,11 @@ export const decodeShot: ShotDecoder = (digits, layout, profile) => {
     return null;
   }
   const rankDigits = digits.slice(6);
-  const shot = {
-    ...describeInstruction(layout, profile, createInstruction(aim, cueAction)),
-    ...(rankDigits === SAFETY_DIGITS
+  const shot = Object.assign(
+    describeInstruction(layout, profile, createInstruction(aim, cueAction)),
+    rankDigits === SAFETY_DIGITS
       ? {isSafety: true}
-      : {rank: decodeInteger(rankDigits) || undefined}),
-  };
+      : {rank: decodeInteger(rankDigits) || undefined},
+  );
   return {layout, shot};
 };

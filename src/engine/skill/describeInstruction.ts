@@ -51,10 +51,9 @@ export function describeCuedShot(
     const {x, y} = getBall(layout.balls, 'cue');
     description.outcome = {kind, x, y, time: 0};
   }
-  return {
-    ...description,
+  return Object.assign(description, {
     isCueRaised: !kind && needsRaisedCue(layout, obstacles, shot),
-  };
+  });
 }
 
 /** On a five-and-half bank the aim is the first-rail number, so that its spot has one number. */

@@ -21,9 +21,9 @@ export function createDiagramShot(
 ): DiagramShot {
   const playback = createShotPlayback(layout, shot);
   return {
-    ...shot,
     playback,
     notes: getOutcomeNotes(t, playback.failure),
     railLabels: getRailLabels(t, shot),
+    ...shot,
   };
 }
