@@ -3,8 +3,8 @@ import {getTypicalSuccess} from '../skill/handicapScale';
 import type {Game} from '../table/types';
 import type {ShotRating} from './rating';
 
-/** Under this success a path is a long shot. */
-export const LONG_SHOT_SUCCESS = 0.15;
+/** Under this success, the least that is shown as 15%, a path is a long shot. */
+export const LONG_SHOT_SUCCESS = 0.145;
 
 /** From these probabilities a risk is shown. */
 const MIN_SHOWN_RISK_PROBABILITY = {foul: 0.05, kiss: 0.2};
