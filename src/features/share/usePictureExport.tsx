@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {startTransition, useRef, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import type Svg from 'react-native-svg';
 import {ThemeContext, useTheme, type Theme} from '@/theme/theme';
@@ -59,7 +59,8 @@ export function usePictureExport() {
         () => resolve(undefined),
         EXPORT_TIMEOUT_MILLISECONDS,
       );
-      setRequest({content, onExported: resolve});
+      // A transition, so that the caller's busy state is painted before the picture renders.
+      startTransition(() => setRequest({content, onExported: resolve}));
     });
     clearTimeout(timeout);
     setRequest(null);

@@ -48,8 +48,9 @@ export function useMyLayoutsViewModel() {
     layoutToDelete,
     setLayoutToDelete,
     confirmDeletion({id}: SavedLayout) {
-      dispatch(deleteLayout(id));
       setLayoutToDelete(null);
+      // A store update cannot be a transition, so it follows the frame that closes the sheet.
+      requestAnimationFrame(() => setTimeout(() => dispatch(deleteLayout(id))));
     },
   };
 }

@@ -1,11 +1,36 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {startTransition, useOptimistic} from 'react';
 import {View} from 'react-native';
 import {useTapGuard} from '@/components/ui/useTapGuard';
 import {useTranslation} from '@/i18n/useTranslation';
 import {ActionButton} from './ActionButton';
 import {useStyles} from './styles';
 import type {PathDetailViewModel} from './usePathDetailViewModel';
+
+/** The switch changes at once, and the misses are computed and rendered in a transition. */
+function MissesSwitch({viewModel}: {viewModel: PathDetailViewModel}) {
+  const t = useTranslation();
+  const styles = useStyles();
+  const {scoringWindow, changeMissesVisibility} = viewModel;
+  const [isChecked, setIsChecked] = useOptimistic(Boolean(scoringWindow));
+  const toggleMisses =
+    changeMissesVisibility &&
+    (() =>
+      startTransition(() => {
+        setIsChecked(!isChecked);
+        changeMissesVisibility(!isChecked);
+      }));
+  return (
+    <ActionButton
+      role="switch"
+      aria-checked={isChecked}
+      label={t('playback.misses')}
+      onPress={toggleMisses}
+      style={[styles.fill, isChecked && styles.selectedButton]}
+    />
+  );
+}
 
 /** Misses and Next shot, between the adjacent paths or, for an adjusted shot, beside Reset. */
 export function PathActions({viewModel}: {viewModel: PathDetailViewModel}) {
@@ -14,7 +39,6 @@ export function PathActions({viewModel}: {viewModel: PathDetailViewModel}) {
   const {
     editor: {isEdited},
     adjacentPaths,
-    scoringWindow,
     isConcealed,
   } = viewModel;
   useTapGuard(isEdited);
@@ -49,13 +73,7 @@ export function PathActions({viewModel}: {viewModel: PathDetailViewModel}) {
           style={styles.fill}
         />
       )}
-      <ActionButton
-        role="switch"
-        aria-checked={Boolean(scoringWindow)}
-        label={t('playback.misses')}
-        onPress={viewModel.toggleMisses}
-        style={[styles.fill, scoringWindow && styles.selectedButton]}
-      />
+      <MissesSwitch viewModel={viewModel} />
       <ActionButton
         label={t('playback.nextShot')}
         onPress={isConcealed ? undefined : viewModel.openNextShot}

@@ -141,9 +141,7 @@ export function usePathDetailViewModel({
       changeMissesVisibility(false);
       setControlName(name);
     },
-    toggleMisses: ratedShot
-      ? () => changeMissesVisibility(!scoringWindow)
-      : undefined,
+    changeMissesVisibility: ratedShot ? changeMissesVisibility : undefined,
     /** Plays `miss`, or returns to the shot itself. */
     playMiss(miss?: Miss) {
       rewind();

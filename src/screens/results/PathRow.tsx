@@ -11,7 +11,7 @@ import {Touchable} from '@/components/ui/Touchable';
 import {describeRoute, getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
 import {useTheme} from '@/theme/theme';
-import {getRowKey} from './pathList';
+import {getRowKey, type RowShot} from './pathList';
 import {PathSummary, type PathSummaryProps} from './PathSummary';
 import {useStyles} from './styles';
 
@@ -55,7 +55,7 @@ export interface PathRowProps extends PathSummaryProps {
   isExpanded?: boolean;
   variantCount?: number;
   playbackStatus: Playback['status'];
-  onOpen: (rowKey: string) => void;
+  onOpen: (rowShot: RowShot) => void;
   onPlay: (rowKey: string) => void;
   onToggleVariants: (rowKey: string) => void;
 }
@@ -90,7 +90,7 @@ export const PathRow = memo(function PathRowComponent({
       ]}>
       <Touchable
         accessibilityHint={route}
-        onPress={() => onOpen(rowKey)}
+        onPress={() => onOpen(rowShot)}
         style={[styles.row, styles.summary]}>
         <PathSummary {...summaryProps} />
       </Touchable>

@@ -5,6 +5,7 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import {useFrozenValue} from '@/components/ui/useFrozenValue';
@@ -17,6 +18,7 @@ import {
   getRowKey,
   INITIAL_LIST_OPTIONS,
   ROWS_PER_PAGE,
+  type RowShot,
 } from './pathList';
 import {ratePath, rateTopPaths} from './rateTopPaths';
 import {useAnalysis} from './useAnalysis';
@@ -38,7 +40,7 @@ export function useResultsViewModel(
   const isSearchComplete = status === 'complete' || status === 'refining';
 
   const [listOptions, setListOptions] = useState(INITIAL_LIST_OPTIONS);
-  /** The key of the row that was tapped, until its path opens. */
+  /** The key of the unrefined row that was tapped, until its path opens. */
   const [openingKey, setOpeningKey] = useState<string>();
   const [selectedKey, setSelectedKey] = useState<string>();
   // Deferred, so that Cancel is answered before the top paths are rated on this thread.
@@ -78,6 +80,26 @@ export function useResultsViewModel(
     }
   }, [state, layout.game, listOptions, openingKey, refinePaths]);
 
+  // A ref, so that a change of the list does not change `openRow` and render every row.
+  const visiblePathsRef = useRef(list.visiblePaths);
+  useEffect(() => {
+    visiblePathsRef.current = list.visiblePaths;
+  }, [list.visiblePaths]);
+  const openPath = useCallback(
+    (path?: RowShot) => {
+      setOpeningKey(undefined);
+      if (path && navigation.isFocused()) {
+        navigation.navigate('PathDetail', {
+          layout,
+          origin,
+          path,
+          paths: visiblePathsRef.current.filter(({isRefined}) => isRefined),
+        });
+      }
+    },
+    [navigation, layout, origin],
+  );
+
   const openTappedRow = useEffectEvent(() => {
     if (!openingKey) {
       return;
@@ -89,15 +111,7 @@ export function useResultsViewModel(
     if (isUnrefined && isSearchComplete) {
       return;
     }
-    setOpeningKey(undefined);
-    if (path && navigation.isFocused()) {
-      navigation.navigate('PathDetail', {
-        layout,
-        origin,
-        path: isUnrefined ? ratePath(request, path) : path,
-        paths: list.visiblePaths.filter(({isRefined}) => isRefined),
-      });
-    }
+    openPath(isUnrefined ? ratePath(request, path) : path);
   });
   useEffect(() => openTappedRow(), [openingKey, analysis]);
 
@@ -121,7 +135,13 @@ export function useResultsViewModel(
     touchHandlers:
       status === 'searching' || status === 'refining' ? touchHandlers : null,
     openingKey,
-    openRow: setOpeningKey,
+    openRow: useCallback(
+      (rowShot: RowShot) =>
+        'isRefined' in rowShot && !rowShot.isRefined
+          ? setOpeningKey(getRowKey(rowShot))
+          : openPath(rowShot),
+      [openPath],
+    ),
     openOwnShot: () => navigation.navigate('PathDetail', {layout, origin}),
     setFilter(filter: PathFilter) {
       setListOptions({...INITIAL_LIST_OPTIONS, filter});
