@@ -171,8 +171,8 @@ test.each([
   [
     'a foul is likelier than a point',
     'small',
-    '519,305 358,464 446,298 321,327',
-    100,
+    '2232,803 2155,798 2291,857 2360,826',
+    200,
   ],
 ])('the chance is low, with a safety, when %s', (_, ...parameters) => {
   const {paths, isChanceLow, safety} = analyzeLayout(
