@@ -82,7 +82,7 @@ function renderShot(
 
 function renderLabel({kind, text, x, y, width, height}: DiagramLabel): string {
   return [
-    `<g class="label ${kind}" transform="translate(${x.toFixed(1)} ${y.toFixed(1)})">`,
+    `<g class="label ${kind}" transform="translate(${Math.round(x)} ${Math.round(y)})">`,
     `<rect x="${-width / 2}" y="${-height / 2}" width="${width}" height="${height}" rx="${height / 2}"/>`,
     `<text y="4">${escapeHtml(text)}</text></g>`,
   ].join('');

@@ -75,8 +75,11 @@ export function findFreeBox(
         width: size.width,
         height: size.height,
       };
+      const positionCost =
+        distance +
+        (isBoxInside(box, preferredBounds) ? 0 : OUT_OF_BOUNDS_COST_POINTS);
       if (
-        distance < bestCandidate.cost &&
+        positionCost < bestCandidate.cost &&
         isBoxInside(box, bounds) &&
         !obstacles.some(obstacle =>
           doBoxesOverlap(box, obstacle, BOX_GAP_POINTS),
@@ -84,10 +87,7 @@ export function findFreeBox(
       ) {
         const lineOverlap =
           clearance - getDistanceToLines(box, lines, clearance);
-        const cost =
-          distance +
-          LINE_OVERLAP_WEIGHT * lineOverlap +
-          (isBoxInside(box, preferredBounds) ? 0 : OUT_OF_BOUNDS_COST_POINTS);
+        const cost = positionCost + LINE_OVERLAP_WEIGHT * lineOverlap;
         bestCandidate = cost < bestCandidate.cost ? {box, cost} : bestCandidate;
       }
     }

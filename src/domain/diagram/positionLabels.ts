@@ -60,6 +60,6 @@ export function positionLabels<Item extends Label>(
       constraints,
     );
     constraints.obstacles.push(box);
-    return {...label, position: toTablePoint(box, viewport)};
+    return Object.assign({}, label, {position: toTablePoint(box, viewport)});
   });
 }

@@ -1,7 +1,7 @@
 import {getRailAimPoint} from '@/engine/notation/railAim';
 import type {DescribedShot} from '@/engine/skill/describeInstruction';
 import type {TableLayout} from '@/engine/table/types';
-import type {Box} from '../diagram/box';
+import {createBox, type Box} from '../diagram/box';
 import {
   getRulerLabelCenter,
   RULER_LABEL_SIZE_POINTS,
@@ -49,12 +49,7 @@ export function createDiagramLabels(
     kind: DiagramLabel['kind'],
     text: string,
     {position, size}: Label,
-  ) => ({
-    kind,
-    text,
-    ...toScreenPoint(position, viewport),
-    ...size,
-  });
+  ) => ({kind, text, ...createBox(toScreenPoint(position, viewport), size)});
   const markers = shot
     ? createMarkers(
         layout,
