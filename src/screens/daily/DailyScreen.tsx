@@ -1,10 +1,9 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import {View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
-import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
 import {formatMonthDay, formatTime} from '@/i18n/formatDate';
 import {useLanguage, useTranslation} from '@/i18n/useTranslation';
+import {LayoutActions} from '@/features/locked-table/LayoutActions';
 import {LockedTable} from '@/features/locked-table/LockedTable';
 import {ShareButton} from '@/features/share/ShareButton';
 import {DailyStreak} from './DailyStreak';
@@ -17,12 +16,11 @@ export function DailyScreen() {
   const {
     calendarDate,
     layout,
+    origin,
     streak,
     isPlayed,
     resetTime,
     isResetToday,
-    openTrial,
-    openResults,
   } = useDailyViewModel();
   const time = formatTime(resetTime, language);
 
@@ -32,18 +30,7 @@ export function DailyScreen() {
       rightAction={<ShareButton variant="icon" layout={layout} />}
       footer={
         <View style={styles.row}>
-          <Button
-            variant="stacked"
-            icon={Crosshair}
-            label={t('playback.tryMyself')}
-            onPress={openTrial}
-          />
-          <Button
-            variant="primary"
-            label={t('common.analyse')}
-            onPress={openResults}
-            style={styles.fill}
-          />
+          <LayoutActions layout={layout} origin={origin} />
         </View>
       }>
       <LockedTable layout={layout}>

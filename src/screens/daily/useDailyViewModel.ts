@@ -10,11 +10,9 @@ import {selectSettings} from '@/data/settings/settingsSlice';
 import {generateDailyPoints} from '@/domain/daily/dailyPoints';
 import {getUtcDateKey, shiftDateKey} from '@/domain/practice/dateKeys';
 import {useGridLayout} from '@/features/locked-table/useGridLayout';
-import {useAppNavigation} from '@/features/navigation/routes';
 import {useNow} from '@/features/clock/useNow';
 
 export function useDailyViewModel() {
-  const navigation = useAppNavigation();
   const {game} = useAppSelector(selectSettings);
   const now = useNow();
   const date = getUtcDateKey(now);
@@ -30,12 +28,6 @@ export function useDailyViewModel() {
     isPlayed: useAppSelector(state => selectIsDailyPlayed(state, date)),
     resetTime,
     isResetToday: isSameDay(resetTime, now),
-    openTrial: () =>
-      navigation.navigate('PathDetail', {
-        layout,
-        origin: {source: 'daily', date},
-      }),
-    openResults: () =>
-      navigation.navigate('Results', {layout, origin: {source: 'daily', date}}),
+    origin: {source: 'daily', date} as const,
   };
 }

@@ -1,14 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import {View} from 'react-native';
 import {StarRating} from '@/components/StarRating';
 import {AppText} from '@/components/ui/AppText';
-import {Button} from '@/components/ui/Button';
 import {IconButton} from '@/components/ui/IconButton';
 import {Screen} from '@/components/ui/Screen';
 import {getPathTitle} from '@/i18n/advice/describePath';
 import {useTranslation} from '@/i18n/useTranslation';
+import {LayoutActions} from '@/features/locked-table/LayoutActions';
 import {LockedTable} from '@/features/locked-table/LockedTable';
 import type {ScreenProps} from '@/features/navigation/routes';
 import {ShareButton} from '@/features/share/ShareButton';
@@ -17,26 +16,15 @@ import {useDrillProblemViewModel} from './useDrillProblemViewModel';
 
 export function DrillProblemScreen(props: ScreenProps<'DrillProblem'>) {
   const t = useTranslation();
-  const {
-    problem,
-    layout,
-    stars,
-    openPrevious,
-    openNext,
-    openTrial,
-    openResults,
-  } = useDrillProblemViewModel(props);
+  const {problem, layout, origin, stars, openPrevious, openNext} =
+    useDrillProblemViewModel(props);
   const hintName = problem.isTwiceAround ? 'twiceAround' : problem.shotPattern;
 
   return (
     <Screen
       title={`${t(`drills.level.${problem.level}`)} ${problem.index}`}
       rightAction={
-        <ShareButton
-          variant="icon"
-          layout={layout}
-          origin={{source: 'drill', problemId: problem.id}}
-        />
+        <ShareButton variant="icon" layout={layout} origin={origin} />
       }
       footer={
         <View style={styles.row}>
@@ -47,18 +35,7 @@ export function DrillProblemScreen(props: ScreenProps<'DrillProblem'>) {
             disabled={!openPrevious}
             onPress={openPrevious}
           />
-          <Button
-            variant="stacked"
-            icon={Crosshair}
-            label={t('playback.tryMyself')}
-            onPress={openTrial}
-          />
-          <Button
-            variant="primary"
-            label={t('common.analyse')}
-            onPress={openResults}
-            style={styles.fill}
-          />
+          <LayoutActions layout={layout} origin={origin} />
           <IconButton
             variant="raised"
             icon={ArrowRight}

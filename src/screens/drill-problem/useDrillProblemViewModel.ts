@@ -34,15 +34,6 @@ export function useDrillProblemViewModel({
     stars: progress?.stars ?? 0,
     openPrevious: createStepHandler(-1),
     openNext: createStepHandler(1),
-    openTrial: () =>
-      navigation.navigate('PathDetail', {
-        layout,
-        origin: {source: 'drill', problemId},
-      }),
-    openResults: () =>
-      navigation.navigate('Results', {
-        layout,
-        origin: {source: 'drill', problemId},
-      }),
+    origin: {source: 'drill', problemId} as const,
   };
 }
