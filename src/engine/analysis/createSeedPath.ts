@@ -20,12 +20,12 @@ export function createSeedPath(
   const estimateSeed = (instruction?: Instruction) =>
     instruction &&
     estimateRoute(context, {...instruction, routeKey: SEED_ROUTE_KEY});
-  const instruction = mirrorInstruction(seed, mirror);
-  const shot = getInstructedShot(layout, instruction);
-  const route = getCleanRoute(createSearchContext(layout, seed.profile), shot);
   if (JSON.stringify(seed.profile) === JSON.stringify(context.profile)) {
     return estimateSeed(seed);
   }
+  const instruction = mirrorInstruction(seed, mirror);
+  const shot = getInstructedShot(layout, instruction);
+  const route = getCleanRoute(createSearchContext(layout, seed.profile), shot);
   const nearestResult =
     route && findNearestScoring(context, instruction, route);
   if (!nearestResult) {

@@ -144,7 +144,7 @@ export function findBestChoice(
   function sampleTrial(
     trial: Trial,
     startIndex: number,
-    endIndex?: number,
+    endIndex: number,
   ): Trial {
     trial.tally.addAttempts(selection.slice(startIndex, endIndex));
     const rates = trial.tally.getRates();
